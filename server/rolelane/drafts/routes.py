@@ -1,0 +1,3 @@
+from rolelane.blueprint import Blueprint
+
+blueprint = Blueprint("drafts", __name__)

@@ -1,0 +1,3 @@
+from rolelane.blueprint import Blueprint
+
+blueprint = Blueprint("matches", __name__)
