@@ -46,7 +46,7 @@ class Api(flask_smorest.Api):
 
 
 def register_api(app: Flask) -> None:
-    app.config.update(API_TITLE="Rolelane API", API_VERSION="1", OPENAPI_VERSION="3.0.3")
+    app.config.update(API_TITLE="Rolelane API", API_VERSION="1", OPENAPI_VERSION="3.1.0")
     api = Api(app)
     api.spec.components.security_scheme("bearerToken", {"type": "http", "scheme": "bearer"})
     for blueprint in BLUEPRINTS:

@@ -263,7 +263,7 @@ export type PlanStatus = {
   aiAppsLimit: number;
   hasAiAccess: boolean;
   premiumUntil: string | null;
-  subscription: (object | null) | Subscription;
+  subscription: Subscription | null;
   checkoutUrl: string | null;
 };
 export type BillingNotification = {
