@@ -1,3 +1,57 @@
+from http import HTTPStatus
+
+from flask import Response
+from werkzeug.datastructures import FileStorage
+from werkzeug.exceptions import RequestEntityTooLarge
+
+from rolelane.auth.tokens import get_current_user
 from rolelane.blueprint import Blueprint
+from rolelane.config import get_settings
+from rolelane.errors import NotFoundError, build_error_response
+from rolelane.files.models import StoredFile
+from rolelane.rate_limits import get_user_key, limiter
+from rolelane.resumes import service
+from rolelane.resumes.models import Resume
+from rolelane.resumes.schemas import CurrentResumeSchema, ResumeFileSchema, ResumeUploadSchema
+from rolelane.resumes.uploads import ResumeRefusedError, read_upload
+from rolelane.schemas import FileContentSchema
 
 blueprint = Blueprint("resumes", __name__)
+
+
+@blueprint.errorhandler(RequestEntityTooLarge)
+def refuse_oversized_request(_exception: RequestEntityTooLarge) -> Response:
+    return build_error_response(ResumeRefusedError(HTTPStatus.REQUEST_ENTITY_TOO_LARGE))
+
+
+@blueprint.post("/resume")
+@limiter.limit(lambda: get_settings().resume_upload_rate_limit, key_func=get_user_key)
+@blueprint.arguments(ResumeFileSchema, location="files", as_kwargs=True)
+@blueprint.response(HTTPStatus.CREATED, ResumeUploadSchema)
+def upload_resume(file: FileStorage) -> service.UploadResult:
+    """Replace the resume and propose profile values from it. The profile is not changed."""
+    return service.save_resume(get_current_user().id, read_upload(file))
+
+
+@blueprint.get("/resume")
+@blueprint.response(HTTPStatus.OK, CurrentResumeSchema)
+def get_resume() -> dict[str, Resume | None]:
+    """Return the resume's details, or null when there is none."""
+    return {"resume": service.find_resume(get_current_user().id)}
+
+
+@blueprint.delete("/resume")
+@blueprint.response(HTTPStatus.NO_CONTENT)
+def delete_resume() -> None:
+    """Delete the resume and its file, if there is one."""
+    service.delete_resume(get_current_user().id)
+
+
+@blueprint.get("/resume/content")
+@blueprint.response(HTTPStatus.OK, FileContentSchema)
+def get_resume_content() -> StoredFile:
+    """Return the resume file."""
+    resume = service.find_resume(get_current_user().id)
+    if resume is None:
+        raise NotFoundError
+    return resume.file
