@@ -16,7 +16,7 @@ class RequestSchema(Schema):
         unknown = EXCLUDE
 
     def on_bind_field(self, field_name: str, field_obj: fields.Field[Any]) -> None:
-        field_obj.data_key = to_camel(field_name)
+        field_obj.data_key = field_obj.data_key or to_camel(field_name)
 
 
 class ResponseSchema(RequestSchema):
