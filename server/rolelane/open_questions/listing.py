@@ -1,0 +1,1 @@
+from rolelane.open_questions.models import OpenQuestion  # noqa: F401
