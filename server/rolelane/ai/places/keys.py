@@ -1,0 +1,75 @@
+"""Place keys: a job is in a searched location if their two sets of keys overlap."""
+
+import math
+from collections.abc import Iterable
+
+from rolelane.ai.places.gazetteer import Place, build_name_key
+
+WORLDWIDE_KEY = "worldwide"
+UNKNOWN_PLACE_KEY = "unknown"
+COMMUTE_RADIUS_KM = 35
+CELL_SIZE_DEGREES = 0.2
+KM_PER_DEGREE = 111
+MAX_CELL_OFFSET = 5
+
+
+def build_exact_key(place: Place) -> str:
+    """Return "country/region/city", with an empty segment for each unknown part."""
+    return f"{place.country}/{build_name_key(place.region)}/{build_name_key(place.city)}"
+
+
+def build_job_keys(places: Iterable[Place]) -> list[str]:
+    """Return the keys of every area that contains one of `places`."""
+    keys = set()
+    for place in places:
+        areas = {
+            place,
+            Place(country=place.country),
+            Place(region=place.region, country=place.country),
+        }
+        if place.coordinates:
+            keys.add(_format_cell(place.country, *_get_cell(place.coordinates)))
+        else:
+            areas |= {Place(city=place.city), Place(city=place.city, country=place.country)}
+        keys |= {build_exact_key(area) for area in areas if area != Place()}
+    return sorted(keys)
+
+
+def build_commute_keys(places: Iterable[Place]) -> list[str]:
+    """Return the keys of the jobs in `places`, or within `COMMUTE_RADIUS_KM` of a city."""
+    keys = set()
+    for place in places:
+        keys.add(build_exact_key(place))
+        if place.coordinates:
+            cells = _list_nearby_cells(place.coordinates)
+            keys |= {_format_cell(place.country, *cell) for cell in cells}
+    return sorted(keys)
+
+
+def build_remote_keys(places: Iterable[Place]) -> list[str]:
+    """Return the keys of the remote jobs that are open to somebody in one of `places`."""
+    countries = sorted({place.country for place in places if place.country})
+    return [WORLDWIDE_KEY, *(build_exact_key(Place(country=country)) for country in countries)]
+
+
+def _get_cell(coordinates: tuple[float, float]) -> tuple[int, int]:
+    latitude, longitude = coordinates
+    return round(latitude / CELL_SIZE_DEGREES), round(longitude / CELL_SIZE_DEGREES)
+
+
+def _format_cell(country: str, row: int, column: int) -> str:
+    return f"{country}@{row},{column}"
+
+
+def _list_nearby_cells(coordinates: tuple[float, float]) -> list[tuple[int, int]]:
+    latitude, longitude = coordinates
+    center_row, center_column = _get_cell(coordinates)
+    offsets = range(-MAX_CELL_OFFSET, MAX_CELL_OFFSET + 1)
+
+    def measure_distance_km(row: int, column: int) -> float:
+        north = row * CELL_SIZE_DEGREES - latitude
+        east = (column * CELL_SIZE_DEGREES - longitude) * math.cos(math.radians(latitude))
+        return math.hypot(north, east) * KM_PER_DEGREE
+
+    cells = [(center_row + row, center_column + column) for row in offsets for column in offsets]
+    return [cell for cell in cells if measure_distance_km(*cell) <= COMMUTE_RADIUS_KM]
