@@ -13,6 +13,7 @@ COMBINING_MARK_PATTERN = re.compile("[\u0300-\u036f]")
 CONTRACTION_APOSTROPHE_PATTERN = re.compile(r"'(?<=\w')(?=[st]\b)")
 TOKEN_PATTERN = re.compile(r"c\+\+|[cf]#|[^\W_]+|\B\.net\b")
 STEM_CACHE_SIZE = 100_000
+MAX_ACRONYM_LENGTH = 3
 
 Value = TypeVar("Value")
 
@@ -36,6 +37,15 @@ def stem_word(word: str) -> str:
     """Return the English Snowball stem of the normalized `word`."""
     # A stemmer has mutable state, so threads cannot share one.
     return str(snowballstemmer.stemmer("english").stemWord(word))
+
+
+def singularize_word(word: str) -> str:
+    """Remove a regular English plural ending from the normalized `word`."""
+    if len(word) <= MAX_ACRONYM_LENGTH or word.endswith(("ss", "us", "sis")):
+        return word
+    if word.endswith("ies"):
+        return word.removesuffix("ies") + "y"
+    return word.removesuffix("es" if word.endswith(("ches", "sses")) else "s")
 
 
 def stem_text(text: str) -> list[str]:

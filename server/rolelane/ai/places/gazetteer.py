@@ -13,7 +13,7 @@ from rolelane.ai.text import remove_accents, tokenize_text
 
 DATA_FILE = "places/places.toml"
 ABBREVIATIONS = {"saint": "st", "sankt": "st", "fort": "ft", "mount": "mt"}
-MIN_ALTERNATE_NAME_POPULATION = 150_000
+MIN_ALTERNATE_NAME_POPULATION = 200_000
 MIN_ALTERNATE_NAME_LENGTH = 4
 ALTERNATE_NAME_WEIGHT = 0.05
 # Countries whose regions are known by name, and by code, without the country.

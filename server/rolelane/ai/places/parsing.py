@@ -21,6 +21,8 @@ from rolelane.ai.places.gazetteer import (
 LOCATION_SEPARATOR_PATTERN = re.compile(r"[;/|•\n]| or ")
 PART_SEPARATOR_PATTERN = re.compile(r"[,():\[\]·]| [-–—]+ ")
 NAME_SEPARATOR_PATTERN = re.compile(r" and | & |[-–\s]")
+STREET_ADDRESS_PATTERN = re.compile(r"\s*\d{1,3} ")
+WORD_LIKE_CODES = ("IN", "ON", "OR")
 MAX_PART_COUNT = 12
 MAX_WORD_COUNT = 8
 MAX_CODE_LENGTH = 3
@@ -42,7 +44,8 @@ class Interpretation:
 def parse_locations(text: str) -> list[Place]:
     """Return every place in `text`. A name outside the gazetteer is taken as a city."""
     locations = LOCATION_SEPARATOR_PATTERN.split(join_initials(text))
-    return list(dict.fromkeys(place for item in locations for place in _parse_location(item)))
+    places = list(dict.fromkeys(place for item in locations for place in _parse_location(item)))
+    return [place for place in places if place.country] or places
 
 
 def find_named_places(name: str, scope: Place | None = None) -> list[Place]:
@@ -50,7 +53,7 @@ def find_named_places(name: str, scope: Place | None = None) -> list[Place]:
     key = build_name_key(name)
     cities = [city for city in load_cities().get(key, ()) if _is_inside(city, scope)]
     regions = _find_regions(key, scope)
-    # "New York" and "Washington" mean the city; "Wyoming" and "Victoria" mean the region.
+    # "New York" means the city; "Wyoming" and "Victoria" mean the region.
     major_cities = [city for city in cities[:1] if _outranks_regions(city, regions)]
     places = [*major_cities, *regions, *cities[len(major_cities) :]]
     if scope is None and (country := find_country_code(name)):
@@ -58,6 +61,7 @@ def find_named_places(name: str, scope: Place | None = None) -> list[Place]:
         us_places = [
             place for place in places if place.country == "US" and (is_code or not place.city)
         ]
+        # "CA" and "Georgia" mean the US state unless the rest of the location says otherwise.
         places = list(dict.fromkeys([*us_places, Place(country=country), *places]))
     return places
 
@@ -71,7 +75,7 @@ def find_area_places(name: str) -> list[Place]:
 
 def _outranks_regions(city: Place, regions: list[Place]) -> bool:
     is_major = city.population >= MAJOR_CITY_POPULATION
-    return is_major and any(region.country == city.country for region in regions)
+    return is_major and any(region.region == city.region for region in regions)
 
 
 def _find_regions(key: str, scope: Place | None) -> list[Place]:
@@ -110,8 +114,10 @@ def _parse_location(location: str) -> tuple[Place, ...]:
 
 def _extract_names(part: str) -> list[str]:
     """Return the place names in one comma-separated `part`, without postal codes and filler."""
+    if STREET_ADDRESS_PATTERN.match(part):
+        return []
     part = " ".join(word for word in part.split() if not any(map(str.isdigit, word)))
-    if _is_known_name(part):
+    if _is_known_name(part) and not _is_filler_word(part):
         return [part]
     words = [word for word in NAME_SEPARATOR_PATTERN.split(part) if build_name_key(word)]
     if len(words) > MAX_WORD_COUNT:
@@ -124,9 +130,8 @@ def _split_into_known_names(words: list[str]) -> list[str] | None:
     """Split "Greater Austin TX" into "Austin" and "TX". Return None if a word is unknown."""
     if not words:
         return []
-    is_filler = build_name_key(words[0]) in _load_filler_words()
-    is_region_code = len(words[0]) == 2 and words[0].isupper()
-    min_length = 2 if is_filler and not is_region_code else 1
+    is_filler = _is_filler_word(words[0])
+    min_length = 2 if is_filler else 1
     for length in range(len(words), min_length - 1, -1):
         name = " ".join(words[:length])
         if _is_known_name(name) and (rest := _split_into_known_names(words[length:])) is not None:
@@ -136,6 +141,10 @@ def _split_into_known_names(words: list[str]) -> list[str] | None:
 
 def _is_known_name(name: str) -> bool:
     return bool(find_named_places(name) or find_area_places(name))
+
+
+def _is_filler_word(word: str) -> bool:
+    return build_name_key(word) in _load_filler_words() and word not in WORD_LIKE_CODES
 
 
 @cache

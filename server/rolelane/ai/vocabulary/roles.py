@@ -1,0 +1,147 @@
+"""The role vocabulary, and the roles that a job title names."""
+
+import itertools
+import re
+from collections.abc import Iterator, Sequence
+from dataclasses import dataclass
+from functools import cache, lru_cache
+
+from rolelane.ai.data_files import load_data_file, split_list
+from rolelane.ai.text import PhraseMatcher, singularize_word, tokenize_text
+
+GRAMMAR_FILE = "vocabulary/titles.toml"
+SEGMENT_SEPARATOR_PATTERN = re.compile(r"[,;:|()\[\]–—]|\s-|-\s|\s(?:to the|for|at|with)\s", re.I)
+VICE_PRESIDENT_PATTERN = re.compile(r"\bvice[ -]president\b", re.IGNORECASE)
+
+
+@dataclass(frozen=True)
+class Role:
+    name: str
+    family: str
+    parent: str | None
+    related: tuple[str, ...]
+    titles: tuple[str, ...]
+    fields: tuple[str, ...]
+
+
+def normalize_title_word(word: str) -> str:
+    abbreviations: dict[str, str] = load_data_file(GRAMMAR_FILE)["abbreviations"]
+    singular = singularize_word(word)
+    return abbreviations.get(singular, singular)
+
+
+def tokenize_title(title: str) -> list[str]:
+    """Return singular, unabbreviated words. Stems would equate "account" and "accounting"."""
+    words = tokenize_text(VICE_PRESIDENT_PATTERN.sub("vp", title))
+    return [normalize_title_word(word) for word in words]
+
+
+@cache
+def load_roles() -> dict[str, Role]:
+    roles = {}
+    for file_name in load_data_file(GRAMMAR_FILE)["role_files"]:
+        for family, entries in load_data_file(f"vocabulary/roles/{file_name}.toml").items():
+            for name, entry in entries.items():
+                roles[name] = Role(
+                    name=name,
+                    family=family,
+                    parent=entry.get("parent"),
+                    related=tuple(split_list(entry.get("related", ""))),
+                    titles=(name, *_expand_titles(entry.get("titles", ""))),
+                    fields=tuple(split_list(entry.get("fields", ""))),
+                )
+    return roles
+
+
+@cache
+def load_title_matcher() -> PhraseMatcher[str]:
+    names = {title: role.name for role in load_roles().values() for title in role.titles}
+    return PhraseMatcher(names, tokenize_title)
+
+
+@cache
+def load_field_matcher() -> PhraseMatcher[str]:
+    names = {field: role.name for role in load_roles().values() for field in role.fields}
+    return PhraseMatcher(names, tokenize_title)
+
+
+@cache
+def load_head_nouns() -> frozenset[str]:
+    return frozenset(load_data_file(GRAMMAR_FILE)["head_nouns"].split())
+
+
+@cache
+def list_narrower_roles(name: str) -> tuple[str, ...]:
+    """Return the roles that are a kind of the role `name`, at any depth."""
+    children = [role.name for role in load_roles().values() if role.parent == name]
+    return (*children, *(role for child in children for role in list_narrower_roles(child)))
+
+
+def find_roles(title: str) -> list[str]:
+    """Return the roles that `title` names, the main one first; none outside the vocabulary."""
+    return list(_find_roles(title))
+
+
+def complete_role_name(prefix: str, limit: int) -> list[str]:
+    """Return the roles with a word that starts with `prefix`: in the name, then in a title."""
+    word_start = " " + " ".join(tokenize_text(prefix))
+    roles = load_roles().values()
+
+    def has_prefix(title: str) -> bool:
+        return word_start in " " + title.lower().replace("-", " ")
+
+    names = [
+        *find_roles(prefix),
+        *(role.name for role in roles if has_prefix(role.name)),
+        *(role.name for role in roles if any(map(has_prefix, role.titles))),
+    ]
+    return list(dict.fromkeys(names))[:limit] if word_start.strip() else []
+
+
+def _expand_titles(patterns: str) -> Iterator[str]:
+    for pattern in split_list(patterns.format_map(load_data_file(GRAMMAR_FILE)["placeholders"])):
+        for words in itertools.product(*(word.split("/") for word in pattern.split())):
+            yield " ".join(words)
+
+
+@lru_cache(maxsize=20_000)
+def _find_roles(title: str) -> tuple[str, ...]:
+    segments = [tokenize_title(segment) for segment in SEGMENT_SEPARATOR_PATTERN.split(title)]
+    words = [word for segment in segments for word in segment]
+    for segment in segments:
+        if roles := _find_segment_roles(segment, words):
+            return tuple(dict.fromkeys(roles))
+    return tuple(match.value for match in load_field_matcher().find_matches(words))[:1]
+
+
+def _find_segment_roles(segment: list[str], title_words: list[str]) -> list[str]:
+    head_indexes = [index for index, word in enumerate(segment) if word in load_head_nouns()]
+    # In "Director of Software Engineering", the words after "of" only name the department.
+    leading_heads = [index for index in head_indexes if segment[index + 1 : index + 2] == ["of"]]
+    if leading_heads and (roles := _combine_with_head(title_words, segment[leading_heads[0]])):
+        return roles[:1]
+    matches = load_title_matcher().find_matches(segment)
+    main_matches = [match for match in matches if match.end not in head_indexes]
+    if main_matches:
+        roles = [match.value for match in main_matches]
+        combined_roles = _combine_with_head(title_words, segment[main_matches[0].end - 1])
+        narrower_roles = [role for role in combined_roles if role in list_narrower_roles(roles[0])]
+        return [*(narrower_roles or roles[:1]), *roles[1:]]
+    if head_indexes and (roles := _combine_with_head(title_words, segment[head_indexes[-1]])):
+        return roles[:1]
+    return [match.value for match in matches if not _is_person_noun(segment[match.end - 1])]
+
+
+def _is_person_noun(word: str) -> bool:
+    """A "Driver Trainer" is no driver, but a "Payroll Consultant" works in payroll."""
+    return word in load_head_nouns() or word.endswith(("er", "ist", "ian"))
+
+
+def _combine_with_head(words: Sequence[str], head_noun: str) -> list[str]:
+    """Return the roles of the form "modifier head_noun", as in "Manager, Accounting"."""
+    phrases = (
+        [*words[start : start + length], head_noun]
+        for length in (3, 2, 1)
+        for start in range(len(words) - length + 1)
+    )
+    return [role for phrase in phrases if (role := load_title_matcher().get_value(phrase))]

@@ -1,0 +1,72 @@
+"""The skills that a text names."""
+
+import re
+from collections.abc import Sequence
+from functools import cache
+
+from rolelane.ai.data_files import load_data_file, split_list
+from rolelane.ai.text import PhraseMatcher, singularize_word, tokenize_text
+
+DATA_FILE = "vocabulary/skills.toml"
+# Evidence that an ambiguous name is a skill: it is inside a sentence, or an item of a list.
+INSIDE_SENTENCE_PATTERN = re.compile(r"([,/(:|;]|\b[a-z]+)[ ]*$")
+LIST_ITEM_END_PATTERN = re.compile(r" *([,/)|;\n]|$|and |or |[Dd]evelop|[Ee]ngineer)")
+CONTEXT_LENGTH = 30
+
+
+def find_skills(text: str, tokens: Sequence[str] | None = None) -> list[str]:
+    """Return each skill in `text` once, in order. `tokens` is `tokenize_text(text)`, if at hand."""
+    tokens = tokenize_text(text) if tokens is None else tokens
+    skills: dict[str, None] = {}
+    for match in load_skill_matcher().find_matches(tokens):
+        if match.value in skills:
+            continue
+        pattern = _load_case_sensitive_patterns().get(" ".join(tokens[match.start : match.end]))
+        if pattern is None or len(tokens) == 1 or _is_used_as_skill(pattern, text):
+            skills[match.value] = None
+    return list(skills)
+
+
+@cache
+def load_skill_spellings() -> dict[str, str]:
+    """Return the skill's name for each of its spellings."""
+    names = {}
+    for entries in load_data_file(DATA_FILE)["skills"].values():
+        for entry in split_list(entries):
+            spellings = entry.split(" = ")
+            names |= dict.fromkeys(spellings, spellings[0])
+    return names
+
+
+@cache
+def load_skill_matcher() -> PhraseMatcher[str]:
+    names = {}
+    for spelling, name in load_skill_spellings().items():
+        *words, last_word = tokenize_text(spelling)
+        if words:
+            singular = " ".join([*words, singularize_word(last_word)])
+            names[singular] = names[f"{singular}s"] = name
+    return PhraseMatcher(names | load_skill_spellings())
+
+
+def is_ambiguous_skill_word(word: str) -> bool:
+    return word in _load_case_sensitive_patterns()
+
+
+@cache
+def _load_case_sensitive_patterns() -> dict[str, re.Pattern[str]]:
+    names = split_list(load_data_file(DATA_FILE)["case_sensitive"])
+    return {name.lower(): re.compile(rf"{name}(?<![\w.&-]{name})(?![\w&+#'’-])") for name in names}
+
+
+def _is_used_as_skill(pattern: re.Pattern[str], text: str) -> bool:
+    for match in pattern.finditer(text):
+        preceding_text = text[max(0, match.start() - CONTEXT_LENGTH) : match.start()]
+        if INSIDE_SENTENCE_PATTERN.search(preceding_text):
+            return True
+        # "Series C," and "American Express," are no list items.
+        follows_word = preceding_text.rstrip(" ")[-1:].isalpha()
+        end_match = LIST_ITEM_END_PATTERN.match(text, match.end())
+        if end_match and (not follows_word or end_match[1].lower() in ("develop", "engineer")):
+            return True
+    return False
