@@ -1,0 +1,127 @@
+"""Reduces a question to a topic, an answer type and qualifiers.
+
+Every word that the topic does not account for is a qualifier, and two questions are the same only
+if their qualifiers are. So an unknown word prevents reuse; it cannot cause a wrong one.
+"""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+
+from rolelane.ai.questions.employers import find_employer_indexes
+from rolelane.ai.questions.qualifiers import build_qualifiers
+from rolelane.ai.questions.question import AnswerScope, AnswerType, Question, get_scope_width
+from rolelane.ai.questions.sentences import LabelParts, detect_answer_type, split_label
+from rolelane.ai.questions.vocabulary import (
+    GroupIndexes,
+    Topic,
+    detect_language,
+    find_groups,
+    load_topics,
+    split_words,
+)
+
+NO_TOPIC = Topic(name=None)
+SCOPES_BY_GROUP = {
+    "job": AnswerScope.JOB,
+    "job_detail": AnswerScope.JOB,
+    "employer": AnswerScope.EMPLOYER,
+    "consent": AnswerScope.EMPLOYER,
+    "job_country": AnswerScope.COUNTRY,
+}
+
+
+@dataclass(frozen=True)
+class TopicMatch:
+    topic: Topic
+    tokens: list[str]
+    groups: GroupIndexes
+    # The tokens that are neither stop words nor accounted for by `topic`.
+    qualifier_indexes: set[int]
+
+
+def classify_question(text: str, employer: str | None = None) -> Question:
+    """Classify the label `text` of a form of `employer`, which is None if there is no job."""
+    parts = split_label(text)
+    match = _match_label(parts, employer)
+    scope = _select_scope(match)
+    answer_type = _select_answer_type(parts, match)
+    needs_context = _needs_context(match)
+    if employer is None and scope in (AnswerScope.JOB, AnswerScope.EMPLOYER):
+        # Without a job, nothing shows that two wordings are about the same employer.
+        terms = ["wording", *split_words(text)]
+    else:
+        qualifiers = build_qualifiers(match.tokens, match.qualifier_indexes)
+        terms = [match.topic.name or "", answer_type, *qualifiers]
+    return Question(
+        topic=match.topic.name,
+        answer_type=answer_type,
+        scope=scope,
+        canonical_form=" ".join(terms),
+        user_only=match.topic.user_only or needs_context,
+        needs_context=needs_context,
+    )
+
+
+def _match_label(parts: LabelParts, employer: str | None) -> TopicMatch:
+    """The prompts decide the topic. Remarks decide it only if the prompts have none."""
+    prompt_match = _match_topic(parts.prompts, load_topics(), employer)
+    if not parts.remarks:
+        return prompt_match
+    sentences = parts.prompts + parts.remarks
+    label_match = _match_topic(sentences, load_topics(), employer)
+    if prompt_match.topic is NO_TOPIC or label_match.groups["human_test"]:
+        return label_match
+    if prompt_match.topic.ignores_remarks and not prompt_match.qualifier_indexes:
+        return prompt_match
+    return _match_topic(sentences, [prompt_match.topic], employer)
+
+
+def _match_topic(sentences: list[str], topics: Sequence[Topic], employer: str | None) -> TopicMatch:
+    tokens = split_words(" ".join(sentences))
+    groups = find_groups(tokens)
+    groups["employer"] |= find_employer_indexes(tokens, employer or "")
+    topic, pattern = _find_topic(topics, {name for name, indexes in groups.items() if indexes})
+    topic_indexes = _merge_indexes(groups, [*pattern, *topic.ignored_groups, "request"])
+    stop_words = detect_language(tokens).stop_words
+    content_indexes = {index for index, token in enumerate(tokens) if token not in stop_words}
+    return TopicMatch(topic, tokens, groups, content_indexes - topic_indexes | groups["compound"])
+
+
+def _find_topic(topics: Sequence[Topic], group_names: set[str]) -> tuple[Topic, frozenset[str]]:
+    for topic in topics:
+        for pattern in topic.patterns:
+            if pattern <= group_names and topic.excluded_groups.isdisjoint(group_names):
+                return topic, pattern
+    return NO_TOPIC, frozenset()
+
+
+def _merge_indexes(groups: GroupIndexes, names: Iterable[str]) -> set[int]:
+    return {index for name in names for index in groups[name]}
+
+
+def _select_scope(match: TopicMatch) -> AnswerScope:
+    referenced_scopes = [
+        scope
+        for group, scope in SCOPES_BY_GROUP.items()
+        if match.groups[group] & match.qualifier_indexes
+    ]
+    return min([match.topic.scope, *referenced_scopes], key=get_scope_width)
+
+
+def _select_answer_type(parts: LabelParts, match: TopicMatch) -> AnswerType:
+    if match.topic.ignores_answer_type and not match.qualifier_indexes:
+        return match.topic.default_answer_type
+    stated_types = filter(None, map(detect_answer_type, parts.prompts))
+    return next(stated_types, match.topic.default_answer_type)
+
+
+def _needs_context(match: TopicMatch) -> bool:
+    if 0 in match.groups["follow_up"] or match.groups["back_reference"]:
+        return True
+    generic_groups = ["generic", "conjunction", "follow_up"]
+    # "Phone" may be a referee's phone. "Your phone" is the applicant's.
+    if not match.groups["own"]:
+        generic_groups.append("contact")
+    specific_indexes = match.qualifier_indexes - _merge_indexes(match.groups, generic_groups)
+    is_generic = all(match.tokens[index].isdigit() for index in specific_indexes)
+    return match.topic is NO_TOPIC and is_generic

@@ -1,0 +1,35 @@
+"""Finds employers' names in questions and answers."""
+
+import re
+from collections.abc import Sequence
+
+from rolelane.ai.questions.vocabulary import detect_language, find_groups, split_words
+from rolelane.ai.text import PhraseMatcher
+from rolelane.ai.text import normalize_text as normalize_company
+
+CAPITALIZED_WORD_PATTERN = re.compile(r"\b[a-z]?[A-ZÀ-Þ]\w+")
+
+
+def find_employer_indexes(tokens: Sequence[str], employer: str) -> set[int]:
+    """Return the indexes of `tokens` that spell the name `employer`, without its legal form."""
+    matcher = PhraseMatcher({normalize_company(employer): True, employer: True}, split_words)
+    matches = matcher.find_matches(tokens)
+    return {index for match in matches for index in range(match.start, match.end)}
+
+
+def has_employer_name(text: str, employer: str) -> bool:
+    return bool(find_employer_indexes(split_words(text), employer))
+
+
+def may_name_employer(text: str, employer: str) -> bool:
+    """Also true for the first word of `employer`: people shorten "Halden Freight" to "Halden"."""
+    short_name = split_words(normalize_company(employer))[:1]
+    return has_employer_name(text, employer) or not find_possible_names(text).isdisjoint(short_name)
+
+
+def find_possible_names(text: str) -> set[str]:
+    """Return the capitalized words of `text` that the question vocabulary does not know."""
+    tokens = split_words(text)
+    known_words = {tokens[index] for indexes in find_groups(tokens).values() for index in indexes}
+    capitalized_words = set(split_words(" ".join(CAPITALIZED_WORD_PATTERN.findall(text))))
+    return capitalized_words - known_words - detect_language(tokens).stop_words

@@ -1,0 +1,66 @@
+"""Separates what a label asks from the remarks around it."""
+
+import re
+from dataclasses import dataclass
+
+from rolelane.ai.questions.question import AnswerType
+from rolelane.ai.questions.vocabulary import detect_language, split_words
+
+# Spells out whatever tokenization would drop or confuse with a common word.
+SUBSTITUTIONS = (
+    (
+        re.compile(r"\bUSA?\b|(?i:\bu\.s\b(\.a\b)?\.?|(?<=\bthe )us\b|(?<=\ba )us\b)"),
+        "United States",
+    ),
+    (re.compile(r"\bu\.?k\b(?:(?<=\.k)\.)?", re.IGNORECASE), "United Kingdom"),
+    (re.compile(r"\bIT\b"), "information technology"),
+    (re.compile(r"\b(e\.g|i\.e|z\. ?b|p\. ?e[jx])\b\.?", re.IGNORECASE), "eg"),
+    (re.compile(r"(?<=\w)\((s|es|ies|e|a)\)", re.IGNORECASE), ""),
+    (re.compile(r"(?<=\d) ?[+*×] ?(?=\d)"), " arithmetic operator "),
+    (re.compile(r"(?<=\d) ?\+"), " or more "),
+    (re.compile(r"(?<=\d) ?[-–] ?(?=\d)"), " through "),
+)
+SYMBOL_WORDS = str.maketrans(
+    {"€": " eur ", "£": " gbp ", "₹": " inr ", "$": " dollar ", "%": " percent "}
+    | {"<": " less than ", ">": " more than ", "&": " and "}
+)
+EXAMPLE_PATTERN = re.compile(r"\((?:eg|ex|for example|such as)\b[^()]*\)", re.IGNORECASE)
+SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=\?)|(?<=[\w)]{3}[.!])(?<!etc\.)\s|[\n|]")
+CLAUSE_BOUNDARY_PATTERN = re.compile(r"[,:;¿(]| [-–—] ")
+
+
+@dataclass(frozen=True)
+class LabelParts:
+    # The sentences that ask for something. For a label with none, its first sentence.
+    prompts: list[str]
+    # Statements and examples.
+    remarks: list[str]
+
+
+def split_label(label: str) -> LabelParts:
+    text = expand_abbreviations(label)
+    pieces = SENTENCE_BOUNDARY_PATTERN.split(EXAMPLE_PATTERN.sub(" ", text))
+    sentences = [piece.strip() for piece in pieces if any(map(str.isalnum, piece))]
+    prompts = [sentence for sentence in sentences if _is_prompt(sentence)] or sentences[:1]
+    remarks = [sentence for sentence in sentences if sentence not in prompts]
+    return LabelParts(prompts, remarks + EXAMPLE_PATTERN.findall(text))
+
+
+def expand_abbreviations(text: str) -> str:
+    for pattern, replacement in SUBSTITUTIONS:
+        text = pattern.sub(replacement, text)
+    return text.translate(SYMBOL_WORDS)
+
+
+def detect_answer_type(sentence: str) -> AnswerType | None:
+    """Return the type that the first clause with an opener ("Do you", "How") asks for."""
+    openers = detect_language(split_words(sentence)).openers
+    for clause in CLAUSE_BOUNDARY_PATTERN.split(sentence):
+        matches = openers.find_matches(split_words(clause))
+        if matches and matches[0].start == 0:
+            return matches[0].value
+    return None
+
+
+def _is_prompt(sentence: str) -> bool:
+    return sentence.endswith("?") or detect_answer_type(sentence) is not None

@@ -1,0 +1,134 @@
+"""Loads the topics and word lists of data/. The header of topics.toml describes the format."""
+
+import tomllib
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+from functools import cache
+from pathlib import Path
+from typing import Any
+
+from rolelane.ai.questions.question import AnswerScope, AnswerType
+from rolelane.ai.text import PhraseMatcher, tokenize_text
+
+DATA_DIRECTORY = Path(__file__).parent / "data"
+# English is first because it wins a tie in language detection.
+LANGUAGE_CODES = ("en", "de", "fr", "es", "pt")
+MAX_PHRASE_TOKEN_COUNT = 7
+# A shorter word that ends in "s" is often an acronym, such as "AWS" or "SaaS".
+MIN_PLURAL_LENGTH = 5
+
+GroupIndexes = defaultdict[str, set[int]]
+
+
+@dataclass(frozen=True)
+class Language:
+    stop_words: frozenset[str]
+    openers: PhraseMatcher[AnswerType]
+
+
+@dataclass(frozen=True)
+class Topic:
+    name: str | None
+    # Each pattern is a set of word groups that must all occur.
+    patterns: tuple[frozenset[str], ...] = ()
+    ignored_groups: frozenset[str] = frozenset()
+    excluded_groups: frozenset[str] = frozenset()
+    scope: AnswerScope = AnswerScope.GLOBAL
+    user_only: bool = False
+    default_answer_type: AnswerType = AnswerType.VALUE
+    ignores_answer_type: bool = False
+    ignores_remarks: bool = False
+
+
+def split_words(text: str) -> list[str]:
+    """Tokenize `text` and remove plural endings.
+
+    Stemming would merge near misses, such as "hospital" and "hospitality" or "live" and "lived".
+    """
+    return [
+        token.removesuffix("s") if len(token) >= MIN_PLURAL_LENGTH else token
+        for token in tokenize_text(text)
+    ]
+
+
+def find_groups(tokens: Sequence[str], section: str = "groups") -> GroupIndexes:
+    """Return the indexes of `tokens` that each word group of `section` covers. Groups overlap."""
+    matcher = _load_group_matcher(section)
+    indexes: GroupIndexes = defaultdict(set)
+    for start in range(len(tokens)):
+        for end in range(start + 1, min(start + MAX_PHRASE_TOKEN_COUNT, len(tokens)) + 1):
+            for group in matcher.get_value(tokens[start:end]) or ():
+                indexes[group].update(range(start, end))
+    return indexes
+
+
+def detect_language(tokens: Sequence[str]) -> Language:
+    return max(_load_languages(), key=lambda language: len(language.stop_words & set(tokens)))
+
+
+@cache
+def load_synonyms() -> PhraseMatcher[str]:
+    """Maps each phrase of the `synonyms` and `slots` sections to its canonical term."""
+    entries = _list_entries("synonyms") + _list_entries("slots")
+    return PhraseMatcher({phrase: term for term, phrase in entries}, split_words)
+
+
+@cache
+def load_slot_terms() -> frozenset[str]:
+    return frozenset(term for term, _phrase in _list_entries("slots"))
+
+
+@cache
+def load_topics() -> list[Topic]:
+    return [
+        Topic(
+            name=name,
+            patterns=tuple(frozenset(pattern.split()) for pattern in entry["patterns"]),
+            ignored_groups=frozenset(entry.get("ignores", "").split()),
+            excluded_groups=frozenset(entry.get("excludes", "").split()),
+            scope=AnswerScope(entry.get("scope", AnswerScope.GLOBAL)),
+            user_only=not entry.get("draftable", False),
+            default_answer_type=AnswerType(entry.get("default_answer_type", AnswerType.VALUE)),
+            ignores_answer_type=entry.get("ignores_answer_type", False),
+            ignores_remarks=entry.get("ignores_remarks", False),
+        )
+        for name, entry in _read_data_file("topics").items()
+    ]
+
+
+@cache
+def _read_data_file(name: str) -> dict[str, Any]:
+    return tomllib.loads((DATA_DIRECTORY / f"{name}.toml").read_text(encoding="utf-8"))
+
+
+def _list_entries(section: str, codes: Sequence[str] = LANGUAGE_CODES) -> list[tuple[str, str]]:
+    """Return (name, phrase) for each comma-separated phrase in `section`."""
+    return [
+        (name, phrase)
+        for code in codes
+        for name, phrases in _read_data_file(code)[section].items()
+        for phrase in phrases.split(",")
+    ]
+
+
+@cache
+def _load_group_matcher(section: str) -> PhraseMatcher[set[str]]:
+    groups_by_phrase: defaultdict[str, set[str]] = defaultdict(set)
+    for group, phrase in _list_entries(section):
+        groups_by_phrase[" ".join(split_words(phrase))].add(group)
+    return PhraseMatcher(groups_by_phrase, str.split)
+
+
+@cache
+def _load_languages() -> list[Language]:
+    return [
+        Language(
+            stop_words=frozenset(split_words(_read_data_file(code)["stop_words"])),
+            openers=PhraseMatcher(
+                {phrase: AnswerType(name) for name, phrase in _list_entries("openers", [code])},
+                split_words,
+            ),
+        )
+        for code in LANGUAGE_CODES
+    ]
