@@ -63,6 +63,6 @@ export const FLOW_FORMS: Record<string, FormDefinition> = {
     ...BASIC_FORM,
     introduction:
       'Thank you for applying! Once we have received your application, we will be in touch.',
-    submitFault: 'noContent',
+    submitFault: 'introductionOnly',
   },
 };

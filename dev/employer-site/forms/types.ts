@@ -56,7 +56,7 @@ export interface FormDefinition {
   /** A check between the submit press and the application being recorded. */
   verification?: 'captcha' | 'emailedCode';
   /** The response to a submission, which is recorded nevertheless. */
-  submitFault?: 'serverError' | 'noConfirmation' | 'noContent';
+  submitFault?: 'serverError' | 'noConfirmation' | 'introductionOnly';
   /** The base name of a file in client/scripts that the page loads. */
   script?: string;
 }

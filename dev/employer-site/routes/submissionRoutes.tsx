@@ -50,8 +50,8 @@ function sendSubmitResponse(response: PageResponse): void {
     case 'noConfirmation':
       sendPage(response, <CareersHomePage />);
       break;
-    case 'noContent':
-      response.sendStatus(204);
+    case 'introductionOnly':
+      sendPage(response, <p>{form.introduction}</p>);
       break;
     default:
       response.redirect(303, posting.buildUrl('/thanks'));

@@ -4,9 +4,7 @@ from collections.abc import Callable, Mapping
 from dataclasses import dataclass
 from enum import StrEnum
 
-from rolelane.autofill.fields import FormField
-
-FieldValue = str | list[str]
+from rolelane.autofill.fields import FieldValue, FormField
 
 
 @dataclass(frozen=True)

@@ -1,0 +1,28 @@
+"""Runs the browser's coroutines from the caller's thread, within one overall deadline."""
+
+import asyncio
+import time
+from collections.abc import Coroutine
+from typing import Any, TypeVar
+
+from rolelane.browser.forms import FormOutcome, FormStoppedError
+
+Result = TypeVar("Result")
+
+
+class DeadlineRunner:
+    """The timeout is enforced outside Chromium, so it holds while a page's JavaScript spins."""
+
+    def __init__(self, loop: asyncio.AbstractEventLoop, timeout_seconds: float) -> None:
+        self._loop = loop
+        self.reset_deadline(timeout_seconds)
+
+    def reset_deadline(self, timeout_seconds: float) -> None:
+        self._deadline = time.monotonic() + timeout_seconds
+
+    def run(self, coroutine: Coroutine[Any, Any, Result]) -> Result:
+        limited_coroutine = asyncio.wait_for(coroutine, self._deadline - time.monotonic())
+        try:
+            return asyncio.run_coroutine_threadsafe(limited_coroutine, self._loop).result()
+        except TimeoutError as error:
+            raise FormStoppedError(FormOutcome.TIMEOUT) from error
