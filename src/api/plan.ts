@@ -1,0 +1,7 @@
+import { generatedApi } from './generated';
+
+export const planApi = generatedApi.enhanceEndpoints({
+  endpoints: { getPlan: { providesTags: ['Plan'] } },
+});
+
+export const { useGetPlanQuery } = planApi;

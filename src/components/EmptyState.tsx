@@ -1,0 +1,59 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '../api/errors';
+import { Illustration, type IllustrationName } from '../assets/Illustration';
+import { useIsOffline } from '../hooks/connection';
+import { spacing } from '../theme';
+import { Button, type ButtonProps } from './Button';
+import { Column } from './Layout';
+import { Text } from './Text';
+
+interface Props {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  action?: ButtonProps;
+}
+
+export function EmptyState({ illustration, title, message, action }: Props) {
+  return (
+    <Column gap="sm" align="center" justify="center" style={styles.container}>
+      <Illustration name={illustration} />
+      <Text role="heading" variant="heading" align="center">
+        {title}
+      </Text>
+      {!!message && (
+        <Text color="secondaryText" align="center">
+          {message}
+        </Text>
+      )}
+      {action && <Button {...action} style={styles.action} />}
+    </Column>
+  );
+}
+
+export function ErrorState({
+  error,
+  onRetry,
+}: {
+  error: unknown;
+  onRetry: () => void;
+}) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  return (
+    <EmptyState
+      illustration="error"
+      title={t(
+        isOffline ? 'common.errors.offlineTitle' : 'common.errors.title',
+      )}
+      message={isOffline ? t('common.errors.offline') : getErrorMessage(error)}
+      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, padding: spacing.lg },
+  action: { minWidth: 140, marginTop: spacing.sm },
+});

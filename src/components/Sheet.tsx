@@ -1,0 +1,250 @@
+import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
+import { useIsFocused } from '@react-navigation/native';
+import {
+  useEffect,
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../context/ThemeContext';
+import { radius, spacing } from '../theme';
+import { IconButton } from './Button';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+const ANIMATION = { duration: 220 };
+const HANDLE_HEIGHT = 24;
+const SIDE_PADDING = 20;
+
+type Props = PropsWithChildren<{
+  visible: boolean;
+  /** Called for the close button, the backdrop, a swipe down and Android's back button. */
+  onClose: () => void;
+  title?: string;
+  /** Names a sheet that has no `title`. */
+  accessibilityLabel?: string;
+  /** Stays above the scrolling content. */
+  header?: ReactNode;
+  /** Stays below the scrolling content. */
+  footer?: ReactNode;
+  fullHeight?: boolean;
+  /** Must be false while `onClose` may leave the sheet visible. */
+  swipeToClose?: boolean;
+}>;
+
+function SheetHandle() {
+  const styles = useStyles();
+  return (
+    <View style={styles.handle}>
+      <View style={styles.handleIndicator} />
+    </View>
+  );
+}
+
+function SheetContent({
+  title,
+  onClose,
+  header,
+  footer,
+  fullHeight,
+  maxHeight,
+  children,
+}: Props & { maxHeight: number }) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        { maxHeight, paddingBottom: insets.bottom },
+        fullHeight && { height: maxHeight },
+      ]}
+    >
+      {!!title && (
+        <Row style={styles.title}>
+          <Text role="heading" variant="heading" flex>
+            {title}
+          </Text>
+          <IconButton
+            icon="close"
+            size={22}
+            color="secondaryText"
+            accessibilityLabel={t('common.close')}
+            onPress={onClose}
+          />
+        </Row>
+      )}
+      {!!header && <View style={styles.header}>{header}</View>}
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {!!footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+function SheetOverlay(props: Props) {
+  const { visible, onClose, swipeToClose = true } = props;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const [containerHeight, setContainerHeight] = useState(0);
+  const animatedIndex = useSharedValue(-1);
+  const backdropStyle = useAnimatedStyle(() => ({
+    opacity: animatedIndex.get() + 1,
+  }));
+
+  // The owner may clear the sheet's data when it closes; the exit animation shows the last content.
+  const lastVisibleProps = useRef(props);
+  if (visible) {
+    lastVisibleProps.current = props;
+  }
+
+  useEffect(() => {
+    if (visible) {
+      sheetRef.current?.expand();
+    } else {
+      sheetRef.current?.close();
+    }
+  }, [visible]);
+
+  const maxHeight = Math.max(
+    containerHeight - insets.top - HANDLE_HEIGHT - spacing.sm,
+    0,
+  );
+  return (
+    <GestureHandlerRootView style={[styles.flex, !visible && styles.closing]}>
+      <Animated.View
+        style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]}
+        onLayout={event => setContainerHeight(event.nativeEvent.layout.height)}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.flex}
+        />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={ANIMATION}
+        enablePanDownToClose={swipeToClose}
+        enableContentPanningGesture={false}
+        handleComponent={SheetHandle}
+        backgroundComponent={null}
+        style={styles.sheet}
+        onClose={visible ? onClose : undefined}
+      >
+        <BottomSheetView>
+          <SheetContent {...lastVisibleProps.current} maxHeight={maxHeight} />
+        </BottomSheetView>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}
+
+/** iOS presents one modal per parent, so a sheet that opens over another must be its child. */
+export function Sheet(props: Props) {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const { visible, onClose, title, accessibilityLabel = title } = props;
+  const [isMounted, setIsMounted] = useState(visible);
+
+  useEffect(() => {
+    if (visible) {
+      setIsMounted(true);
+      return;
+    }
+    const timer = setTimeout(() => setIsMounted(false), ANIMATION.duration);
+    return () => clearTimeout(timer);
+  }, [visible]);
+
+  // A modal would cover a screen that opens above its owner, such as the Paywall.
+  if (!isFocused || !(visible || isMounted)) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={accessibilityLabel}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        aria-hidden={!visible}
+        onAccessibilityEscape={onClose}
+        style={styles.flex}
+      >
+        <SheetOverlay {...props} />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  flex: { flex: 1 },
+  closing: { pointerEvents: 'none' },
+  backdrop: { backgroundColor: colors.backdrop },
+  sheet: {
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  handle: {
+    height: HANDLE_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  handleIndicator: {
+    width: 36,
+    height: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.border,
+  },
+  title: {
+    paddingLeft: SIDE_PADDING,
+    paddingRight: spacing.sm,
+    paddingBottom: spacing.xs,
+  },
+  header: {
+    gap: spacing.sm,
+    paddingHorizontal: SIDE_PADDING,
+    paddingBottom: spacing.md,
+  },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: SIDE_PADDING,
+    paddingBottom: spacing.md,
+  },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: SIDE_PADDING,
+    paddingVertical: spacing.sm,
+  },
+}));

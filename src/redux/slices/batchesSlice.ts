@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const batchesSlice = createSlice({
+  name: 'batches',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const onboardingSlice = createSlice({
+  name: 'onboarding',
+  initialState: {},
+  reducers: {},
+});

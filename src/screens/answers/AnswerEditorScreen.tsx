@@ -1,0 +1,5 @@
+import { Screen, StackHeader } from '../../components';
+
+export function AnswerEditorScreen() {
+  return <Screen header={<StackHeader title="AnswerEditor" />} />;
+}

@@ -1,0 +1,5 @@
+import { Screen, TabHeader } from '../../components';
+
+export function ApplyForMeScreen() {
+  return <Screen header={<TabHeader title="ApplyForMe" />} />;
+}

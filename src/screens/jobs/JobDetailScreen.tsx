@@ -1,0 +1,5 @@
+import { Screen, StackHeader } from '../../components';
+
+export function JobDetailScreen() {
+  return <Screen header={<StackHeader title="JobDetail" />} />;
+}

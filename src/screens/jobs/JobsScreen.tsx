@@ -1,0 +1,5 @@
+import { Screen, TabHeader } from '../../components';
+
+export function JobsScreen() {
+  return <Screen header={<TabHeader title="Jobs" />} />;
+}

@@ -1,0 +1,5 @@
+import { Screen, StackHeader } from '../../components';
+
+export function ApplicationScreen() {
+  return <Screen header={<StackHeader title="Application" />} />;
+}

@@ -1,0 +1,5 @@
+import { Screen, StackHeader } from '../../components';
+
+export function OpenQuestionsScreen() {
+  return <Screen header={<StackHeader title="OpenQuestions" />} />;
+}

@@ -1,0 +1,5 @@
+import { Screen, TabHeader } from '../../components';
+
+export function QueueScreen() {
+  return <Screen header={<TabHeader title="Queue" />} />;
+}

@@ -1,0 +1,3 @@
+export function useQueueBadgeCount(): number {
+  return 0;
+}
