@@ -1,0 +1,120 @@
+"""Divides the lines of a resume into sections."""
+
+from collections import Counter
+from dataclasses import dataclass, field, replace
+
+from rolelane.ai.resume_parser.document import Line, Style
+from rolelane.ai.resume_parser.headings import (
+    MAX_HEADING_LENGTH,
+    SectionKind,
+    infer_heading_kind,
+    match_heading,
+)
+from rolelane.ai.resume_parser.lexicon import has_legal_form, has_role_word, has_school_word
+
+ENTRY_KINDS = (SectionKind.WORK, SectionKind.EDUCATION)
+MAX_HEADING_WORD_COUNT = 5
+
+
+@dataclass
+class Section:
+    kind: SectionKind
+    heading: Line | None = None
+    lines: list[Line] = field(default_factory=list)
+
+
+@dataclass(frozen=True)
+class Format:
+    style: Style
+    is_uppercase: bool
+
+
+def split_sections(lines: list[Line]) -> list[Section]:
+    classifier = HeadingClassifier(lines)
+    sections = [Section(SectionKind.UNTITLED)]
+    for line in lines:
+        if line.starts_column:
+            sections.append(Section(SectionKind.UNTITLED))
+        line = _split_inline_heading(line, sections[-1])
+        if kind := classifier.classify_line(line, sections[-1]):
+            sections.append(Section(kind, heading=line))
+            if line.cells[1:]:
+                sections[-1].lines.append(Line(line.cells[1:]))
+        else:
+            sections[-1].lines.append(line)
+    return sections
+
+
+def get_lines(sections: list[Section], *kinds: SectionKind) -> list[Line]:
+    return [line for section in sections if section.kind in kinds for line in section.lines]
+
+
+class HeadingClassifier:
+    """Learns from the work and education headings how a resume formats its headings."""
+
+    def __init__(self, lines: list[Line]) -> None:
+        self._heading_formats: set[Format] = set()
+        content_formats: set[Format] = set()
+        for index, line in enumerate(lines):
+            if not line.is_bullet and match_heading(line.cells[0]) in ENTRY_KINDS:
+                self._heading_formats.add(_get_format(line))
+                first_lines = lines[index + 1 : index + 3]
+                content_formats |= {
+                    _get_format(item) for item in first_lines if not match_heading(item.cells[0])
+                }
+        body_formats = dict(Counter(map(_get_format, lines)).most_common(1))
+        self._exclusive_formats = self._heading_formats - content_formats - body_formats.keys()
+
+    def classify_line(self, line: Line, section: Section) -> SectionKind | None:
+        """Return the kind of the section that `line` starts, or None if it continues `section`."""
+        if line.is_bullet:
+            return None
+        text, line_format = line.cells[0], _get_format(line)
+        if kind := match_heading(text):
+            is_heading = line_format in self._heading_formats or not _is_subordinate(line, section)
+            is_label = len(line.cells) > 1 and _is_subordinate(line, section)
+            return kind if is_heading and not is_label else None
+        if not _has_heading_shape(line):
+            return None
+        if line_format in self._exclusive_formats:
+            # Above the first heading, such a line is the applicant's name or headline.
+            default_kind = SectionKind.UNRECOGNIZED if section.heading else None
+            return infer_heading_kind(text) or default_kind
+        if line_format in self._heading_formats and line_format.is_uppercase:
+            return infer_heading_kind(text)
+        return None
+
+
+def _get_format(line: Line) -> Format:
+    return Format(line.style, line.cells[0].isupper())
+
+
+def _has_heading_shape(line: Line) -> bool:
+    text = line.text
+    is_short = len(text) <= MAX_HEADING_LENGTH and len(text.split()) <= MAX_HEADING_WORD_COUNT
+    is_entry_header = has_role_word(text) or has_school_word(text) or has_legal_form(text)
+    has_data = any(character.isdigit() or character in "@|" for character in text)
+    return is_short and not is_entry_header and not has_data
+
+
+def _is_subordinate(line: Line, section: Section) -> bool:
+    """Return whether `line` is less prominent than the heading, as "Achievements" in a job is."""
+
+    def get_prominence(item: Line) -> tuple[float, bool, bool]:
+        return item.style.size, item.cells[0].isupper(), item.style.bold
+
+    if section.heading is None:
+        return False
+    if line.cells[0].endswith(":") and not section.heading.cells[0].endswith(":"):
+        return get_prominence(line) <= get_prominence(section.heading)
+    return get_prominence(line) < get_prominence(section.heading)
+
+
+def _split_inline_heading(line: Line, section: Section) -> Line:
+    """Give the heading of "SKILLS: Welding, Rigging" a cell of its own."""
+    label, _, content = line.cells[0].partition(": ")
+    if not content or match_heading(label) not in (SectionKind.SKILLS, *ENTRY_KINDS):
+        return line
+    split_line = replace(line, cells=(label, content, *line.cells[1:]))
+    is_entry_label = section.kind in ENTRY_KINDS and not label.isupper()
+    return line if is_entry_label or _is_subordinate(split_line, section) else split_line
