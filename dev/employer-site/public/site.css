@@ -184,6 +184,7 @@ legend {
   margin: 0;
 }
 .entry {
+  display: flow-root;
   margin-bottom: 12px;
   padding: 16px 16px 0;
   border-radius: 6px;
@@ -252,10 +253,10 @@ iframe {
   border: 0;
 }
 .embedded-form {
-  width: calc(100% + 40px);
-  max-width: none;
-  height: 860px;
-  margin: 16px -20px 0;
+  width: 100%;
+  height: 920px;
+  border: 1px solid var(--border);
+  border-radius: 6px;
 }
 .captcha-widget {
   display: flex;

@@ -6,7 +6,7 @@ import json
 from collections.abc import Mapping
 from contextlib import suppress
 from http import HTTPStatus
-from typing import Any
+from typing import Any, cast
 from urllib.parse import urlsplit
 
 import structlog
@@ -58,12 +58,14 @@ class FormPage:
 
     async def wait_for_stable_page(self) -> PageSnapshot:
         while True:
-            if self.http_status >= HTTPStatus.INTERNAL_SERVER_ERROR or self._shows_network_error():
-                raise FormStoppedError(await self._classify_failure(is_load_failure=True))
+            await self._check_document_loaded()
             is_error_page = self.http_status >= HTTPStatus.BAD_REQUEST
             timeout_ms = ERROR_PAGE_TIMEOUT_MS if is_error_page else STABLE_PAGE_TIMEOUT_MS
             with suppress(PageNavigatedError):
-                return await self._read_snapshot("waitForStablePage", {"timeoutMs": timeout_ms})
+                snapshot = await self._read_snapshot("waitForStablePage", {"timeoutMs": timeout_ms})
+                # The call may have waited for a navigation and run in the next document.
+                await self._check_document_loaded()
+                return snapshot
 
     async def dismiss_cookie_dialog(self) -> bool:
         return await self._press_button("dismissCookieDialog")
@@ -155,9 +157,8 @@ class FormPage:
         self._monitor = PageMonitor(page)
 
     async def _read_snapshot(self, *call: object) -> PageSnapshot:
-        snapshot: PageSnapshot
         (snapshot,) = await self._call_script([call], fill_script.SNAPSHOT_RESULTS)
-        return snapshot
+        return cast(PageSnapshot, snapshot)
 
     async def _press_and_wait(self, method: str) -> PageSnapshot:
         await self._press_button(method)
@@ -165,7 +166,7 @@ class FormPage:
 
     async def _press_button(self, method: str) -> bool:
         try:
-            return await self._call_script([(method,)]) != [False]
+            return bool(await self._call_script([(method,)]) != [False])
         except PageNavigatedError:
             return True
 
@@ -183,6 +184,10 @@ class FormPage:
             logger.warning("fill_script_call_failed", method=calls[0][0], exc_info=error)
             outcome = await self._classify_failure(is_load_failure=self._shows_network_error())
             raise FormStoppedError(outcome) from error
+
+    async def _check_document_loaded(self) -> None:
+        if self.http_status >= HTTPStatus.INTERNAL_SERVER_ERROR or self._shows_network_error():
+            raise FormStoppedError(await self._classify_failure(is_load_failure=True))
 
     def _shows_network_error(self) -> bool:
         return self._page.url.startswith("chrome-error:")
