@@ -1,15 +1,35 @@
 """The AI operations that the rest of the server calls."""
 
+from rolelane.ai.applicant import Applicant
+from rolelane.ai.drafting.drafter import draft_answer
+from rolelane.ai.drafting.model_writer import ModelWriter
 from rolelane.ai.drafting.request import Draft, DraftRequest, DraftSources, NoDraftReason
+from rolelane.ai.resume_parser.parser import parse_resume
 from rolelane.config import Settings
 
 
 class AiService:
     """Takes and returns plain data."""
 
+    def __init__(self, model_writer: ModelWriter | None = None) -> None:
+        self._model_writer = model_writer
+
+    def parse_resume(self, content: bytes, mime_type: str) -> Applicant:
+        return parse_resume(content, mime_type)
+
     def draft_answer(self, request: DraftRequest, sources: DraftSources) -> Draft | NoDraftReason:
-        return NoDraftReason.UNRECOGNIZED
+        return draft_answer(request, sources, self._model_writer)
 
 
 def create_ai_service(settings: Settings) -> AiService:
-    return AiService()
+    if settings.model_server_url is None:
+        return AiService()
+    api_key = settings.model_server_api_key
+    return AiService(
+        ModelWriter(
+            base_url=str(settings.model_server_url),
+            model=settings.model_server_model,
+            api_key=api_key.get_secret_value() if api_key else None,
+            timeout_seconds=settings.model_server_timeout_seconds,
+        )
+    )

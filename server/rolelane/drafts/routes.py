@@ -10,6 +10,7 @@ from rolelane.collaborators import get_collaborators
 from rolelane.drafts.reasons import REASON_MESSAGES
 from rolelane.drafts.schemas import DraftInputSchema, DraftSchema
 from rolelane.drafts.service import load_draft_sources
+from rolelane.jobs.service import load_job
 
 blueprint = Blueprint("drafts", __name__)
 
@@ -21,7 +22,7 @@ def create_draft(job_id: uuid.UUID | None, **properties: Any) -> dict[str, objec
     """Draft an answer from the resume. `draft` is null, with a `reason`, if there is none."""
     user = get_current_user()
     require_ai_access(user)
-    job = None
+    job = load_job(user.id, job_id) if job_id else None
     sources = load_draft_sources(user.id, job)
     result = get_collaborators().ai_service.draft_answer(DraftRequest(**properties), sources)
     if isinstance(result, Draft):

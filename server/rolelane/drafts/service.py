@@ -2,25 +2,38 @@ import uuid
 from collections.abc import Iterable
 
 from rolelane.ai.drafting.request import Draft, DraftRequest, DraftSources
+from rolelane.answers.models import AnswerSource
+from rolelane.answers.service import list_answers_in_scope
 from rolelane.auth.models import User
 from rolelane.autofill.fields import ControlType, FieldKind, FormField
 from rolelane.billing.entitlements import has_ai_access
 from rolelane.collaborators import get_collaborators
 from rolelane.database import db, get_current_time
+from rolelane.jobs.models import Job
+from rolelane.jobs.service import build_job_context
 from rolelane.profiles.service import load_applicant
 
 COVER_LETTER_QUESTION = "Cover letter"
 TEXT_CONTROLS = {ControlType.TEXT, ControlType.TEXTAREA}
 
 
-def load_draft_sources(user_id: uuid.UUID, job: object) -> DraftSources:
-    return DraftSources(load_applicant(user_id), get_current_time().date())
+def load_draft_sources(user_id: uuid.UUID, job: Job | None) -> DraftSources:
+    # A saved AI draft is no evidence: a draft would then support itself.
+    saved_answers = tuple(
+        SavedAnswer(answer.question_text, answer.answer)
+        for answer in list_answers_in_scope(user_id, job)
+        if answer.source is AnswerSource.USER
+    )
+    job_context = build_job_context(job) if job else None
+    return DraftSources(
+        load_applicant(user_id), get_current_time().date(), job_context, saved_answers
+    )
 
 
 def draft_fields(
     user_id: uuid.UUID,
     fields: Iterable[FormField],
-    job: object,
+    job: Job | None,
     existing_drafts: Iterable[str] = (),
 ) -> dict[str, Draft]:
     """Return drafts by field ID. `existing_drafts` are the texts already drafted for this form."""

@@ -2,10 +2,14 @@
 
 import pytest
 
+from rolelane.ai.applicant import Applicant
 from rolelane.ai.drafting.request import Draft
 from rolelane.ai.service import AiService
 
 FIXED_DRAFT = Draft("I redesigned mobile checkout.", ("Redesigned mobile checkout",))
+FIXED_APPLICANT = Applicant(
+    first_name="Maya", last_name="Okafor", skills=("Figma",), resume_text="Maya Okafor\nFigma"
+)
 
 
 class FakeAiService(AiService):
@@ -15,6 +19,9 @@ class FakeAiService(AiService):
         super().__init__()
         self.draft_result = FIXED_DRAFT
         self.draft_calls = []
+
+    def parse_resume(self, content, mime_type):
+        return FIXED_APPLICANT
 
     def draft_answer(self, request, sources):
         self.draft_calls.append((request, sources))

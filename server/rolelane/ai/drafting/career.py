@@ -1,0 +1,170 @@
+"""Everything that a draft may say about an applicant."""
+
+import re
+from collections.abc import Iterator
+from dataclasses import dataclass
+from datetime import date
+from functools import cached_property
+from itertools import islice
+
+from rolelane.ai.applicant import Applicant, WorkEntry
+from rolelane.ai.drafting.grammar.articles import is_activity_noun
+from rolelane.ai.drafting.grammar.clauses import Clause, convert_line, remove_bullet
+from rolelane.ai.drafting.grammar.sentences import is_english, split_sentences
+from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
+from rolelane.ai.drafting.resume_sections import lower_opening_word, read_section
+from rolelane.ai.drafting.subjects import build_text_keys, build_title_keys
+from rolelane.ai.drafting.word_lists import get_words
+from rolelane.ai.resume_parser.headings import SectionKind
+from rolelane.ai.text import tokenize_text
+from rolelane.ai.vocabulary import find_skills
+
+QUANTITY_PATTERN = re.compile(r"(?<![\w.-])(?!(19|20)\d\d\b)\d")
+MEASURE_PATTERN = re.compile(r"\d ?(%|percent|x\b)|[$€£]\d|from \S*\d.* to \S*\d")
+MAX_ACHIEVEMENT_COUNT = 80
+
+
+@dataclass(frozen=True)
+class Achievement:
+    """One sentence of the resume. `role` is None for a project."""
+
+    line: str
+    clause: Clause
+    role: WorkEntry | None
+
+    @cached_property
+    def keys(self) -> frozenset[str]:
+        return build_text_keys(self.line)
+
+    @cached_property
+    def keys_with_title(self) -> frozenset[str]:
+        return self.keys | build_title_keys(self.role.title) if self.role else self.keys
+
+    @cached_property
+    def skills(self) -> list[str]:
+        return find_skills(self.line)
+
+    @cached_property
+    def has_quantity(self) -> bool:
+        has_number_word = not get_words("quantity_words").isdisjoint(tokenize_text(self.line))
+        return has_number_word or bool(QUANTITY_PATTERN.search(self.line))
+
+    @cached_property
+    def has_measured_result(self) -> bool:
+        verbs = filter(None, map(find_verb, self.line.split()))
+        has_result_verb = any(verb.base in get_words("result_verbs") for verb in verbs)
+        return bool(MEASURE_PATTERN.search(self.line)) or (has_result_verb and self.has_quantity)
+
+    def has_verb_in(self, *list_names: str) -> bool:
+        return self.clause.verb.replace("-", "") in get_words(*list_names)
+
+
+@dataclass(frozen=True)
+class Career:
+    applicant: Applicant
+    today: date
+
+    @cached_property
+    def roles(self) -> list[WorkEntry]:
+        """The latest role is first."""
+        roles = [role for role in self.applicant.work_items if role.title or role.company]
+        return sorted(
+            roles, key=lambda role: (role.current, role.end or role.start or ""), reverse=True
+        )
+
+    @cached_property
+    def achievements(self) -> list[Achievement]:
+        achievements = (item for role in self.roles for item in _read_role(role))
+        return list(islice(achievements, MAX_ACHIEVEMENT_COUNT))
+
+    @cached_property
+    def projects(self) -> list[Achievement]:
+        lines = read_section(self.applicant.resume_text, SectionKind.PROJECTS)[
+            :MAX_ACHIEVEMENT_COUNT
+        ]
+        return list(filter(None, map(_read_project_line, list_sentences("\n".join(lines)))))
+
+    @cached_property
+    def summary_sentences(self) -> list[str]:
+        return list_sentences(
+            "\n".join(read_section(self.applicant.resume_text, SectionKind.SUMMARY))
+        )
+
+    @cached_property
+    def skill_names(self) -> dict[str, str]:
+        """The wording of each listed or demonstrated skill, by its name in the vocabulary."""
+        names: dict[str, str] = {}
+        for listed_skill in filter(_is_usable_skill, self.applicant.skills):
+            name = next(iter(find_skills(listed_skill)), listed_skill)
+            names.setdefault(name, _format_skill(listed_skill, name))
+        for achievement in self.achievements:
+            for name in filter(_is_usable_skill, achievement.skills):
+                names.setdefault(name, name)
+        return names
+
+    @cached_property
+    def listed_skill_keys(self) -> frozenset[str]:
+        """The keys of whole listed skills: "Product Marketing" does not list "product"."""
+        return frozenset(
+            key
+            for skill in self.applicant.skills
+            for key in build_text_keys(skill)
+            if not is_single_word_key(key) or len(tokenize_text(skill)) == 1
+        )
+
+    @cached_property
+    def is_in_english(self) -> bool:
+        text = " ".join(f"{role.title} {role.summary}" for role in self.roles)
+        return bool(self.achievements) or is_english(text)
+
+
+def list_sentences(text: str) -> list[str]:
+    lines = map(remove_bullet, text.splitlines())
+    return [sentence for line in lines for sentence in split_sentences(line)]
+
+
+def _read_role(role: WorkEntry) -> Iterator[Achievement]:
+    for line in role.summary.splitlines():
+        follows_past_tense = False
+        for sentence in list_sentences(line):
+            first_word = sentence.split()[0]
+            # In "Built a portal. Serves 40 clinics.", the portal does the serving.
+            if follows_past_tense and has_form(first_word, VerbForm.THIRD_PERSON):
+                continue
+            follows_past_tense = has_form(first_word, VerbForm.PAST)
+            if clause := convert_line(sentence, is_current=role.current):
+                yield Achievement(sentence, clause, role)
+
+
+def _read_project_line(line: str) -> Achievement | None:
+    """Read "Built a tool that…" and "Tool that…". Present tense describes the project itself."""
+    text = line
+    if not has_form(line.split()[0], VerbForm.PAST):
+        description = line.partition(";")[0]
+        if " that " not in description and " for " not in description:
+            return None
+        text = f"Developed {lower_opening_word(description)}"
+    clause = convert_line(text, is_current=False)
+    if clause is None or (text != line and clause.predicate.split()[1] not in {"a", "an"}):
+        return None
+    return Achievement(line, clause, None)
+
+
+def _is_usable_skill(skill: str) -> bool:
+    tokens = tokenize_text(skill)
+    return (
+        0 < len(tokens) <= 4
+        and get_words("soft_skills").isdisjoint(tokens[-1:] + tokens[:1])
+        and is_english(skill)
+    )
+
+
+def _format_skill(listed_skill: str, vocabulary_name: str) -> str:
+    """Lower the case of "Vendor Management", but not of "SAP Ariba"."""
+    words = listed_skill.split()
+    is_common_phrase = vocabulary_name[0].islower() or (
+        not find_skills(listed_skill) and is_activity_noun(words[-1].lower())
+    )
+    if is_common_phrase or listed_skill.lower() in get_words("common_skill_words"):
+        return " ".join(word.lower() if word[1:].islower() else word for word in words)
+    return listed_skill

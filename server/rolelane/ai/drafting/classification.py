@@ -1,0 +1,107 @@
+"""Decides what a question asks, before any evidence is read."""
+
+import re
+from dataclasses import dataclass
+
+from rolelane.ai.applicant import JobContext
+from rolelane.ai.drafting.grammar.sentences import is_english, replace_number_words, split_sentences
+from rolelane.ai.drafting.request import NoDraftReason
+from rolelane.ai.drafting.themes import Theme, load_pattern, load_theme_rules
+from rolelane.ai.drafting.word_lists import get_words, load_drafting_data
+from rolelane.ai.questions import classify_question
+from rolelane.ai.text import normalize_text, remove_accents, tokenize_text
+from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
+
+NAME_TOKEN = "<name>"
+NAME_PATTERN = re.compile(
+    r"\b(at|for|with|join|joining|about|[Ww]hy|to|in|of|help) (?P<name>[A-Z][\w&-]*( [A-Z][\w&-]*)*)"
+)
+ELABORATION_PATTERN = re.compile(r"\b(describe|explain|example|tell|share|elaborate|detail)")
+
+
+@dataclass(frozen=True)
+class Intent:
+    """`sentence` is the one that decided `theme`. `text` is the whole question, in lower case."""
+
+    theme: Theme
+    sentence: str
+    text: str
+    all_themes: frozenset[Theme]
+    names_other_company: bool
+
+    @property
+    def asks_for_details(self) -> bool:
+        return bool(ELABORATION_PATTERN.search(self.text))
+
+
+def classify_intent(question_text: str, company: str = "") -> Intent | NoDraftReason:
+    text = normalize_text(question_text)
+    if load_pattern("ai_forbidden").search(text) or load_pattern("own_words").search(text):
+        return NoDraftReason.AI_FORBIDDEN
+    question = classify_question(question_text, company or None)
+    if question.user_only and question.topic:
+        return _get_topic_reason(question.topic)
+    if not is_english(question_text):
+        return NoDraftReason.UNSUPPORTED_LANGUAGE
+    if load_pattern("follow_up").match(text):
+        return NoDraftReason.UNRECOGNIZED
+    return _match_theme(question_text, company) or NoDraftReason.UNRECOGNIZED
+
+
+def posting_forbids_ai(job: JobContext) -> bool:
+    return any(
+        load_pattern("application_text").search(sentence)
+        and load_pattern("ai_forbidden").search(sentence)
+        and not load_pattern("employer_ai_use").search(sentence)
+        for sentence in map(normalize_text, split_sentences(job.description))
+    )
+
+
+def _get_topic_reason(topic: str) -> NoDraftReason:
+    for reason, topics in load_drafting_data("themes")["topics_by_reason"].items():
+        if topic in topics.split():
+            return NoDraftReason(reason)
+    return NoDraftReason.PERSONAL_FACT
+
+
+def _match_theme(question_text: str, company: str) -> Intent | None:
+    text_without_company = _mask_company(remove_accents(question_text), company)
+    masked_text = NAME_PATTERN.sub(_mask_name, text_without_company)
+    sentences = split_sentences(text_without_company)
+    masked_sentences = [
+        _normalize_sentence(NAME_PATTERN.sub(_mask_name, text)) for text in sentences
+    ]
+    matches = [
+        (rule.theme, sentence)
+        for rule in load_theme_rules()
+        for sentence, masked_sentence in zip(sentences, masked_sentences, strict=True)
+        if rule.matches_sentence(masked_sentence)
+    ]
+    if not matches:
+        return None
+    theme, sentence = matches[0]
+    return Intent(
+        theme=theme,
+        sentence=_normalize_sentence(sentence),
+        text=normalize_text(question_text),
+        all_themes=frozenset(theme for theme, _ in matches),
+        names_other_company=NAME_TOKEN in masked_text and NAME_TOKEN not in text_without_company,
+    )
+
+
+def _normalize_sentence(sentence: str) -> str:
+    return replace_number_words(normalize_text(sentence))
+
+
+def _mask_company(text: str, company: str) -> str:
+    words = normalize_company(company).split()
+    pattern = r"\W{1,3}".join(map(re.escape, words))
+    return re.sub(rf"\b{pattern}\b", NAME_TOKEN, text, flags=re.IGNORECASE) if words else text
+
+
+def _mask_name(match: re.Match[str]) -> str:
+    name = match["name"]
+    is_common_word = tokenize_text(name)[0] in get_words("function_words", "experience_words")
+    if is_common_word or find_skills(name) or find_roles(name):
+        return match[0]
+    return match[0].removesuffix(name) + NAME_TOKEN

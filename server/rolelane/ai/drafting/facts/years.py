@@ -1,0 +1,154 @@
+"""Answers about having experience and its length. None of them is ever "No" or "0"."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from rolelane.ai.applicant import WorkEntry
+from rolelane.ai.drafting.career import Career, list_sentences
+from rolelane.ai.drafting.facts.options import choose_duration_option, choose_yes_option
+from rolelane.ai.drafting.grammar.sentences import replace_number_words
+from rolelane.ai.drafting.names import cite_role
+from rolelane.ai.drafting.request import Draft, NoDraftReason
+from rolelane.ai.drafting.subjects import (
+    Subject,
+    build_text_keys,
+    build_title_keys,
+    is_single_word_key,
+    parse_subject,
+)
+from rolelane.ai.drafting.word_lists import get_words
+from rolelane.ai.experience import MONTHS_PER_YEAR, count_experience_months
+
+YEAR_COUNT_PATTERN = re.compile(
+    r"(?<![\d.])(\d\d?(?:\.\d)?)(?: ?(?:[-–]|to) ?\d+)? ?\+? (?:or more )?(?:years?|yrs)\b"
+)
+EXCLUSIVE_MINIMUM_PATTERN = re.compile(r"(more than|over) \d")
+# Without a subject of its own, such a question refers to one that is stated elsewhere.
+REFERENCE_PATTERN = re.compile(
+    r"\b(with|using|in(?! total| years)|this|these|it|as|industry|programming|building|developing)\b"
+)
+
+
+@dataclass(frozen=True)
+class Experience:
+    month_count: int
+    evidence: tuple[str, ...]
+
+
+def answer_years(career: Career, sentence: str, options: Sequence[str]) -> Draft | NoDraftReason:
+    experience = _measure_experience(career, sentence)
+    year_count = experience.month_count // MONTHS_PER_YEAR
+    if options and experience.month_count:
+        option = choose_duration_option(experience.month_count, options)
+        return Draft(option, experience.evidence) if option else NoDraftReason.NO_MATCHING_OPTION
+    if not year_count:
+        return NoDraftReason.NO_EVIDENCE
+    # A field that names the unit often accepts only a number.
+    text = str(year_count) if "years" in sentence else _format_count(year_count, "year")
+    return Draft(text, experience.evidence)
+
+
+def answer_minimum_years(
+    career: Career, sentence: str, options: Sequence[str]
+) -> Draft | NoDraftReason:
+    year_counts = [float(count) for count in YEAR_COUNT_PATTERN.findall(sentence)]
+    if len(year_counts) != 1:
+        return NoDraftReason.UNRECOGNIZED
+    minimum_months = year_counts[0] * MONTHS_PER_YEAR + bool(
+        EXCLUSIVE_MINIMUM_PATTERN.search(sentence)
+    )
+    experience = _measure_experience(career, YEAR_COUNT_PATTERN.sub("", sentence))
+    return _answer_yes(
+        experience.evidence if experience.month_count >= minimum_months else (), options
+    )
+
+
+def answer_has_experience(
+    career: Career, sentence: str, options: Sequence[str]
+) -> Draft | NoDraftReason:
+    subject = _parse_fact_subject(sentence)
+    if not subject.requirements:
+        return NoDraftReason.UNRECOGNIZED
+    evidence = [line for role in career.roles for line in _cite_role_lines(career, role, subject)]
+    if not evidence and subject.is_covered_by(career.listed_skill_keys):
+        skills = [
+            skill
+            for skill in career.applicant.skills
+            if subject.is_mentioned_by(build_text_keys(skill))
+        ]
+        evidence = [f"Skills: {', '.join(skills)}"]
+    return _answer_yes(evidence, options)
+
+
+def cite_duration(month_count: int) -> str:
+    years, months = divmod(month_count, MONTHS_PER_YEAR)
+    parts = [
+        _format_count(count, unit) for count, unit in ((years, "year"), (months, "month")) if count
+    ]
+    return f"{' and '.join(parts)}, counted from the dates of your jobs"
+
+
+def _format_count(count: int, unit: str) -> str:
+    return f"{count} {unit}" if count == 1 else f"{count} {unit}s"
+
+
+def _answer_yes(evidence: Sequence[str], options: Sequence[str]) -> Draft | NoDraftReason:
+    if not evidence:
+        return NoDraftReason.NO_EVIDENCE
+    option = choose_yes_option(options)
+    return Draft(option, tuple(evidence)) if option else NoDraftReason.NO_MATCHING_OPTION
+
+
+def _parse_fact_subject(sentence: str) -> Subject:
+    return parse_subject(sentence, get_words("function_words", "experience_words"))
+
+
+def _measure_experience(career: Career, sentence: str) -> Experience:
+    """Add up the roles that show the subject, unless the resume's summary states more."""
+    subject = _parse_fact_subject(sentence)
+    if not subject.requirements and REFERENCE_PATTERN.search(sentence):
+        return Experience(0, ())
+    citations = {
+        role: lines for role in career.roles if (lines := _cite_role_lines(career, role, subject))
+    }
+    month_count = count_experience_months(citations, career.today)
+    evidence = (
+        *(line for lines in citations.values() for line in lines),
+        cite_duration(month_count),
+    )
+    candidates = [Experience(month_count, evidence), *_list_stated_experience(career, subject)]
+    return max(candidates, key=lambda experience: experience.month_count)
+
+
+def _cite_role_lines(career: Career, role: WorkEntry, subject: Subject) -> list[str]:
+    """Return the evidence that `role` involved `subject`, or [] if there is none."""
+    title_keys = build_title_keys(role.title)
+    if subject.is_covered_by(title_keys):
+        return [cite_role(role)]
+    for line in list_sentences(role.summary):
+        # One ordinary word is too weak: "built marketing sites" is no experience in marketing.
+        keys = {
+            key
+            for key in build_text_keys(line)
+            if not is_single_word_key(key) or key in career.listed_skill_keys
+        }
+        if subject.is_covered_by(title_keys | keys):
+            return [cite_role(role), line]
+    return []
+
+
+def _list_stated_experience(career: Career, subject: Subject) -> list[Experience]:
+    """Read "6 years of backend work, including 3 years with LLMs" as two statements."""
+    statements = []
+    for sentence in career.summary_sentences:
+        _, *pieces = YEAR_COUNT_PATTERN.split(replace_number_words(sentence))
+        for year_count, description in zip(pieces[::2], pieces[1::2], strict=True):
+            keys = {
+                key
+                for key in build_text_keys(description.partition("including")[0])
+                if not is_single_word_key(key)
+            }
+            if subject.is_covered_by(keys):
+                statements.append(Experience(int(float(year_count) * MONTHS_PER_YEAR), (sentence,)))
+    return statements

@@ -1,0 +1,120 @@
+"""Rejects a draft that says more than its evidence. Both writers' drafts pass through it."""
+
+import re
+from enum import StrEnum, auto
+
+from rolelane.ai.applicant import Applicant
+from rolelane.ai.drafting.grammar.sentences import replace_number_words, split_sentences
+from rolelane.ai.drafting.grammar.verbs import find_verb
+from rolelane.ai.drafting.names import shorten_organization, shorten_title
+from rolelane.ai.drafting.posting import Posting
+from rolelane.ai.drafting.request import Draft
+from rolelane.ai.drafting.subjects import list_stems
+from rolelane.ai.drafting.word_lists import get_words, load_drafting_data
+from rolelane.ai.text import normalize_text, tokenize_text
+from rolelane.ai.vocabulary import find_skills
+
+NUMBER_PATTERN = re.compile(r"([$€£]?)(\d+(?:[.,]\d+)*)\+? ?(%|[kmbx]\b|year|month)?")
+ONE_PATTERN = re.compile(r"\bone\b(?! year)")
+NAME_PATTERN = re.compile(r"\b[^\W\d_]*[A-ZÀ-Þ]\w*")
+SALUTATION_PATTERN = re.compile(r"^Dear Hiring (Team|Manager),")
+
+
+class GroundingFault(StrEnum):
+    PLACEHOLDER = auto()
+    REFUSAL = auto()
+    NEGATIVE_CLAIM = auto()
+    FEELING = auto()
+    CREDENTIAL = auto()
+    LINK = auto()
+    NUMBER = auto()
+    SKILL = auto()
+    NAME = auto()
+    WRONG_EMPLOYER = auto()
+
+
+def find_grounding_fault(
+    draft: Draft, applicant: Applicant, posting: Posting
+) -> GroundingFault | None:
+    evidence = "\n".join(draft.evidence)
+    claims = _remove_job_references(draft.text, posting)
+    if fault := _find_forbidden_phrase(claims, evidence):
+        return fault
+    if not _find_numbers(claims) <= _find_numbers(evidence):
+        return GroundingFault.NUMBER
+    evidence_stems = set(list_stems(f"{evidence} {applicant.first_name} {applicant.last_name}"))
+    new_skills = set(find_skills(claims)) - set(find_skills(evidence))
+    if any(not evidence_stems.issuperset(list_stems(skill)) for skill in new_skills):
+        return GroundingFault.SKILL
+    if not evidence_stems.issuperset(list_stems(" ".join(_find_names(claims)))):
+        return GroundingFault.NAME
+    if any(
+        _credits_wrong_employer(sentence, applicant, posting)
+        for sentence in split_sentences(draft.text)
+        if sentence not in evidence
+    ):
+        return GroundingFault.WRONG_EMPLOYER
+    return None
+
+
+def _remove_job_references(text: str, posting: Posting) -> str:
+    """Remove the job's names and quotations of its posting, which claim nothing."""
+    job = posting.job
+    titles = filter(None, (job.title, shorten_title(job.title)))
+    references = [
+        *(f"chance to {duty}" for duty in (posting.duties if "chance to" in text else ())),
+        *([f"mission to {posting.mission}"] if "mission to" in text else []),
+        *(f"{title} {noun}" for title in titles for noun in ("role", "position")),
+        job.company,
+        shorten_organization(job.company),
+    ]
+    for reference in filter(None, references):
+        text = re.sub(rf"(?<!\w){re.escape(reference)}(?!\w)", "it", text)
+    return SALUTATION_PATTERN.sub("", text)
+
+
+def _find_forbidden_phrase(claims: str, evidence: str) -> GroundingFault | None:
+    claims, evidence = normalize_text(claims), normalize_text(evidence)
+    for fault, patterns in load_drafting_data("grounding").items():
+        if any(match[0] not in evidence for match in re.finditer("|".join(patterns), claims)):
+            return GroundingFault(fault)
+    return None
+
+
+def _find_numbers(text: str) -> set[str]:
+    """Return each quantity with its currency and unit, so that "18%" does not support "18 years"."""
+    text = replace_number_words(ONE_PATTERN.sub("", text.lower())).replace(" percent", "%")
+    numbers = {"".join(parts).replace(",", "") for parts in NUMBER_PATTERN.findall(text)}
+    return numbers | get_words("quantity_words").intersection(tokenize_text(text))
+
+
+def _find_names(text: str) -> list[str]:
+    """Return the capitalized words of `text`, except common words that open a sentence."""
+    common_words = get_words("function_words", "prepositions", "determiners", "sentence_openers")
+    return [
+        match[0]
+        for sentence in split_sentences(text)
+        for match in NAME_PATTERN.finditer(sentence)
+        if match[0].lower() not in common_words and not (match.start() == 0 and find_verb(match[0]))
+    ]
+
+
+def _credits_wrong_employer(sentence: str, applicant: Applicant, posting: Posting) -> bool:
+    """Return whether `sentence` places past work, or another role's figure, at the wrong employer."""
+    named_roles = [
+        role
+        for role in applicant.work_items
+        if role.company and shorten_organization(role.company) in sentence
+    ]
+    if not named_roles:
+        company = re.escape(shorten_organization(posting.job.company))
+        past_work_pattern = (
+            rf"\b(At {company},? I (?!would|could|can|will|hope)|worked (at|for) {company})"
+        )
+        return bool(company and re.search(past_work_pattern, sentence))
+    own_numbers = _find_numbers(
+        " ".join(f"{role.title} {role.company} {role.summary}" for role in named_roles)
+    )
+    all_numbers = _find_numbers(" ".join(role.summary for role in applicant.work_items))
+    figures = {number for number in _find_numbers(sentence) if not number.endswith("year")}
+    return bool(figures & (all_numbers - own_numbers))

@@ -1,0 +1,75 @@
+"""Job titles, employers and schools as they read inside a sentence."""
+
+import re
+
+from rolelane.ai.applicant import WorkEntry
+from rolelane.ai.drafting.grammar.articles import add_indefinite_article, is_person_noun
+
+REMARK_PATTERN = re.compile(r" ?(\([^()]*\)|\[[^\[\]]*\]|[®™])")
+LEGAL_SUFFIX_PATTERN = re.compile(
+    r",? (Inc|LLC|LLP|Ltd|Limited|GmbH|PLC|Pty|Pvt)\b.*|(?<=Corp)\.$", re.I
+)
+TITLE_SEPARATOR_PATTERN = re.compile(r" [-–—] ?|[-–—] |[|,:;]")
+WORK_ARRANGEMENT_PATTERN = re.compile(r"^((remote|hybrid|full.time|part.time) )+", re.IGNORECASE)
+SELF_EMPLOYED_PATTERN = re.compile(
+    r"(self.?employed|freelancer?|independent|various)$", re.IGNORECASE
+)
+SOLE_HOLDER_PATTERN = re.compile(r"C[A-Z]O\b|Chief |President|Head of|[SE]?VP\b|Vice |Director of")
+INSTITUTION_PATTERN = re.compile(
+    r"(University|College|Institute|School|Department|Ministry|City|Town|County|State|Office) of "
+)
+MAX_TITLE_WORDS = 6
+
+
+def format_organization(name: str) -> str:
+    name = shorten_organization(name)
+    return f"the {name}" if INSTITUTION_PATTERN.match(name) else name
+
+
+def shorten_organization(name: str) -> str:
+    return LEGAL_SUFFIX_PATTERN.sub("", " ".join(REMARK_PATTERN.sub("", name).split()))
+
+
+def shorten_title(title: str) -> str:
+    """Return the part of `title` that names a person, or "" if there is none."""
+    for part in TITLE_SEPARATOR_PATTERN.split(REMARK_PATTERN.sub("", title)):
+        words = WORK_ARRANGEMENT_PATTERN.sub("", part.strip()).split()
+        if len(words) <= MAX_TITLE_WORDS and any(is_person_noun(word.lower()) for word in words):
+            is_upper_case = part.isupper()
+            return " ".join(
+                word.title() if is_upper_case and len(word) > 3 else word for word in words
+            )
+    return ""
+
+
+def format_title(title: str) -> str:
+    """Return "a Staff Nurse", but "Head of Design" and "Accounting Staff" without an article."""
+    short_title = shorten_title(title)
+    if not short_title or SOLE_HOLDER_PATTERN.match(short_title):
+        return short_title or title
+    return add_indefinite_article(short_title)
+
+
+def format_workplace(role: WorkEntry) -> str:
+    """Return "at Northwind Labs", or the position for a role without an employer."""
+    if _has_employer(role):
+        return f"at {format_organization(role.company)}"
+    return f"as {format_title(role.title)}" if role.title else "in that work"
+
+
+def format_position(role: WorkEntry) -> str:
+    """Return "as a Product Designer at Northwind Labs", without the parts that `role` lacks."""
+    if role.title and _has_employer(role):
+        return f"as {format_title(role.title)} {format_workplace(role)}"
+    return format_workplace(role)
+
+
+def cite_role(role: WorkEntry) -> str:
+    """Return `role` as a line of evidence."""
+    end = "present" if role.current else (role.end or "")[:4]
+    years = "–".join(dict.fromkeys(filter(None, ((role.start or "")[:4], end))))
+    return ", ".join(filter(None, (role.title, role.company, years)))
+
+
+def _has_employer(role: WorkEntry) -> bool:
+    return bool(role.company) and not SELF_EMPLOYED_PATTERN.match(role.company)

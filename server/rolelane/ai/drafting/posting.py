@@ -1,0 +1,90 @@
+"""What a draft may say about a job, read from its posting."""
+
+import re
+from dataclasses import dataclass
+from functools import cached_property
+
+from rolelane.ai.applicant import JobContext, WorkEntry
+from rolelane.ai.drafting.career import list_sentences
+from rolelane.ai.drafting.grammar.clauses import convert_line
+from rolelane.ai.drafting.grammar.verbs import VerbForm, has_form
+from rolelane.ai.drafting.subjects import list_stems
+from rolelane.ai.drafting.word_lists import get_words
+from rolelane.ai.text import tokenize_text
+from rolelane.ai.vocabulary import find_roles, find_skills
+from rolelane.ai.vocabulary.roles import list_narrower_roles
+
+MISSION_PATTERN = re.compile(r"\b(?:on a mission|[Oo]ur mission is) to ([^.!:;—–(]+)[.!]?$")
+# A quotation with one of these would need rewording, or would read as a claim of the applicant's.
+UNQUOTABLE_PATTERN = re.compile(
+    r"\b(we|us|our|you|your|this|etc)\b|[^\w ,/'’-]|\d| - ", re.IGNORECASE
+)
+QUOTATION_WORD_COUNTS = range(4, 19)
+MAX_DESCRIPTION_LENGTH = 12_000
+
+
+@dataclass(frozen=True)
+class Posting:
+    job: JobContext
+
+    @cached_property
+    def text(self) -> str:
+        return f"{self.job.title}\n{self.job.description[:MAX_DESCRIPTION_LENGTH]}"
+
+    @cached_property
+    def skills(self) -> list[str]:
+        return find_skills(self.text)
+
+    @cached_property
+    def content_stems(self) -> set[str]:
+        return find_content_stems(self.text)
+
+    @cached_property
+    def mission(self) -> str | None:
+        """The words after "Our mission is to"."""
+        for match in filter(None, map(MISSION_PATTERN.search, self._sentences)):
+            if _is_quotable(match[1]):
+                return match[1]
+        return None
+
+    @cached_property
+    def duties(self) -> list[str]:
+        """The instructions of the posting, such as "design and run backend services"."""
+        sentences = [text for text in self._sentences if has_form(text.split()[0], VerbForm.BASE)]
+        clauses = [convert_line(text, is_current=True) for text in sentences]
+        return [
+            clause.predicate
+            for clause in clauses
+            if clause and clause.verb and _is_quotable(clause.predicate)
+        ]
+
+    @cached_property
+    def _sentences(self) -> list[str]:
+        return list_sentences(self.text)[1:]
+
+    def mentions_skill(self, name: str) -> bool:
+        """`name` is a skill of the vocabulary, or any other skill that an applicant lists."""
+        if find_skills(name):
+            return name in self.skills
+        return bool(re.search(rf"(?<!\w){re.escape(name)}(?!\w)", self.text, re.IGNORECASE))
+
+    def is_same_occupation(self, role: WorkEntry) -> bool:
+        return any(
+            held == offered
+            or held in list_narrower_roles(offered)
+            or offered in list_narrower_roles(held)
+            for held in find_roles(role.title)
+            for offered in find_roles(self.job.title)
+        )
+
+
+def find_content_stems(text: str) -> set[str]:
+    ignored_words = get_words(
+        "function_words", "prepositions", "determiners", "experience_words", "generic_words"
+    )
+    tokens = {token for token in tokenize_text(text) if token.isalpha()} - ignored_words
+    return set(list_stems(" ".join(tokens)))
+
+
+def _is_quotable(text: str) -> bool:
+    return len(text.split()) in QUOTATION_WORD_COUNTS and not UNQUOTABLE_PATTERN.search(text)

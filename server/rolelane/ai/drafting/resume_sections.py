@@ -1,0 +1,52 @@
+"""The parts of a resume that the profile does not hold: its summary and its projects."""
+
+import re
+
+from rolelane.ai.drafting.grammar.articles import add_indefinite_article, is_person_noun
+from rolelane.ai.drafting.grammar.sentences import finish_sentence, is_english, lower_first_letter
+from rolelane.ai.drafting.word_lists import get_words
+from rolelane.ai.resume_parser.headings import SectionKind, match_heading
+from rolelane.ai.vocabulary import find_skills
+
+SELF_DESCRIPTION_PATTERN = re.compile(
+    r"(?:I am |I['’]m )?(?:[Aa]n? )?(?P<phrase>(?P<head>.{3,80}?) "
+    r"(?:with|speciali[sz]ing in|focused on|experienced in|skilled in) .+)"
+)
+ADJECTIVE_PATTERN = re.compile(r"[A-Z][a-z]+(-[a-z]+|ed|en|ly|ic|ive|ate|ous|le),?")
+THIRD_PERSON_WORDS = {"is", "has", "he", "she", "his", "her"}
+MAX_DESCRIPTION_WORDS = 45
+CELL_SEPARATOR = " | "
+
+
+def convert_self_description(sentence: str) -> str | None:
+    """Turn "Staff nurse with five years of…" into "I'm a staff nurse with five years of…"."""
+    match = SELF_DESCRIPTION_PATTERN.fullmatch(sentence)
+    words = sentence.lower().split()
+    if not match or len(words) > MAX_DESCRIPTION_WORDS or THIRD_PERSON_WORDS.intersection(words):
+        return None
+    head_words = match["head"].lower().split()
+    if not is_person_noun(head_words[-1]) or get_words("prepositions").intersection(head_words):
+        return None
+    phrase = add_indefinite_article(lower_opening_word(match["phrase"]))
+    return finish_sentence(f"I'm {phrase}") if is_english(sentence) else None
+
+
+def lower_opening_word(phrase: str) -> str:
+    """Lower the case of the first word, unless it belongs to a name or a capitalized title."""
+    first_word, second_word, *_ = phrase.split()
+    is_name = not first_word[1:].islower() or first_word in find_skills(first_word)
+    is_in_title = second_word.istitle() and not find_skills(second_word)
+    is_common_word = ADJECTIVE_PATTERN.fullmatch(first_word) or not (is_name or is_in_title)
+    return lower_first_letter(phrase) if is_common_word else phrase
+
+
+def read_section(resume_text: str, kind: SectionKind) -> list[str]:
+    lines = []
+    current_kind = None
+    for line in resume_text.splitlines():
+        first_cell, _, other_cells = line.partition(CELL_SEPARATOR)
+        heading_kind = match_heading(first_cell)
+        current_kind = heading_kind or current_kind
+        if current_kind is kind:
+            lines.append(other_cells if heading_kind else line)
+    return lines

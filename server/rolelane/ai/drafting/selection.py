@@ -1,0 +1,116 @@
+"""Chooses the achievements and skills that suit one question and one job."""
+
+from collections.abc import Iterable, Sequence
+from dataclasses import dataclass
+from functools import cached_property
+
+from rolelane.ai.drafting.career import Achievement, Career
+from rolelane.ai.drafting.classification import Intent
+from rolelane.ai.drafting.names import format_organization, shorten_title
+from rolelane.ai.drafting.posting import Posting, find_content_stems
+from rolelane.ai.drafting.subjects import Subject, parse_subject
+from rolelane.ai.drafting.word_lists import get_words
+
+SHARED_SKILL_SCORE = 1.5
+MAX_SCORED_SKILL_COUNT = 2
+SHARED_WORDS_SCORE = 3.0
+MEASURED_RESULT_SCORE = 2.0
+QUANTITY_SCORE = 1.0
+OWNERSHIP_SCORE = 1.0
+MINOR_PART_SCORE = -1.5
+EARLIER_ROLE_SCORE = -0.75
+# A reworded sentence still shares most of its words with its source.
+MIN_REPEATED_WORD_RATIO = 0.8
+MIN_SHARED_DUTY_WORD_COUNT = 3
+
+
+@dataclass(frozen=True)
+class DraftContext:
+    intent: Intent
+    career: Career
+    posting: Posting
+    other_drafts: tuple[str, ...]
+    variant: int = 0
+
+    @cached_property
+    def subject(self) -> Subject:
+        return parse_open_subject(self.intent)
+
+    @cached_property
+    def company(self) -> str:
+        """The employer's name, or "" if the question calls the employer something else."""
+        return (
+            "" if self.intent.names_other_company else format_organization(self.posting.job.company)
+        )
+
+    @cached_property
+    def role_phrase(self) -> str:
+        title = shorten_title(self.posting.job.title)
+        return f"the {title} role" if title else "this role"
+
+    @cached_property
+    def shared_skills(self) -> list[str]:
+        """The applicant's skills that the posting mentions."""
+        return [name for name in self.career.skill_names if self.posting.mentions_skill(name)]
+
+
+def parse_open_subject(intent: Intent) -> Subject:
+    ignored_words = get_words("function_words", "experience_words", "generic_words")
+    return parse_subject(intent.sentence, ignored_words)
+
+
+def rank_achievements(
+    context: DraftContext, achievements: Iterable[Achievement]
+) -> list[Achievement]:
+    """Order `achievements` best first. Those in the form's other drafts count only if all are."""
+    ranked = sorted(achievements, key=lambda item: -_score_achievement(context, item))
+    other_stems = [find_content_stems(text) for text in context.other_drafts]
+    ranked = [item for item in ranked if not _is_repeated(item, other_stems)] or ranked
+    start = context.variant % len(ranked) if ranked else 0
+    return ranked[start:] + ranked[:start]
+
+
+def rank_skills(
+    context: DraftContext, names: Iterable[str], examples: Sequence[Achievement]
+) -> list[str]:
+    """Order skills by whether `examples` show them, then by how often the resume does."""
+    achievements = context.career.achievements
+
+    def build_sort_key(name: str) -> tuple[bool, bool, int]:
+        is_in_title = name.lower() in context.posting.job.title.lower().split()
+        is_shown = any(name in example.skills for example in examples)
+        return is_in_title, is_shown, sum(name in item.skills for item in achievements)
+
+    return sorted(names, key=build_sort_key, reverse=True)
+
+
+def find_matching_duty(context: DraftContext, achievement: Achievement) -> str | None:
+    """Return the duty of the posting that is closest to `achievement`, if any is close."""
+    stems = find_content_stems(achievement.line)
+
+    def count_shared_words(duty: str) -> int:
+        return len(stems & find_content_stems(duty))
+
+    duty = max(context.posting.duties, key=count_shared_words, default="")
+    return duty if count_shared_words(duty) >= MIN_SHARED_DUTY_WORD_COUNT else None
+
+
+def _score_achievement(context: DraftContext, achievement: Achievement) -> float:
+    stems = find_content_stems(achievement.line)
+    shared_skill_count = len(set(achievement.skills).intersection(context.shared_skills))
+    roles = context.career.roles
+    is_minor = achievement.has_verb_in("minor_verbs") or not achievement.clause.verb
+    return (
+        SHARED_SKILL_SCORE * min(shared_skill_count, MAX_SCORED_SKILL_COUNT)
+        + SHARED_WORDS_SCORE * len(stems & context.posting.content_stems) / (len(stems) + 2)
+        + MEASURED_RESULT_SCORE * achievement.has_measured_result
+        + QUANTITY_SCORE * achievement.has_quantity
+        + OWNERSHIP_SCORE * achievement.has_verb_in("creation_verbs", "change_verbs")
+        + MINOR_PART_SCORE * is_minor
+        + EARLIER_ROLE_SCORE * (roles.index(achievement.role) if achievement.role else len(roles))
+    )
+
+
+def _is_repeated(achievement: Achievement, other_stems: list[set[str]]) -> bool:
+    stems = find_content_stems(achievement.line)
+    return any(len(stems & other) >= MIN_REPEATED_WORD_RATIO * len(stems) for other in other_stems)

@@ -1,0 +1,160 @@
+"""What a question is about, and whether a text covers all of it.
+
+A text is a set of keys: its phrases, and the skills, roles and concepts that it names. A word of a
+question that is in no list must occur in the text, so an unknown word prevents a draft.
+"""
+
+import re
+from collections.abc import Iterable, Iterator
+from collections.abc import Set as AbstractSet
+from dataclasses import dataclass
+from functools import cache, lru_cache
+from itertools import chain
+
+from rolelane.ai.data_files import split_list
+from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
+from rolelane.ai.drafting.word_lists import load_drafting_data
+from rolelane.ai.text import STEM_CACHE_SIZE, singularize_word, stem_word, tokenize_text
+from rolelane.ai.vocabulary import find_roles, find_skills, roles
+from rolelane.ai.vocabulary.skills import load_skill_matcher
+
+REQUIREMENT_SEPARATOR_PATTERN = re.compile(r"\b(?:in|with|for|using|at|through|as an?)\b|[()]")
+ALTERNATIVE_SEPARATOR_PATTERN = re.compile(r"\bor\b|,")
+EXAMPLES_PATTERN = re.compile(r"\(?\b(such as|like|e\.g\.?|for example)(?!\w)")
+ELABORATION_PATTERN = re.compile(r"\b(includ(e|ing)|by providing|if (yes|so))\b.*")
+MAX_PHRASE_WORDS = 4
+
+# A text has a term if it has any one of the term's keys.
+Term = frozenset[str]
+Alternative = tuple[Term, ...]
+
+
+@dataclass(frozen=True)
+class Subject:
+    """The subject "managing teams in sales or marketing" has two requirements.
+
+    The second has two alternatives.
+    """
+
+    requirements: tuple[tuple[Alternative, ...], ...] = ()
+
+    def is_covered_by(self, keys: AbstractSet[str]) -> bool:
+        return all(
+            any(all(term & keys for term in alternative) for alternative in alternatives)
+            for alternatives in self.requirements
+        )
+
+    def is_mentioned_by(self, keys: AbstractSet[str]) -> bool:
+        alternatives = chain.from_iterable(self.requirements)
+        return any(term & keys for term in chain.from_iterable(alternatives))
+
+
+def parse_subject(sentence: str, ignored_words: frozenset[str]) -> Subject:
+    text = EXAMPLES_PATTERN.sub(" or ", ELABORATION_PATTERN.sub("", sentence.lower()))
+    requirements = []
+    for segment in REQUIREMENT_SEPARATOR_PATTERN.split(text):
+        # Without "or", a comma separates items that are all required.
+        has_alternatives = "or" in tokenize_text(segment)
+        parts = ALTERNATIVE_SEPARATOR_PATTERN.split(segment) if has_alternatives else [segment]
+        alternatives = (tuple(_parse_terms(tokenize_text(part), ignored_words)) for part in parts)
+        requirements.append(tuple(filter(None, alternatives)))
+    return Subject(tuple(filter(None, requirements)))
+
+
+def build_text_keys(text: str) -> frozenset[str]:
+    stems = list_stems(text)
+    keys = {f"skill:{skill}" for skill in find_skills(text)}
+    for length in range(1, MAX_PHRASE_WORDS + 1):
+        keys.update(" ".join(stems[start : start + length]) for start in range(len(stems)))
+    concept_keys = [key for key, term in _load_concept_evidence().items() if term & keys]
+    return frozenset(keys.union(concept_keys))
+
+
+def build_title_keys(title: str) -> frozenset[str]:
+    return build_text_keys(title) | {f"role:{role}" for role in find_roles(title)}
+
+
+def is_single_word_key(key: str) -> bool:
+    return ":" not in key and " " not in key
+
+
+def list_stems(text: str) -> list[str]:
+    return [_stem_token(token) for token in tokenize_text(text)]
+
+
+@lru_cache(maxsize=STEM_CACHE_SIZE)
+def _stem_token(token: str) -> str:
+    """Stem `token` so that "led" equals "leading" and "LLMs" equals "LLM"."""
+    verb = find_verb(token)
+    return stem_word(verb.base if verb else singularize_word(token))
+
+
+def _join_stems(tokens: Iterable[str]) -> str:
+    return " ".join(map(_stem_token, tokens))
+
+
+def _parse_terms(tokens: list[str], ignored_words: frozenset[str]) -> Iterator[Term]:
+    """Yield known phrases and verbs as separate terms. Other adjacent words form one phrase."""
+    phrase: list[str] = []
+    index = 0
+    while index < len(tokens):
+        term, length = _read_known_term(tokens[index:], ignored_words)
+        if term or tokens[index] in ignored_words or tokens[index].isdigit():
+            yield from filter(None, (_build_phrase_term(phrase), term))
+            phrase = []
+        else:
+            phrase.append(tokens[index])
+        index += length
+    if phrase:
+        yield _build_phrase_term(phrase)
+
+
+def _build_phrase_term(tokens: list[str]) -> Term:
+    return frozenset({_join_stems(tokens)} if tokens else ())
+
+
+def _read_known_term(tokens: list[str], ignored_words: frozenset[str]) -> tuple[Term | None, int]:
+    """Return the longest known phrase that opens `tokens`, and how many tokens to skip."""
+    for length in range(min(MAX_PHRASE_WORDS, len(tokens)), 0, -1):
+        phrase = tokens[:length]
+        if (length > 1 or phrase[0] not in ignored_words) and (term := _look_up_phrase(phrase)):
+            return term, length
+    return None, 1
+
+
+def _look_up_phrase(tokens: list[str]) -> Term | None:
+    if concept_key := _load_concept_names().get(_join_stems(tokens)):
+        return frozenset({concept_key})
+    keys = set()
+    if skill := load_skill_matcher().get_value(tokens):
+        keys.add(f"skill:{skill}")
+    words = roles.tokenize_title(" ".join(tokens))
+    role = roles.load_title_matcher().get_value(words) or roles.load_field_matcher().get_value(
+        words
+    )
+    if role and not find_skills(", ".join(tokens).title()):
+        keys.update(f"role:{name}" for name in (role, *roles.list_narrower_roles(role)))
+        keys.add(_join_stems(tokens))
+    if not keys and len(tokens) == 1 and has_form(tokens[0], VerbForm.PAST, VerbForm.GERUND):
+        return _build_phrase_term(tokens)
+    return frozenset(keys) or None
+
+
+@cache
+def _load_concept_names() -> dict[str, str]:
+    return {
+        _join_stems(tokenize_text(phrase)): f"concept:{name}"
+        for name, concept in load_drafting_data("concepts").items()
+        for phrase in split_list(concept["names"])
+    }
+
+
+@cache
+def _load_concept_evidence() -> dict[str, Term]:
+    return {
+        f"concept:{name}": frozenset(
+            _join_stems(tokenize_text(phrase)) if phrase.islower() else f"skill:{phrase}"
+            for phrase in split_list(concept["evidence"])
+        )
+        for name, concept in load_drafting_data("concepts").items()
+    }

@@ -1,0 +1,116 @@
+"""The sentences and runs of examples that several themes share."""
+
+from collections.abc import Sequence
+
+from rolelane.ai.applicant import EducationEntry, WorkEntry
+from rolelane.ai.drafting.career import Achievement, Career
+from rolelane.ai.drafting.facts.degrees import cite_education, find_degree_level, is_completed
+from rolelane.ai.drafting.facts.years import cite_duration
+from rolelane.ai.drafting.grammar.articles import add_indefinite_article
+from rolelane.ai.drafting.grammar.sentences import (
+    finish_sentence,
+    is_english,
+    join_phrases,
+    spell_number,
+)
+from rolelane.ai.drafting.names import cite_role, format_organization, format_position
+from rolelane.ai.drafting.resume_sections import convert_self_description
+from rolelane.ai.drafting.selection import DraftContext
+from rolelane.ai.drafting.writing.outline import Example, Priority, Statement
+from rolelane.ai.experience import MONTHS_PER_YEAR, count_experience_months
+
+MAX_EXAMPLE_COUNT = 6
+MIN_STATED_YEARS = 2
+BARE_DEGREE_NAMES = {"bachelor", "master", "associate"}
+
+
+def choose_wording(context: DraftContext, *wordings: str) -> str:
+    """Return a sentence that the form's other drafts lack, starting from the variant's own."""
+    sentences = [finish_sentence(wording) for wording in wordings]
+    start = context.variant % len(sentences)
+    other_text = " ".join(context.other_drafts)
+    return min(sentences[start:] + sentences[:start], key=other_text.count)
+
+
+def list_examples(
+    achievements: Sequence[Achievement], *priorities: Priority, paragraph: int = 0
+) -> list[Example]:
+    """Give `priorities` to the first achievements, and group all by role, the latest first."""
+    padded_priorities = [*priorities, *[Priority.EXTRA] * MAX_EXAMPLE_COUNT]
+    examples = [
+        Example(achievement, priority, paragraph)
+        for achievement, priority in zip(
+            achievements[:MAX_EXAMPLE_COUNT], padded_priorities, strict=False
+        )
+    ]
+    return sorted(examples, key=_build_recency_key, reverse=True)
+
+
+def _build_recency_key(example: Example) -> tuple[bool, str, str]:
+    role = example.role or WorkEntry()
+    return role.current, role.end or role.start or "", cite_role(role)
+
+
+def name_skills(career: Career, names: Sequence[str]) -> tuple[str, tuple[str, ...]]:
+    """Return `names` as a phrase, and the evidence for it."""
+    wordings = [career.skill_names[name] for name in names]
+    return join_phrases(wordings), (f"Skills: {', '.join(wordings)}",)
+
+
+def introduce_applicant(context: DraftContext) -> list[Statement]:
+    """Say who the applicant is, in the words of the resume's summary if it has one."""
+    career = context.career
+    for sentence in career.summary_sentences[:1]:
+        text = convert_self_description(sentence)
+        if text and not any(text in draft for draft in context.other_drafts):
+            return [Statement(text, (sentence,))]
+    if career.roles:
+        return [describe_experience(career, career.roles, "work experience")]
+    return describe_education(career)[:1]
+
+
+def describe_experience(career: Career, roles: Sequence[WorkEntry], noun: str) -> Statement:
+    """State the length of `roles` as years of `noun`, and name the latest one."""
+    latest_role = roles[0]
+    month_count = count_experience_months(roles, career.today)
+    if month_count < MIN_STATED_YEARS * MONTHS_PER_YEAR:
+        return describe_position(latest_role)
+    years = spell_number(month_count // MONTHS_PER_YEAR)
+    link = " and currently work" if latest_role.current else ", most recently"
+    text = finish_sentence(f"I have {years} years of {noun}{link} {format_position(latest_role)}")
+    return Statement(text, (cite_duration(month_count), cite_role(latest_role)), role=latest_role)
+
+
+def describe_position(role: WorkEntry) -> Statement:
+    opening = "I currently work" if role.current else "I most recently worked"
+    return Statement(
+        finish_sentence(f"{opening} {format_position(role)}"), (cite_role(role),), role=role
+    )
+
+
+def describe_education(career: Career) -> list[Statement]:
+    """Return one sentence for each university degree, the highest first."""
+    entries = sorted(
+        career.applicant.education, key=lambda entry: -(find_degree_level(entry.degree) or 0)
+    )
+    return [
+        Statement(_describe_degree(career, entry), (cite_education(entry),))
+        for entry in entries
+        if find_degree_level(entry.degree)
+        and entry.end
+        and is_english(f"{entry.degree} {entry.field}")
+    ]
+
+
+def _describe_degree(career: Career, entry: EducationEntry) -> str:
+    bare_name = entry.degree.lower().removesuffix(" degree").rstrip("'’s")
+    degree = f"{bare_name}'s degree" if bare_name in BARE_DEGREE_NAMES else entry.degree
+    verb, preposition = (
+        ("have", "from") if is_completed(entry, career.today) else ("am studying for", "at")
+    )
+    words = [f"I {verb} {add_indefinite_article(degree)}"]
+    if entry.field and entry.field not in degree:
+        words.append(f"in {entry.field}")
+    if entry.school:
+        words.append(f"{preposition} {format_organization(entry.school)}")
+    return finish_sentence(" ".join(words))
