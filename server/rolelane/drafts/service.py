@@ -1,7 +1,7 @@
 import uuid
 from collections.abc import Iterable
 
-from rolelane.ai.drafting.request import Draft, DraftRequest, DraftSources
+from rolelane.ai.drafting.request import Draft, DraftRequest, DraftSources, SavedAnswer
 from rolelane.answers.models import AnswerSource
 from rolelane.answers.service import list_answers_in_scope
 from rolelane.auth.models import User
