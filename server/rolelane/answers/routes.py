@@ -47,7 +47,7 @@ def create_answer(
 ) -> Answer:
     """Save an answer in place of the one to the same question in the same scope.
 
-    A draft never replaces the user's own answer. A password or a government or bank number gets 422.
+    A draft never replaces the user's own answer. A secret, such as a password, gets 422.
     """
     user_id = get_current_user().id
     job = load_job(user_id, job_id) if job_id else None

@@ -10,7 +10,7 @@ from rolelane.ai.questions.employers import (
     may_name_employer,
 )
 from rolelane.ai.questions.question import get_scope_width
-from rolelane.ai.text import normalize_text as normalize_company
+from rolelane.ai.vocabulary import normalize_company
 from rolelane.answers.models import Answer, AnswerSource
 from rolelane.jobs.models import Job
 from rolelane.profiles.service import load_profile

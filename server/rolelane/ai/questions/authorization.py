@@ -20,6 +20,7 @@ YES_NO_PREFIX_PATTERN = re.compile(
     r"(?:(?P<yes>yes|ja|oui|s[ií]|sim)|no|nein|non|não)\s*(?:$|[,.:;(–—-]|(?= i\b))", re.IGNORECASE
 )
 FIRST_PERSON_PATTERN = re.compile(r"(i|ich|je|j)\b", re.IGNORECASE)
+IF_YES_PATTERN = re.compile(r"\(?if (yes|so)\b", re.IGNORECASE)
 SHORT_ANSWER_GROUPS = {"filler", "not", "now", "future"}
 
 
@@ -29,16 +30,21 @@ def answer_authorization_question(
     """Return one of `options`, or "Yes" or "No" if there are none. None means: ask the user."""
     parts = split_label(label)
     remarks = " ".join(parts.remarks)
-    if len(parts.prompts) != 1 or find_authorization_groups(remarks)["instruction"]:
+    prompts = [prompt for prompt in parts.prompts if not IF_YES_PATTERN.match(prompt)]
+    if len(prompts) != 1 or find_authorization_groups(remarks)["instruction"]:
         return None
-    prompt = parts.prompts[0]
+    prompt = prompts[0]
+    if not options and detect_answer_type(prompt) is not AnswerType.YES_NO:
+        return None
     countries = _list_asked_countries(prompt, [remarks, *options], applicant, job_countries)
     entries = {entry.country: entry for entry in applicant.work_auth}
     answers = {
         _select_option(prompt, options or ("Yes", "No"), entries[code]) if code in entries else None
         for code in countries
     }
-    return answers.pop() if len(answers) == 1 else None
+    answer = answers.pop() if len(answers) == 1 else None
+    needs_explanation = answer == "Yes" and not options and prompts != parts.prompts
+    return None if needs_explanation else answer
 
 
 def _list_asked_countries(

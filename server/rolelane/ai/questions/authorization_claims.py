@@ -9,7 +9,12 @@ from collections.abc import Iterable
 
 from rolelane.ai.applicant import WorkAuthorization
 from rolelane.ai.places import find_countries
-from rolelane.ai.questions.vocabulary import GroupIndexes, find_groups, split_words
+from rolelane.ai.questions.vocabulary import (
+    GroupIndexes,
+    find_groups,
+    list_group_names,
+    split_words,
+)
 from rolelane.ai.text import tokenize_text
 
 # An employer's name, in the only positions where a name cannot be a visa type or a place.
@@ -23,12 +28,17 @@ CLAUSE_BOUNDARY_PATTERN = re.compile(
     re.IGNORECASE,
 )
 MAX_COUNTRY_TOKEN_COUNT = 4
+# Words of these groups make no claim by themselves.
+NEUTRAL_GROUPS = {"filler", "both", "now", "future", "require"}
 
 
 def evaluate_question(text: str, entry: WorkAuthorization) -> bool | None:
-    """Return the answer to the yes-or-no question `text`, if all of its clauses agree on one."""
+    """Return the answer to the yes-or-no question `text`, if its clauses all ask the same."""
+    # For this entry, a clause on authorization and a clause on sponsorship always disagree.
+    contrasting_entry = WorkAuthorization(entry.country, authorized=True, needs_sponsorship=False)
+    is_compound = len(set(_evaluate_clauses(text, contrasting_entry))) > 1
     results = set(_evaluate_clauses(text, entry))
-    return results.pop() if len(results) == 1 else None
+    return results.pop() if len(results) == 1 and not is_compound else None
 
 
 def evaluate_statement(text: str, entry: WorkAuthorization) -> bool | None:
@@ -46,21 +56,23 @@ def combine_results(results: Iterable[bool | None]) -> bool | None:
 
 
 def find_authorization_groups(text: str) -> GroupIndexes:
-    return find_groups(split_words(text), "authorization")
+    groups = find_groups(split_words(text), "authorization")
+    groups["not"] -= groups["without"] | groups["preposition"]
+    return groups
 
 
 def _evaluate_clauses(text: str, entry: WorkAuthorization) -> list[bool | None]:
     text = EMPLOYER_NAME_PATTERN.sub(_replace_employer_name, text)
     sentence_groups = find_authorization_groups(text)
-    # "Do you now, or will you in the future, ..." spreads its time words over two clauses.
-    time_groups = {name: sentence_groups[name] for name in ("now", "future")}
     results: list[bool | None] = []
     for clause in CLAUSE_BOUNDARY_PATTERN.split(text):
         groups = find_authorization_groups(clause)
         if _has_unknown_word(clause, groups):
             results.append(None)
-        elif not set(groups) <= {"filler", "now", "future", "require"}:
-            groups.update(time_groups)
+        elif list_group_names(groups) - NEUTRAL_GROUPS:
+            if groups["sponsorship"]:
+                # "Do you need sponsorship now, or will you later?" has "later" in another clause.
+                groups["future"] |= sentence_groups["future"]
             results.append(_evaluate_clause(groups, entry))
     return results
 
@@ -68,7 +80,7 @@ def _evaluate_clauses(text: str, entry: WorkAuthorization) -> list[bool | None]:
 def _replace_employer_name(match: re.Match[str]) -> str:
     """In a label that is set in title case, the match can be ordinary words."""
     groups = find_authorization_groups(match[0])
-    return match[0] if set(groups) - {"filler"} else " the company "
+    return match[0] if list_group_names(groups) - NEUTRAL_GROUPS else " the company "
 
 
 def _has_unknown_word(clause: str, groups: GroupIndexes) -> bool:
@@ -76,7 +88,7 @@ def _has_unknown_word(clause: str, groups: GroupIndexes) -> bool:
     tokens = tokenize_text(clause)
     for start in set(range(len(tokens))) - known_indexes:
         known_indexes.update(_find_country_indexes(tokens, start))
-    return len(known_indexes) < len(tokens) or bool(groups["other_status"])
+    return len(known_indexes) < len(tokens) or bool(groups["other_subject"])
 
 
 def _find_country_indexes(tokens: list[str], start: int) -> range:
@@ -88,7 +100,7 @@ def _find_country_indexes(tokens: list[str], start: int) -> range:
 
 
 def _is_country_name(tokens: list[str]) -> bool:
-    return bool(find_countries(" ".join(tokens).title()))
+    return bool(find_countries(" ".join(tokens)))
 
 
 def _evaluate_clause(groups: GroupIndexes, entry: WorkAuthorization) -> bool | None:
@@ -100,8 +112,9 @@ def _evaluate_clause(groups: GroupIndexes, entry: WorkAuthorization) -> bool | N
 
 def _evaluate_positive_clause(groups: GroupIndexes, entry: WorkAuthorization) -> bool | None:
     sponsorship = groups["sponsorship"] | groups["visa"] | groups["support"]
-    is_able = groups["able"] and (groups["legally"] or groups["without"])
-    authorization = groups["authorized"] or (groups["able"] if is_able else set())
+    # "Able to work" alone can be about health or hours.
+    is_legal_ability = groups["legally"] or groups["sponsorship"]
+    authorization = groups["authorized"] or (groups["able"] if is_legal_ability else set())
     if without := groups["without"] - groups["unrestricted"]:
         if _precedes(authorization, without) and _precedes(without, sponsorship):
             return _evaluate_authorization(groups, entry, without_sponsorship=True)
@@ -109,7 +122,7 @@ def _evaluate_positive_clause(groups: GroupIndexes, entry: WorkAuthorization) ->
     if _is_sponsorship_need(groups):
         is_compound = _precedes(authorization, groups["require"] | sponsorship)
         return None if is_compound else _evaluate_sponsorship(groups, entry)
-    if authorization and groups["work"] and not (sponsorship or groups["require"]):
+    if authorization and groups["work"] and not sponsorship | groups["require"] | groups["obtain"]:
         return _evaluate_authorization(groups, entry, without_sponsorship=False)
     return None
 
@@ -126,8 +139,7 @@ def _precedes(first_indexes: set[int], second_indexes: set[int]) -> bool:
 
 def _evaluate_sponsorship(groups: GroupIndexes, entry: WorkAuthorization) -> bool | None:
     if not entry.needs_sponsorship:
-        # Whoever is not authorized needs some visa, even if it takes no sponsor.
-        return False if entry.authorized or groups["sponsorship"] else None
+        return None if _is_about_any_visa(groups) else False
     # The entry says "now or in the future". A visa holder may need no sponsor today.
     return None if entry.authorized and _is_only_about_now(groups) else True
 
@@ -140,11 +152,16 @@ def _evaluate_authorization(
         return None if groups["future"] and not groups["now"] else False
     if entry.needs_sponsorship and without_sponsorship:
         return None if _is_only_about_now(groups) else False
-    if groups["unrestricted"]:
+    if groups["unrestricted"] or (without_sponsorship and _is_about_any_visa(groups)):
         return None
     if entry.needs_sponsorship and (groups["future"] or groups["any_employer"]):
         return None
     return True
+
+
+def _is_about_any_visa(groups: GroupIndexes) -> bool:
+    """An applicant who needs no sponsor can still need a visa, such as a spouse's."""
+    return not (groups["sponsorship"] or groups["support"])
 
 
 def _is_only_about_now(groups: GroupIndexes) -> bool:

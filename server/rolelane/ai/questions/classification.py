@@ -7,7 +7,7 @@ if their qualifiers are. So an unknown word prevents reuse; it cannot cause a wr
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 
-from rolelane.ai.questions.employers import find_employer_indexes
+from rolelane.ai.questions.employers import find_employer_indexes, find_unknown_employer_indexes
 from rolelane.ai.questions.qualifiers import build_qualifiers
 from rolelane.ai.questions.question import AnswerScope, AnswerType, Question, get_scope_width
 from rolelane.ai.questions.sentences import LabelParts, detect_answer_type, split_label
@@ -16,6 +16,7 @@ from rolelane.ai.questions.vocabulary import (
     Topic,
     detect_language,
     find_groups,
+    list_group_names,
     load_topics,
     split_words,
 )
@@ -25,6 +26,7 @@ SCOPES_BY_GROUP = {
     "job": AnswerScope.JOB,
     "job_detail": AnswerScope.JOB,
     "employer": AnswerScope.EMPLOYER,
+    "employer_name": AnswerScope.EMPLOYER,
     "consent": AnswerScope.EMPLOYER,
     "job_country": AnswerScope.COUNTRY,
 }
@@ -77,14 +79,17 @@ def _match_label(parts: LabelParts, employer: str | None) -> TopicMatch:
 
 
 def _match_topic(sentences: list[str], topics: Sequence[Topic], employer: str | None) -> TopicMatch:
-    tokens = split_words(" ".join(sentences))
+    text = " ".join(sentences)
+    tokens = split_words(text)
     groups = find_groups(tokens)
     groups["employer"] |= find_employer_indexes(tokens, employer or "")
-    topic, pattern = _find_topic(topics, {name for name, indexes in groups.items() if indexes})
+    groups["employer_name"] = find_unknown_employer_indexes(text)
+    topic, pattern = _find_topic(topics, list_group_names(groups))
     topic_indexes = _merge_indexes(groups, [*pattern, *topic.ignored_groups, "request"])
     stop_words = detect_language(tokens).stop_words
     content_indexes = {index for index, token in enumerate(tokens) if token not in stop_words}
-    return TopicMatch(topic, tokens, groups, content_indexes - topic_indexes | groups["compound"])
+    kept_indexes = _merge_indexes(groups, [*topic.kept_groups, "compound"])
+    return TopicMatch(topic, tokens, groups, content_indexes - (topic_indexes - kept_indexes))
 
 
 def _find_topic(topics: Sequence[Topic], group_names: set[str]) -> tuple[Topic, frozenset[str]]:

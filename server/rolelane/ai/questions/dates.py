@@ -19,19 +19,25 @@ MONTH_AND_YEAR_PATTERN = re.compile(r"(?<![\d./-])(\d\d?)[./](20\d\d)\b")
 YEAR_PATTERN = re.compile(r"\b20\d\d\b")
 DAY_PATTERN = re.compile(r"\b(\d\d?)(?:st|nd|rd|th|er)?\b")
 LAST_DAY = 31
+# "name" is here because April and June are names.
+HISTORY_GROUPS = ("history", "birth_date", "ever", "experience", "name")
 
 
 def is_expired(question_text: str, answer: str, saved_on: date, today: date) -> bool:
     """Return whether `answer` is a date before `today`, to a question that is not about history."""
     if len(answer) > MAX_DATE_ANSWER_LENGTH:
         return False
-    if find_groups(split_words(question_text))["history"]:
-        return False
-    return any(
+    has_past_date = any(
         date(year, month, min(day, calendar.monthrange(year, month)[1])) < today
         for year, month, day in [*_find_numeric_dates(answer), *_find_named_dates(answer, saved_on)]
         if 1 <= month <= 12 and 1 <= day <= LAST_DAY
     )
+    return has_past_date and not _asks_about_history(question_text)
+
+
+def _asks_about_history(question_text: str) -> bool:
+    groups = find_groups(split_words(question_text))
+    return any(groups[name] for name in HISTORY_GROUPS)
 
 
 def _find_numeric_dates(text: str) -> Iterator[tuple[int, int, int]]:

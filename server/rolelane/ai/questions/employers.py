@@ -5,9 +5,14 @@ from collections.abc import Sequence
 
 from rolelane.ai.questions.vocabulary import detect_language, find_groups, split_words
 from rolelane.ai.text import PhraseMatcher
-from rolelane.ai.text import normalize_text as normalize_company
+from rolelane.ai.vocabulary import find_skills, normalize_company
 
 CAPITALIZED_WORD_PATTERN = re.compile(r"\b[a-z]?[A-ZÀ-Þ]\w+")
+
+# Where a question puts an employer's name: "Why Acme?", "working at Acme", "Acme's mission".
+EMPLOYER_POSITION_PATTERN = re.compile(
+    r"\b(?i:why|about|at|join|joining|help|bei|chez) ([a-z]?[A-Z]\w+)|\b([A-Z]\w+)['’]s\b"
+)
 
 
 def find_employer_indexes(tokens: Sequence[str], employer: str) -> set[int]:
@@ -15,6 +20,13 @@ def find_employer_indexes(tokens: Sequence[str], employer: str) -> set[int]:
     matcher = PhraseMatcher({normalize_company(employer): True, employer: True}, split_words)
     matches = matcher.find_matches(tokens)
     return {index for match in matches for index in range(match.start, match.end)}
+
+
+def find_unknown_employer_indexes(text: str) -> set[int]:
+    """Return the indexes of the words of `text` that look like some employer's name."""
+    words = [first or second for first, second in EMPLOYER_POSITION_PATTERN.findall(text)]
+    names = find_possible_names(" ".join(word for word in words if not find_skills(word)))
+    return {index for index, token in enumerate(split_words(text)) if token in names}
 
 
 def has_employer_name(text: str, employer: str) -> bool:

@@ -20,6 +20,8 @@ SECRET_VALUE_PATTERNS = (
 )
 URL_PATTERN = re.compile(r"(https?://|www\.)\S+")
 YES_OR_NO_PATTERN = re.compile(r"yes|no|ja|nein|oui|non|s[ií]|sim|não|n/a", re.IGNORECASE)
+# "Have you worked with credit cards?" names a secret and does not ask for one.
+WORK_QUESTION_GROUPS = ("experience", "story", "worked", "why", "interest")
 
 
 def is_secret(label: str, value: str = "") -> bool:
@@ -29,5 +31,5 @@ def is_secret(label: str, value: str = "") -> bool:
     if YES_OR_NO_PATTERN.fullmatch(value) or URL_PATTERN.fullmatch(value):
         return False
     groups = find_groups(split_words(label))
-    is_about_work = groups["experience"] or groups["story"]
+    is_about_work = any(groups[name] for name in WORK_QUESTION_GROUPS)
     return bool(groups["secret"] - groups["compound"]) and not is_about_work

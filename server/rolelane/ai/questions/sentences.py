@@ -8,10 +8,9 @@ from rolelane.ai.questions.vocabulary import detect_language, split_words
 
 # Spells out whatever tokenization would drop or confuse with a common word.
 SUBSTITUTIONS = (
-    (
-        re.compile(r"\bUSA?\b|(?i:\bu\.s\b(\.a\b)?\.?|(?<=\bthe )us\b|(?<=\ba )us\b)"),
-        "United States",
-    ),
+    (re.compile(r"\bUSA?\b"), "United States"),
+    (re.compile(r"\bu\.s\b(\.a\b)?\.?", re.IGNORECASE), "United States"),
+    (re.compile(r"\b(the|a|in) usa?\b", re.IGNORECASE), r"\1 United States"),
     (re.compile(r"\bu\.?k\b(?:(?<=\.k)\.)?", re.IGNORECASE), "United Kingdom"),
     (re.compile(r"\bIT\b"), "information technology"),
     (re.compile(r"\b(e\.g|i\.e|z\. ?b|p\. ?e[jx])\b\.?", re.IGNORECASE), "eg"),

@@ -1,21 +1,19 @@
 """Loads the topics and word lists of data/. The header of topics.toml describes the format."""
 
-import tomllib
 from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cache
-from pathlib import Path
 from typing import Any
 
+from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.questions.question import AnswerScope, AnswerType
-from rolelane.ai.text import PhraseMatcher, tokenize_text
+from rolelane.ai.text import PhraseMatcher, singularize_word, tokenize_text
 
-DATA_DIRECTORY = Path(__file__).parent / "data"
 # English is first because it wins a tie in language detection.
 LANGUAGE_CODES = ("en", "de", "fr", "es", "pt")
 MAX_PHRASE_TOKEN_COUNT = 7
-# A shorter word that ends in "s" is often an acronym, such as "AWS" or "SaaS".
+# A shorter word that ends in "s" is seldom a plural: "SaaS", or French "pays".
 MIN_PLURAL_LENGTH = 5
 
 GroupIndexes = defaultdict[str, set[int]]
@@ -33,6 +31,7 @@ class Topic:
     # Each pattern is a set of word groups that must all occur.
     patterns: tuple[frozenset[str], ...] = ()
     ignored_groups: frozenset[str] = frozenset()
+    kept_groups: frozenset[str] = frozenset()
     excluded_groups: frozenset[str] = frozenset()
     scope: AnswerScope = AnswerScope.GLOBAL
     user_only: bool = False
@@ -47,7 +46,7 @@ def split_words(text: str) -> list[str]:
     Stemming would merge near misses, such as "hospital" and "hospitality" or "live" and "lived".
     """
     return [
-        token.removesuffix("s") if len(token) >= MIN_PLURAL_LENGTH else token
+        singularize_word(token) if len(token) >= MIN_PLURAL_LENGTH else token
         for token in tokenize_text(text)
     ]
 
@@ -61,6 +60,10 @@ def find_groups(tokens: Sequence[str], section: str = "groups") -> GroupIndexes:
             for group in matcher.get_value(tokens[start:end]) or ():
                 indexes[group].update(range(start, end))
     return indexes
+
+
+def list_group_names(groups: GroupIndexes) -> set[str]:
+    return {name for name, indexes in groups.items() if indexes}
 
 
 def detect_language(tokens: Sequence[str]) -> Language:
@@ -86,6 +89,7 @@ def load_topics() -> list[Topic]:
             name=name,
             patterns=tuple(frozenset(pattern.split()) for pattern in entry["patterns"]),
             ignored_groups=frozenset(entry.get("ignores", "").split()),
+            kept_groups=frozenset(entry.get("keeps", "").split()),
             excluded_groups=frozenset(entry.get("excludes", "").split()),
             scope=AnswerScope(entry.get("scope", AnswerScope.GLOBAL)),
             user_only=not entry.get("draftable", False),
@@ -97,9 +101,8 @@ def load_topics() -> list[Topic]:
     ]
 
 
-@cache
 def _read_data_file(name: str) -> dict[str, Any]:
-    return tomllib.loads((DATA_DIRECTORY / f"{name}.toml").read_text(encoding="utf-8"))
+    return load_data_file(f"questions/data/{name}.toml")
 
 
 def _list_entries(section: str, codes: Sequence[str] = LANGUAGE_CODES) -> list[tuple[str, str]]:
@@ -108,7 +111,7 @@ def _list_entries(section: str, codes: Sequence[str] = LANGUAGE_CODES) -> list[t
         (name, phrase)
         for code in codes
         for name, phrases in _read_data_file(code)[section].items()
-        for phrase in phrases.split(",")
+        for phrase in split_list(phrases)
     ]
 
 
