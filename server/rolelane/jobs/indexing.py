@@ -1,24 +1,101 @@
 """Computes the columns of a job from its posting."""
 
-from dataclasses import asdict
 from typing import Any
 
-from rolelane.ai.text import normalize_text
+from rolelane.ai.job_facts import (
+    WorkLocation,
+    derive_level,
+    derive_work_location,
+    find_required_years,
+)
+from rolelane.ai.levels import Level
+from rolelane.ai.places import get_country_name, parse_locations
+from rolelane.ai.places.keys import UNKNOWN_PLACE_KEY, WORLDWIDE_KEY, build_job_keys
+from rolelane.ai.text import stem_text, stem_word, tokenize_text
+from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
+from rolelane.ai.vocabulary.roles import find_named_roles, split_title, tokenize_title
+from rolelane.jobs import lexemes
+from rolelane.jobs.lexemes import LexemeKind, format_lexeme, format_lexemes
 from rolelane.jobs.posting_keys import build_posting_key
 from rolelane.jobs.postings import Posting
 
+WORK_MODE_WORDS = frozenset({"remote", "hybrid", "onsite"})
+
 
 def build_job_values(posting: Posting) -> dict[str, Any]:
+    title, description = posting.title, posting.description
+    description_words = tokenize_text(description)
+    roles = find_roles(title)
+    required_years = find_required_years(description)
+    level = derive_level(title, roles, posting.level, required_years)
+    location = derive_work_location(title, posting.location, description, posting.remote)
+    place_keys = _build_place_keys(location)
+    # An employer that is named after its product mentions it without asking for it.
+    company_skills = find_skills(posting.company)
+    mentioned_skills = [*find_skills(title), *find_skills(description, description_words)]
+    skills = [skill for skill in dict.fromkeys(mentioned_skills) if skill not in company_skills]
+    title_lexemes = _build_title_lexemes(posting, level, location)
+    search_lexemes = [
+        *title_lexemes,
+        *format_lexemes(LexemeKind.STEM, set(map(stem_word, set(description_words)))),
+        *format_lexemes(LexemeKind.SKILL, skills),
+        *format_lexemes(LexemeKind.PLACE, place_keys),
+        format_lexeme(LexemeKind.LEVEL, level) if level else lexemes.UNKNOWN_LEVEL,
+        lexemes.REMOTE if location.remote else lexemes.NOT_REMOTE,
+        lexemes.ANY_JOB,
+    ]
     return {
-        **asdict(posting),
-        "level": posting.level or None,
+        **vars(posting),
+        "level": level,
+        "remote": location.remote,
         "posting_key": build_posting_key(posting.apply_url),
-        "company_key": normalize_text(posting.company),
-        "title_key": normalize_text(posting.title),
-        "roles": [],
-        "skills": [],
-        "countries": [],
-        "place_keys": [],
-        "title_vector": "",
-        "search_vector": "",
+        "company_key": normalize_company(posting.company),
+        "title_key": _build_title_key(title, location),
+        "roles": roles,
+        "skills": skills,
+        "countries": sorted({place.country for place in location.places if place.country}),
+        "place_keys": place_keys,
+        "required_years": required_years,
+        "title_vector": " ".join(title_lexemes),
+        "search_vector": " ".join(search_lexemes),
     }
+
+
+def _build_place_keys(location: WorkLocation) -> list[str]:
+    if location.worldwide:
+        return [WORLDWIDE_KEY]
+    keys = build_job_keys(location.places)
+    return keys if any(place.country for place in location.places) else [*keys, UNKNOWN_PLACE_KEY]
+
+
+def _build_title_lexemes(
+    posting: Posting, level: Level | None, location: WorkLocation
+) -> list[str]:
+    title_words = tokenize_title(posting.title)
+    heading = [posting.title, *title_words, posting.company, posting.location, level or ""]
+    for place in location.places[:1]:
+        heading += [place.city, place.region, get_country_name(place.country)]
+    if location.remote:
+        heading.append("remote")
+    is_named = bool(find_named_roles(posting.title))
+    role_kind = LexemeKind.NAMED_ROLE if is_named else LexemeKind.INFERRED_ROLE
+    return [
+        *format_lexemes(LexemeKind.TITLE_WORD, title_words),
+        *format_lexemes(LexemeKind.HEADING_STEM, set(stem_text(" ".join(heading)))),
+        *format_lexemes(LexemeKind.SKILL, find_skills(posting.title)),
+        *format_lexemes(role_kind, find_roles(posting.title)),
+    ]
+
+
+def _build_title_key(title: str, location: WorkLocation) -> str:
+    """Return a key that is equal for each city's copy, such as "Cook - Austin" and "Cook"."""
+    countries = {place.country for place in location.places} - {""}
+
+    def names_location(segment: str) -> bool:
+        if not WORK_MODE_WORDS.isdisjoint(tokenize_text(segment)):
+            return True
+        return any(place.country in countries for place in parse_locations(segment))
+
+    first_segment, *other_segments = split_title(title)
+    segments = [first_segment, *(item for item in other_segments if not names_location(item))]
+    return " ".join(tokenize_title(" ".join(segments)))

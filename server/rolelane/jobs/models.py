@@ -8,13 +8,6 @@ from sqlalchemy.orm import Mapped, mapped_column
 from rolelane.ai.levels import Level
 from rolelane.database import Entity
 
-LISTED_PREDICATE = text("user_id IS NULL AND closed_at IS NULL")
-PUBLIC_PREDICATE = text("user_id IS NULL")
-
-
-def _create_gin_index(column_name: str) -> Index:
-    return Index(None, column_name, postgresql_using="gin", postgresql_where=LISTED_PREDICATE)
-
 
 class Job(Entity):
     """A posting of the board or, if `user_id` is set, a link that only that user can see."""
@@ -22,12 +15,9 @@ class Job(Entity):
     __tablename__ = "jobs"
     __table_args__ = (
         UniqueConstraint("user_id", "posting_key"),
-        Index(None, "posting_key", unique=True, postgresql_where=PUBLIC_PREDICATE),
-        Index(None, "posted_at", "id", postgresql_where=LISTED_PREDICATE),
-        _create_gin_index("roles"),
-        _create_gin_index("place_keys"),
-        _create_gin_index("title_vector"),
-        _create_gin_index("search_vector"),
+        Index(None, "posting_key", unique=True, postgresql_where=text("user_id IS NULL")),
+        Index(None, "posted_at", "id"),
+        Index(None, "search_vector", postgresql_using="gin"),
         # Moves `description` and `search_vector` out of the heap rows that a search reads.
         {"postgresql_with": {"toast_tuple_target": 1200}},
     )

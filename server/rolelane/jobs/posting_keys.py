@@ -3,6 +3,8 @@
 import re
 from urllib.parse import parse_qsl, quote, unquote, urlencode, urlsplit
 
+from rolelane.ai.text import tokenize_text
+
 MAX_URL_LENGTH = 2000
 DEFAULT_PORTS = (None, 80, 443)
 TRACKING_PARAMETER_PREFIXES = ("utm_", "lever-", "mc_")
@@ -41,6 +43,17 @@ def is_web_url(url: str) -> bool:
 
 def get_host_name(url: str) -> str:
     return (urlsplit(url).hostname or "").removeprefix("www.")
+
+
+def find_board_company(url: str) -> str | None:
+    """Return the employer's name if `url` is on a shared host whose paths start with it."""
+    host = HOST_ALIASES.get(get_host_name(url), get_host_name(url))
+    slug = urlsplit(url).path.strip("/").partition("/")[0]
+    if host not in (*PATH_KEYED_HOSTS, "boards.greenhouse.io", "jobs.smartrecruiters.com"):
+        return None
+    if slug == "embed":
+        slug = dict(parse_qsl(urlsplit(url).query)).get("for", "")
+    return " ".join(tokenize_text(unquote(slug))).title() or None
 
 
 def build_posting_key(url: str) -> str:

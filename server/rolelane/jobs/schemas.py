@@ -1,14 +1,13 @@
 from marshmallow import ValidationError, fields, validate
 
 from rolelane.ai.levels import Level
+from rolelane.ai.query_planning import MAX_KEYWORDS_LENGTH, MAX_QUERY_COUNT
 from rolelane.jobs.posting_keys import MAX_URL_LENGTH, is_web_url
 from rolelane.jobs.postings import MAX_COMPANY_LENGTH, MAX_TITLE_LENGTH
 from rolelane.pagination import MAX_CURSOR_LENGTH, PageQuerySchema, PageSchema
 from rolelane.schemas import RequestSchema, ResponseSchema, Text
 
-MAX_KEYWORDS_LENGTH = 500
 MAX_LOCATION_LENGTH = 200
-MAX_QUERY_COUNT = 5
 
 
 def _validate_web_url(url: str) -> None:

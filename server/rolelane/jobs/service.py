@@ -3,6 +3,7 @@ import uuid
 from rolelane.ai.applicant import JobContext
 from rolelane.database import db, get_current_time
 from rolelane.errors import NotFoundError
+from rolelane.jobs.links import UNTITLED_LINK_TITLE
 from rolelane.jobs.models import Job
 
 
@@ -15,7 +16,9 @@ def load_job(user_id: uuid.UUID, job_id: uuid.UUID) -> Job:
 
 
 def build_job_context(job: Job) -> JobContext:
-    return JobContext(job.title, job.company, job.description, job.location, tuple(job.countries))
+    # The placeholder must not reach a draft as if it were the job's title.
+    title = "" if job.title == UNTITLED_LINK_TITLE else job.title
+    return JobContext(title, job.company, job.description, job.location, tuple(job.countries))
 
 
 def close_job(job: Job) -> None:

@@ -10,7 +10,9 @@ from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.text import PhraseMatcher, singularize_word, tokenize_text
 
 GRAMMAR_FILE = "vocabulary/titles.toml"
-SEGMENT_SEPARATOR_PATTERN = re.compile(r"[,;:|()\[\]–—]|\s-|-\s|\s(?:to the|for|at|with)\s", re.I)
+SEGMENT_SEPARATOR_PATTERN = re.compile(
+    r"[,;:|()\[\]–—]|\s-|-\s|\s/\s|\s(?:to the|for|at|with)\s", re.I
+)
 VICE_PRESIDENT_PATTERN = re.compile(r"\bvice[ -]president\b", re.IGNORECASE)
 
 
@@ -34,6 +36,11 @@ def tokenize_title(title: str) -> list[str]:
     """Return singular, unabbreviated words. Stems would equate "account" and "accounting"."""
     words = tokenize_text(VICE_PRESIDENT_PATTERN.sub("vp", title))
     return [normalize_title_word(word) for word in words]
+
+
+def split_title(title: str) -> list[str]:
+    """Split "Cook - Nights (Austin)" at its punctuation."""
+    return SEGMENT_SEPARATOR_PATTERN.split(title)
 
 
 @cache
@@ -71,6 +78,11 @@ def load_head_nouns() -> frozenset[str]:
 
 
 @cache
+def load_specialty_words() -> frozenset[str]:
+    return frozenset(load_data_file(GRAMMAR_FILE)["specialty_words"].split())
+
+
+@cache
 def list_narrower_roles(name: str) -> tuple[str, ...]:
     """Return the roles that are a kind of the role `name`, at any depth."""
     children = [role.name for role in load_roles().values() if role.parent == name]
@@ -79,7 +91,9 @@ def list_narrower_roles(name: str) -> tuple[str, ...]:
 
 def find_roles(title: str) -> list[str]:
     """Return the roles that `title` names, the main one first; none outside the vocabulary."""
-    return list(_find_roles(title))
+    if named_roles := find_named_roles(title):
+        return list(named_roles)
+    return load_field_matcher().find_values(title)[:1]
 
 
 def complete_role_name(prefix: str, limit: int) -> list[str]:
@@ -105,13 +119,14 @@ def _expand_titles(patterns: str) -> Iterator[str]:
 
 
 @lru_cache(maxsize=20_000)
-def _find_roles(title: str) -> tuple[str, ...]:
-    segments = [tokenize_title(segment) for segment in SEGMENT_SEPARATOR_PATTERN.split(title)]
+def find_named_roles(title: str) -> tuple[str, ...]:
+    """Like `find_roles`, without the weaker inference from a field such as "marketing"."""
+    segments = [tokenize_title(segment) for segment in split_title(title)]
     words = [word for segment in segments for word in segment]
     for segment in segments:
         if roles := _find_segment_roles(segment, words):
             return tuple(dict.fromkeys(roles))
-    return tuple(match.value for match in load_field_matcher().find_matches(words))[:1]
+    return ()
 
 
 def _find_segment_roles(segment: list[str], title_words: list[str]) -> list[str]:
@@ -121,12 +136,24 @@ def _find_segment_roles(segment: list[str], title_words: list[str]) -> list[str]
     if leading_heads and (roles := _combine_with_head(title_words, segment[leading_heads[0]])):
         return roles[:1]
     matches = load_title_matcher().find_matches(segment)
-    main_matches = [match for match in matches if match.end not in head_indexes]
+    # The second noun of "Diesel Technician/Mechanic" repeats the first.
+    main_matches = [
+        match
+        for match in matches
+        if match.end not in head_indexes
+        or match.value in _combine_with_head(segment[match.start : match.end], segment[match.end])
+    ]
     if main_matches:
         roles = [match.value for match in main_matches]
         combined_roles = _combine_with_head(title_words, segment[main_matches[0].end - 1])
         narrower_roles = [role for role in combined_roles if role in list_narrower_roles(roles[0])]
-        return [*(narrower_roles or roles[:1]), *roles[1:]]
+        # A bare noun after a full title, as in "LPN Clinic Nurse", names no second role.
+        other_roles = [
+            match.value
+            for match in main_matches[1:]
+            if match.end - match.start > 1 or match.start not in head_indexes
+        ]
+        return [*(narrower_roles or roles[:1]), *other_roles]
     if head_indexes and (roles := _combine_with_head(title_words, segment[head_indexes[-1]])):
         return roles[:1]
     return [match.value for match in matches if not _is_person_noun(segment[match.end - 1])]

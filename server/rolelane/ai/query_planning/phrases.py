@@ -1,0 +1,76 @@
+"""The phrases that a search sentence can contain."""
+
+from dataclasses import dataclass
+from enum import StrEnum, auto
+from functools import cache
+
+from rolelane.ai.data_files import load_data_file, split_list
+from rolelane.ai.text import PhraseMatcher
+from rolelane.ai.vocabulary.roles import load_head_nouns, load_roles, tokenize_title
+from rolelane.ai.vocabulary.sectors import load_sectors
+from rolelane.ai.vocabulary.skills import load_skill_spellings
+
+DATA_FILE = "query_planning/phrases.toml"
+
+
+class PhraseKind(StrEnum):
+    ROLE = auto()
+    BROAD_TITLE = auto()
+    HEAD_NOUN = auto()
+    SECTOR = auto()
+    SKILL = auto()
+    QUALIFIER = auto()
+    EMPLOYER = auto()
+    UNKNOWN = auto()
+    LEVEL = auto()
+    PLACE = auto()
+    REMOTE = auto()
+    ON_SITE = auto()
+    NEARBY = auto()
+    OWN_ROLE = auto()
+    NEGATION = auto()
+    ALTERNATIVE = auto()
+    BOUNDARY = auto()
+    PLACE_MARKER = auto()
+    EMPLOYER_MARKER = auto()
+    BACKGROUND_MARKER = auto()
+    ARTICLE = auto()
+    FILLER = auto()
+
+
+@dataclass(frozen=True)
+class Phrase:
+    """`value` is the canonical name of the role, skill, level or place that `text` means."""
+
+    kind: PhraseKind
+    text: str
+    value: str = ""
+    negated: bool = False
+
+
+@cache
+def load_phrases() -> dict[str, Phrase]:
+    """A text that has several meanings gets the last one listed here."""
+    data = load_data_file(DATA_FILE)
+    roles = load_roles().values()
+    phrases = [
+        *(Phrase(PhraseKind.HEAD_NOUN, noun) for noun in sorted(load_head_nouns())),
+        *(Phrase(PhraseKind.SKILL, *entry) for entry in load_skill_spellings().items()),
+        *(Phrase(PhraseKind.SECTOR, text) for text in load_sectors()),
+        *(
+            Phrase(PhraseKind.ROLE, title, role.name)
+            for role in roles
+            for title in role.titles[::-1]
+        ),
+        *(Phrase(PhraseKind.BROAD_TITLE, *entry) for entry in data["broad_titles"].items()),
+    ]
+    for level, texts in data["levels"].items():
+        phrases += [Phrase(PhraseKind.LEVEL, text, level) for text in split_list(texts)]
+    for kind, texts in data["kinds"].items():
+        phrases += [Phrase(PhraseKind(kind), text) for text in split_list(texts)]
+    return {phrase.text: phrase for phrase in phrases}
+
+
+@cache
+def load_phrase_matcher() -> PhraseMatcher[Phrase]:
+    return PhraseMatcher(load_phrases(), tokenize_title)

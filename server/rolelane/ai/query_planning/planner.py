@@ -1,0 +1,159 @@
+"""Turns one sentence into structured searches."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, replace
+from itertools import chain, product, zip_longest
+
+from rolelane.ai.applicant import Applicant
+from rolelane.ai.data_files import load_data_file
+from rolelane.ai.keywords import EXCLUSION_PATTERN, parse_keywords
+from rolelane.ai.levels import Level, find_title_level, get_role_level
+from rolelane.ai.query_planning.locations import find_location_options
+from rolelane.ai.query_planning.phrases import DATA_FILE, Phrase, PhraseKind
+from rolelane.ai.query_planning.scanning import scan_sentence
+from rolelane.ai.query_planning.subjects import Subject, find_subjects
+from rolelane.ai.ranking import suggest_roles
+from rolelane.ai.vocabulary.roles import load_roles, load_title_matcher, tokenize_title
+
+MAX_QUERY_COUNT = 5
+MAX_RELATED_ROLE_COUNT = 2
+MAX_TERM_COUNT = 3
+MAX_KEYWORDS_LENGTH = 500
+MAX_ABBREVIATION_LENGTH = 4
+LOCATION_MODE_KINDS = (PhraseKind.REMOTE, PhraseKind.ON_SITE, PhraseKind.NEARBY)
+
+
+@dataclass(frozen=True)
+class SearchQuery:
+    """The parameters of one search. An unstated filter is None."""
+
+    keywords: str
+    level: Level | None = None
+    location: str | None = None
+    remote: bool | None = None
+
+    @property
+    def label(self) -> str:
+        title = " ".join(EXCLUSION_PATTERN.sub("", self.keywords).split()) or "Any job"
+        exclusions = [f"Not {''.join(item)}" for item in EXCLUSION_PATTERN.findall(self.keywords)]
+        parts = [
+            title[0].upper() + title[1:] if title.split()[0].islower() else title,
+            self.level.capitalize() if self.level else None,
+            self.location,
+            {True: "Remote", False: "Not remote", None: None}[self.remote],
+            *exclusions,
+        ]
+        return " · ".join(part for part in parts if part)
+
+
+def plan_queries(text: str, applicant: Applicant) -> list[SearchQuery]:
+    """Return 1 to `MAX_QUERY_COUNT` searches: those that `text` states, then broader ones."""
+    phrases = scan_sentence(text)
+    subjects = find_subjects(phrases) or _choose_default_subjects(phrases, applicant)
+    free_phrases = [
+        phrase
+        for index, phrase in enumerate(phrases)
+        if not phrase.negated and not any(item.start <= index < item.end for item in subjects)
+    ]
+    qualifiers = _select_texts(free_phrases, PhraseKind.QUALIFIER, PhraseKind.SECTOR)
+    exclusions = _list_exclusions(phrases)
+    stated_groups, broader_queries, related_queries = [], [], []
+    for subject in subjects:
+        title = _expand_abbreviation(subject.title)
+        optional_words = [*qualifiers, *subject.optional_words][:MAX_TERM_COUNT]
+        related_roles = _list_related_roles(title) if len(subjects) == 1 else []
+        stated_queries = []
+        for level, (location, remote), terms in product(
+            _find_levels(phrases, subject, subjects),
+            find_location_options(phrases, subject, subjects, applicant),
+            _list_term_options(free_phrases),
+        ):
+            query = SearchQuery(" ".join([*terms, *exclusions]), level, location, remote)
+            stated_queries.append(_prepend_words(query, *optional_words, title))
+            broader_queries += [_prepend_words(query, title)] if title else []
+            related_queries += [_prepend_words(query, role) for role in related_roles]
+        stated_groups.append(stated_queries)
+    # Subjects take turns, so that the limit drops no subject.
+    queries = chain(*zip_longest(*stated_groups), broader_queries, related_queries)
+    return list(dict.fromkeys(query for query in queries if query))[:MAX_QUERY_COUNT]
+
+
+def _prepend_words(query: SearchQuery, *words: str) -> SearchQuery:
+    keywords = " ".join(filter(None, [*words, query.keywords]))
+    return replace(query, keywords=keywords[:MAX_KEYWORDS_LENGTH])
+
+
+def _select_texts(phrases: Sequence[Phrase], *kinds: PhraseKind) -> list[str]:
+    return list(dict.fromkeys(phrase.text for phrase in phrases if phrase.kind in kinds))
+
+
+def _choose_default_subjects(phrases: Sequence[Phrase], applicant: Applicant) -> list[Subject]:
+    """A sentence that names no job means the applicant's own roles, unless it asks for any."""
+    asks_for_any = any(
+        phrase.text in ("any", "anything", "anything but") or phrase.kind is PhraseKind.QUALIFIER
+        for phrase in phrases
+    )
+    asks_for_own = bool(_select_texts(phrases, PhraseKind.OWN_ROLE))
+    roles = suggest_roles(applicant) if asks_for_own or not asks_for_any else []
+    return [Subject(title, 0, 0) for title in roles or [""]]
+
+
+def _list_term_options(free_phrases: Sequence[Phrase]) -> list[list[str]]:
+    """Return alternative lists of required words: "with Go or Rust" gives two."""
+    employer = [word.capitalize() for word in _select_texts(free_phrases, PhraseKind.EMPLOYER)]
+    skills = _select_texts(free_phrases, PhraseKind.SKILL)[:MAX_TERM_COUNT]
+    texts = [phrase.text for phrase in free_phrases]
+    if skills and "or" in texts[texts.index(skills[0]) : texts.index(skills[-1])]:
+        return [[skill, *employer] for skill in skills]
+    return [[*skills, *employer]]
+
+
+def _list_exclusions(phrases: Sequence[Phrase]) -> list[str]:
+    negated_words = load_data_file(DATA_FILE)["negated_words"]
+    texts = [
+        phrase.value if phrase.kind is PhraseKind.LEVEL else phrase.text
+        for phrase in phrases
+        if phrase.negated and phrase.kind not in LOCATION_MODE_KINDS
+    ]
+    texts = [negated_words.get(text, text) for text in texts]
+    return [f'-"{text}"' if " " in text else f"-{text}" for text in dict.fromkeys(texts)]
+
+
+def _find_levels(
+    phrases: Sequence[Phrase], subject: Subject, subjects: Sequence[Subject]
+) -> Sequence[Level | None]:
+    """Return the levels just before `subject`, or else those that apply to every subject."""
+
+    def list_levels(selected_phrases: Sequence[Phrase]) -> list[Level]:
+        stated = [item for item in selected_phrases if item.kind is PhraseKind.LEVEL]
+        return list(dict.fromkeys(Level(item.value) for item in stated if not item.negated))
+
+    previous_end = max((item.end for item in subjects if item.end <= subject.start), default=0)
+    shared_phrases = [*phrases[: subjects[0].start], *phrases[subjects[-1].end :]]
+    return (
+        list_levels(phrases[previous_end : subject.start])
+        or list_levels(shared_phrases)
+        or [find_title_level(subject.title)]
+    )
+
+
+def _expand_abbreviation(title: str) -> str:
+    role = load_title_matcher().get_value(tokenize_title(title))
+    is_abbreviation = len(title) <= MAX_ABBREVIATION_LENGTH
+    if not role or not is_abbreviation:
+        return title
+    # "CFO" and "SEO" are narrower than their roles.
+    return title.upper() if find_title_level(title) or parse_keywords(title).terms else role
+
+
+def _list_related_roles(title: str) -> list[str]:
+    keywords = parse_keywords(title)
+    if len(keywords.roles) != 1 or keywords.terms:
+        return []
+    role = load_roles()[keywords.roles[0]]
+    return [
+        name
+        for name in role.related[:MAX_RELATED_ROLE_COUNT]
+        if load_roles()[name].family == role.family
+        and (get_role_level(name) is Level.LEAD) == (get_role_level(role.name) is Level.LEAD)
+    ]

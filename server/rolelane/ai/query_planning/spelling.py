@@ -1,0 +1,50 @@
+"""Corrects typing errors against the words of the vocabularies."""
+
+from collections import Counter
+from functools import cache
+
+from rapidfuzz import process
+from rapidfuzz.distance import OSA
+
+from rolelane.ai.places.countries import get_country_name, load_country_names
+from rolelane.ai.places.gazetteer import load_cities, load_regions
+from rolelane.ai.query_planning.phrases import load_phrases
+from rolelane.ai.text import singularize_word, tokenize_text
+
+MIN_WORD_LENGTH = 4
+MIN_LENGTH_FOR_SUBSTITUTION = 6
+MIN_LENGTH_FOR_TWO_EDITS = 8
+MIN_CITY_POPULATION = 250_000
+
+
+def correct_word(word: str) -> str:
+    """Return the closest vocabulary word with the same first letter, or else `word`."""
+    candidates = _load_words_by_initial().get(word[0], [])
+    is_known = word in candidates or singularize_word(word) in candidates or word in load_cities()
+    if is_known or len(word) < MIN_WORD_LENGTH:
+        return word
+    max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
+    for spelling in (word, singularize_word(word)):
+        matches = process.extract(
+            spelling, candidates, scorer=OSA.distance, score_cutoff=max_distance
+        )
+        for candidate, _, _ in matches:
+            if len(word) >= MIN_LENGTH_FOR_SUBSTITUTION or not Counter(word) - Counter(candidate):
+                return str(candidate)
+    return word
+
+
+@cache
+def _load_words_by_initial() -> dict[str, list[str]]:
+    """The most frequent words come first, so that they win a tie."""
+    cities = {city for group in load_cities().values() for city in group}
+    texts = [
+        *load_phrases(),
+        *sorted(city.city for city in cities if city.population >= MIN_CITY_POPULATION),
+        *sorted(set(load_regions("US").values())),
+        *sorted(map(get_country_name, set(load_country_names().values()))),
+    ]
+    words_by_initial: dict[str, list[str]] = {}
+    for word, _ in Counter(tokenize_text(" ".join(texts))).most_common():
+        words_by_initial.setdefault(word[0], []).append(word)
+    return words_by_initial

@@ -1,0 +1,113 @@
+"""Finds the jobs that a sentence asks for, each with the words that describe it."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+from itertools import groupby
+
+from rolelane.ai.data_files import split_list
+from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
+from rolelane.ai.vocabulary.roles import find_named_roles, load_title_matcher, tokenize_title
+from rolelane.ai.vocabulary.skills import find_skills
+
+NOUN_KINDS = (PhraseKind.ROLE, PhraseKind.BROAD_TITLE, PhraseKind.HEAD_NOUN)
+MODIFIER_KINDS = (PhraseKind.SECTOR, PhraseKind.SKILL, PhraseKind.UNKNOWN)
+
+
+@dataclass(frozen=True)
+class Subject:
+    """One wanted job, named by `phrases[start:end]`. `optional_words` may be mere description."""
+
+    title: str
+    start: int
+    end: int
+    optional_words: tuple[str, ...] = ()
+
+
+def find_subjects(phrases: Sequence[Phrase]) -> list[Subject]:
+    """Prefer titles, then sectors, then skills, then words outside every vocabulary."""
+    spans = _find_noun_spans(phrases)
+    wanted_spans = [span for span in spans if not _is_background(phrases, span)] or spans
+
+    def select_spans(*kinds: PhraseKind) -> list[range]:
+        return [span for span in wanted_spans if any(phrases[i].kind in kinds for i in span)]
+
+    main_spans = (
+        select_spans(*NOUN_KINDS)
+        or select_spans(PhraseKind.SECTOR)
+        or select_spans(PhraseKind.SKILL)
+        or wanted_spans[:1]
+    )
+    subjects = []
+    for span in wanted_spans:
+        neighbors = [other for other in main_spans if _are_alternatives(phrases, span, other)]
+        shared_title = _share_head_noun(phrases, span, neighbors)
+        if shared_title:
+            subjects.append(Subject(shared_title, span.start, span.stop))
+        elif span in main_spans or (neighbors and phrases[span[-1]].kind is not PhraseKind.SKILL):
+            subjects += _build_subjects(phrases, span)
+    return subjects
+
+
+def _find_noun_spans(phrases: Sequence[Phrase]) -> list[range]:
+    """Return the index ranges of adjacent title words, such as "pediatric nurse"."""
+
+    def is_title_part(index: int) -> bool:
+        phrase = phrases[index]
+        if phrase.text == "of":
+            return index > 0 and phrases[index - 1].kind is PhraseKind.HEAD_NOUN
+        return phrase.kind in (*NOUN_KINDS, *MODIFIER_KINDS) and not phrase.negated
+
+    groups = [list(group) for key, group in groupby(range(len(phrases)), is_title_part) if key]
+    return [range(group[0], group[-1] + 1) for group in groups]
+
+
+def _is_background(phrases: Sequence[Phrase], span: range) -> bool:
+    return span.start > 0 and phrases[span.start - 1].kind is PhraseKind.BACKGROUND_MARKER
+
+
+def _are_alternatives(phrases: Sequence[Phrase], first: range, second: range) -> bool:
+    between = phrases[min(first.stop, second.stop) : max(first.start, second.start)]
+    kinds = {phrase.kind for phrase in between}
+    allowed_kinds = {PhraseKind.ALTERNATIVE, PhraseKind.BOUNDARY, PhraseKind.ARTICLE}
+    return PhraseKind.ALTERNATIVE in kinds and kinds <= allowed_kinds
+
+
+def _share_head_noun(phrases: Sequence[Phrase], span: range, neighbors: list[range]) -> str | None:
+    """Complete "data" in "data or business analyst", and "ICU" in "ICU or ER nurse"."""
+    following = [other for other in neighbors if other.start > span.start]
+    last_kind = phrases[span[-1]].kind
+    if not following or last_kind in (PhraseKind.ROLE, PhraseKind.HEAD_NOUN):
+        return None
+    *modifiers, head_noun = _join_text(phrases, following[0]).split()
+    title = f"{_join_text(phrases, span)} {head_noun}"
+    is_title = load_title_matcher().get_value(tokenize_title(title))
+    is_modifier = last_kind in (PhraseKind.SKILL, PhraseKind.UNKNOWN) and len(following[0]) > 1
+    return title if modifiers and (is_title or is_modifier) else None
+
+
+def _build_subjects(phrases: Sequence[Phrase], span: range) -> list[Subject]:
+    last_phrase = phrases[span[-1]]
+    if len(span) == 1 and last_phrase.kind is PhraseKind.BROAD_TITLE:
+        return [Subject(role, span.start, span.stop) for role in split_list(last_phrase.value)]
+    role_indexes = [index for index in span if phrases[index].kind is PhraseKind.ROLE]
+    named_roles = find_named_roles(_join_text(phrases, span))
+    main_indexes = [index for index in role_indexes if phrases[index].value in named_roles]
+    if not main_indexes:
+        return [Subject(_invert_title(_join_text(phrases, span)), span.start, span.stop)]
+    modifiers = [phrases[index] for index in span if index < main_indexes[0]]
+    skills = [phrase.text for phrase in modifiers if find_skills(phrase.text)]
+    optional_words = tuple(phrase.text for phrase in modifiers if phrase.text not in skills)
+    return [
+        Subject(" ".join([*skills, phrases[index].text]), span.start, index + 1, optional_words)
+        for index in main_indexes
+    ]
+
+
+def _invert_title(title: str) -> str:
+    """Rewrite "director of sales" as "sales director"."""
+    head_noun, _, department = f"{title} ".partition(" of ")
+    return f"{department}{head_noun}".strip()
+
+
+def _join_text(phrases: Sequence[Phrase], span: range) -> str:
+    return " ".join(phrases[index].text for index in span)

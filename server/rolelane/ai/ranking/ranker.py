@@ -1,0 +1,32 @@
+"""Orders jobs for an applicant."""
+
+from collections import deque
+from collections.abc import Sequence
+from datetime import date
+
+from rolelane.ai.applicant import Applicant
+from rolelane.ai.ranking.applicant_facts import derive_applicant_facts
+from rolelane.ai.ranking.candidates import Candidate, RankedMatch
+from rolelane.ai.ranking.reasons import list_reasons
+from rolelane.ai.ranking.scoring import is_suitable, score_candidate
+
+# A reason is not repeated within this many rows while the job has another one.
+REASON_REPEAT_DISTANCE = 2
+
+
+def rank_matches(
+    applicant: Applicant, candidates: Sequence[Candidate], today: date
+) -> list[RankedMatch]:
+    """Return the suitable `candidates`, best first, and one for each company and title."""
+    facts = derive_applicant_facts(applicant, today)
+    suitable = [candidate for candidate in candidates if is_suitable(facts, candidate)]
+    suitable.sort(key=lambda candidate: -score_candidate(facts, candidate))
+    matches: dict[tuple[str, str], RankedMatch] = {}
+    recent_reasons: deque[str] = deque(maxlen=REASON_REPEAT_DISTANCE)
+    for candidate in suitable:
+        key = (candidate.company_key, candidate.title_key)
+        if key not in matches:
+            reason = min(list_reasons(facts, candidate), key=recent_reasons.count)
+            recent_reasons.append(reason)
+            matches[key] = RankedMatch(candidate.job_id, reason)
+    return list(matches.values())

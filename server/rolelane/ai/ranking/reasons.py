@@ -1,0 +1,56 @@
+"""One-line reasons for a match. Each states only facts of the posting and of the profile."""
+
+from collections.abc import Iterator
+
+from rolelane.ai.ranking.applicant_facts import ApplicantFacts
+from rolelane.ai.ranking.candidates import Candidate
+from rolelane.ai.ranking.scoring import has_title_words
+
+MAX_NAMED_SKILL_COUNT = 3
+
+
+def list_reasons(facts: ApplicantFacts, candidate: Candidate) -> Iterator[str]:
+    """Yield at least one reason for a suitable `candidate`, the most specific first."""
+    skills = [skill for skill in candidate.skills if skill in facts.skill_companies]
+    skills_by_company: dict[str, list[str]] = {}
+    for skill in skills:
+        if company := facts.skill_companies[skill]:
+            skills_by_company.setdefault(company, []).append(skill)
+    for company, used_skills in skills_by_company.items():
+        if len(used_skills) > 1:
+            yield f"Asks for {_join_names(used_skills[:2])}, both in your role at {company}"
+    if len(skills) > 1:
+        yield f"Asks for {_join_names(skills[:MAX_NAMED_SKILL_COUNT])}, which you have"
+    for company, used_skills in skills_by_company.items():
+        yield f"Asks for {used_skills[0]}, part of your role at {company}"
+    if candidate.required_years and candidate.required_years <= facts.year_count:
+        yield f"Wants {candidate.required_years}+ years of experience; you have {facts.year_count}"
+    if len(skills) == 1:
+        yield f"Asks for {skills[0]}, one of your skills"
+    yield _describe_role(facts, candidate) + _describe_location(facts, candidate)
+
+
+def _join_names(names: list[str]) -> str:
+    return f"{', '.join(names[:-1])} and {names[-1]}"
+
+
+def _describe_role(facts: ApplicantFacts, candidate: Candidate) -> str:
+    same_role = [
+        item
+        for item in facts.role_evidence
+        if item.role in candidate.roles or has_title_words(candidate.title, item.role)
+    ]
+    evidence = (same_role or facts.role_evidence)[0]
+    if evidence.field_of_study:
+        return f"Builds on your studies in {evidence.field_of_study}"
+    relation = "Matches" if same_role else "Close to"
+    if evidence.work_item is None:
+        return f"{relation} the {evidence.role} role on your resume"
+    employer = f" at {evidence.work_item.company}" if evidence.work_item.company else ""
+    return f"{relation} your work as {evidence.work_item.title}{employer}"
+
+
+def _describe_location(facts: ApplicantFacts, candidate: Candidate) -> str:
+    if facts.home and not facts.commute_keys.isdisjoint(candidate.place_keys):
+        return f", in the {facts.home.city} area"
+    return ", and remote" if candidate.remote else ""

@@ -1,0 +1,89 @@
+"""Scores a job for an applicant by role, location, level and skills."""
+
+from rolelane.ai.keywords import STOP_WORDS
+from rolelane.ai.levels import LEVEL_RANKS
+from rolelane.ai.places import Place
+from rolelane.ai.places.keys import UNKNOWN_PLACE_KEY, build_exact_key, build_remote_keys
+from rolelane.ai.ranking.applicant_facts import ApplicantFacts
+from rolelane.ai.ranking.candidates import Candidate
+from rolelane.ai.vocabulary import find_skills
+from rolelane.ai.vocabulary.roles import find_named_roles, tokenize_title
+
+ROLE_WEIGHT = 5.0
+LOCATION_WEIGHT = 3.0
+LEVEL_WEIGHT = 1.5
+SKILL_WEIGHT = 2.5
+
+INFERRED_ROLE_FACTOR = 0.6
+SAME_REGION_SCORE = 0.5
+UNKNOWN_REMOTE_SCOPE_SCORE = 0.7
+RELOCATION_SCORE = 0.2
+UNKNOWN_LEVEL_SCORE = 0.7
+ADJACENT_LEVEL_SCORE = 0.5
+MISSING_YEAR_PENALTY = 0.25
+# This many shared skills give half of the skill score.
+HALF_SCORE_SKILL_COUNT = 2
+MISSING_TITLE_SKILL_PENALTY = 0.4
+
+
+def score_candidate(facts: ApplicantFacts, candidate: Candidate) -> float:
+    return (
+        ROLE_WEIGHT * _score_role(facts, candidate)
+        + LOCATION_WEIGHT * _score_location(facts, candidate)
+        + LEVEL_WEIGHT * _score_level(facts, candidate)
+        + SKILL_WEIGHT * _score_skills(facts, candidate)
+    )
+
+
+def is_suitable(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    return (
+        _score_role(facts, candidate) > 0
+        and _score_location(facts, candidate) > 0
+        and candidate.level in (None, *facts.acceptable_levels)
+        and candidate.company_key not in facts.current_company_keys
+    )
+
+
+def has_title_words(title: str, own_title: str) -> bool:
+    own_words = set(tokenize_title(own_title)) - STOP_WORDS
+    return bool(own_words) and own_words <= set(tokenize_title(title))
+
+
+def _score_role(facts: ApplicantFacts, candidate: Candidate) -> float:
+    if any(has_title_words(candidate.title, title) for title in facts.unlisted_titles):
+        return 1.0
+    weight = max((facts.role_weights.get(role, 0.0) for role in candidate.roles), default=0.0)
+    return weight if find_named_roles(candidate.title) else weight * INFERRED_ROLE_FACTOR
+
+
+def _score_location(facts: ApplicantFacts, candidate: Candidate) -> float:
+    """Return 0 for a job, remote or not, in a country that the applicant has no tie to."""
+    keys = set(candidate.place_keys)
+    if not facts.countries or keys & facts.commute_keys:
+        return 1.0
+    if UNKNOWN_PLACE_KEY in keys:
+        return UNKNOWN_REMOTE_SCOPE_SCORE if candidate.remote else 0.0
+    if keys.isdisjoint(build_remote_keys(facts.countries)):
+        return 0.0
+    if candidate.remote:
+        return 1.0
+    home = facts.home or Place()
+    region_key = build_exact_key(Place(region=home.region, country=home.country))
+    return SAME_REGION_SCORE if region_key in keys else RELOCATION_SCORE
+
+
+def _score_level(facts: ApplicantFacts, candidate: Candidate) -> float:
+    if candidate.level is None:
+        return UNKNOWN_LEVEL_SCORE
+    distance = abs(LEVEL_RANKS[candidate.level] - LEVEL_RANKS[facts.level])
+    missing_years = max(0, (candidate.required_years or 0) - facts.year_count)
+    return ADJACENT_LEVEL_SCORE**distance - MISSING_YEAR_PENALTY * missing_years
+
+
+def _score_skills(facts: ApplicantFacts, candidate: Candidate) -> float:
+    """A skill in the title, as in "Java Developer", is one that the job cannot do without."""
+    shared_count = sum(skill in facts.skill_companies for skill in candidate.skills)
+    score = shared_count / (shared_count + HALF_SCORE_SKILL_COUNT)
+    title_skills = set(find_skills(candidate.title)) - set(find_skills(", ".join(candidate.roles)))
+    lacks_title_skill = title_skills and title_skills.isdisjoint(facts.skill_companies)
+    return score - MISSING_TITLE_SKILL_PENALTY if lacks_title_skill else score

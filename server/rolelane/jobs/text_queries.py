@@ -1,0 +1,109 @@
+"""Builds the `tsquery` text for keywords, roles and places."""
+
+from collections.abc import Iterable, Sequence
+
+from rolelane.ai.keywords import STOP_WORDS, Keywords, Term
+from rolelane.ai.levels import Level
+from rolelane.ai.places import Place
+from rolelane.ai.places.keys import UNKNOWN_PLACE_KEY, build_commute_keys, build_remote_keys
+from rolelane.ai.text import stem_word
+from rolelane.ai.vocabulary.roles import list_narrower_roles, normalize_title_word
+from rolelane.jobs.lexemes import (
+    REMOTE,
+    LexemeKind,
+    format_lexeme,
+    format_lexemes,
+    join_all,
+    join_any,
+    negate_query,
+)
+
+UNKNOWN_PLACE = format_lexeme(LexemeKind.PLACE, UNKNOWN_PLACE_KEY)
+MIN_PREFIX_LENGTH = 3
+# Whoever excludes one of these words also excludes the levels beyond it.
+EXCLUDED_LEVELS = {
+    "senior": (Level.SENIOR, Level.LEAD, Level.EXECUTIVE),
+    "junior": (Level.INTERN, Level.JUNIOR),
+}
+
+
+def build_keywords_query(keywords: Keywords) -> str:
+    queries = [build_term_query(term) for term in keywords.terms]
+    if keywords.roles:
+        title_query = build_title_words_query(keywords.role_words)
+        queries.append(join_any(build_roles_query(keywords.roles), title_query))
+    exclusions = [item for item in keywords.exclusions if item.roles or item.terms]
+    return join_all(join_all(*queries), *map(_build_exclusion_query, exclusions))
+
+
+def build_named_roles_query(roles: Iterable[str]) -> str:
+    return join_any(*format_lexemes(LexemeKind.NAMED_ROLE, _add_narrower_roles(roles)))
+
+
+def build_roles_query(roles: Sequence[str]) -> str:
+    inferred_lexemes = format_lexemes(LexemeKind.INFERRED_ROLE, _add_narrower_roles(roles))
+    return join_any(build_named_roles_query(roles), *inferred_lexemes)
+
+
+def build_title_words_query(words: Iterable[str]) -> str:
+    title_words = [normalize_title_word(word) for word in words if word not in STOP_WORDS]
+    return join_all(*format_lexemes(LexemeKind.TITLE_WORD, title_words or [""]))
+
+
+def build_heading_query(term: Term) -> str:
+    """Match `term` in the title, company, location or level."""
+    if term.is_head_noun:
+        return build_title_words_query(term.words)
+    stems = [stem_word(normalize_title_word(word)) for word in term.words]
+    typed_stems = map(stem_word, term.words)
+    return join_any(
+        join_all(*format_lexemes(LexemeKind.HEADING_STEM, stems)),
+        join_all(*format_lexemes(LexemeKind.HEADING_STEM, typed_stems)),
+    )
+
+
+def build_term_query(term: Term) -> str:
+    """Match `term` anywhere. A noun such as "manager" counts only in the title."""
+    queries = [build_heading_query(term)]
+    if term.skill:
+        queries.append(format_lexeme(LexemeKind.SKILL, term.skill))
+    elif not term.is_head_noun:
+        (word,) = term.words
+        queries.append(format_lexeme(LexemeKind.STEM, stem_word(word)))
+        if len(word) >= MIN_PREFIX_LENGTH:
+            queries.append(format_lexeme(LexemeKind.TITLE_WORD, word) + ":*")
+    return join_any(*queries)
+
+
+def build_levels_query(levels: Iterable[Level]) -> str:
+    return join_any(*format_lexemes(LexemeKind.LEVEL, levels))
+
+
+def build_commute_query(places: Iterable[Place]) -> str:
+    return join_any(*format_lexemes(LexemeKind.PLACE, build_commute_keys(places)))
+
+
+def build_remote_query(places: Sequence[Place]) -> str:
+    """Match the remote jobs that are not limited to countries outside `places`."""
+    if not places:
+        return REMOTE
+    scopes = format_lexemes(LexemeKind.PLACE, build_remote_keys(places))
+    return join_all(REMOTE, join_any(*scopes, UNKNOWN_PLACE))
+
+
+def _add_narrower_roles(roles: Iterable[str]) -> list[str]:
+    return sorted({name for role in roles for name in (role, *list_narrower_roles(role))})
+
+
+def _build_exclusion_query(exclusion: Keywords) -> str:
+    """A passing mention in the description excludes nothing, unless it is a skill."""
+    queries = []
+    if exclusion.roles:
+        title_query = build_title_words_query(exclusion.role_words)
+        queries.append(join_any(build_roles_query(exclusion.roles), title_query))
+    for term in exclusion.terms:
+        if levels := EXCLUDED_LEVELS.get(term.words[0]):
+            queries.append(join_any(build_levels_query(levels), build_heading_query(term)))
+        else:
+            queries.append(build_term_query(term) if term.skill else build_heading_query(term))
+    return negate_query(join_all(*queries))

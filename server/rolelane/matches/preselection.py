@@ -1,0 +1,50 @@
+"""SQL that narrows the whole board to the few hundred jobs that are scored in Python."""
+
+import uuid
+from collections.abc import Iterable, Sequence
+
+from sqlalchemy import ColumnElement, Integer, Select, and_, any_, cast, literal, select, tuple_
+from sqlalchemy.orm import aliased
+
+from rolelane.ai.ranking import Candidate
+from rolelane.applications.models import Application
+from rolelane.jobs.models import Job
+
+MAX_COUNTED_SKILLS = 12
+
+
+def build_candidate(job: Job) -> Candidate:
+    return Candidate(
+        job_id=job.id,
+        title=job.title,
+        company_key=job.company_key,
+        title_key=job.title_key,
+        roles=job.roles,
+        skills=job.skills,
+        level=job.level,
+        required_years=job.required_years,
+        remote=job.remote,
+        place_keys=job.place_keys,
+    )
+
+
+def exclude_copies(job_ids: Sequence[uuid.UUID] | Select[uuid.UUID]) -> ColumnElement[bool]:
+    """Exclude `job_ids`, and every job with the same company and title as one of them."""
+    original = aliased(Job)
+    copy_keys = select(original.company_key, original.title_key).where(original.id.in_(job_ids))
+    return tuple_(Job.company_key, Job.title_key).not_in(copy_keys)
+
+
+def exclude_applied_jobs(user_id: uuid.UUID) -> ColumnElement[bool]:
+    """Exclude the jobs of the user's applications, removed ones included, and their copies."""
+    is_own = Application.user_id == user_id
+    return and_(
+        Job.posting_key.not_in(select(Application.posting_key).where(is_own)),
+        exclude_copies(select(Application.job_id).where(is_own)),
+    )
+
+
+def count_shared_skills(skills: Iterable[str]) -> ColumnElement[int]:
+    counted_skills = list(skills)[:MAX_COUNTED_SKILLS]
+    flags = (cast(literal(skill) == any_(Job.skills), Integer) for skill in counted_skills)
+    return sum(flags, start=cast(0, Integer))
