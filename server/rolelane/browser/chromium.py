@@ -13,7 +13,25 @@ from rolelane.browser.proxy import FilteringProxy
 
 VIEWPORT = ViewportSize(width=820, height=900)
 PAGE_CREATION_TIMEOUT_SECONDS = 60
+DISABLED_FEATURES = [
+    # Each context would start renderers that nothing uses, which triples its CPU time.
+    "SpareRendererForSitePerProcess",
+    "WebUIOmniboxAimPopup",
+    "WebUIOmniboxPopup",
+    # Chromium reads only the last --disable-features, so these repeat Playwright's own.
+    "AimEnabled",
+    "AvoidUnnecessaryBeforeUnloadCheckSync",
+    "DestroyProfileOnBrowserClose",
+    "HttpsFirstBalancedModeAutoEnable",
+    "HttpsUpgrades",
+    "MediaRouter",
+    "NetworkTimeServiceQuerying",
+    "OptimizationHints",
+    "PaintHolding",
+    "PreconnectToSearch",
+]
 CHROMIUM_ARGUMENTS = [
+    f"--disable-features={','.join(DISABLED_FEATURES)}",
     # The proxy carries TCP only, and UDP would bypass it.
     "--disable-quic",
     "--webrtc-ip-handling-policy=disable_non_proxied_udp",
