@@ -4,7 +4,8 @@ import hashlib
 from dataclasses import replace
 
 from rolelane.ai.questions import AnswerScope, Question, classify_question
-from rolelane.ai.questions.question import get_scope_width
+from rolelane.ai.questions.privacy import is_only_privacy_notice
+from rolelane.ai.questions.question import intersect_scopes
 from rolelane.ai.questions.secrets import is_secret
 from rolelane.answers.scopes import GLOBAL_TARGET, build_job_target
 from rolelane.autofill.fields import ControlType, FieldKind, FormField
@@ -57,7 +58,7 @@ def classify_field(field: FormField, job: Job | None) -> Question | None:
     question = classify_question(get_question_text(field), job.company if job else None)
     if not question.is_reusable:
         return None
-    return replace(question, scope=min(question.scope, widest_scope, key=get_scope_width))
+    return replace(question, scope=intersect_scopes(question.scope, widest_scope))
 
 
 def build_question_key(field: FormField, job: Job | None) -> str:
@@ -73,6 +74,4 @@ def build_question_key(field: FormField, job: Job | None) -> str:
 
 def is_privacy_notice(field: FormField) -> bool:
     """Return whether `field` asks to accept a privacy notice, and nothing else."""
-    if field.control_type in TYPED_CONTROLS:
-        return False
-    return classify_question(field.label).topic == "privacy_notice"
+    return field.control_type not in TYPED_CONTROLS and is_only_privacy_notice(field.label)

@@ -9,7 +9,7 @@ from rolelane.ai.questions.employers import (
     has_employer_name,
     may_name_employer,
 )
-from rolelane.ai.questions.question import get_scope_width
+from rolelane.ai.questions.question import intersect_scopes
 from rolelane.ai.vocabulary import normalize_company
 from rolelane.answers.models import Answer, AnswerSource
 from rolelane.jobs.models import Job
@@ -54,22 +54,21 @@ def select_target(question: Question, answer: Answer, job: Job | None) -> ScopeT
     if answer.source is AnswerSource.AI_DRAFT:
         scope = AnswerScope.JOB
     elif may_name_employer(answer.answer, job.company):
-        scope = min(scope, AnswerScope.EMPLOYER, key=get_scope_width)
+        scope = intersect_scopes(scope, AnswerScope.EMPLOYER)
     return build_job_target(scope, job)
 
 
 def select_edited_target(answer: Answer) -> ScopeTarget:
     """Return the target of `answer` after an edit, which never widens the scope that a job gave."""
-    if answer.employer is not None:
-        if answer.scope is not AnswerScope.GLOBAL:
-            return ScopeTarget(answer.scope, answer.scope_key, answer.scope_label)
-        question = classify_question(answer.question_text, answer.employer)
-        is_global = question.scope is AnswerScope.GLOBAL
-        if is_global and not may_name_employer(answer.answer, answer.employer):
-            return GLOBAL_TARGET
-        company_key = normalize_company(answer.employer)
-        return ScopeTarget(AnswerScope.EMPLOYER, company_key, answer.employer)
-    return select_target(classify_question(answer.question_text), answer, None)
+    if answer.employer is None:
+        return select_target(classify_question(answer.question_text), answer, None)
+    if may_name_employer(answer.answer, answer.employer):
+        if answer.scope is AnswerScope.GLOBAL:
+            company_key = normalize_company(answer.employer)
+            return ScopeTarget(AnswerScope.EMPLOYER, company_key, answer.employer)
+        if answer.scope is AnswerScope.COUNTRY:
+            return NO_REUSE_TARGET
+    return ScopeTarget(answer.scope, answer.scope_key, answer.scope_label)
 
 
 def is_in_scope(answer: Answer, job: Job | None) -> bool:

@@ -1,12 +1,13 @@
 """Saves and lists answers. No function here commits."""
 
 import uuid
-from datetime import datetime
+from datetime import datetime, timedelta
 from http import HTTPStatus
 
 from sqlalchemy import select
 
-from rolelane.ai.questions import Question, classify_question
+from rolelane.ai.questions import AnswerScope, Question, classify_question
+from rolelane.ai.questions.employers import may_name_employer
 from rolelane.ai.questions.question import get_scope_width
 from rolelane.ai.questions.secrets import is_secret
 from rolelane.answers.field_questions import (
@@ -36,6 +37,8 @@ __all__ = [
     "update_answer",
 ]
 
+# A JavaScript date has no microseconds.
+CLIENT_TIME_PRECISION = timedelta(milliseconds=1)
 SECRET_MESSAGE = (
     "Rolelane never saves passwords, codes, or government or bank numbers. "
     "Type those on the employer's site."
@@ -88,8 +91,12 @@ def update_answer(
     _refuse_secret(question_text, answer)
     _begin_change(user_id)
     record = _load_answer(user_id, answer_id)
-    if updated_at is not None and updated_at < record.updated_at:
+    if updated_at is not None and record.updated_at - updated_at >= CLIENT_TIME_PRECISION:
         raise ApiError(HTTPStatus.CONFLICT, "version_conflict", "Updated on another device")
+    is_new_question = record.scope is AnswerScope.GLOBAL and question_text != record.question_text
+    if is_new_question and not may_name_employer(answer, record.employer or ""):
+        # The employer did not ask the new question, so it is scoped like one saved without a job.
+        record.employer = None
     record.question_text = question_text
     record.answer = answer
     record.source = AnswerSource.USER

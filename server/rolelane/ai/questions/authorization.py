@@ -13,6 +13,7 @@ from rolelane.ai.questions.authorization_claims import (
 )
 from rolelane.ai.questions.question import AnswerType
 from rolelane.ai.questions.sentences import detect_answer_type, expand_abbreviations, split_label
+from rolelane.ai.questions.vocabulary import merge_groups
 from rolelane.ai.text import tokenize_text
 
 # "No sponsorship needed" is a statement; "No, I do not" is the answer "No".
@@ -111,5 +112,5 @@ def _evaluate_option(option: str, answer: bool | None, entry: WorkAuthorization)
 def _is_short_answer(statement: str) -> bool:
     """Return whether `statement` adds nothing to "Yes" or "No", like "I do not"."""
     groups = find_authorization_groups(statement)
-    short_answer_indexes = {index for name in SHORT_ANSWER_GROUPS for index in groups[name]}
+    short_answer_indexes = merge_groups(groups, SHORT_ANSWER_GROUPS)
     return len(short_answer_indexes) == len(tokenize_text(statement))

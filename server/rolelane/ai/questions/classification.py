@@ -4,12 +4,12 @@ Every word that the topic does not account for is a qualifier, and two questions
 if their qualifiers are. So an unknown word prevents reuse; it cannot cause a wrong one.
 """
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
 
 from rolelane.ai.questions.employers import find_employer_indexes, find_unknown_employer_indexes
 from rolelane.ai.questions.qualifiers import build_qualifiers
-from rolelane.ai.questions.question import AnswerScope, AnswerType, Question, get_scope_width
+from rolelane.ai.questions.question import AnswerScope, AnswerType, Question, intersect_scopes
 from rolelane.ai.questions.sentences import LabelParts, detect_answer_type, split_label
 from rolelane.ai.questions.vocabulary import (
     GroupIndexes,
@@ -18,6 +18,7 @@ from rolelane.ai.questions.vocabulary import (
     find_groups,
     list_group_names,
     load_topics,
+    merge_groups,
     split_words,
 )
 
@@ -85,10 +86,10 @@ def _match_topic(sentences: list[str], topics: Sequence[Topic], employer: str | 
     groups["employer"] |= find_employer_indexes(tokens, employer or "")
     groups["employer_name"] = find_unknown_employer_indexes(text)
     topic, pattern = _find_topic(topics, list_group_names(groups))
-    topic_indexes = _merge_indexes(groups, [*pattern, *topic.ignored_groups, "request"])
+    topic_indexes = merge_groups(groups, [*pattern, *topic.ignored_groups, "request"])
     stop_words = detect_language(tokens).stop_words
     content_indexes = {index for index, token in enumerate(tokens) if token not in stop_words}
-    kept_indexes = _merge_indexes(groups, [*topic.kept_groups, "compound"])
+    kept_indexes = merge_groups(groups, [*topic.kept_groups, "compound"])
     return TopicMatch(topic, tokens, groups, content_indexes - (topic_indexes - kept_indexes))
 
 
@@ -100,17 +101,13 @@ def _find_topic(topics: Sequence[Topic], group_names: set[str]) -> tuple[Topic, 
     return NO_TOPIC, frozenset()
 
 
-def _merge_indexes(groups: GroupIndexes, names: Iterable[str]) -> set[int]:
-    return {index for name in names for index in groups[name]}
-
-
 def _select_scope(match: TopicMatch) -> AnswerScope:
     referenced_scopes = [
         scope
         for group, scope in SCOPES_BY_GROUP.items()
         if match.groups[group] & match.qualifier_indexes
     ]
-    return min([match.topic.scope, *referenced_scopes], key=get_scope_width)
+    return intersect_scopes(match.topic.scope, *referenced_scopes)
 
 
 def _select_answer_type(parts: LabelParts, match: TopicMatch) -> AnswerType:
@@ -127,6 +124,6 @@ def _needs_context(match: TopicMatch) -> bool:
     # "Phone" may be a referee's phone. "Your phone" is the applicant's.
     if not match.groups["own"]:
         generic_groups.append("contact")
-    specific_indexes = match.qualifier_indexes - _merge_indexes(match.groups, generic_groups)
+    specific_indexes = match.qualifier_indexes - merge_groups(match.groups, generic_groups)
     is_generic = all(match.tokens[index].isdigit() for index in specific_indexes)
     return match.topic is NO_TOPIC and is_generic

@@ -8,7 +8,7 @@ from functools import cache
 
 from babel.dates import get_month_names
 
-from rolelane.ai.questions.vocabulary import LANGUAGE_CODES, find_groups, split_words
+from rolelane.ai.questions.vocabulary import LANGUAGE_CODES, find_groups, merge_groups, split_words
 from rolelane.ai.text import tokenize_text
 
 # A longer answer is prose, where a date tells of the applicant's history.
@@ -36,8 +36,7 @@ def is_expired(question_text: str, answer: str, saved_on: date, today: date) -> 
 
 
 def _asks_about_history(question_text: str) -> bool:
-    groups = find_groups(split_words(question_text))
-    return any(groups[name] for name in HISTORY_GROUPS)
+    return bool(merge_groups(find_groups(split_words(question_text)), HISTORY_GROUPS))
 
 
 def _find_numeric_dates(text: str) -> Iterator[tuple[int, int, int]]:

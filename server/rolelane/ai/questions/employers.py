@@ -3,7 +3,7 @@
 import re
 from collections.abc import Sequence
 
-from rolelane.ai.questions.vocabulary import detect_language, find_groups, split_words
+from rolelane.ai.questions.vocabulary import detect_language, find_groups, merge_groups, split_words
 from rolelane.ai.text import PhraseMatcher
 from rolelane.ai.vocabulary import find_skills, normalize_company
 
@@ -42,6 +42,7 @@ def may_name_employer(text: str, employer: str) -> bool:
 def find_possible_names(text: str) -> set[str]:
     """Return the capitalized words of `text` that the question vocabulary does not know."""
     tokens = split_words(text)
-    known_words = {tokens[index] for indexes in find_groups(tokens).values() for index in indexes}
+    groups = find_groups(tokens)
+    known_words = {tokens[index] for index in merge_groups(groups, groups.keys())}
     capitalized_words = set(split_words(" ".join(CAPITALIZED_WORD_PATTERN.findall(text))))
     return capitalized_words - known_words - detect_language(tokens).stop_words

@@ -20,6 +20,14 @@ def get_scope_width(scope: AnswerScope) -> int:
     return list(AnswerScope).index(scope)
 
 
+def intersect_scopes(*scopes: AnswerScope) -> AnswerScope:
+    """Return the widest scope that lies inside all of `scopes`."""
+    # An employer hires in several countries, so neither of those scopes contains the other.
+    if AnswerScope.EMPLOYER in scopes and AnswerScope.COUNTRY in scopes:
+        return AnswerScope.JOB
+    return min(scopes, key=get_scope_width)
+
+
 @dataclass(frozen=True)
 class Question:
     # A name from data/topics.toml.

@@ -2,7 +2,8 @@
 
 import re
 
-from rolelane.ai.questions.vocabulary import find_groups, split_words
+from rolelane.ai.questions.sentences import URL_PATTERN
+from rolelane.ai.questions.vocabulary import find_groups, merge_groups, split_words
 
 SOCIAL_SECURITY_NUMBER_PATTERN = re.compile(r"(?<![\w+/-])\d{3}-\d{2}-\d{4}(?![\w-])")
 BRAZILIAN_TAX_NUMBER_PATTERN = re.compile(r"\b\d{3}\.\d{3}\.\d{3}-\d{2}\b")
@@ -18,7 +19,6 @@ SECRET_VALUE_PATTERNS = (
     PAYMENT_CARD_PATTERN,
     STATED_PASSWORD_PATTERN,
 )
-URL_PATTERN = re.compile(r"(https?://|www\.)\S+")
 YES_OR_NO_PATTERN = re.compile(r"yes|no|ja|nein|oui|non|s[ií]|sim|não|n/a", re.IGNORECASE)
 # "Have you worked with credit cards?" names a secret and does not ask for one.
 WORK_QUESTION_GROUPS = ("experience", "story", "worked", "why", "interest")
@@ -31,5 +31,5 @@ def is_secret(label: str, value: str = "") -> bool:
     if YES_OR_NO_PATTERN.fullmatch(value) or URL_PATTERN.fullmatch(value):
         return False
     groups = find_groups(split_words(label))
-    is_about_work = any(groups[name] for name in WORK_QUESTION_GROUPS)
+    is_about_work = merge_groups(groups, WORK_QUESTION_GROUPS)
     return bool(groups["secret"] - groups["compound"]) and not is_about_work

@@ -23,6 +23,7 @@ SYMBOL_WORDS = str.maketrans(
     {"€": " eur ", "£": " gbp ", "₹": " inr ", "$": " dollar ", "%": " percent "}
     | {"<": " less than ", ">": " more than ", "&": " and "}
 )
+URL_PATTERN = re.compile(r"(https?://|www\.)\S+")
 EXAMPLE_PATTERN = re.compile(r"\((?:eg|ex|for example|such as)\b[^()]*\)", re.IGNORECASE)
 SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=\?)|(?<=[\w)]{3}[.!])(?<!etc\.)\s|[\n|]")
 CLAUSE_BOUNDARY_PATTERN = re.compile(r"[,:;¿(]| [-–—] ")

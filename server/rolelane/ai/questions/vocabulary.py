@@ -1,7 +1,7 @@
 """Loads the topics and word lists of data/. The header of topics.toml describes the format."""
 
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import cache
 from typing import Any
@@ -60,6 +60,10 @@ def find_groups(tokens: Sequence[str], section: str = "groups") -> GroupIndexes:
             for group in matcher.get_value(tokens[start:end]) or ():
                 indexes[group].update(range(start, end))
     return indexes
+
+
+def merge_groups(groups: GroupIndexes, names: Iterable[str]) -> set[int]:
+    return {index for name in names for index in groups[name]}
 
 
 def list_group_names(groups: GroupIndexes) -> set[str]:
