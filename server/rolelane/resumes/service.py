@@ -5,7 +5,7 @@ from typing import Any
 from sqlalchemy import delete, select
 
 from rolelane.ai.resume_parser.errors import ResumeParseError
-from rolelane.ai.resume_parser.parser import parse_resume
+from rolelane.collaborators import get_collaborators
 from rolelane.database import db, get_current_time
 from rolelane.files.models import StoredFile
 from rolelane.profiles.changes import mark_applicant_changed
@@ -45,7 +45,7 @@ def save_resume(user_id: uuid.UUID, upload: Upload) -> UploadResult:
     # Ending the transaction returns its connection to the pool for the duration of the parse.
     db.session.commit()
     try:
-        applicant = parse_resume(upload.content, upload.mime_type)
+        applicant = get_collaborators().ai_service.parse_resume(upload.content, upload.mime_type)
     except ResumeParseError as error:
         result = UploadResult(resume, parse_error=error)
     else:
@@ -54,6 +54,9 @@ def save_resume(user_id: uuid.UUID, upload: Upload) -> UploadResult:
         result = UploadResult(resume, proposal=build_proposal(applicant))
     _delete_resume_rows(user_id)
     db.session.add(resume)
+    db.session.flush()
+    # A detached row is not loaded again, so the response survives a concurrent replacement.
+    db.session.expunge(resume)
     db.session.commit()
     return result
 

@@ -25,7 +25,7 @@ POSTAL_CODE_PATTERNS = (
 )
 POSTAL_LABEL_PATTERN = re.compile(r"\b(?:CEP:? |C\.?P\.? |[AD]-|CH-)(?=\d{4})")
 HOUSE_NUMBER_PATTERN = re.compile(r"^\d{1,3}[a-zA-Z]?\b|\b\d{1,3} ?[a-zA-Z]?$")
-TRAILING_REGION_PATTERN = re.compile(r"(?<=[a-z]) (?=[A-Z]{2,3}$)")
+TRAILING_REGION_PATTERN = re.compile(r"(?<=[a-z]) (?=[A-Z]{3}$)|(?<=\w{3}) (?=[A-Z]{2}$)")
 MAX_PART_WORD_COUNT = 7
 MAX_PART_COUNT = 8
 
@@ -61,22 +61,41 @@ def _split_address_parts(value: LabeledValue) -> list[str]:
         text = text.replace(phone, "|")
     label, text = split_leading_term(POSTAL_LABEL_PATTERN.sub("", text), "address_labels")
     parts = [part.strip(" -–—") for part in PART_SEPARATOR_PATTERN.split(text)]
-    parts = [part for part in parts if part and not is_term(part, "remote_words")]
+    parts = [
+        piece
+        for part in parts
+        if part and not is_term(part, "remote_words") and not is_term(part, "address_labels")
+        for piece in _separate_city_from_street(part)
+    ]
     if label or is_term(value.label, "address_labels"):
         return parts
     parts = [part for part in parts if _is_address_evidence(part) or _can_be_in_address(part)]
     return parts if any(map(_is_address_evidence, parts)) else []
 
 
+def _separate_city_from_street(part: str) -> list[str]:
+    """Split "12 Alder Street Oakland" where a comma is missing."""
+    words = part.split()[:MAX_PART_WORD_COUNT]
+    for index in range(2, len(words)):
+        street, city = " ".join(words[:index]), part.split(maxsplit=index)[-1]
+        ends_street = is_term(words[index - 1], "street_words") or words[index].isdigit()
+        if ends_street and _is_street(street) and _list_city_countries(_get_place_name(city)):
+            return [street, city]
+    return [part]
+
+
+def _get_place_name(part: str) -> str:
+    return TRAILING_REGION_PATTERN.split(_split_postal_code(part)[1])[0]
+
+
 def _can_be_in_address(part: str) -> bool:
-    return is_town_name(part) or has_term(part, "address_labels") or part.isdigit()
+    return is_town_name(part) or has_term(part, "city_words") or part.isdigit()
 
 
 def _is_address_evidence(part: str) -> bool:
     if len(part.split()) > MAX_PART_WORD_COUNT or not remove_dates(part):
         return False
-    postal_code, name = _split_postal_code(part)
-    name = TRAILING_REGION_PATTERN.split(name)[0]
+    postal_code, name = _split_postal_code(part)[0], _get_place_name(part)
     is_place = bool(find_named_places(name)) and not is_term(name, "name_suffixes")
     return is_place or _is_street(part) or bool(postal_code and (not name or is_town_name(name)))
 
@@ -106,16 +125,19 @@ def _read_address(parts: list[str], phone: str) -> Address:
     names = [
         name for _, text in codes_and_names for name in TRAILING_REGION_PATTERN.split(text) if name
     ]
+    place = _read_place(names, phone)
+    street_parts = [*parts[:street_end], place.street_address] if street_end else []
     return replace(
-        _read_place(names, phone),
-        street_address=restore_title_case(", ".join(parts[:street_end])),
+        place,
+        street_address=restore_title_case(", ".join(filter(None, street_parts))),
         postal_code=next((code for code, _ in codes_and_names if code), ""),
     )
 
 
 def _read_place(names: list[str], phone: str) -> Address:
     country = _find_stated_country(names)
-    if country and not (len(names) == 1 and _list_city_countries(names[0]) == [country]):
+    is_city_state = len(names) == 1 and _list_city_countries(names[0]) == [country]
+    if country and not is_city_state:
         names = names[:-1]
     city_index = _find_city_index(names)
     city = "" if city_index is None else names[city_index]
@@ -124,6 +146,7 @@ def _read_place(names: list[str], phone: str) -> Address:
     if country and REGION_CODE_PATTERN.fullmatch(region):
         region = find_region_name(region, country) or region
     return Address(
+        street_address=", ".join(names[: city_index or 0]),
         city=restore_title_case(city),
         region=restore_title_case(region),
         country=country and get_country_name(country),
@@ -135,7 +158,7 @@ def _find_stated_country(names: list[str]) -> str:
     country = find_country_code(names[-1]) if names else None
     if country is None:
         return ""
-    if len(names) == 1 or country in _list_city_countries(names[-2]):
+    if len(names) == 1 or any(country in _list_city_countries(name) for name in names[:-1]):
         return country
     is_region = any(_infer_countries(names[-2], names[-1], phone=""))
     return "" if is_region and not find_region_name(names[-2], country) else country
@@ -150,7 +173,7 @@ def _find_city_index(names: list[str]) -> int | None:
         return (
             1
             + 2 * precedes_region
-            + 2 * has_term(name, "address_labels")
+            + 2 * has_term(name, "city_words")
             + any(place.city for place in places)
             - 2 * is_region
         )

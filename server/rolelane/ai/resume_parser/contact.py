@@ -59,7 +59,10 @@ def find_links(values: list[LabeledValue], hyperlinks: list[Hyperlink]) -> tuple
         scheme, host, path = match.groups(default="")
         address = f"{host}{path}".rstrip("./")
         links.setdefault(address.lower().removeprefix("www."), f"{scheme or 'https://'}{address}")
-    return tuple(links.values())
+    # An address that wraps or is shortened is a prefix of its own link target.
+    return tuple(
+        url for key, url in links.items() if sum(other.startswith(key) for other in links) == 1
+    )
 
 
 def _is_web_address(match: re.Match[str]) -> bool:

@@ -13,6 +13,7 @@ SHORT_YEAR = r"(?P<year>\d\d)"
 MONTH_NUMBER = r"(?P<month>1[0-2]|0?[1-9])"
 DAY = r"(?:[12]\d|3[01]|0?[1-9])(?:st|nd|rd|th)?"
 DASH = r"[-–—‒―~→]+"
+OPEN_END = rf" ?{DASH}(?=$|\)| \|)"
 # A two-digit year below this is in the 2000s.
 CENTURY_PIVOT = 50
 SEPARATOR_CHARACTERS = " ,;:|•·-–—/"
@@ -57,12 +58,6 @@ def find_date_range(text: str) -> DateRange | None:
 def has_date_range(text: str) -> bool:
     date_range = find_date_range(text)
     return date_range is not None and date_range.is_range
-
-
-def is_date_range(text: str) -> bool:
-    """Return whether `text` is one range and nothing else."""
-    date_range = find_date_range(text)
-    return date_range is not None and date_range.is_range and date_range.span == (0, len(text))
 
 
 def remove_dates(text: str) -> str:
@@ -159,8 +154,8 @@ def _compile_patterns() -> Patterns:
     ]
     return Patterns(
         dates=[compile_pattern(rf"(?<![a-z\d$]){form}(?![a-z\d%+@])") for form in date_formats],
-        separator=compile_pattern(rf"(?:{separator}|[ |/]+)(?:{join_terms('date_prefixes')} )?"),
-        present=compile_pattern(rf"(?:{separator}| ?){join_terms('present_words')}\b| ?{DASH}$"),
+        separator=compile_pattern(rf"(?:{separator}| ?[|/] ?)(?:{join_terms('date_prefixes')} )?"),
+        present=compile_pattern(rf"(?:{separator}| ?){join_terms('present_words')}\b|{OPEN_END}"),
         short_end_year=compile_pattern(rf" ?(?:{DASH}|/) ?{SHORT_YEAR}\b(?![./%])"),
         start_month=compile_pattern(rf"\b(?P<month>{name}|1[0-2]|0[1-9])\.?{separator}$"),
         since=compile_pattern(rf"\b{join_terms('since_words')} $"),

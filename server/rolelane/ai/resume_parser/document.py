@@ -30,6 +30,10 @@ class Line:
     def text(self) -> str:
         return " | ".join(self.cells)
 
+    @property
+    def prominence(self) -> tuple[float, bool, bool]:
+        return self.style.size, self.cells[0].isupper(), self.style.bold
+
 
 @dataclass(frozen=True)
 class Hyperlink:

@@ -29,6 +29,7 @@ SCHOOL_PREPOSITION_PATTERN = re.compile(
     r" (?:at|from|an der|am|à l'|à l’|en la|pela|na) ?(?=[A-ZÉ])"
 )
 CAMPUS_PATTERN = re.compile(r"(?:University of (\w+)|(\w+) State University), [A-Z][a-z][\w ]+")
+MAX_DETAIL_LINE_COUNT = 2
 # These university systems name each campus after its city.
 MULTI_CAMPUS_STATES = ("California", "Maryland", "Nevada", "Illinois", "Massachusetts", "Wisconsin")
 
@@ -43,6 +44,10 @@ class Study:
     field_of_study: str = ""
     degree_line_index: int | None = None
     other_parts: list[Part] = field(default_factory=list)
+
+    @property
+    def has_specific_degree(self) -> bool:
+        return bool(self.degree) and not is_term(self.degree, "education_levels")
 
 
 def parse_education(entries: list[Entry]) -> list[EducationEntry]:
@@ -68,17 +73,29 @@ def _collect_studies(entry: Entry) -> list[Study]:
     studies = [Study()]
     previous_line_index = 0
     for part in _split_phrases(entry.header):
-        study = studies[-1]
-        is_repeated = study.school and study.degree and _names_study(part.text)
-        if is_repeated and part.line_index > previous_line_index:
+        if part.line_index > previous_line_index and _starts_next_study(studies[-1], part.text):
             studies.append(Study(part.line_index))
         _assign_part(studies[-1], part)
         previous_line_index = part.line_index
-    # A missing degree or school can be in the first line of the description.
-    for part in _split_phrases(entry.description[:1]):
-        if not (studies[-1].school and studies[-1].degree) and _names_study(part.text):
-            _assign_part(studies[-1], replace(part, line_index=len(entry.header)))
+    for line in entry.description[:MAX_DETAIL_LINE_COUNT]:
+        parts = list(_split_phrases([line]))
+        if parts and _completes_study(studies[-1], parts[0].text):
+            for part in parts:
+                _assign_part(studies[-1], replace(part, line_index=len(entry.header)))
     return studies
+
+
+def _starts_next_study(study: Study, text: str) -> bool:
+    if not (study.school and study.degree):
+        return False
+    return _is_school(text) or (study.has_specific_degree and _names_study(text))
+
+
+def _completes_study(study: Study, text: str) -> bool:
+    """Return whether a description that starts with `text` gives something that `study` lacks."""
+    if split_leading_term(text, "field_labels")[0]:
+        return not study.field_of_study
+    return _names_study(text) and not (study.school if _is_school(text) else study.degree)
 
 
 def _names_study(text: str) -> bool:
@@ -93,9 +110,10 @@ def _assign_part(study: Study, part: Part) -> None:
         study.field_of_study = split_leading_term(labeled_text, "field_prepositions")[1]
     elif _is_school(text):
         study.school = study.school or text
-    elif degree and not study.degree:
+    elif degree and not study.has_specific_degree:
         study.degree, study.degree_line_index = degree[0], part.line_index
-        study.field_of_study = degree[1] or study.field_of_study
+        if degree[1] and not has_term(degree[1], "education_notes"):
+            study.field_of_study = degree[1]
     elif not degree and not has_term(text, "education_notes") and not text[0].islower():
         study.other_parts.append(part)
 

@@ -7,13 +7,14 @@ from itertools import pairwise, takewhile
 from rolelane.ai.resume_parser.dates import DateRange, find_date_range, remove_dates
 from rolelane.ai.resume_parser.degrees import split_degree
 from rolelane.ai.resume_parser.document import Line
-from rolelane.ai.resume_parser.header_parts import is_label_row, split_cells
+from rolelane.ai.resume_parser.header_parts import is_label_row, split_header
 from rolelane.ai.resume_parser.lexicon import has_role_word, has_school_word, is_term
 
 MAX_LINE_COUNT_BEFORE_DATE = 3
 MAX_HEADER_WORD_COUNT = 22
 MIN_SENTENCE_WORD_COUNT = 4
 GAP_TOLERANCE_POINTS = 2
+DESCRIPTION_SEPARATOR_PATTERN = re.compile(r"\)?(?:[:.]| [-–—|]) ")
 LABEL_PATTERN = re.compile(r"([^:|,]{1,30}):(?: |$)")
 
 
@@ -30,6 +31,7 @@ class Entry:
 
 def split_entries(section_lines: list[Line]) -> list[Entry]:
     lines = _unmark_bulleted_headers([line for line in section_lines if not is_label_row(line)])
+    lines = [item for line in lines for item in _split_inline_description(line)]
     header_indexes = {index for index, line in enumerate(lines) if not _is_description(line)}
     starts = _find_dated_starts(lines, header_indexes)
     starts += _find_undated_starts(lines, header_indexes, starts)
@@ -56,6 +58,19 @@ def _unmark_bulleted_headers(lines: list[Line]) -> list[Line]:
     ]
 
 
+def _split_inline_description(line: Line) -> list[Line]:
+    """Divide "Cook at Osteria (2019-2021): Ran the grill." into a header and a description."""
+    dates = find_date_range(line.text)
+    if line.is_bullet or dates is None or not _names_entry(line.text[: dates.span[0]]):
+        return [line]
+    separator = DESCRIPTION_SEPARATOR_PATTERN.match(line.text, dates.span[1])
+    if separator and dates.is_range:
+        description = Line((line.text[separator.end() :],), is_bullet=True)
+        if _is_sentence(description.text, description):
+            return [replace(line, cells=(line.text[: separator.end()],)), description]
+    return [line]
+
+
 def _is_description(line: Line) -> bool:
     if line.is_bullet:
         return True
@@ -64,7 +79,8 @@ def _is_description(line: Line) -> bool:
     label = LABEL_PATTERN.match(line.text)
     if label and not _is_header_label(label[1]):
         return True
-    return any(is_sentence(cell, line) for cell in split_cells(remove_dates(line.text)))
+    parts = [part.text for part in split_header([line])]
+    return bool(parts) and _is_sentence(parts[0], line)
 
 
 def _is_header_label(label: str) -> bool:
@@ -76,7 +92,7 @@ def _names_entry(text: str) -> bool:
     return has_role_word(text) or has_school_word(text) or split_degree(text) is not None
 
 
-def is_sentence(text: str, line: Line) -> bool:
+def _is_sentence(text: str, line: Line) -> bool:
     """Return whether `text`, a part of `line`, is prose and not a name or a title."""
     words = text.split()
     if len(words) > MAX_HEADER_WORD_COUNT or text.endswith("。"):

@@ -11,6 +11,7 @@ from rolelane.ai.text import tokenize_text
 
 CELL_SEPARATOR_PATTERN = re.compile(r"[|•∙⋅⋄]| · | // ")
 URL_PATTERN = re.compile(r"(?:https?://|www\.)\S+|\S+\.\w+/\S+|\S+@\S+\.\w+")
+ROLE_INTRODUCTION_PATTERN = re.compile(r"^(?:currently )?work(?:ed|ing) as (?:an? )?", re.I)
 BRACKETED_PATTERN = re.compile(r" ?\(([^()]*)\)")
 # Abbreviations such as "Inc." and "B.Sc." keep their period.
 FINAL_PERIOD_PATTERN = re.compile(r"(?:(?<=\w{5})|(?<=\W))\.$")
@@ -41,6 +42,7 @@ def split_header(header: list[Line]) -> Iterator[Part]:
         for cell in cells:
             label, _, value = cell.partition(":")
             text = value if is_term(label, "entry_labels") else cell
+            text = ROLE_INTRODUCTION_PATTERN.sub("", text)
             text = trim_part(BRACKETED_PATTERN.sub(_drop_contract_detail, text))
             if not is_contract_detail(text):
                 yield Part(text, line_index)

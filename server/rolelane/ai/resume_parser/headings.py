@@ -27,6 +27,9 @@ class SectionKind(StrEnum):
     UNRECOGNIZED = "unrecognized"
 
 
+ENTRY_KINDS = (SectionKind.WORK, SectionKind.EDUCATION)
+
+
 def match_heading(text: str) -> SectionKind | None:
     """Return the kind if the whole of `text` is a known heading, or a list of known headings."""
     if len(text) > MAX_HEADING_LENGTH or "|" in text or text.endswith((".", ",")):

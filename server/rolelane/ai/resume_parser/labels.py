@@ -8,7 +8,7 @@ from rolelane.ai.resume_parser.document import Line
 from rolelane.ai.resume_parser.header_parts import split_cells
 from rolelane.ai.resume_parser.lexicon import has_term, is_term, split_leading_term
 
-LABELED_VALUE_PATTERN = re.compile(r"([^:\d@,]{1,30}):(?!//) ?(.*)")
+LABELED_VALUE_PATTERN = re.compile(r"([^:\d@,]{1,40}):(?!//) ?(.*)")
 LABEL_LISTS = (
     "name_labels",
     "first_name_labels",

@@ -10,7 +10,6 @@ from rolelane.ai.resume_parser.labels import LabeledValue, find_labeled_text
 from rolelane.ai.resume_parser.lexicon import (
     has_role_word,
     has_school_word,
-    has_term,
     is_term,
     split_leading_term,
 )
@@ -59,7 +58,8 @@ def _list_candidates(values: list[LabeledValue]) -> Iterator[tuple[list[str], fl
     largest_values = [value for value in values if value.line.style.size >= 0.8 * max_size]
     for value, next_value in pairwise(values):
         # A large name can wrap, or be set as two lines.
-        is_wrapped = largest_values == [value, next_value] and not has_role_word(next_value.text)
+        is_pair = largest_values == [value, next_value] and value.line is not next_value.line
+        is_wrapped = is_pair and len(values) > 2 and not has_role_word(next_value.text)
         is_stacked = " " not in value.text + next_value.text and next_value in largest_values
         if (is_wrapped or is_stacked) and (
             words := _split_name_words(f"{value.text} {next_value.text}")
@@ -88,7 +88,9 @@ def _split_name_words(text: str) -> list[str]:
         2 <= len(words) <= MAX_NAME_WORD_COUNT
         and all(map(NAME_WORD_PATTERN.fullmatch, words))
         and (name.islower() or (words[0][0].isupper() and not words[-1].islower()))
-        and not (match_heading(name) or has_school_word(name) or has_term(name, "seniority_words"))
+        and not (
+            match_heading(name) or has_school_word(name) or is_term(words[0], "seniority_words")
+        )
         and not is_unambiguous_location(text)
     )
     return words if is_name else []

@@ -28,13 +28,15 @@ from rolelane.ai.vocabulary import find_roles
 
 # These also occur within one title or company, so each has a cost: the weaker, the higher.
 SEPARATOR_COSTS = {
-    re.compile(r" (?:at|bei|chez) | ?@ ?", re.IGNORECASE): 0.5,
+    re.compile(r" (?:at|bei der|beim?|chez) | ?@ ?", re.IGNORECASE): 0.5,
     re.compile(r" [-–] | ?— ?"): 0.6,
     re.compile(r"[,:] | / |(?<=\w{5})\. "): 0.8,
-    re.compile(r" (?:en|na|no|for|with) | \("): 1.6,
+    re.compile(r" (?:en|na|no) (?=[A-Z])"): 1.3,
+    re.compile(r" (?:for|with|in) | \("): 1.6,
 }
 STYLE_CHANGE_COST = 0.3
 COMPANY_DETAIL_PATTERN = re.compile(r", | [-–—] |(?<=\w{5})\. ")
+DEPARTMENT_PATTERN = re.compile(r"^(?:Department|Dept\.|Faculty) of [^,]+, (?=.*Univ)")
 MAX_PART_COUNT = 6
 MAX_PART_LENGTH = 250
 # Each name that a reading explains adds to its score, and each line that it skips subtracts.
@@ -106,11 +108,14 @@ def _build_position(
 
 def _score_title(text: str) -> float:
     first_phrase, *other_phrases = COMPANY_DETAIL_PATTERN.split(text)
-    is_role = _is_role(text)
+    is_role = has_role_word(text)
     return (
         NAME_SCORE
         + 2 * is_role
-        + 1 * _is_role(first_phrase)
+        + 1 * has_role_word(first_phrase)
+        # An English title ends in its role word, and "Baker Hughes" does not.
+        + 0.7 * has_role_word(first_phrase.rpartition(" ")[2])
+        + 0.7 * bool(find_roles(first_phrase))
         + 1 * has_term(text, "seniority_words")
         - 3 * has_legal_form(text)
         - 1 * any(map(_is_organization, other_phrases if is_role else [text]))
@@ -125,14 +130,10 @@ def _score_company(name: str, full_text: str) -> float:
         + 2 * has_legal_form(name)
         + 0.5 * is_organization
         + 0.3 * (remove_trailing_location(full_text) != full_text)
-        - (1 if is_organization else 2) * _is_role(name)
-        - 1.2 * is_location(full_text)
+        - 0.8 * has_role_word(name)
+        - 0.9 * is_location(name)
         - 1 * name.islower()
     )
-
-
-def _is_role(text: str) -> bool:
-    return has_role_word(text) or (not _is_organization(text) and bool(find_roles(text)))
 
 
 def _is_organization(text: str) -> bool:
@@ -141,7 +142,7 @@ def _is_organization(text: str) -> bool:
 
 def _remove_company_details(text: str) -> str:
     """Remove the town, department or description that follows the name in `text`."""
-    text = remove_trailing_location(text)
+    text = DEPARTMENT_PATTERN.sub("", remove_trailing_location(text))
     for separator in COMPANY_DETAIL_PATTERN.finditer(text):
         next_phrase = COMPANY_DETAIL_PATTERN.split(text[separator.end() :])[0]
         continues_name = is_term(next_phrase, "legal_forms") or has_legal_form(next_phrase)

@@ -5,6 +5,7 @@ from dataclasses import dataclass, field, replace
 
 from rolelane.ai.resume_parser.document import Line, Style
 from rolelane.ai.resume_parser.headings import (
+    ENTRY_KINDS,
     MAX_HEADING_LENGTH,
     SectionKind,
     infer_heading_kind,
@@ -12,7 +13,6 @@ from rolelane.ai.resume_parser.headings import (
 )
 from rolelane.ai.resume_parser.lexicon import has_legal_form, has_role_word, has_school_word
 
-ENTRY_KINDS = (SectionKind.WORK, SectionKind.EDUCATION)
 MAX_HEADING_WORD_COUNT = 5
 
 
@@ -30,6 +30,7 @@ class Format:
 
 
 def split_sections(lines: list[Line]) -> list[Section]:
+    lines = _unmark_bulleted_headings(lines)
     classifier = HeadingClassifier(lines)
     sections = [Section(SectionKind.UNTITLED)]
     for line in lines:
@@ -85,6 +86,17 @@ class HeadingClassifier:
         return None
 
 
+def _unmark_bulleted_headings(lines: list[Line]) -> list[Line]:
+    """Some templates decorate their headings with a dot."""
+    body_size = max(lines, key=lambda line: len(line.text)).style.size
+
+    def is_heading(line: Line) -> bool:
+        is_prominent = line.style.size > body_size + 1 or (line.style.bold and line.text.isupper())
+        return is_prominent and match_heading(line.text) is not None
+
+    return [replace(line, is_bullet=False) if is_heading(line) else line for line in lines]
+
+
 def _get_format(line: Line) -> Format:
     return Format(line.style, line.cells[0].isupper())
 
@@ -99,15 +111,11 @@ def _has_heading_shape(line: Line) -> bool:
 
 def _is_subordinate(line: Line, section: Section) -> bool:
     """Return whether `line` is less prominent than the heading, as "Achievements" in a job is."""
-
-    def get_prominence(item: Line) -> tuple[float, bool, bool]:
-        return item.style.size, item.cells[0].isupper(), item.style.bold
-
     if section.heading is None:
         return False
     if line.cells[0].endswith(":") and not section.heading.cells[0].endswith(":"):
-        return get_prominence(line) <= get_prominence(section.heading)
-    return get_prominence(line) < get_prominence(section.heading)
+        return line.prominence <= section.heading.prominence
+    return line.prominence < section.heading.prominence
 
 
 def _split_inline_heading(line: Line, section: Section) -> Line:

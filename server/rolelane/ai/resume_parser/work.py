@@ -7,7 +7,7 @@ from rolelane.ai.resume_parser.document import Line
 from rolelane.ai.resume_parser.entries import Entry
 from rolelane.ai.resume_parser.header_parts import split_header
 from rolelane.ai.resume_parser.headings import match_heading
-from rolelane.ai.resume_parser.lexicon import has_legal_form, has_role_word
+from rolelane.ai.resume_parser.lexicon import has_legal_form, has_role_word, is_term
 from rolelane.ai.resume_parser.locations import is_location
 from rolelane.ai.resume_parser.positions import Position, list_positions
 
@@ -22,6 +22,8 @@ def parse_work(entries: list[Entry]) -> list[WorkEntry]:
     company_line: Line | None = None
     for entry, positions in zip(entries, readings, strict=True):
         position = _choose_position(positions, is_title_first)
+        if position.title and is_term(position.title.text, "career_breaks"):
+            continue
         if company_line and _is_further_role(entry, position, company_line):
             titles = [item for item in positions if item.company is None]
             company = items[-1].company
@@ -64,7 +66,9 @@ def _is_further_role(entry: Entry, position: Position, company_line: Line) -> bo
     """Return whether `entry` names no employer. In "Engineer, Payments", Payments is a team."""
     title, company = position.title, position.company
     if company is None:
-        return title is not None
+        # A lone name in the style of the previous company is the next company.
+        is_company = entry.header[0].style == company_line.style
+        return title is not None and (has_role_word(title.text) or not is_company)
     if has_legal_form(company.text):
         return False
     has_company_style = entry.header[company.line_index].style == company_line.style

@@ -6,7 +6,9 @@ import unicodedata
 from rolelane.ai.resume_parser.lexicon import load_terms
 
 BULLET_CHARACTERS = "•●○◦▪▫■□◆◇♦❖►▶▸▹‣⁃∙·⋅∘➢➤➔→✓✔★»›∗⋄"
-BULLET_PATTERN = re.compile(rf"\s*(?:[{BULLET_CHARACTERS}\uf000-\uf0ff]|[-–—*>]\s|o\t)\s*")
+BULLET_PATTERN = re.compile(
+    rf"\s*(?:[{BULLET_CHARACTERS}\uf000-\uf0ff]|[-–—*>]\s|o\t|o +(?=[A-Z]))\s*"
+)
 LETTER_SPACED_PATTERN = re.compile(r"(?:\S {1,3}){3,}\S")
 # A font without a Unicode mapping for a ligature yields NUL in its position.
 LOST_LIGATURE_PATTERN = re.compile(r"(?<=[A-Za-z])\x00|\x00(?=[a-z])")
@@ -16,12 +18,15 @@ DETACHED_ACCENT_PATTERN = re.compile(r"([´`¨ˆ˜¸])([aeiıouncAEIOUNC])")
 COMBINING_ACCENTS = dict(zip("´`¨ˆ˜¸", "\u0301\u0300\u0308\u0302\u0303\u0327", strict=True))
 # Control characters, private use, surrogates, unassigned code points and pictographs.
 NON_TEXT_CATEGORIES = {"Cc", "Co", "Cs", "Cn", "So"}
+# NFKC splits ligatures, but would also turn the ordinal in "3º" into a letter.
+NORMALIZED_TEXT_PATTERN = re.compile("[^ºª]+")
 INVISIBLE_PATTERN = re.compile("[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufe0f\ufeff®™]")
 
 
 def clean_text(text: str) -> str:
     text = LOST_LIGATURE_PATTERN.sub(_restore_ligature, INVISIBLE_PATTERN.sub("", text))
-    text = unicodedata.normalize("NFKC", DETACHED_ACCENT_PATTERN.sub(_attach_accent, text))
+    text = DETACHED_ACCENT_PATTERN.sub(_attach_accent, text)
+    text = NORMALIZED_TEXT_PATTERN.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
     text = "".join(character if _is_text(character) else " " for character in text).strip()
     if LETTER_SPACED_PATTERN.fullmatch(text):
         text = " ".join(word.replace(" ", "") for word in text.split("  "))

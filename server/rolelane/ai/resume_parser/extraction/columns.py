@@ -10,9 +10,9 @@ from functools import cached_property
 from itertools import groupby
 from typing import Generic, TypeVar
 
-from rolelane.ai.resume_parser.dates import has_date_range
+from rolelane.ai.resume_parser.dates import has_date_range, remove_dates
 from rolelane.ai.resume_parser.document import Line
-from rolelane.ai.resume_parser.headings import match_heading
+from rolelane.ai.resume_parser.headings import ENTRY_KINDS, SectionKind, match_heading
 
 MIN_COLUMN_BOX_COUNT = 2
 # A heading and the header of its first entry.
@@ -78,7 +78,9 @@ def merge_row(lines: Sequence[Line]) -> list[Line]:
     merged: list[Line] = []
     for line in lines:
         if merged and not line.is_bullet:
-            merged[-1] = replace(merged[-1], cells=merged[-1].cells + line.cells)
+            row = merged[-1]
+            lead_text = row.lead_text if remove_dates(row.text) else line.lead_text
+            merged[-1] = replace(row, cells=row.cells + line.cells, lead_text=lead_text)
         else:
             merged.append(line)
     return merged
@@ -95,6 +97,7 @@ def _find_bands(boxes: list[BoxType], gutter: float) -> Iterator[list[BoxType]]:
         run = list(group)
         if not crosses_gutter:
             band = _trim_previous_section(run) if is_below_heading else run
+            band = _trim_work_section(band, gutter)
             yield band if run[-1] is boxes[-1] else _trim_next_section(band, gutter)
         is_below_heading = is_below_heading or any(box.is_heading for box in run)
 
@@ -103,6 +106,21 @@ def _trim_previous_section(band: list[BoxType]) -> list[BoxType]:
     """Drop the last, short lines of a full-width section above the columns."""
     top = next((box.baseline for box in band if box.is_heading), band[0].baseline)
     return [box for box in band if box.baseline >= top - ROW_TOLERANCE_POINTS]
+
+
+def _trim_work_section(band: list[BoxType], gutter: float) -> list[BoxType]:
+    """Drop a work section that is laid out as a table above side-by-side headings."""
+    headings = [box for box in band if box.is_heading]
+    right_heading = next((box for box in headings if box.left >= gutter), None)
+    if right_heading is None:
+        return band
+    top = right_heading.baseline - ROW_TOLERANCE_POINTS
+    bottom = right_heading.baseline + ROW_TOLERANCE_POINTS
+    kinds_above = [match_heading(box.line.text) for box in headings if box.baseline < top]
+    is_side_by_side = sum(top <= box.baseline <= bottom for box in headings) > 1
+    if is_side_by_side and SectionKind.WORK in kinds_above:
+        return [box for box in band if box.baseline >= top]
+    return band
 
 
 def _trim_next_section(band: list[BoxType], gutter: float) -> list[BoxType]:
@@ -121,12 +139,19 @@ def _are_columns(left_boxes: Sequence[Box], right_boxes: Sequence[Box]) -> bool:
     if min(len(left_boxes), len(right_boxes)) < MIN_COLUMN_BOX_COUNT:
         return False
     if any(box.is_heading and _is_emphasized(box, right_boxes) for box in right_boxes):
-        return not _is_date_column(left_boxes, right_boxes)
-    # A sidebar of contact details may have no heading.
+        if not any(box.is_heading for box in left_boxes):
+            return _is_contact_sidebar(left_boxes, main_boxes=right_boxes)
+        is_date_column = _is_date_column(left_boxes, right_boxes)
+        return not is_date_column and not _is_heading_column(left_boxes, right_boxes)
+    return _is_contact_sidebar(right_boxes, main_boxes=left_boxes)
+
+
+def _is_contact_sidebar(boxes: Sequence[Box], main_boxes: Sequence[Box]) -> bool:
+    """A sidebar of contact details needs no heading."""
     return (
-        any("@" in box.line.text for box in right_boxes)
-        and _count_dated(right_boxes) == 0
-        and _count_characters(left_boxes) > _count_characters(right_boxes)
+        any("@" in box.line.text for box in boxes)
+        and _count_dated(boxes) == 0
+        and _count_characters(boxes) < _count_characters(main_boxes)
     )
 
 
@@ -141,6 +166,19 @@ def _is_date_column(left_boxes: Sequence[Box], right_boxes: Sequence[Box]) -> bo
     first_box = next((box for box in left_boxes if box.is_heading or box.is_dated), None)
     starts_with_date = first_box is not None and first_box.is_dated
     return starts_with_date and _count_dated(left_boxes) > _count_dated(right_boxes)
+
+
+def _is_heading_column(left_boxes: Sequence[Box], right_boxes: Sequence[Box]) -> bool:
+    """Return whether the left headings title the text on the right, whose headings are labels."""
+    left_headings = [box.line for box in left_boxes if box.is_heading]
+    right_headings = [box.line for box in right_boxes if box.is_heading]
+    if any(match_heading(line.text) in ENTRY_KINDS for line in right_headings):
+        return False
+    if len(left_headings) > len(left_boxes) / 2:
+        return True
+    left_prominence = max(line.prominence for line in left_headings)
+    is_narrow = _count_characters(left_boxes) < _count_characters(right_boxes) / 2
+    return is_narrow and all(line.prominence < left_prominence for line in right_headings)
 
 
 def _count_dated(boxes: Sequence[Box]) -> int:

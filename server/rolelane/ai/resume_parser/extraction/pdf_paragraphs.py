@@ -1,16 +1,18 @@
-"""Joins the wrapped lines of a PDF region and arranges the result in rows."""
+"""Decides whether a line of a PDF continues the paragraph above it."""
 
 import re
 from dataclasses import dataclass, replace
 
-from rolelane.ai.resume_parser.dates import find_date_range, is_date_range, remove_dates
+from rolelane.ai.resume_parser.dates import find_date_range, has_date_range, remove_dates
 from rolelane.ai.resume_parser.document import Line
-from rolelane.ai.resume_parser.extraction.columns import merge_row
-from rolelane.ai.resume_parser.extraction.pdf_segments import Segment, group_rows
+from rolelane.ai.resume_parser.extraction.pdf_segments import Segment
 from rolelane.ai.resume_parser.headings import match_heading
 from rolelane.ai.resume_parser.lexicon import is_term
 
-MAX_LINE_SPACING = 1.9
+# Distances between baselines, as multiples of the font size.
+TIGHT_LINE_SPACING = 1.45
+NORMAL_LINE_SPACING = 1.9
+MAX_LINE_SPACING = 2.8
 ALIGNMENT_TOLERANCE_POINTS = 2.5
 MIN_PROSE_WORD_COUNT = 7
 
@@ -26,6 +28,14 @@ class Paragraph:
 
     segments: list[Segment]
     right_limit: float
+    row_index: int
+    above: "Paragraph | None"
+
+    @property
+    def is_description(self) -> bool:
+        first_line = self.segments[0].line
+        is_wrapped = len(self.segments) > 1
+        return first_line.is_bullet or (is_wrapped and _is_prose(first_line.text))
 
     def build_line(self) -> Line:
         cells = self.segments[0].line.cells
@@ -35,83 +45,64 @@ class Paragraph:
         return replace(self.segments[0].line, cells=cells)
 
 
-def build_lines(segments: list[Segment]) -> list[Line]:
-    lines = []
-    previous_baseline = segments[0].baseline
-    for row in _group_paragraphs(segments):
-        first_segment = row[0].segments[0]
-        gap = first_segment.baseline - first_segment.line.style.size - previous_baseline
-        first_line, *other_lines = merge_row([paragraph.build_line() for paragraph in row])
-        lines += [replace(first_line, gap_before=max(gap, 0)), *other_lines]
-        previous_baseline = max(paragraph.segments[-1].baseline for paragraph in row)
-    return lines
+def measure_spacing(upper: Segment, lower: Segment) -> float:
+    return (lower.baseline - upper.baseline) / upper.last_style.size
 
 
-def _group_paragraphs(segments: list[Segment]) -> list[list[Paragraph]]:
-    """Return, for each row, the paragraphs that start in it."""
-    region_right = max(segment.right for segment in segments)
-    paragraphs: list[Paragraph] = []
-    rows = []
-    for row in group_rows(segments, lambda segment: (segment.baseline, segment.line.style.size)):
-        row.sort(key=lambda segment: segment.left)
-        right_limits = [segment.left for segment in row[1:]] + [region_right]
-        new_paragraphs: list[Paragraph] = []
-        for segment, right_limit in zip(row, right_limits, strict=True):
-            above = _find_paragraph_above(segment, paragraphs)
-            follows_date = any(item.segments[0].is_dated for item in new_paragraphs)
-            if above and not follows_date and _continues_paragraph(above, segment):
-                above.segments.append(segment)
-                above.right_limit = right_limit
-            else:
-                new_paragraphs.append(Paragraph([segment], right_limit))
-        paragraphs += new_paragraphs
-        rows.append(new_paragraphs)
-    return [row for row in rows if row]
-
-
-def _find_paragraph_above(segment: Segment, paragraphs: list[Paragraph]) -> Paragraph | None:
-    for paragraph in reversed(paragraphs):
-        last = paragraph.segments[-1]
-        if last.left < segment.right and segment.left < last.right:
-            distance = segment.baseline - last.baseline
-            return paragraph if 0 < distance <= MAX_LINE_SPACING * last.last_style.size else None
-    return None
-
-
-def _continues_paragraph(paragraph: Paragraph, segment: Segment) -> bool:
+def continues_paragraph(paragraph: Paragraph, segment: Segment) -> bool:
     first, last = paragraph.segments[0], paragraph.segments[-1]
-    previous_text, text = last.line.cells[-1], segment.line.cells[0]
+    previous_text, text = paragraph.build_line().cells[-1], segment.line.cells[0]
     has_marker = segment.text_left > segment.left
     if abs(segment.line.style.size - last.last_style.size) > 0.5 or has_marker:
         return False
+    starts_in_lowercase = text.split()[0].islower()
+    if measure_spacing(last, segment) > NORMAL_LINE_SPACING and not starts_in_lowercase:
+        return False
     has_same_style = segment.line.style == last.last_style
     joined_text = f"{previous_text} {text}"
-    if has_same_style and (match_heading(joined_text) or is_date_range(joined_text)):
+    if has_same_style and (match_heading(joined_text) or _splits_dates(previous_text, text)):
         return True
     if first.line.is_bullet and abs(segment.left - first.text_left) <= ALIGNMENT_TOLERANCE_POINTS:
-        return text[0].islower() or _is_full(paragraph, segment) or _is_unfinished(previous_text)
+        return starts_in_lowercase or _is_full(paragraph, segment) or _is_unfinished(previous_text)
     if UNFINISHED_ADDRESS_PATTERN.search(previous_text):
-        return " " not in text
-    if last.is_heading or ADDRESS_PATTERN.match(text) or not remove_dates(text):
+        return not text[0].isupper()
+    is_date = not (remove_dates(previous_text) and remove_dates(text))
+    if last.is_heading or ADDRESS_PATTERN.match(text) or is_date:
         return False
     if _is_unfinished(previous_text):
         return has_same_style or _is_full(paragraph, segment)
     return _is_full(paragraph, segment) and _reads_as_continuation(last, segment)
 
 
+def _splits_dates(previous_text: str, text: str) -> bool:
+    date_range = find_date_range(f"{previous_text} {text}")
+    if date_range is None or not date_range.is_range:
+        return False
+    start, end = date_range.span
+    return start < len(previous_text) < end and not has_date_range(text)
+
+
 def _reads_as_continuation(last: Segment, segment: Segment) -> bool:
     """The longest line of a region always looks full, so the text must also suggest a wrap."""
     previous_text, text = last.line.cells[-1], segment.line.cells[0]
     if text.split()[0].islower():
-        return bool(remove_dates(previous_text))
-    if segment.line.style != last.last_style or segment.is_heading or previous_text.endswith("."):
+        return True
+    if segment.line.style != last.last_style or previous_text.endswith("."):
+        return False
+    # The last word of a title, such as "Education", can wrap onto a line of its own.
+    is_emphasized = last.last_style.bold or last.last_style.italic
+    is_title_end = is_emphasized and measure_spacing(last, segment) <= TIGHT_LINE_SPACING
+    if segment.is_heading and not is_title_end:
         return False
     if segment.left < last.left - ALIGNMENT_TOLERANCE_POINTS or ":" in text:
         return False
     if last.is_dated or segment.is_dated or (find_date_range(text) and not last.line.is_bullet):
         return False
-    is_prose = len(previous_text.split()) >= MIN_PROSE_WORD_COUNT
-    return is_prose or last.last_style.bold or is_term(text, "school_words")
+    return _is_prose(previous_text) or last.last_style.bold or is_term(text, "school_words")
+
+
+def _is_prose(text: str) -> bool:
+    return len(text.split()) >= MIN_PROSE_WORD_COUNT
 
 
 def _is_full(paragraph: Paragraph, segment: Segment) -> bool:

@@ -12,7 +12,7 @@ from rolelane.ai.resume_parser.document import Document, Hyperlink, Line
 from rolelane.ai.resume_parser.errors import ParseErrorCode, ResumeParseError
 from rolelane.ai.resume_parser.extraction.columns import mark_column_start, split_regions
 from rolelane.ai.resume_parser.extraction.pdf_glyphs import count_unmapped_glyphs, read_glyphs
-from rolelane.ai.resume_parser.extraction.pdf_paragraphs import build_lines
+from rolelane.ai.resume_parser.extraction.pdf_rows import build_lines
 from rolelane.ai.resume_parser.extraction.pdf_segments import Segment, build_segments, group_rows
 from rolelane.ai.resume_parser.limits import MAX_CHARACTER_COUNT, MAX_PAGE_COUNT
 
@@ -39,7 +39,7 @@ def read_pdf(content: bytes) -> Document:
     for region in split_regions(body_segments):
         region_lines = build_lines(region.boxes)
         lines += mark_column_start(region_lines) if region.starts_column else region_lines
-    # Running headers and footers come last: they may hold contact details, but belong to no section.
+    # Running headers and footers may hold contact details, but belong to no section.
     for segment in running_segments:
         margin_lines[segment.line.text] = replace(segment.line, starts_column=True)
     return Document([*lines, *margin_lines.values()], hyperlinks, has_images)

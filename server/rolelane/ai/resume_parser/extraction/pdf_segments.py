@@ -83,7 +83,7 @@ def _join_adjacent_runs(row: list[list[Glyph]]) -> Iterator[list[Glyph]]:
     for previous, run in pairwise(runs):
         if len(run) == len(previous) and run[0].overprints(previous[0]):
             continue
-        is_bullet = len(joined) == 1 and remove_bullet(f"{joined[0].text}\t")[1]
+        is_bullet = len(joined) == 1 and _is_marker(joined[0])
         size = run[0].style.size
         max_gap = BULLET_GAP * size if is_bullet else SEGMENT_GAP * min(size, joined[-1].style.size)
         if run[0].left - joined[-1].right <= max_gap:
@@ -92,6 +92,10 @@ def _join_adjacent_runs(row: list[list[Glyph]]) -> Iterator[list[Glyph]]:
             yield joined
             joined = run
     yield joined
+
+
+def _is_marker(glyph: Glyph) -> bool:
+    return glyph.text == ICON or remove_bullet(f"{glyph.text}\t")[1]
 
 
 def _join_glyphs(glyphs: list[Glyph]) -> str:
