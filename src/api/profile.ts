@@ -3,8 +3,9 @@ import { generatedApi } from './generated';
 export const profileApi = generatedApi.enhanceEndpoints({
   endpoints: {
     getProfile: { providesTags: ['Profile'] },
+    // Tags are also invalidated by a refusal, so a version conflict refetches the profile.
     updateProfile: {
-      invalidatesTags: ['Application', 'ApplyPrefs', 'OpenQuestion'],
+      invalidatesTags: ['Profile', 'Application', 'ApplyPrefs', 'OpenQuestion'],
     },
   },
 });

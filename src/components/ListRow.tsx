@@ -11,6 +11,7 @@ import { IconTile } from './Avatar';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Column, Divider } from './Layout';
+import { Spinner } from './Skeleton';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,6 +27,7 @@ interface Props {
   trailing?: ReactNode;
   onPress?: () => void;
   disabled?: boolean;
+  loading?: boolean;
 }
 
 export function ListRow({
@@ -38,6 +40,7 @@ export function ListRow({
   trailing,
   onPress,
   disabled,
+  loading,
 }: Props) {
   const content = (
     <>
@@ -64,12 +67,19 @@ export function ListRow({
           </Text>
         )}
       </Column>
+      {loading && <Spinner />}
       {trailing ??
-        (onPress && <Icon name="chevron-right" color="secondaryText" />)}
+        (onPress && !loading && (
+          <Icon name="chevron-right" color="secondaryText" />
+        ))}
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} disabled={disabled} style={styles.row}>
+    <Touchable
+      onPress={() => onPress()}
+      disabled={disabled || loading}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   ) : (

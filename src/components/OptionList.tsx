@@ -8,6 +8,8 @@ import { Touchable } from './Touchable';
 export interface Option<Value = string> {
   value: Value;
   label: string;
+  /** Other names that a search for this option should match. */
+  aliases?: string;
 }
 
 const ICONS = {

@@ -36,7 +36,9 @@ export function OptionPicker<Value>({
   const selectedOption = options.find(option => option.value === value);
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
   const matches = options.filter(option =>
-    option.label.toLowerCase().includes(query.trim().toLowerCase()),
+    `${option.label} ${option.aliases ?? ''}`
+      .toLowerCase()
+      .includes(query.trim().toLowerCase()),
   );
 
   function openSheet() {

@@ -51,24 +51,42 @@ export function SkeletonGroup({ children }: PropsWithChildren) {
   );
 }
 
+function SkeletonRow() {
+  return (
+    <Row gap="md">
+      <Skeleton width={44} height={44} />
+      <Column flex gap="sm">
+        <Skeleton width="75%" height={14} />
+        <Skeleton width="50%" height={10} />
+      </Column>
+    </Row>
+  );
+}
+
 export function SkeletonCards({ count = 4 }: { count?: number }) {
   return (
     <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (
         <Card key={index} gap="md">
-          <Row gap="md">
-            <Skeleton width={44} height={44} />
-            <Column flex gap="sm">
-              <Skeleton width="75%" height={14} />
-              <Skeleton width="50%" height={10} />
-            </Column>
-          </Row>
+          <SkeletonRow />
           <Row>
             <Skeleton width={64} height={22} />
             <Skeleton width={52} height={22} />
           </Row>
         </Card>
       ))}
+    </SkeletonGroup>
+  );
+}
+
+export function SkeletonRows({ count }: { count: number }) {
+  return (
+    <SkeletonGroup>
+      <Card gap="xl">
+        {Array.from({ length: count }, (_, index) => (
+          <SkeletonRow key={index} />
+        ))}
+      </Card>
     </SkeletonGroup>
   );
 }

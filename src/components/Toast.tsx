@@ -24,16 +24,13 @@ interface ToastOptions {
   action?: { label: string; onPress: () => void };
 }
 
-export function Toast({
+function Toast({
   title,
   tone = 'success',
   action,
 }: ToastOptions & { title?: string }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (!title) {
-    return null;
-  }
   return (
     <Row
       role="alert"

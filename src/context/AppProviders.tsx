@@ -2,7 +2,6 @@ import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { NotifierWrapper } from 'react-native-notifier';
 import { Provider } from 'react-redux';
-import { Toast } from '../components/Toast';
 import '../i18n';
 import type { AppStore } from '../redux/store';
 import type { Services } from '../services/types';
@@ -17,7 +16,7 @@ export function AppProviders({ services, store, children }: Props) {
       <ServicesContext value={services}>
         <Provider store={store}>
           <ThemeProvider>
-            <NotifierWrapper Component={Toast}>{children}</NotifierWrapper>
+            <NotifierWrapper>{children}</NotifierWrapper>
           </ThemeProvider>
         </Provider>
       </ServicesContext>

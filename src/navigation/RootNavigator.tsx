@@ -3,21 +3,19 @@ import {
   DefaultTheme,
   NavigationContainer,
 } from '@react-navigation/native';
-import { useGetProfileQuery } from '../api/profile';
+import { StatusBar } from 'react-native';
 import { useTheme } from '../context/ThemeContext';
 import { useConnectionMonitor } from '../hooks/useConnectionMonitor';
 import { useAppSelector } from '../redux/hooks';
 import { navigationRef } from './navigationRef';
-import { Stack, screensByStage, type Stage } from './stackScreens';
-
-function useStage(): Stage {
-  const { token } = useAppSelector(state => state.session);
-  useGetProfileQuery(undefined, { skip: !token });
-  return token ? 'main' : 'signedOut';
-}
+import { Stack, screensByStage, welcomeScreen } from './stackScreens';
+import { useStage } from './useStage';
 
 export function RootNavigator() {
   const { isDark, colors } = useTheme();
+  const hasSignedInBefore = useAppSelector(
+    state => state.preferences.hasSignedInBefore,
+  );
   const stage = useStage();
   useConnectionMonitor();
 
@@ -32,7 +30,9 @@ export function RootNavigator() {
       theme={theme}
       documentTitle={{ enabled: false }}
     >
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
       <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {!hasSignedInBefore && welcomeScreen}
         {screensByStage[stage]}
       </Stack.Navigator>
     </NavigationContainer>

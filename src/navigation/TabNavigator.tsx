@@ -2,8 +2,8 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import { useGetAccountQuery } from '../api/account';
 import { useGetPlanQuery } from '../api/plan';
+import { useGetResumeQuery } from '../api/resume';
 import { AnswersScreen } from '../screens/answers/AnswersScreen';
 import { ApplyForMeScreen } from '../screens/applyForMe/ApplyForMeScreen';
 import { useBatchSync } from '../screens/applyForMe/useBatchSync';
@@ -22,8 +22,8 @@ function renderTabBar(props: BottomTabBarProps) {
 
 /** A separate component, so that its updates do not render the navigator again. */
 function BackgroundSync() {
-  useGetAccountQuery();
   useGetPlanQuery();
+  useGetResumeQuery();
   useQueueSync();
   useBatchSync();
   return null;

@@ -7,6 +7,12 @@ type Timestamp = string | number | Date;
 
 const MAX_RELATIVE_DAYS = 30;
 
+/** From `{ value: '01', label: 'January' }` to December. */
+export const MONTH_OPTIONS = Array.from({ length: 12 }, (_, monthIndex) => {
+  const date = new Date(2000, monthIndex);
+  return { value: format(date, 'MM'), label: format(date, 'MMMM') };
+});
+
 /** "7 Jan 2027" */
 export function formatDate(timestamp: Timestamp): string {
   return format(timestamp, 'd MMM yyyy');

@@ -1,5 +1,15 @@
 const BYTES_PER_KILOBYTE = 1024;
 const WORD_SEPARATORS = /[\s&()"',./-]+/;
+const NON_DIGITS = /\D/g;
+const URL_PREFIX = /^(https?:\/\/)?(www\.)?/i;
+
+export function removeNonDigits(text: string): string {
+  return text.replace(NON_DIGITS, '');
+}
+
+export function shortenUrl(url: string): string {
+  return url.replace(URL_PREFIX, '');
+}
 
 /** Joins the non-empty `parts` with a middle dot. */
 export function joinDetails(

@@ -44,7 +44,11 @@ export const common = {
     lead: 'Lead',
     executive: 'Executive',
   },
-  offline: { title: 'Offline', message: 'Showing what was saved.' },
+  offline: {
+    title: 'Offline',
+    message: 'Showing what was saved.',
+    required: 'Reconnect to continue.',
+  },
   discard: {
     title: 'Discard your changes?',
     message: "What you changed here hasn't been saved.",
