@@ -34,6 +34,13 @@ EMPLOYER_SITE_CODES = (
     ErrorCode.FORM_REJECTED,
     ErrorCode.UNSUPPORTED_FIELD,
 )
+# These follow from the stored fields, and clear when the fields are complete.
+FIELD_CODES = (
+    ErrorCode.MISSING_VALUES,
+    ErrorCode.MISSING_RESUME,
+    ErrorCode.FORM_CHANGED,
+    ErrorCode.VALUE_REJECTED,
+)
 PERMANENT_CODES = (ErrorCode.CLOSED, ErrorCode.BLOCKED_ADDRESS)
 
 ERROR_MESSAGES = {

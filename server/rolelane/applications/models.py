@@ -24,6 +24,7 @@ __all__ = ["Application", "ApplicationState", "EmployerHost", "SubmitMode"]
 
 MAX_ATTEMPT_COUNT = 3
 GROUP_RANKS = {group: -index for index, group in enumerate(ApplicationGroup)}
+ENQUEUED_PREDICATE = text("queue_round IS NOT NULL")
 
 
 class SubmitMode(StrEnum):
@@ -37,13 +38,21 @@ class Application(UserRecord):
         UniqueConstraint("user_id", "posting_key"),
         Index(
             "ix_applications_list",
-            *("user_id", "group_rank", "created_at", "id"),
+            "user_id",
+            "group_rank",
+            "created_at",
+            "id",
             postgresql_where=text("removed_at IS NULL"),
         ),
         Index(
             "ix_applications_queue",
-            *("queue_priority", "queue_round", "created_at"),
-            postgresql_where=text("queue_round IS NOT NULL"),
+            "queue_priority",
+            "queue_round",
+            "created_at",
+            postgresql_where=ENQUEUED_PREDICATE,
+        ),
+        Index(
+            None, "user_id", "queue_priority", "queue_round", postgresql_where=ENQUEUED_PREDICATE
         ),
         Index(
             "ix_applications_unsent",
@@ -140,6 +149,10 @@ class Application(UserRecord):
             and self.error_code not in PERMANENT_CODES
             and self.attempt_count < MAX_ATTEMPT_COUNT
         )
+
+    @property
+    def leased(self) -> bool:
+        return self.lease_expires_at is not None and self.lease_expires_at > get_current_time()
 
     @property
     def removed(self) -> bool:

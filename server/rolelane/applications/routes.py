@@ -35,7 +35,7 @@ def create_application(job_id: uuid.UUID, request_id: str | None) -> Application
 @blueprint.get("/applications")
 @blueprint.arguments(ApplicationQuerySchema, location="query", as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, ApplicationPageSchema)
-def list_applications(**query: Any) -> "listing.ApplicationPage":
+def list_applications(**query: Any) -> listing.ApplicationPage:
     """List by group, then newest first. With `batchId`, newest first only."""
     return listing.list_applications(get_current_user().id, **query)
 

@@ -1,10 +1,10 @@
 from typing import Any
 
-from marshmallow import fields, pre_dump, validate
+from marshmallow import fields, validate
 
 from rolelane.applications.error_codes import ErrorCode
 from rolelane.applications.models import Application, SubmitMode
-from rolelane.applications.states import ApplicationGroup, ApplicationState
+from rolelane.applications.states import FROZEN_STATES, ApplicationGroup, ApplicationState
 from rolelane.applications.stored_fields import FieldProblem, StoredField, read_fields
 from rolelane.applications.timeline import TimelineEventType
 from rolelane.autofill.fields import ValueSource
@@ -57,10 +57,17 @@ class ApplicationFieldSchema(FormFieldPropertiesSchema):
     employer_message = fields.String(required=True, allow_none=True)
     editable = fields.Boolean(required=True)
 
-    @pre_dump
-    def flatten_field(self, stored: StoredField, **_kwargs: Any) -> dict[str, Any]:
-        derived_values = {"problem": stored.problem, "editable": stored.editable}
-        return vars(stored.field) | vars(stored) | derived_values
+
+def _describe_field(stored: StoredField, state: ApplicationState) -> dict[str, Any]:
+    is_frozen = state in FROZEN_STATES
+    problem = None if is_frozen else stored.problem
+    shown = stored if stored.filled or stored.problem else stored.replace_with_page_value()
+    return {
+        **vars(stored.field),
+        **vars(shown),
+        "problem": problem,
+        "editable": not is_frozen and stored.editable,
+    }
 
 
 class TimelineEventSchema(ResponseSchema):
@@ -79,9 +86,9 @@ class ApplicationDetailSchema(ApplicationSchema):
 
     def get_attribute(self, obj: Application, attr: str, default: Any) -> Any:
         if attr == "form_fields":
-            return read_fields(obj).values()
+            return [_describe_field(stored, obj.state) for stored in read_fields(obj).values()]
         if attr == "field_values":
-            return {key: item.value for key, item in read_fields(obj).items() if item.value}
+            return {key: item.value for key, item in read_fields(obj).items() if item.filled}
         return super().get_attribute(obj, attr, default)
 
 

@@ -35,3 +35,5 @@ GROUP_BY_STATE = {
 
 # The stored values of an application in one of these states never change.
 FROZEN_STATES = (ApplicationState.SUBMITTING, ApplicationState.SUBMITTED)
+# The form has been read, and the stored values decide between these two states.
+FILLED_STATES = (ApplicationState.READY, ApplicationState.NEEDS_INPUT)

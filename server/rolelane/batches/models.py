@@ -2,17 +2,12 @@ import uuid
 from datetime import datetime
 from enum import StrEnum, auto
 
-from sqlalchemy import ARRAY, Index, Text, UniqueConstraint, Uuid, text
+from sqlalchemy import ARRAY, ForeignKey, Index, Text, UniqueConstraint, Uuid, text
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
 from rolelane.database import UserRecord, get_current_time
-
-
-class RemotePreference(StrEnum):
-    YES = auto()
-    NO = auto()
-    ONLY = auto()
+from rolelane.jobs.models import Job
 
 
 class BatchState(StrEnum):
@@ -28,7 +23,6 @@ class PauseReason(StrEnum):
     PLAN_LAPSED = auto()
 
 
-UNFINISHED_STATES = (BatchState.RUNNING, BatchState.PAUSED)
 PAUSE_MESSAGES = {
     PauseReason.USER: "Paused",
     PauseReason.MONTHLY_LIMIT: "Monthly limit reached",
@@ -42,7 +36,7 @@ class ApplyPrefs(UserRecord):
 
     levels: Mapped[list[str]] = mapped_column(ARRAY(Text))
     locations: Mapped[list[str]] = mapped_column(ARRAY(Text))
-    remote: Mapped[RemotePreference]
+    remote: Mapped[str]
     roles: Mapped[list[str]] = mapped_column(ARRAY(Text))
     excluded_companies: Mapped[list[str]] = mapped_column(ARRAY(Text))
     accept_privacy_notices: Mapped[bool]
@@ -79,10 +73,10 @@ class Batch(UserRecord):
         return PAUSE_MESSAGES[self.pause_reason] if self.pause_reason else None
 
 
-class UntickedPosting(UserRecord):
-    """A posting that the user unticked in a preview. Later previews leave it unticked."""
+class UntickedJob(UserRecord):
+    """A job that the user unticked before starting a batch. Later batches skip it too."""
 
-    __tablename__ = "unticked_postings"
-    __table_args__ = (UniqueConstraint("user_id", "posting_key"),)
+    __tablename__ = "unticked_jobs"
+    __table_args__ = (UniqueConstraint("job_id", "user_id"),)
 
-    posting_key: Mapped[str]
+    job_id: Mapped[uuid.UUID] = mapped_column(ForeignKey(Job.id, ondelete="CASCADE"))

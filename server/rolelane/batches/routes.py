@@ -1,4 +1,5 @@
 import uuid
+from dataclasses import replace
 from http import HTTPStatus
 from typing import Any
 
@@ -16,6 +17,7 @@ from rolelane.batches.schemas import (
 )
 from rolelane.billing.entitlements import require_premium
 from rolelane.blueprint import Blueprint
+from rolelane.matches.batch_candidates import BatchCandidates
 from rolelane.pagination import PageQuerySchema
 
 blueprint = Blueprint("batches", __name__)
@@ -41,11 +43,13 @@ def update_apply_prefs(changes: dict[str, Any]) -> dict[str, Any]:
 @blueprint.post("/batches/preview")
 @blueprint.arguments(BatchPreviewRequestSchema, as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, BatchPreviewSchema)
-def preview_batch(prefs: dict[str, Any] | None = None) -> object:
+def preview_batch(prefs: dict[str, Any] | None = None) -> BatchCandidates:
     """List the jobs that a batch would take, for `prefs` or else the saved preferences."""
     user = get_current_user()
     require_premium(user)
-    return selection.list_candidates(user.id, prefs or {})
+    return selection.list_candidates(
+        user.id, replace(preferences.load_preferences(user.id), **prefs or {})
+    )
 
 
 @blueprint.post("/batches")

@@ -29,6 +29,8 @@ class FillSession(UserRecord):
         ForeignKey(Application.id, ondelete="CASCADE"), index=True
     )
     expires_at: Mapped[datetime] = mapped_column(index=True)
+    # `Application.submit_pressed_at` is this session's press, so its rejection clears it.
+    has_pending_press: Mapped[bool] = mapped_column(default=False)
     # What the page last held, by field ID.
     page_values: Mapped[dict[str, FieldValue | None]] = mapped_column(EncryptedJson, default=dict)
 

@@ -24,7 +24,7 @@ blueprint = Blueprint("fill_sessions", __name__)
 @blueprint.post("/fill-sessions")
 @blueprint.arguments(FillSessionRequestSchema, as_kwargs=True)
 @blueprint.response(HTTPStatus.CREATED, FillSessionSchema)
-def open_fill_session(job_id: uuid.UUID) -> "service.OpenedSession":
+def open_fill_session(job_id: uuid.UUID) -> service.OpenedSession:
     """Take the lease on the job's application. One that is sent or being sent gets 409."""
     return service.open_session(get_current_user().id, job_id)
 
@@ -49,7 +49,7 @@ def resolve_session_values(session_id: uuid.UUID, form_fields: list[FormField]) 
 @blueprint.arguments(SessionReportSchema, as_kwargs=True)
 @blueprint.response(HTTPStatus.OK, ApplicationDetailSchema)
 def report_session_fields(
-    session_id: uuid.UUID, reported_fields: "list[values.ReportedField]"
+    session_id: uuid.UUID, reported_fields: list[values.ReportedField]
 ) -> Application:
     """Record what the page holds, and save the answers that the user typed."""
     return values.record_report(get_current_user().id, session_id, reported_fields)

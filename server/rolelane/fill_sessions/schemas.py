@@ -1,6 +1,9 @@
-from marshmallow import fields, validate
+from typing import Any
+
+from marshmallow import fields, post_load, validate
 
 from rolelane.applications.schemas import ApplicationDetailSchema
+from rolelane.autofill.fields import FormField
 from rolelane.autofill.schemas import (
     MAX_FIELD_COUNT,
     FieldValueField,
@@ -9,6 +12,7 @@ from rolelane.autofill.schemas import (
     ResolvedValueSchema,
 )
 from rolelane.fill_sessions.models import SessionEventType
+from rolelane.fill_sessions.values import ReportedField
 from rolelane.schemas import RequestSchema, ResponseSchema
 
 
@@ -49,6 +53,11 @@ class SessionValuesSchema(ResponseSchema):
 class ReportedFieldSchema(FormFieldPropertiesSchema):
     value = FieldValueField(load_default=None)
     edited_by_user = fields.Boolean(load_default=False)
+
+    @post_load
+    def build_reported_field(self, data: dict[str, Any], **_kwargs: Any) -> ReportedField:
+        value, edited_by_user = data.pop("value"), data.pop("edited_by_user")
+        return ReportedField(FormField(**data), value or "", edited_by_user)
 
 
 class SessionReportSchema(RequestSchema):

@@ -11,7 +11,7 @@ blueprint = Blueprint("open_questions", __name__)
 
 @blueprint.get("/open-questions")
 @blueprint.response(HTTPStatus.OK, OpenQuestionListSchema)
-def list_open_questions() -> "listing.QuestionList":
+def list_open_questions() -> listing.QuestionList:
     """Group the unanswered questions of all applications, most applications first."""
     return listing.list_open_questions(get_current_user().id)
 
@@ -21,7 +21,7 @@ def list_open_questions() -> "listing.QuestionList":
 @blueprint.response(HTTPStatus.OK, OpenQuestionListSchema)
 def answer_open_question(
     question_id: str, value: FieldValue, source: ValueSource = ValueSource.USER
-) -> "listing.QuestionList":
+) -> listing.QuestionList:
     """Save the answer, apply it to every application that asks, and return what is still open."""
     user_id = get_current_user().id
     answering.answer_question(user_id, question_id, value, source)

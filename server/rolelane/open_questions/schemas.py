@@ -10,8 +10,8 @@ MAX_QUESTION_ID_LENGTH = 200
 class BlockedApplicationSchema(ResponseSchema):
     id = fields.UUID()
     job_id = fields.UUID()
-    title = fields.String()
-    company = fields.String()
+    title = fields.String(attribute="job.title")
+    company = fields.String(attribute="job.company")
 
 
 class OpenQuestionSchema(ResponseSchema):
