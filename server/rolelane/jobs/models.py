@@ -35,6 +35,7 @@ class Job(Entity):
     closed_at: Mapped[datetime | None]
 
     feed_name: Mapped[str | None]
+    imported_at: Mapped[datetime | None]
     # True if an import set `closed_at`. Only such a posting reopens when it returns to a feed.
     missing_from_feed: Mapped[bool] = mapped_column(default=False)
 

@@ -49,14 +49,13 @@ def load_skill_matcher() -> PhraseMatcher[str]:
     return PhraseMatcher(names | load_skill_spellings())
 
 
-def is_ambiguous_skill_word(word: str) -> bool:
-    return word in _load_case_sensitive_patterns()
-
-
 @cache
 def _load_case_sensitive_patterns() -> dict[str, re.Pattern[str]]:
     names = split_list(load_data_file(DATA_FILE)["case_sensitive"])
-    return {name.lower(): re.compile(rf"{name}(?<![\w.&-]{name})(?![\w&+#'’-])") for name in names}
+    return {
+        " ".join(tokenize_text(name)): re.compile(rf"{name}(?<![\w.&-]{name})(?![\w&+#'’-])")
+        for name in names
+    }
 
 
 def _is_used_as_skill(pattern: re.Pattern[str], text: str) -> bool:

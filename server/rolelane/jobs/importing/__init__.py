@@ -1,0 +1,1 @@
+"""Loads feeds of postings into the board."""
