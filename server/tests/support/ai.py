@@ -4,8 +4,12 @@ import pytest
 
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.drafting.request import Draft
+from rolelane.ai.query_planning import SearchQuery
+from rolelane.ai.ranking import RankedMatch
 from rolelane.ai.service import AiService
 
+FIXED_QUERIES = [SearchQuery("product designer"), SearchQuery("designer", remote=True)]
+FIXED_MATCH_REASON = "Uses your Figma experience"
 FIXED_DRAFT = Draft("I redesigned mobile checkout.", ("Redesigned mobile checkout",))
 FIXED_APPLICANT = Applicant(
     first_name="Maya", last_name="Okafor", skills=("Figma",), resume_text="Maya Okafor\nFigma"
@@ -22,6 +26,12 @@ class FakeAiService(AiService):
 
     def parse_resume(self, content, mime_type):
         return FIXED_APPLICANT
+
+    def plan_queries(self, text, applicant):
+        return FIXED_QUERIES
+
+    def rank_matches(self, applicant, candidates, today):
+        return [RankedMatch(candidate.job_id, FIXED_MATCH_REASON) for candidate in candidates]
 
     def draft_answer(self, request, sources):
         self.draft_calls.append((request, sources))

@@ -10,7 +10,7 @@ from itertools import islice
 from rolelane.ai.applicant import Applicant, WorkEntry
 from rolelane.ai.drafting.grammar.articles import is_activity_noun
 from rolelane.ai.drafting.grammar.clauses import Clause, convert_line, remove_bullet
-from rolelane.ai.drafting.grammar.sentences import is_english, split_sentences
+from rolelane.ai.drafting.grammar.sentences import is_english, lower_common_words, split_sentences
 from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
 from rolelane.ai.drafting.resume_sections import lower_opening_word, read_section
 from rolelane.ai.drafting.subjects import build_text_keys, build_title_keys, is_single_word_key
@@ -22,6 +22,7 @@ from rolelane.ai.vocabulary import find_skills
 QUANTITY_PATTERN = re.compile(r"(?<![\w.-])(?!(19|20)\d\d\b)\d")
 MEASURE_PATTERN = re.compile(r"\d ?(%|percent|x\b)|[$€£]\d|from \S*\d.* to \S*\d")
 MAX_ACHIEVEMENT_COUNT = 80
+MAX_SKILL_WORDS = 4
 
 
 @dataclass(frozen=True)
@@ -91,16 +92,23 @@ class Career:
         )
 
     @cached_property
-    def skill_names(self) -> dict[str, str]:
-        """The wording of each listed or demonstrated skill, by its name in the vocabulary."""
+    def listed_skill_names(self) -> dict[str, str]:
+        """The wording of each skill of the profile, by its name in the vocabulary."""
         names: dict[str, str] = {}
         for listed_skill in filter(_is_usable_skill, self.applicant.skills):
             name = next(iter(find_skills(listed_skill)), listed_skill)
             names.setdefault(name, _format_skill(listed_skill, name))
-        for achievement in self.achievements:
-            for name in filter(_is_usable_skill, achievement.skills):
-                names.setdefault(name, name)
         return names
+
+    @cached_property
+    def skill_names(self) -> dict[str, str]:
+        """`listed_skill_names`, followed by the skills in achievements and job titles."""
+        names = [name for item in self.achievements for name in item.skills]
+        names += [name for role in self.roles for name in find_skills(role.title)]
+        unlisted_names = [name for name in names if name not in self.listed_skill_names]
+        return self.listed_skill_names | {
+            name: name for name in filter(_is_usable_skill, unlisted_names)
+        }
 
     @cached_property
     def listed_skill_keys(self) -> frozenset[str]:
@@ -152,11 +160,9 @@ def _read_project_line(line: str) -> Achievement | None:
 
 def _is_usable_skill(skill: str) -> bool:
     tokens = tokenize_text(skill)
-    return (
-        0 < len(tokens) <= 4
-        and get_words("soft_skills").isdisjoint(tokens[-1:] + tokens[:1])
-        and is_english(skill)
-    )
+    if not 0 < len(tokens) <= MAX_SKILL_WORDS or (len(skill) == 1 and not find_skills(skill)):
+        return False
+    return tokens[-1] not in get_words("soft_skills") and is_english(skill)
 
 
 def _format_skill(listed_skill: str, vocabulary_name: str) -> str:
@@ -166,5 +172,5 @@ def _format_skill(listed_skill: str, vocabulary_name: str) -> str:
         not find_skills(listed_skill) and is_activity_noun(words[-1].lower())
     )
     if is_common_phrase or listed_skill.lower() in get_words("common_skill_words"):
-        return " ".join(word.lower() if word[1:].islower() else word for word in words)
+        return lower_common_words(listed_skill)
     return listed_skill

@@ -14,9 +14,16 @@ from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
 
 NAME_TOKEN = "<name>"
 NAME_PATTERN = re.compile(
-    r"\b(at|for|with|join|joining|about|[Ww]hy|to|in|of|help) (?P<name>[A-Z][\w&-]*( [A-Z][\w&-]*)*)"
+    r"\b(at|for|with|join(ing)?|about|[Ww]hy|to|in|of|help) (?P<name>[A-Z][\w&-]*( [A-Z][\w&-]*)*)"
 )
 ELABORATION_PATTERN = re.compile(r"\b(describe|explain|example|tell|share|elaborate|detail)")
+REASONS_BY_PATTERN = {
+    "ai_forbidden": NoDraftReason.AI_FORBIDDEN,
+    "own_words": NoDraftReason.AI_FORBIDDEN,
+    "attention_check": NoDraftReason.HUMAN_TEST,
+    "other_language": NoDraftReason.UNSUPPORTED_LANGUAGE,
+    "follow_up": NoDraftReason.UNRECOGNIZED,
+}
 
 
 @dataclass(frozen=True)
@@ -36,15 +43,14 @@ class Intent:
 
 def classify_intent(question_text: str, company: str = "") -> Intent | NoDraftReason:
     text = normalize_text(question_text)
-    if load_pattern("ai_forbidden").search(text) or load_pattern("own_words").search(text):
-        return NoDraftReason.AI_FORBIDDEN
     question = classify_question(question_text, company or None)
     if question.user_only and question.topic:
         return _get_topic_reason(question.topic)
+    for pattern_name, reason in REASONS_BY_PATTERN.items():
+        if load_pattern(pattern_name).search(text):
+            return reason
     if not is_english(question_text):
         return NoDraftReason.UNSUPPORTED_LANGUAGE
-    if load_pattern("follow_up").match(text):
-        return NoDraftReason.UNRECOGNIZED
     return _match_theme(question_text, company) or NoDraftReason.UNRECOGNIZED
 
 
@@ -101,7 +107,9 @@ def _mask_company(text: str, company: str) -> str:
 
 def _mask_name(match: re.Match[str]) -> str:
     name = match["name"]
-    is_common_word = tokenize_text(name)[0] in get_words("function_words", "experience_words")
+    is_common_word = tokenize_text(name)[0] in get_words(
+        "function_words", "experience_words", "application_words"
+    )
     if is_common_word or find_skills(name) or find_roles(name):
         return match[0]
     return match[0].removesuffix(name) + NAME_TOKEN

@@ -57,6 +57,7 @@ OUTLINERS: dict[Theme, Outliner] = JOB_OUTLINERS | {
     Theme.SOMETHING_BUILT: example_answers.outline_something_built,
     Theme.SOLVED_PROBLEM: example_answers.outline_solved_problem,
     Theme.SIDE_PROJECT: example_answers.outline_side_project,
+    Theme.AI_USE: example_answers.outline_ai_use,
     Theme.EXAMPLE: example_answers.outline_example,
     Theme.EXPERIENCE: example_answers.outline_experience,
     Theme.HAS_EXPERIENCE: example_answers.outline_experience,

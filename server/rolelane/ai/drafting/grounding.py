@@ -9,7 +9,7 @@ from rolelane.ai.drafting.grammar.verbs import find_verb
 from rolelane.ai.drafting.names import shorten_organization, shorten_title
 from rolelane.ai.drafting.posting import Posting
 from rolelane.ai.drafting.request import Draft
-from rolelane.ai.drafting.subjects import list_stems
+from rolelane.ai.drafting.subjects import build_text_keys, list_stems, parse_subject
 from rolelane.ai.drafting.word_lists import get_words, load_drafting_data
 from rolelane.ai.text import normalize_text, tokenize_text
 from rolelane.ai.vocabulary import find_skills
@@ -46,7 +46,10 @@ def find_grounding_fault(
     new_skills = set(find_skills(claims)) - set(find_skills(evidence))
     if any(not evidence_stems.issuperset(list_stems(skill)) for skill in new_skills):
         return GroundingFault.SKILL
-    if not evidence_stems.issuperset(list_stems(" ".join(_find_names(claims)))):
+    new_names = [
+        name for name in _find_names(claims) if not evidence_stems.issuperset(list_stems(name))
+    ]
+    if not all(_is_implied(name, evidence) for name in new_names):
         return GroundingFault.NAME
     if any(
         _credits_wrong_employer(sentence, applicant, posting)
@@ -70,7 +73,7 @@ def _remove_job_references(text: str, posting: Posting) -> str:
     ]
     for reference in filter(None, references):
         text = re.sub(rf"(?<!\w){re.escape(reference)}(?!\w)", "it", text)
-    return SALUTATION_PATTERN.sub("", text)
+    return SALUTATION_PATTERN.sub("", text).replace("I'm", "I am")
 
 
 def _find_forbidden_phrase(claims: str, evidence: str) -> GroundingFault | None:
@@ -82,7 +85,7 @@ def _find_forbidden_phrase(claims: str, evidence: str) -> GroundingFault | None:
 
 
 def _find_numbers(text: str) -> set[str]:
-    """Return each quantity with its currency and unit, so that "18%" does not support "18 years"."""
+    """Return each quantity with its unit, so that "18%" does not support "18 years"."""
     text = replace_number_words(ONE_PATTERN.sub("", text.lower())).replace(" percent", "%")
     numbers = {"".join(parts).replace(",", "") for parts in NUMBER_PATTERN.findall(text)}
     return numbers | get_words("quantity_words").intersection(tokenize_text(text))
@@ -99,8 +102,13 @@ def _find_names(text: str) -> list[str]:
     ]
 
 
+def _is_implied(name: str, evidence: str) -> bool:
+    """Return whether `evidence` shows `name` in other words, as "LLM" shows "AI"."""
+    return parse_subject(name, frozenset()).is_covered_by(build_text_keys(evidence))
+
+
 def _credits_wrong_employer(sentence: str, applicant: Applicant, posting: Posting) -> bool:
-    """Return whether `sentence` places past work, or another role's figure, at the wrong employer."""
+    """Return whether `sentence` places past work or a figure at the wrong employer."""
     named_roles = [
         role
         for role in applicant.work_items

@@ -9,8 +9,16 @@ from rolelane.ai.drafting.classification import Intent
 from rolelane.ai.drafting.names import format_organization, shorten_title
 from rolelane.ai.drafting.posting import Posting, find_content_stems
 from rolelane.ai.drafting.subjects import Subject, parse_subject
+from rolelane.ai.drafting.themes import Theme
 from rolelane.ai.drafting.word_lists import get_words
 
+IGNORED_LISTS_BY_THEME: dict[Theme, tuple[str, ...]] = {
+    # "Yes" affirms every word of the question.
+    Theme.HAS_EXPERIENCE: (),
+    Theme.EXPERIENCE: ("generic_words",),
+    Theme.EXAMPLE: ("generic_words",),
+    Theme.SIDE_PROJECT: ("generic_words", "project_words", "side_project_words"),
+}
 SHARED_SKILL_SCORE = 1.5
 MAX_SCORED_SKILL_COUNT = 2
 SHARED_WORDS_SCORE = 3.0
@@ -18,7 +26,7 @@ MEASURED_RESULT_SCORE = 2.0
 QUANTITY_SCORE = 1.0
 OWNERSHIP_SCORE = 1.0
 MINOR_PART_SCORE = -1.5
-EARLIER_ROLE_SCORE = -0.75
+EARLIER_ROLE_SCORE = -1.0
 # A reworded sentence still shares most of its words with its source.
 MIN_REPEATED_WORD_RATIO = 0.8
 MIN_SHARED_DUTY_WORD_COUNT = 3
@@ -55,8 +63,10 @@ class DraftContext:
 
 
 def parse_open_subject(intent: Intent) -> Subject:
-    ignored_words = get_words("function_words", "experience_words", "generic_words")
-    return parse_subject(intent.sentence, ignored_words)
+    list_names = IGNORED_LISTS_BY_THEME.get(intent.theme, ("generic_words", "project_words"))
+    return parse_subject(
+        intent.sentence, get_words("function_words", "experience_words", *list_names)
+    )
 
 
 def rank_achievements(

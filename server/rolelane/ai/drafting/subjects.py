@@ -20,9 +20,10 @@ from rolelane.ai.vocabulary.skills import load_skill_matcher
 
 REQUIREMENT_SEPARATOR_PATTERN = re.compile(r"\b(?:in|with|for|using|at|through|as an?)\b|[()]")
 ALTERNATIVE_SEPARATOR_PATTERN = re.compile(r"\bor\b|,")
-EXAMPLES_PATTERN = re.compile(r"\(?\b(such as|like|e\.g\.?|for example)(?!\w)")
+EXAMPLES_PATTERN = re.compile(r"\(?\b(such as|like|e\.g\.?|for example)(?!\w)|\((?=[^()]*,)")
 ELABORATION_PATTERN = re.compile(r"\b(includ(e|ing)|by providing|if (yes|so))\b.*")
 MAX_PHRASE_WORDS = 4
+VERB_KEY_PREFIX = "verb:"
 
 # A text has a term if it has any one of the term's keys.
 Term = frozenset[str]
@@ -64,6 +65,7 @@ def parse_subject(sentence: str, ignored_words: frozenset[str]) -> Subject:
 def build_text_keys(text: str) -> frozenset[str]:
     stems = list_stems(text)
     keys = {f"skill:{skill}" for skill in find_skills(text)}
+    keys.update(_list_verb_keys(tokenize_text(text)))
     for length in range(1, MAX_PHRASE_WORDS + 1):
         keys.update(" ".join(stems[start : start + length]) for start in range(len(stems)))
     concept_keys = [key for key, term in _load_concept_evidence().items() if term & keys]
@@ -71,11 +73,12 @@ def build_text_keys(text: str) -> frozenset[str]:
 
 
 def build_title_keys(title: str) -> frozenset[str]:
-    return build_text_keys(title) | {f"role:{role}" for role in find_roles(title)}
+    role_keys = {f"role:{role}" for role in find_roles(title)}
+    return build_text_keys(title) | role_keys | {f"title:{stem}" for stem in list_stems(title)}
 
 
 def is_single_word_key(key: str) -> bool:
-    return ":" not in key and " " not in key
+    return key.removeprefix(VERB_KEY_PREFIX).isalnum()
 
 
 def list_stems(text: str) -> list[str]:
@@ -89,6 +92,14 @@ def _stem_token(token: str) -> str:
     return stem_word(verb.base if verb else singularize_word(token))
 
 
+def _list_verb_keys(tokens: list[str]) -> Iterator[str]:
+    """Yield a key for "led a team", and none for "cut lead time"."""
+    for index, token in enumerate(tokens):
+        verb = find_verb(token)
+        if verb and (index == 0 or verb.form in (VerbForm.PAST, VerbForm.GERUND)):
+            yield f"{VERB_KEY_PREFIX}{verb.base}"
+
+
 def _join_stems(tokens: Iterable[str]) -> str:
     return " ".join(map(_stem_token, tokens))
 
@@ -99,6 +110,9 @@ def _parse_terms(tokens: list[str], ignored_words: frozenset[str]) -> Iterator[T
     index = 0
     while index < len(tokens):
         term, length = _read_known_term(tokens[index:], ignored_words)
+        if phrase and length == 1 and tokens[index].endswith("ing"):
+            # The word ends a compound noun, as in "prompt engineering".
+            term = None
         if term or tokens[index] in ignored_words or tokens[index].isdigit():
             yield from filter(None, (_build_phrase_term(phrase), term))
             phrase = []
@@ -134,9 +148,10 @@ def _look_up_phrase(tokens: list[str]) -> Term | None:
     )
     if role and not find_skills(", ".join(tokens).title()):
         keys.update(f"role:{name}" for name in (role, *roles.list_narrower_roles(role)))
-        keys.add(_join_stems(tokens))
+        # One word, such as "design" or "sales", names an occupation only in a job title.
+        keys.add(_join_stems(tokens) if len(tokens) > 1 else f"title:{_join_stems(tokens)}")
     if not keys and len(tokens) == 1 and has_form(tokens[0], VerbForm.PAST, VerbForm.GERUND):
-        return _build_phrase_term(tokens)
+        return frozenset(_list_verb_keys(tokens))
     return frozenset(keys) or None
 
 

@@ -5,9 +5,12 @@ from dataclasses import dataclass
 from enum import StrEnum, auto
 from functools import cache
 
-from rolelane.ai.drafting.word_lists import load_drafting_data
+from rolelane.ai.drafting.word_lists import get_words, load_drafting_data
+from rolelane.ai.text import tokenize_text
+from rolelane.ai.vocabulary.roles import load_head_nouns
 
 FRAGMENT_PATTERN = re.compile(r"\{([a-z_]+)\}")
+MAX_TITLE_WORDS = 4
 
 
 class Theme(StrEnum):
@@ -33,6 +36,7 @@ class Theme(StrEnum):
     SOMETHING_BUILT = auto()
     SOLVED_PROBLEM = auto()
     SIDE_PROJECT = auto()
+    AI_USE = auto()
     EXAMPLE = auto()
     EXPERIENCE = auto()
     STRENGTHS = auto()
@@ -44,12 +48,16 @@ class Theme(StrEnum):
 @dataclass(frozen=True)
 class ThemeRule:
     theme: Theme
-    pattern: re.Pattern[str]
+    pattern: re.Pattern[str] | None
+    cues: tuple[re.Pattern[str], ...]
     exclusion_pattern: re.Pattern[str] | None
 
     def matches_sentence(self, sentence: str) -> bool:
-        is_excluded = self.exclusion_pattern and self.exclusion_pattern.search(sentence)
-        return not is_excluded and bool(self.pattern.search(sentence))
+        if self.exclusion_pattern and self.exclusion_pattern.search(sentence):
+            return False
+        if self.pattern:
+            return bool(self.pattern.search(sentence))
+        return all(cue.search(sentence) for cue in self.cues) and _has_only_general_words(sentence)
 
 
 @cache
@@ -57,7 +65,8 @@ def load_theme_rules() -> list[ThemeRule]:
     return [
         ThemeRule(
             Theme(rule["theme"]),
-            _compile_patterns(rule["patterns"]),
+            _compile_patterns(rule["patterns"]) if "patterns" in rule else None,
+            tuple(_compile_patterns([cue]) for cue in rule.get("cues", ())),
             _compile_patterns([rule["unless"]]) if "unless" in rule else None,
         )
         for rule in load_drafting_data("themes")["rules"]
@@ -73,3 +82,16 @@ def load_pattern(name: str) -> re.Pattern[str]:
 def _compile_patterns(patterns: list[str]) -> re.Pattern[str]:
     fragments: dict[str, str] = load_drafting_data("themes")["fragments"]
     return re.compile(FRAGMENT_PATTERN.sub(lambda match: fragments[match[1]], "|".join(patterns)))
+
+
+def _has_only_general_words(sentence: str) -> bool:
+    """A job title counts as general, as in "Why do you want to be a nurse with us?"."""
+    general_words = get_words(
+        "function_words", "experience_words", "generic_words", "application_words"
+    )
+    other_words = [
+        word for word in tokenize_text(sentence) if word.isalpha() and word not in general_words
+    ]
+    if not other_words:
+        return True
+    return len(other_words) <= MAX_TITLE_WORDS and other_words[-1] in load_head_nouns()

@@ -25,9 +25,7 @@ YEAR_COUNT_PATTERN = re.compile(
 )
 EXCLUSIVE_MINIMUM_PATTERN = re.compile(r"(more than|over) \d")
 # Without a subject of its own, such a question refers to one that is stated elsewhere.
-REFERENCE_PATTERN = re.compile(
-    r"\b(with|using|in(?! total| years)|this|these|it|as|industry|programming|building|developing)\b"
-)
+REFERENCE_PATTERN = re.compile(r"\b(with|in(?! total| years)|this|as|industry|(?!work)\w+ing)\b")
 
 
 @dataclass(frozen=True)

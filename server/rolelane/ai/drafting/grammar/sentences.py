@@ -49,6 +49,13 @@ def lower_first_letter(text: str) -> str:
     return text[0].lower() + text[1:]
 
 
+def lower_common_words(phrase: str) -> str:
+    """Lower the case of "Payroll Processing", and keep that of "SAP" and "DevOps"."""
+    return " ".join(
+        word.lower() if word.istitle() and len(word) > 1 else word for word in phrase.split()
+    )
+
+
 def join_phrases(phrases: Sequence[str]) -> str:
     return format_list(list(phrases), locale="en_GB")
 
@@ -70,5 +77,7 @@ def is_english(text: str) -> bool:
     # A capitalized word after the first is usually part of a name, such as "Los Angeles".
     words = WORD_PATTERN.findall(text[:1].lower() + text[1:])
     english_words = get_words("prepositions", "conjunctions", "determiners", "function_words")
-    english_count = sum(word in english_words and len(word) > 1 for word in words)
+    english_count = sum(
+        word in english_words and word not in get_words("homographs") for word in words
+    )
     return sum(word in get_words("foreign_words") for word in words) <= english_count

@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from rolelane.ai.drafting.career import Achievement
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.names import cite_role, format_position
 from rolelane.ai.drafting.selection import DraftContext, rank_achievements, rank_skills
@@ -37,7 +38,8 @@ def outline_about_yourself(context: DraftContext) -> list[Part]:
             replace(degree, priority=Priority.NORMAL) for degree in describe_education(career)[:1]
         ]
     skills_priority = Priority.EXTRA if achievements else Priority.NORMAL
-    skills = _state_skills(context, "My skills include", list(career.skill_names))
+    names = _choose_skills(context, list(career.skill_names))
+    skills = _outline_skills(context, "My skills include", names, [])
     return parts + [replace(statement, priority=skills_priority) for statement in skills]
 
 
@@ -56,35 +58,39 @@ def outline_education(context: DraftContext) -> list[Part]:
 
 
 def outline_strengths(context: DraftContext) -> list[Part]:
-    return _outline_skills(context, "My core skills are", list(context.career.skill_names))
+    names = _choose_skills(context, list(context.career.skill_names))
+    achievements = _list_demonstrations(context, names) or context.career.achievements
+    return _outline_skills(context, "My core skills are", names, achievements)
 
 
 def outline_tools(context: DraftContext) -> list[Part]:
     if context.subject.requirements:
         return []
-    tools = [
-        name
-        for name, wording in context.career.skill_names.items()
-        if not wording.split()[-1].islower()
-    ]
-    return _outline_skills(context, "I mainly work with", tools)
+    wordings = context.career.skill_names
+    tools = [name for name, wording in wordings.items() if not wording.split()[-1].islower()]
+    names = _choose_skills(context, tools)
+    return _outline_skills(
+        context, "I mainly work with", names, _list_demonstrations(context, names)
+    )
 
 
-def _outline_skills(context: DraftContext, opening: str, names: list[str]) -> list[Part]:
-    statements = _state_skills(context, opening, names)
-    if not statements:
-        return []
-    listed_names = set(rank_skills(context, names, [])[:MAX_LISTED_SKILL_COUNT])
-    achievements = context.career.achievements
-    demonstrations = [item for item in achievements if listed_names.intersection(item.skills)]
-    ranked = rank_achievements(context, demonstrations or achievements)
-    return [*statements, *list_examples(ranked, Priority.HIGH, Priority.NORMAL)]
-
-
-def _state_skills(context: DraftContext, opening: str, names: list[str]) -> list[Statement]:
+def _outline_skills(
+    context: DraftContext, opening: str, names: list[str], achievements: list[Achievement]
+) -> list[Part]:
     if len(names) < 2:
         return []
-    skills, evidence = name_skills(
-        context.career, rank_skills(context, names, [])[:MAX_LISTED_SKILL_COUNT]
-    )
-    return [Statement(finish_sentence(f"{opening} {skills}"), evidence)]
+    skills = name_skills(context.career, names)
+    return [
+        Statement(finish_sentence(f"{opening} {skills.text}"), skills.evidence),
+        *list_examples(rank_achievements(context, achievements), Priority.HIGH, Priority.NORMAL),
+    ]
+
+
+def _choose_skills(context: DraftContext, names: list[str]) -> list[str]:
+    """Prefer the skills that the applicant lists to those that a resume line only mentions."""
+    listed_names = [name for name in names if name in context.career.listed_skill_names]
+    return rank_skills(context, listed_names or names, [])[:MAX_LISTED_SKILL_COUNT]
+
+
+def _list_demonstrations(context: DraftContext, names: list[str]) -> list[Achievement]:
+    return [item for item in context.career.achievements if not set(names).isdisjoint(item.skills)]

@@ -4,16 +4,17 @@ import re
 from collections.abc import Callable
 
 from rolelane.ai.drafting.career import Achievement
+from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.names import format_position, format_workplace
 from rolelane.ai.drafting.selection import DraftContext, rank_achievements
-from rolelane.ai.drafting.subjects import build_title_keys, parse_subject
+from rolelane.ai.drafting.subjects import build_text_keys, build_title_keys
 from rolelane.ai.drafting.themes import Theme
-from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
 from rolelane.ai.drafting.writing.statements import (
     choose_wording,
     describe_experience,
     list_examples,
+    name_skills,
 )
 
 WHY_PATTERN = re.compile(r"\bwhy\W*$")
@@ -25,32 +26,25 @@ def outline_proudest_work(context: DraftContext) -> list[Part]:
     asks_for_project = PROJECT_PATTERN.search(context.intent.sentence)
     achievements = _select_achievements(context, _is_project) if asks_for_project else []
     achievements = achievements or _select_achievements(context, _is_accomplishment)
-    if not achievements:
-        return []
-    noun = "project" if asks_for_project and _is_project(achievements[0]) else "achievement"
-    opening = (
-        f"one {noun} I'm proud of"
-        if "proud" in context.intent.text
-        else f"one {noun} that stands out"
-    )
-    parts = _outline_one_example(achievements, opening)
-    if WHY_PATTERN.search(context.intent.text) and achievements[0].has_measured_result:
-        parts.insert(
-            1,
-            Statement(
-                "I chose it because it made a measurable difference.", priority=Priority.HIGH
-            ),
-        )
+    opening = "a highlight of my career is"
+    if "proud" in context.intent.text:
+        opening = "I'm especially proud of"
+        if not achievements and not asks_for_project:
+            achievements = _select_achievements(context, lambda item: item.has_quantity)
+    parts = _outline_one_example(context, achievements, opening)
+    if parts and WHY_PATTERN.search(context.intent.text) and achievements[0].has_measured_result:
+        reason = "I chose it because it made a measurable difference."
+        parts.insert(1, Statement(reason, priority=Priority.HIGH, role=achievements[0].role))
     return parts
 
 
 def outline_something_built(context: DraftContext) -> list[Part]:
-    return _outline_one_example(_select_achievements(context, _is_project))
+    return _outline_one_example(context, _select_achievements(context, _is_project))
 
 
 def outline_solved_problem(context: DraftContext) -> list[Part]:
     achievements = _select_achievements(context, _is_improvement)
-    return _outline_one_example(achievements, "one example")
+    return _outline_one_example(context, achievements, "one example comes from")
 
 
 def outline_example(context: DraftContext) -> list[Part]:
@@ -59,18 +53,12 @@ def outline_example(context: DraftContext) -> list[Part]:
     achievements = _select_achievements(
         context, lambda item: context.subject.is_covered_by(item.keys)
     )
-    return _outline_one_example(achievements, "one example")
+    return _outline_one_example(context, achievements, "one example comes from")
 
 
 def outline_side_project(context: DraftContext) -> list[Part]:
-    ignored_words = get_words(
-        "function_words", "experience_words", "generic_words", "side_project_words"
-    )
-    subject = parse_subject(context.intent.sentence, ignored_words)
-    projects = [item for item in context.career.projects if subject.is_covered_by(item.keys)]
-    return [
-        *list_examples(rank_achievements(context, projects), Priority.REQUIRED, Priority.NORMAL)
-    ]
+    projects = _select_achievements(context, lambda item: item.role is None)
+    return [*list_examples(projects, Priority.REQUIRED, Priority.NORMAL)]
 
 
 def outline_experience(context: DraftContext) -> list[Part]:
@@ -79,16 +67,33 @@ def outline_experience(context: DraftContext) -> list[Part]:
     if not subject.requirements or not achievements:
         return []
     parts: list[Part] = [Statement("Yes.")] if context.intent.theme is Theme.HAS_EXPERIENCE else []
-    if roles := [
-        role for role in career.roles if subject.is_covered_by(build_title_keys(role.title))
-    ]:
+    roles = [role for role in career.roles if subject.is_covered_by(build_title_keys(role.title))]
+    if roles:
         parts.append(describe_experience(career, roles, "experience in this field"))
-    return [*parts, *list_examples(achievements, Priority.REQUIRED, Priority.HIGH, Priority.NORMAL)]
+    return [*parts, *list_examples(achievements, Priority.REQUIRED, Priority.NORMAL)]
+
+
+def outline_ai_use(context: DraftContext) -> list[Part]:
+    career = context.career
+    achievements = _select_achievements(context, lambda item: "concept:ai" in item.keys)
+    examples = list_examples(achievements, Priority.REQUIRED, Priority.NORMAL)
+    tools = [name for name in career.skill_names if "concept:ai_tools" in build_text_keys(name)]
+    if tools:
+        phrase = name_skills(career, tools)
+        return [Statement(f"I work with {phrase.text}.", phrase.evidence), *examples]
+    if any(_is_project(item) for item in achievements[:1]):
+        return [Statement("I use AI in the things I build.", priority=Priority.HIGH), *examples]
+    return [*examples]
 
 
 def outline_additional_information(context: DraftContext) -> list[Part]:
     achievements = rank_achievements(
-        context, filter(_is_accomplishment, context.career.achievements)
+        context,
+        (
+            item
+            for item in context.career.achievements
+            if item.has_quantity or _is_accomplishment(item)
+        ),
     )
     if not achievements:
         return []
@@ -119,17 +124,35 @@ def _select_achievements(
     return rank_achievements(context, achievements)
 
 
-def _outline_one_example(achievements: list[Achievement], opening: str = "") -> list[Part]:
+def _outline_one_example(
+    context: DraftContext, achievements: list[Achievement], opening: str = ""
+) -> list[Part]:
+    """Give the best example, and related work from the same role."""
     if not achievements:
         return []
     first, *others = achievements
-    lead_in = (
-        f"{opening} comes from my work {format_position(first.role)}, where"
-        if opening and first.role
-        else ""
+    lead_in = ""
+    if opening and first.role:
+        lead_in = f"{opening} my work {format_position(first.role)}, where"
+    related = [item for item in others if _is_related(item, first)][:1]
+    unrelated = [item for item in others if item not in related]
+    parts: list[Part] = [
+        Example(first, lead_in=lead_in),
+        *list_examples(related, Priority.NORMAL),
+        *sorted(list_examples(unrelated), key=lambda example: example.role != first.role),
+    ]
+    is_relevant = not set(first.skills).isdisjoint(context.shared_skills)
+    if is_relevant and context.company and not context.other_drafts:
+        closing = finish_sentence(f"I'd like to bring that experience to {context.company}")
+        parts.append(Statement(closing, priority=Priority.NORMAL))
+    return parts
+
+
+def _is_related(achievement: Achievement, other: Achievement) -> bool:
+    shared_keys = achievement.keys & other.keys
+    return achievement.role == other.role and any(
+        key.startswith(("skill:", "concept:")) for key in shared_keys
     )
-    further_examples = sorted(list_examples(others), key=lambda example: example.role != first.role)
-    return [Example(first, lead_in=lead_in), *further_examples]
 
 
 def _is_project(achievement: Achievement) -> bool:
@@ -142,5 +165,5 @@ def _is_improvement(achievement: Achievement) -> bool:
 
 
 def _is_accomplishment(achievement: Achievement) -> bool:
-    is_notable = achievement.has_quantity or achievement.has_verb_in("result_verbs")
-    return is_notable or _is_project(achievement)
+    has_result = achievement.has_measured_result or achievement.has_verb_in("distinction_verbs")
+    return has_result or _is_project(achievement)

@@ -106,8 +106,11 @@ def _choose_transition(example: Example, earlier_parts: Sequence[Part]) -> str:
     named_roles = list(dict.fromkeys(part.role for part in earlier_parts if part.role))
     if not earlier_parts:
         return format_position(role)
-    if earlier_parts[-1].role == role and earlier_parts[-1].paragraph == example.paragraph:
-        return "in that role"
+    if earlier_parts[-1].role == role:
+        follows_example = any(isinstance(part, Example) for part in earlier_parts)
+        return "in the same role" if follows_example else "in that role"
+    if not named_roles and role.current and format_workplace(role).startswith("at "):
+        return f"in my current role {format_workplace(role)}"
     if not named_roles or role in named_roles:
         return format_workplace(role)
     previous_role = named_roles[-1]

@@ -1,6 +1,7 @@
 """The sentences and runs of examples that several themes share."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 
 from rolelane.ai.applicant import EducationEntry, WorkEntry
 from rolelane.ai.drafting.career import Achievement, Career
@@ -22,6 +23,14 @@ from rolelane.ai.experience import MONTHS_PER_YEAR, count_experience_months
 MAX_EXAMPLE_COUNT = 6
 MIN_STATED_YEARS = 2
 BARE_DEGREE_NAMES = {"bachelor", "master", "associate"}
+
+
+@dataclass(frozen=True)
+class Phrase:
+    """A part of a sentence, with its evidence."""
+
+    text: str
+    evidence: tuple[str, ...]
 
 
 def choose_wording(context: DraftContext, *wordings: str) -> str:
@@ -51,10 +60,18 @@ def _build_recency_key(example: Example) -> tuple[bool, str, str]:
     return role.current, role.end or role.start or "", cite_role(role)
 
 
-def name_skills(career: Career, names: Sequence[str]) -> tuple[str, tuple[str, ...]]:
-    """Return `names` as a phrase, and the evidence for it."""
+def name_skills(career: Career, names: Sequence[str]) -> Phrase:
     wordings = [career.skill_names[name] for name in names]
-    return join_phrases(wordings), (f"Skills: {', '.join(wordings)}",)
+    return Phrase(join_phrases(wordings), (f"Skills: {', '.join(wordings)}",))
+
+
+def name_duration(career: Career, roles: Sequence[WorkEntry]) -> Phrase | None:
+    """Return "six years", or None if it could contradict a count in the resume's summary."""
+    month_count = count_experience_months(roles, career.today)
+    year_count = month_count // MONTHS_PER_YEAR
+    if year_count < MIN_STATED_YEARS or any("years" in text for text in career.summary_sentences):
+        return None
+    return Phrase(f"{spell_number(year_count)} years", (cite_duration(month_count),))
 
 
 def introduce_applicant(context: DraftContext) -> list[Statement]:
@@ -72,13 +89,12 @@ def introduce_applicant(context: DraftContext) -> list[Statement]:
 def describe_experience(career: Career, roles: Sequence[WorkEntry], noun: str) -> Statement:
     """State the length of `roles` as years of `noun`, and name the latest one."""
     latest_role = roles[0]
-    month_count = count_experience_months(roles, career.today)
-    if month_count < MIN_STATED_YEARS * MONTHS_PER_YEAR:
+    duration = name_duration(career, roles)
+    if duration is None:
         return describe_position(latest_role)
-    years = spell_number(month_count // MONTHS_PER_YEAR)
     link = " and currently work" if latest_role.current else ", most recently"
-    text = finish_sentence(f"I have {years} years of {noun}{link} {format_position(latest_role)}")
-    return Statement(text, (cite_duration(month_count), cite_role(latest_role)), role=latest_role)
+    text = finish_sentence(f"I have {duration.text} of {noun}{link} {format_position(latest_role)}")
+    return Statement(text, (*duration.evidence, cite_role(latest_role)), role=latest_role)
 
 
 def describe_position(role: WorkEntry) -> Statement:

@@ -1,0 +1,59 @@
+"""What an applicant and a job have in common, as a phrase."""
+
+import re
+from collections.abc import Sequence
+from itertools import takewhile
+
+from rolelane.ai.applicant import WorkEntry
+from rolelane.ai.drafting.career import Achievement
+from rolelane.ai.drafting.grammar.articles import add_indefinite_article, is_person_noun
+from rolelane.ai.drafting.grammar.sentences import lower_common_words
+from rolelane.ai.drafting.names import cite_role, format_title, shorten_title
+from rolelane.ai.drafting.selection import DraftContext, rank_skills
+from rolelane.ai.drafting.writing.statements import Phrase, name_duration, name_skills
+from rolelane.ai.vocabulary import find_skills
+
+GRADE_PATTERN = re.compile(r" (I{1,3}|IV|\d)$")
+MAX_NAMED_SKILL_COUNT = 3
+
+
+def find_overlap(context: DraftContext, examples: Sequence[Achievement]) -> Phrase | None:
+    """Return "my experience with Go", or "…as a nurse" if another draft has said the former."""
+    overlaps = filter(None, (find_shared_skills(context, examples), _find_shared_role(context)))
+    other_text = " ".join(context.other_drafts).lower()
+    return min(overlaps, key=lambda overlap: overlap.text.lower() in other_text, default=None)
+
+
+def find_shared_skills(context: DraftContext, examples: Sequence[Achievement]) -> Phrase | None:
+    names = rank_skills(context, context.shared_skills, examples)[:MAX_NAMED_SKILL_COUNT]
+    is_shown = any(name in example.skills for name in names for example in examples)
+    is_same_occupation = any(map(context.posting.is_same_occupation, context.career.roles))
+    is_in_title = not set(names).isdisjoint(find_skills(context.posting.job.title))
+    # One shared skill alone can be a coincidence of wording.
+    if len(names) < 2 and not (is_in_title or (is_shown and is_same_occupation)):
+        return None
+    skills = name_skills(context.career, names)
+    return Phrase(f"my experience with {skills.text}", skills.evidence)
+
+
+def _find_shared_role(context: DraftContext) -> Phrase | None:
+    roles = list(filter(context.posting.is_same_occupation, context.career.roles))
+    if not roles:
+        return None
+    occupation = _name_common_occupation(roles)
+    if not occupation:
+        return Phrase(f"my experience as {format_title(roles[0].title)}", (cite_role(roles[0]),))
+    experience = f"experience as {add_indefinite_article(occupation)}"
+    citations = tuple(map(cite_role, roles))
+    if duration := name_duration(context.career, roles):
+        return Phrase(f"my {duration.text} of {experience}", citations + duration.evidence)
+    return Phrase(f"my {experience}", citations)
+
+
+def _name_common_occupation(roles: Sequence[WorkEntry]) -> str:
+    """Return "nurse" for "Staff Nurse" and "Clinic Nurse II", or "" if there is no such word."""
+    titles = [GRADE_PATTERN.sub("", shorten_title(role.title)).split() for role in roles]
+    columns = zip(*map(reversed, titles), strict=False)
+    words = [column[0] for column in takewhile(lambda column: len(set(column)) == 1, columns)]
+    is_occupation = words and is_person_noun(words[0].lower())
+    return lower_common_words(" ".join(reversed(words))) if is_occupation else ""
