@@ -143,6 +143,11 @@ export interface PageSnapshot {
   nextAction: NextAction;
   validationErrors: ValidationError[];
   asksForEmailedCode: boolean;
+  /**
+   * Up to 10 visible sentences that read like a confirmation, in any state.
+   * One that was there before the submit press is no evidence of a submission.
+   */
+  confirmationMessages: string[];
 }
 
 export interface EntryCounts {

@@ -1,0 +1,118 @@
+/** Corrects kinds that only the neighboring fields can decide. */
+import { getAttributeText } from '../dom/text';
+import { containsElement, findClosest, findCommonAncestor } from '../dom/tree';
+import { isCountryName } from '../match/places';
+import type { ClassifiedControl, DescribedControl } from '../scan/model';
+import { normalizeText } from '../text/normalize';
+import type { FieldKind } from '../types';
+import { LABEL_PHRASES } from '../vocabulary';
+import { classifyControl, matchLabel } from './classifyControl';
+import { classifyHistory } from './history';
+import { PERSONAL_RULES } from './rules';
+
+const PHONE_CLASS = /phone|\btel\b/i;
+const MAXIMUM_SAMPLED_OPTIONS = 8;
+
+type Refinement = (
+  control: ClassifiedControl,
+  form: ClassifiedControl[],
+) => FieldKind | undefined;
+
+function hasKind(
+  controls: ClassifiedControl[],
+  ...kinds: FieldKind[]
+): boolean {
+  return controls.some(control => kinds.includes(control.fieldKind));
+}
+
+/** "Nom" beside "Prénom" is the last name; "Nombre" beside "Apellidos" the first. */
+const refineName: Refinement = (control, form) => {
+  const index = form.indexOf(control);
+  const neighbors = form.slice(Math.max(index - 1, 0), index + 2);
+  if (LABEL_PHRASES.full.occursIn(normalizeText(control.label))) {
+    return undefined;
+  }
+  if (hasKind(neighbors, 'first_name') && !hasKind(form, 'last_name')) {
+    return 'last_name';
+  }
+  return hasKind(neighbors, 'last_name') && !hasKind(form, 'first_name')
+    ? 'first_name'
+    : undefined;
+};
+
+/** "Address" is the whole address when the form asks for no other part of it. */
+const refineAddress: Refinement = (control, form) => {
+  const isWholeAddress =
+    !hasKind(form, 'city', 'postal_code', 'location') &&
+    !LABEL_PHRASES.street.occursIn(normalizeText(control.label));
+  return isWholeAddress ? 'location' : undefined;
+};
+
+/** A fixed list under "Location" holds countries, or the employer's offices. */
+const refineLocation: Refinement = ({ options, label }) => {
+  if (!options) {
+    return undefined;
+  }
+  const sample = options.slice(0, MAXIMUM_SAMPLED_OPTIONS);
+  if (sample.filter(isCountryName).length >= sample.length / 2) {
+    return 'country';
+  }
+  return label.includes(' ') ? undefined : 'question';
+};
+
+/** A country list inside the phone widget selects the dialing code. */
+const refineCountry: Refinement = (control, form) => {
+  const next = form[form.indexOf(control) + 1];
+  if (next?.fieldKind !== 'phone' || control.widget === 'text') {
+    return undefined;
+  }
+  const wrapper = findCommonAncestor([control.anchor, next.anchor]);
+  const isPhoneWidget =
+    form.filter(({ anchor }) => containsElement(wrapper, anchor)).length ===
+      2 &&
+    (PHONE_CLASS.test(getAttributeText(wrapper, 'class')) ||
+      matchLabel(PERSONAL_RULES, control.groupLabel) === 'phone');
+  return isPhoneWidget ? 'phone_country_code' : undefined;
+};
+
+/** A dropdown that shares the label "Phone" with the number selects its code. */
+const refinePhone: Refinement = (control, form) => {
+  const next = form[form.indexOf(control) + 1];
+  return control.widget === 'dropdown' && next?.fieldKind === 'phone'
+    ? 'phone_country_code'
+    : undefined;
+};
+
+/** "Phone (country code)" as the only phone input takes the whole number. */
+const refineDialCode: Refinement = (control, form) =>
+  control.widget === 'text' && !hasKind(form, 'phone') ? 'phone' : undefined;
+
+const REFINEMENTS: Partial<Record<FieldKind, Refinement>> = {
+  full_name: refineName,
+  street_address: refineAddress,
+  location: refineLocation,
+  country: refineCountry,
+  phone: refinePhone,
+  phone_country_code: refineDialCode,
+};
+
+export function classifyControls(
+  described: DescribedControl[],
+): ClassifiedControl[] {
+  const controls = described.map(control => ({
+    ...control,
+    fieldKind: classifyControl(control),
+  }));
+  classifyHistory(controls);
+  const formElements = controls.map(({ anchor }) =>
+    findClosest(anchor, 'form'),
+  );
+  controls.forEach((control, index) => {
+    const form = controls.filter(
+      (_, otherIndex) => formElements[otherIndex] === formElements[index],
+    );
+    control.fieldKind =
+      REFINEMENTS[control.fieldKind]?.(control, form) ?? control.fieldKind;
+  });
+  return controls;
+}

@@ -1,0 +1,43 @@
+import { withDomCache } from './cache';
+
+const MAXIMUM_POLL_INTERVAL_MS = 50;
+
+export function waitForDelay(delayMs: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, delayMs));
+}
+
+/** Lets the page run the renders and zero-delay timers that it has queued. */
+export function waitForPendingTasks(): Promise<void> {
+  return waitForDelay(0);
+}
+
+/** Polls `read` until it returns a truthy value; undefined after `timeoutMs`. */
+export async function waitUntil<Result>(
+  read: () => Result | false | undefined,
+  timeoutMs: number,
+): Promise<Result | undefined> {
+  const startTime = performance.now();
+  // Frameworks render the effect of an event in a microtask.
+  await Promise.resolve();
+  for (;;) {
+    const elapsedMs = performance.now() - startTime;
+    const result = withDomCache(read);
+    if (result || elapsedMs >= timeoutMs) {
+      return result || undefined;
+    }
+    await waitForDelay(Math.min(elapsedMs / 2, MAXIMUM_POLL_INTERVAL_MS));
+  }
+}
+
+/** Returns a function that reports for how many ms its argument has not changed. */
+export function createStabilityTimer(): (signature: string) => number {
+  let lastSignature: string | undefined;
+  let changeTime = 0;
+  return signature => {
+    if (signature !== lastSignature) {
+      lastSignature = signature;
+      changeTime = performance.now();
+    }
+    return performance.now() - changeTime;
+  };
+}

@@ -1,0 +1,138 @@
+/** Presses the page's main button, and waits for the page to settle. */
+import { clickElement } from '../dom/events';
+import { getTextLines } from '../dom/text';
+import { hasTag, queryAll } from '../dom/tree';
+import { isVisible } from '../dom/visibility';
+import { createStabilityTimer, waitUntil } from '../dom/wait';
+import { normalizeText } from '../text/normalize';
+import type { NextAction, PageSnapshot } from '../types';
+import { PAGE_PHRASES } from '../vocabulary';
+import {
+  buildPageSignature,
+  hasNewFields,
+  inspectPage,
+  preparePress,
+  type Inspection,
+} from './inspect';
+import { listBlockingInputs } from './validation';
+
+const BUSY_SELECTOR = '[aria-busy=true]';
+const DEFAULT_TIMEOUT_MS = 10_000;
+const MAXIMUM_NOTICE_LENGTH = 30;
+/** For how long the page must not change, by how sure it is that it has rendered. */
+const QUIET_PERIODS_MS = {
+  complete: 10,
+  recognized: 250,
+  loading: 1000,
+  unrecognized: 3000,
+};
+
+let pendingPress: Inspection | undefined;
+
+export function pressMainButton(expectedAction: NextAction): boolean {
+  const inspection = inspectPage();
+  const { snapshot, button } = inspection;
+  if (
+    snapshot.nextAction !== expectedAction ||
+    !button ||
+    button.matches(':disabled, [aria-disabled=true]')
+  ) {
+    return false;
+  }
+  // A host follows one document, so the form must not open in a new window.
+  if (hasTag(button, 'a') && button.target === '_blank') {
+    button.target = '_self';
+  }
+  pendingPress = inspection;
+  preparePress(snapshot, button);
+  clickElement(button);
+  return true;
+}
+
+/** True when the page has new validation errors, or has moved to another step. */
+export function hasFormResponded(
+  before: PageSnapshot,
+  after: PageSnapshot,
+): boolean {
+  const knownErrors = before.validationErrors.map(error =>
+    JSON.stringify(error),
+  );
+  const hasNewError = after.validationErrors.some(
+    error => !knownErrors.includes(JSON.stringify(error)),
+  );
+  return (
+    hasNewError ||
+    listBlockingInputs().length > 0 ||
+    hasNewFields(before, after)
+  );
+}
+
+function hasReacted(press: Inspection, current: Inspection): boolean {
+  const { snapshot: before } = press;
+  const { snapshot: after } = current;
+  const hasOtherButton =
+    current.button !== undefined &&
+    (current.button !== press.button || after.nextAction !== before.nextAction);
+  // While it sends, a form may disable its fields or show only a spinner.
+  const hasMovedOn =
+    before.nextAction !== 'submit' &&
+    (hasOtherButton || after.embeddedFormUrl !== null);
+  return (
+    (after.state !== before.state && after.state !== 'no_form') ||
+    (after.hasVisibleCaptcha && !before.hasVisibleCaptcha) ||
+    (after.asksForEmailedCode && !before.asksForEmailedCode) ||
+    hasFormResponded(before, after) ||
+    (hasMovedOn && after.fields.length === 0)
+  );
+}
+
+function isBusy(): boolean {
+  return (
+    queryAll(BUSY_SELECTOR).some(isVisible) ||
+    getTextLines(document.documentElement).some(
+      line =>
+        line.length <= MAXIMUM_NOTICE_LENGTH &&
+        PAGE_PHRASES.loading.isPrefixOf(normalizeText(line)),
+    )
+  );
+}
+
+function selectQuietPeriod({
+  state,
+  nextAction,
+  embeddedFormUrl,
+}: PageSnapshot): number {
+  if (state === 'no_form' && nextAction === 'none' && !embeddedFormUrl) {
+    const isBlank = getTextLines(document.documentElement).length === 0;
+    return isBlank || isBusy() ? Infinity : QUIET_PERIODS_MS.unrecognized;
+  }
+  // Scripts that are still loading may replace or hydrate the form.
+  if (document.readyState !== 'complete' || isBusy()) {
+    return QUIET_PERIODS_MS.loading;
+  }
+  const isComplete =
+    state === 'confirmation' || (state === 'form' && nextAction !== 'none');
+  return isComplete ? QUIET_PERIODS_MS.complete : QUIET_PERIODS_MS.recognized;
+}
+
+export async function waitForStablePage({
+  timeoutMs = DEFAULT_TIMEOUT_MS,
+} = {}): Promise<PageSnapshot> {
+  const measureStability = createStabilityTimer();
+  const stableSnapshot = await waitUntil(() => {
+    if (document.readyState === 'loading') {
+      return false;
+    }
+    const inspection = inspectPage();
+    const { snapshot } = inspection;
+    if (pendingPress && !hasReacted(pendingPress, inspection)) {
+      return false;
+    }
+    return (
+      measureStability(buildPageSignature(snapshot)) >=
+        selectQuietPeriod(snapshot) && snapshot
+    );
+  }, timeoutMs);
+  pendingPress = undefined;
+  return stableSnapshot ?? inspectPage().snapshot;
+}

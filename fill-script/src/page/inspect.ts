@@ -1,0 +1,124 @@
+import { withDomCache } from '../dom/cache';
+import { listDocuments } from '../dom/tree';
+import { readValues, serializeField } from '../fill/formFields';
+import { trackUserEdits } from '../fill/provenance';
+import { scanPage } from '../scan/scanPage';
+import type { PageSnapshot, PageState } from '../types';
+import { PAGE_PHRASES } from '../vocabulary';
+import {
+  findApplyAction,
+  findFormAction,
+  findGuestAction,
+  NO_ACTION,
+  type PageAction,
+} from './actions';
+import { findEmbeddedFormUrl, hasUnsolvedCaptchaWidget } from './frames';
+import { findStatements, hasMessage } from './messages';
+import { detectState } from './state';
+import { findValidationErrors, trackNativeValidation } from './validation';
+
+export interface Inspection {
+  snapshot: PageSnapshot;
+  /** The button that `snapshot.nextAction` refers to. */
+  button?: HTMLElement;
+}
+
+const MAXIMUM_MESSAGE_COUNT = 10;
+const MAXIMUM_MESSAGE_LENGTH = 500;
+
+let snapshotBeforeSubmit: PageSnapshot | undefined;
+
+/** Call just before the script or the user presses the page's main button. */
+export function preparePress(
+  snapshot: PageSnapshot,
+  button: HTMLElement,
+): void {
+  trackNativeValidation(button);
+  const maySend = ['submit', 'ambiguous'].includes(snapshot.nextAction);
+  snapshotBeforeSubmit = maySend ? snapshot : undefined;
+}
+
+/** Some forms stay on the page after sending, and add a message beside it. */
+function isConfirmedInPlace(messages: string[], fieldIds: string[]): boolean {
+  const before = snapshotBeforeSubmit;
+  return (
+    before !== undefined &&
+    messages.some(message => !before.confirmationMessages.includes(message)) &&
+    fieldIds.length > 0 &&
+    fieldIds.every(fieldId =>
+      before.fields.some(field => field.fieldId === fieldId),
+    ) &&
+    !hasMessage(PAGE_PHRASES.unfinished)
+  );
+}
+
+function findConfirmationMessages(): string[] {
+  const messages = [
+    PAGE_PHRASES.applicationReceived,
+    PAGE_PHRASES.thanks,
+  ].flatMap(findStatements);
+  return [...new Set(messages)]
+    .slice(0, MAXIMUM_MESSAGE_COUNT)
+    .map(message => message.slice(0, MAXIMUM_MESSAGE_LENGTH));
+}
+
+function selectAction(state: PageState, formAction: PageAction): PageAction {
+  switch (state) {
+    case 'form':
+      return formAction;
+    case 'no_form':
+      return findApplyAction();
+    case 'login_wall':
+      return findGuestAction();
+    default:
+      return NO_ACTION;
+  }
+}
+
+export function inspectPage(): Inspection {
+  return withDomCache(() => {
+    listDocuments().forEach(trackUserEdits);
+    const scan = scanPage();
+    const formAction = findFormAction(scan.fields);
+    const confirmationMessages = findConfirmationMessages();
+    const errors = findValidationErrors(scan.fields);
+    const fieldIds = scan.fields.map(field => field.fieldId);
+    const state =
+      errors.length === 0 && isConfirmedInPlace(confirmationMessages, fieldIds)
+        ? 'confirmation'
+        : detectState(scan, formAction);
+    const fields = state === 'form' ? scan.fields : [];
+    const action = selectAction(state, formAction);
+    return {
+      button: action.button,
+      snapshot: {
+        url: location.href,
+        state,
+        fields: fields.map(serializeField),
+        values: readValues(fields),
+        hasVisibleCaptcha:
+          state === 'captcha' ||
+          scan.hasCaptchaInput ||
+          hasUnsolvedCaptchaWidget(),
+        embeddedFormUrl: state === 'no_form' ? findEmbeddedFormUrl() : null,
+        nextAction: action.type,
+        validationErrors: state === 'form' ? errors : [],
+        asksForEmailedCode: scan.hasCodeInput && hasMessage(PAGE_PHRASES.email),
+        confirmationMessages,
+      },
+    };
+  });
+}
+
+/** Equal for two snapshots that differ only in their fields' values. */
+export function buildPageSignature(snapshot: PageSnapshot): string {
+  return JSON.stringify({ ...snapshot, values: null });
+}
+
+export function hasNewFields(
+  before: PageSnapshot,
+  after: PageSnapshot,
+): boolean {
+  const knownIds = before.fields.map(field => field.fieldId);
+  return after.fields.some(field => !knownIds.includes(field.fieldId));
+}

@@ -1,0 +1,59 @@
+import { findDocumentKind } from '../classify/rules';
+import { getText } from '../dom/text';
+import {
+  findClosest,
+  getAncestry,
+  getParent,
+  getReferencedElements,
+  queryAll,
+} from '../dom/tree';
+import { isRendered, isVisible } from '../dom/visibility';
+import { findLabelElement } from './labelText';
+import type { Control } from './model';
+
+/** True for an input that an upload library keeps away from its button. */
+function isDetached(input: HTMLElement): boolean {
+  const popup = findClosest(input, '[role=dialog], [role=menu]');
+  return popup
+    ? !isRendered(popup)
+    : getParent(input) === input.ownerDocument.body &&
+        !isVisible(input) &&
+        !findLabelElement(input);
+}
+
+/** File inputs are usually hidden behind a button, so their surroundings count. */
+function isUploaderShown(input: HTMLElement): boolean {
+  const [, parent, grandparent] = getAncestry(input);
+  const isBareWrapper = !parent.textContent?.trim();
+  return (
+    Boolean(findLabelElement(input)) ||
+    isRendered(isBareWrapper ? grandparent : parent)
+  );
+}
+
+function findUploadButtons(): HTMLElement[] {
+  return queryAll('button[aria-haspopup], .dropzone').filter(button => {
+    const labels = getReferencedElements(button, 'aria-labelledby');
+    return (
+      isVisible(button) &&
+      queryAll('input[type=file]', button).length === 0 &&
+      (button.matches('.dropzone') ||
+        findDocumentKind([...labels, button].map(getText).join(' ')))
+    );
+  });
+}
+
+export function findFileControls(): Control[] {
+  const inputs = queryAll('input[type=file]:enabled');
+  const detachedInputs = inputs.filter(isDetached);
+  const buttons = detachedInputs.length > 0 ? findUploadButtons() : [];
+  return inputs.flatMap(element => {
+    // Libraries create detached inputs in the order of their buttons.
+    const anchor = detachedInputs.includes(element)
+      ? buttons[detachedInputs.indexOf(element)]
+      : isUploaderShown(element) && element;
+    return anchor
+      ? { widget: 'file', element, members: [element], anchor }
+      : [];
+  });
+}
