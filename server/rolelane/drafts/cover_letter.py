@@ -1,8 +1,11 @@
 """A cover letter as a PDF, for forms that accept only a file."""
 
+from functools import cache
 from pathlib import Path
+from typing import cast
 
 from fpdf import FPDF, Align, XPos, YPos
+from fpdf.fonts import TTFFont
 
 from rolelane.ai.applicant import Applicant
 
@@ -13,6 +16,11 @@ LINE_HEIGHT_RATIO = 1.5
 NAME_POINTS = 18
 CONTACT_POINTS = 9.5
 BODY_POINTS = 11
+
+
+def can_typeset_text(text: str) -> bool:
+    """Return whether the font has every character of `text`. It has no Chinese or Arabic."""
+    return _load_code_points().issuperset(map(ord, "".join(text.split())))
 
 
 def render_cover_letter_pdf(text: str, applicant: Applicant) -> bytes:
@@ -36,3 +44,10 @@ def _write_block(pdf: FPDF, text: str, font_points: float) -> None:
     pdf.set_font(FONT_FAMILY, size=font_points)
     line_height = pdf.font_size * LINE_HEIGHT_RATIO
     pdf.multi_cell(0, line_height, text, align=Align.L, new_x=XPos.LMARGIN, new_y=YPos.NEXT)
+
+
+@cache
+def _load_code_points() -> frozenset[int]:
+    pdf = FPDF()
+    pdf.add_font(FONT_FAMILY, fname=FONT_PATH)
+    return frozenset(cast(TTFFont, pdf.fonts[FONT_FAMILY.lower()]).cmap)

@@ -9,6 +9,7 @@ from rolelane.autofill.fields import ControlType, FieldKind, FormField
 from rolelane.billing.entitlements import has_ai_access
 from rolelane.collaborators import get_collaborators
 from rolelane.database import db, get_current_time
+from rolelane.drafts.cover_letter import can_typeset_text
 from rolelane.jobs.models import Job
 from rolelane.jobs.service import build_job_context
 from rolelane.profiles.service import load_applicant
@@ -46,7 +47,8 @@ def draft_fields(
     for field in draftable_fields:
         request = _build_request(field, other_drafts)
         result = get_collaborators().ai_service.draft_answer(request, sources)
-        if isinstance(result, Draft):
+        is_file = field.control_type is ControlType.FILE
+        if isinstance(result, Draft) and (not is_file or can_typeset_text(result.text)):
             drafts[field.field_id] = _adapt_to_control(result, field.control_type)
             other_drafts.append(result.text)
     return drafts

@@ -8,12 +8,17 @@ from functools import cached_property
 from itertools import islice
 
 from rolelane.ai.applicant import Applicant, WorkEntry
-from rolelane.ai.drafting.grammar.articles import is_activity_noun
 from rolelane.ai.drafting.grammar.clauses import Clause, convert_line, remove_bullet
+from rolelane.ai.drafting.grammar.nouns import is_activity_noun
 from rolelane.ai.drafting.grammar.sentences import is_english, lower_common_words, split_sentences
 from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
 from rolelane.ai.drafting.resume_sections import lower_opening_word, read_section
-from rolelane.ai.drafting.subjects import build_text_keys, build_title_keys, is_single_word_key
+from rolelane.ai.drafting.subjects import (
+    build_text_keys,
+    build_title_keys,
+    is_single_word_key,
+    parse_phrase,
+)
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.resume_parser.headings import SectionKind
 from rolelane.ai.text import tokenize_text
@@ -55,6 +60,9 @@ class Achievement:
         verbs = filter(None, map(find_verb, self.line.split()))
         has_result_verb = any(verb.base in get_words("result_verbs") for verb in verbs)
         return bool(MEASURE_PATTERN.search(self.line)) or (has_result_verb and self.has_quantity)
+
+    def shows_skill(self, name: str) -> bool:
+        return name in self.skills or parse_phrase(name).is_covered_by(self.keys)
 
     def has_verb_in(self, *list_names: str) -> bool:
         return self.clause.verb.replace("-", "") in get_words(*list_names)
@@ -171,6 +179,6 @@ def _format_skill(listed_skill: str, vocabulary_name: str) -> str:
     is_common_phrase = vocabulary_name[0].islower() or (
         not find_skills(listed_skill) and is_activity_noun(words[-1].lower())
     )
-    if is_common_phrase or listed_skill.lower() in get_words("common_skill_words"):
+    if is_common_phrase or listed_skill.lower() in get_words("activity_modifiers"):
         return lower_common_words(listed_skill)
     return listed_skill

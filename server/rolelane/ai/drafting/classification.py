@@ -14,7 +14,8 @@ from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
 
 NAME_TOKEN = "<name>"
 NAME_PATTERN = re.compile(
-    r"\b(at|for|with|join(ing)?|about|[Ww]hy|to|in|of|help) (?P<name>[A-Z][\w&-]*( [A-Z][\w&-]*)*)"
+    r"\b(at|for|with|join(ing)?|about|[Ww]hy|to|interest(ed)? in|of|help) "
+    r"(?P<name>[A-Z][\w&-]*( [A-Z][\w&-]*)*)"
 )
 ELABORATION_PATTERN = re.compile(r"\b(describe|explain|example|tell|share|elaborate|detail)")
 REASONS_BY_PATTERN = {

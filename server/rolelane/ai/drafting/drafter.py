@@ -2,6 +2,7 @@
 
 from collections.abc import Callable, Iterator, Sequence
 from dataclasses import replace
+from itertools import islice
 
 import structlog
 
@@ -11,12 +12,15 @@ from rolelane.ai.drafting.classification import classify_intent, posting_forbids
 from rolelane.ai.drafting.facts import degrees, years
 from rolelane.ai.drafting.grammar.sentences import is_english
 from rolelane.ai.drafting.grounding import find_grounding_fault
-from rolelane.ai.drafting.limits import meets_limits, parse_limits
+from rolelane.ai.drafting.lengths import (
+    choose_length,
+    explain_unsatisfied_request,
+    satisfies_request,
+)
 from rolelane.ai.drafting.model_writer import ModelWriter
 from rolelane.ai.drafting.posting import Posting
 from rolelane.ai.drafting.request import (
     Draft,
-    DraftLength,
     DraftRequest,
     DraftSources,
     NoDraftReason,
@@ -25,7 +29,7 @@ from rolelane.ai.drafting.saved_answers import outline_saved_answer
 from rolelane.ai.drafting.selection import DraftContext
 from rolelane.ai.drafting.themes import Theme
 from rolelane.ai.drafting.writing import background_answers, example_answers, job_answers
-from rolelane.ai.drafting.writing.outline import Part, render_all_lengths, render_default_length
+from rolelane.ai.drafting.writing.outline import Part
 
 logger = structlog.get_logger()
 
@@ -70,11 +74,6 @@ REASONS_BY_THEME = {
     Theme.OPINION: NoDraftReason.OPINION,
     Theme.NEXT_ROLE: NoDraftReason.OPINION,
 }
-REASONS_BY_LENGTH = {
-    DraftLength.SHORTER: NoDraftReason.NO_SHORTER_DRAFT,
-    DraftLength.LONGER: NoDraftReason.NO_LONGER_DRAFT,
-}
-LENGTH_RATIOS = {DraftLength.SHORTER: 0.65, DraftLength.LONGER: 1.4}
 MAX_VARIANT_ATTEMPTS = 6
 
 
@@ -100,11 +99,13 @@ def draft_answer(
 
 
 def _answer_fact(request: DraftRequest, context: DraftContext) -> Draft | NoDraftReason:
-    result = FACT_ANSWERERS[context.intent.theme](
-        context.career, context.intent.sentence, request.options
-    )
-    if isinstance(result, Draft) and not _satisfies_request(result.text, request):
-        return _explain_unsatisfied_request(request)
+    answer_question = FACT_ANSWERERS[context.intent.theme]
+    result = answer_question(context.career, context.intent.sentence, request.options)
+    # Unlike prose, one fact can be the answer to two questions of a form.
+    if isinstance(result, Draft) and not satisfies_request(
+        result, replace(request, other_drafts=())
+    ):
+        return explain_unsatisfied_request(request)
     return result
 
 
@@ -119,11 +120,13 @@ def _write_prose(
     if is_foreign_letter or not context.career.is_in_english:
         return NoDraftReason.UNSUPPORTED_LANGUAGE
     reason = REASONS_BY_THEME.get(context.intent.theme, NoDraftReason.NO_EVIDENCE)
-    for parts in _generate_outlines(request, sources, context):
-        draft = _choose_length(parts, request)
+    outlines = filter(None, _generate_outlines(request, sources, context))
+    # Shorter and Longer keep the example.
+    for parts in islice(outlines, 1 if request.length else None):
+        draft = choose_length(parts, request)
         if draft is None:
-            reason = _explain_unsatisfied_request(request)
-        elif _is_grounded(draft, context, writer="built_in"):
+            reason = explain_unsatisfied_request(request)
+        elif _is_grounded(draft, context, "built_in"):
             return draft
     return reason
 
@@ -132,50 +135,14 @@ def _generate_outlines(
     request: DraftRequest, sources: DraftSources, context: DraftContext
 ) -> Iterator[list[Part]]:
     """Yield the requested variant, then the following ones. The user's own answer comes first."""
-    if request.variant == 0:
-        unused_answers = [
-            saved for saved in sources.saved_answers if saved.answer not in request.other_drafts
-        ]
-        if parts := outline_saved_answer(
-            context.intent, unused_answers, context.posting.job.company
-        ):
-            yield parts
     outline_answer = OUTLINERS.get(context.intent.theme)
-    for variant in range(request.variant, request.variant + MAX_VARIANT_ATTEMPTS):
-        if outline_answer is None or not (
-            parts := outline_answer(replace(context, variant=variant))
-        ):
-            return
-        yield parts
-
-
-def _choose_length(parts: list[Part], request: DraftRequest) -> Draft | None:
-    """Return the rendering of `parts` that is nearest to the target length and allowed."""
-    target_length: float = len(render_default_length(parts).text)
-    if request.length:
-        target_length = (len(request.current_draft) or target_length) * LENGTH_RATIOS[
-            request.length
-        ]
-    drafts = [
-        draft for draft in render_all_lengths(parts) if _satisfies_request(draft.text, request)
-    ]
-    return min(drafts, key=lambda draft: abs(len(draft.text) - target_length), default=None)
-
-
-def _satisfies_request(text: str, request: DraftRequest) -> bool:
-    if text == request.current_draft:
-        return False
-    if request.length and request.current_draft:
-        is_shorter = len(text) < len(request.current_draft)
-        if is_shorter != (request.length is DraftLength.SHORTER):
-            return False
-    return meets_limits(text, parse_limits(request.question_text, request.max_length))
-
-
-def _explain_unsatisfied_request(request: DraftRequest) -> NoDraftReason:
-    if request.length:
-        return REASONS_BY_LENGTH[request.length]
-    return NoDraftReason.NO_OTHER_EXAMPLE if request.current_draft else NoDraftReason.LENGTH_LIMIT
+    if request.variant == 0 or outline_answer is None:
+        yield outline_saved_answer(
+            context.intent, sources.saved_answers, context.posting.job.company
+        )
+    if outline_answer:
+        for variant in range(request.variant, request.variant + MAX_VARIANT_ATTEMPTS):
+            yield outline_answer(replace(context, variant=variant))
 
 
 def _reword_draft(
@@ -183,13 +150,14 @@ def _reword_draft(
 ) -> Draft:
     """Return the model's wording of `draft` if it passes every check, and `draft` otherwise."""
     text = model_writer.reword_draft(draft, request.question_text, context.posting.job)
-    if not text or not is_english(text) or not _satisfies_request(text, request):
+    if not text or not is_english(text):
         return draft
-    reworded_draft = Draft(text, draft.evidence)
-    return reworded_draft if _is_grounded(reworded_draft, context, writer="model") else draft
+    reworded = Draft(text, draft.evidence)
+    is_accepted = satisfies_request(reworded, request) and _is_grounded(reworded, context, "model")
+    return reworded if is_accepted else draft
 
 
-def _is_grounded(draft: Draft, context: DraftContext, *, writer: str) -> bool:
+def _is_grounded(draft: Draft, context: DraftContext, writer: str) -> bool:
     fault = find_grounding_fault(draft, context.career.applicant, context.posting)
     if fault:
         logger.info("draft_rejected", writer=writer, fault=fault, theme=context.intent.theme)

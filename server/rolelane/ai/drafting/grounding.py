@@ -9,7 +9,7 @@ from rolelane.ai.drafting.grammar.verbs import find_verb
 from rolelane.ai.drafting.names import shorten_organization, shorten_title
 from rolelane.ai.drafting.posting import Posting
 from rolelane.ai.drafting.request import Draft
-from rolelane.ai.drafting.subjects import build_text_keys, list_stems, parse_subject
+from rolelane.ai.drafting.subjects import build_text_keys, list_stems, parse_phrase
 from rolelane.ai.drafting.word_lists import get_words, load_drafting_data
 from rolelane.ai.text import normalize_text, tokenize_text
 from rolelane.ai.vocabulary import find_skills
@@ -104,7 +104,7 @@ def _find_names(text: str) -> list[str]:
 
 def _is_implied(name: str, evidence: str) -> bool:
     """Return whether `evidence` shows `name` in other words, as "LLM" shows "AI"."""
-    return parse_subject(name, frozenset()).is_covered_by(build_text_keys(evidence))
+    return parse_phrase(name).is_covered_by(build_text_keys(evidence))
 
 
 def _credits_wrong_employer(sentence: str, applicant: Applicant, posting: Posting) -> bool:

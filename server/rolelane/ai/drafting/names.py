@@ -3,7 +3,8 @@
 import re
 
 from rolelane.ai.applicant import WorkEntry
-from rolelane.ai.drafting.grammar.articles import add_indefinite_article, is_person_noun
+from rolelane.ai.drafting.grammar.articles import add_indefinite_article
+from rolelane.ai.drafting.grammar.nouns import is_person_noun
 
 REMARK_PATTERN = re.compile(r" ?(\([^()]*\)|\[[^\[\]]*\]|[®™])")
 LEGAL_SUFFIX_PATTERN = re.compile(

@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass
 from functools import cached_property
+from itertools import product
 
 from rolelane.ai.applicant import JobContext, WorkEntry
 from rolelane.ai.drafting.career import list_sentences
@@ -12,7 +13,7 @@ from rolelane.ai.drafting.subjects import list_stems
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary import find_roles, find_skills
-from rolelane.ai.vocabulary.roles import list_narrower_roles
+from rolelane.ai.vocabulary.roles import list_narrower_roles, load_roles
 
 MISSION_PATTERN = re.compile(r"\b(?:on a mission|[Oo]ur mission is) to ([^.!:;—–(]+)[.!]?$")
 # A quotation with one of these would need rewording, or would read as a claim of the applicant's.
@@ -69,12 +70,10 @@ class Posting:
         return bool(re.search(rf"(?<!\w){re.escape(name)}(?!\w)", self.text, re.IGNORECASE))
 
     def is_same_occupation(self, role: WorkEntry) -> bool:
+        pairs = product(find_roles(role.title), find_roles(self.job.title))
         return any(
-            held == offered
-            or held in list_narrower_roles(offered)
-            or offered in list_narrower_roles(held)
-            for held in find_roles(role.title)
-            for offered in find_roles(self.job.title)
+            _is_close_role(held, offered) or _is_close_role(offered, held)
+            for held, offered in pairs
         )
 
 
@@ -88,3 +87,7 @@ def find_content_stems(text: str) -> set[str]:
 
 def _is_quotable(text: str) -> bool:
     return len(text.split()) in QUOTATION_WORD_COUNTS and not UNQUOTABLE_PATTERN.search(text)
+
+
+def _is_close_role(name: str, other_name: str) -> bool:
+    return other_name in (name, *list_narrower_roles(name), *load_roles()[name].related)

@@ -2,7 +2,8 @@
 
 import re
 
-from rolelane.ai.drafting.grammar.articles import add_indefinite_article, is_person_noun
+from rolelane.ai.drafting.grammar.articles import add_indefinite_article, restore_articles
+from rolelane.ai.drafting.grammar.nouns import is_person_noun
 from rolelane.ai.drafting.grammar.sentences import finish_sentence, is_english, lower_first_letter
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.resume_parser.headings import SectionKind, match_heading
@@ -12,23 +13,28 @@ SELF_DESCRIPTION_PATTERN = re.compile(
     r"(?:I am |I['’]m )?(?:[Aa]n? )?(?P<phrase>(?P<head>.{3,80}?) "
     r"(?:with|speciali[sz]ing in|focused on|experienced in|skilled in) .+)"
 )
+EXPERIENCE_PATTERN = re.compile(
+    r"(^| with )(?P<experience>([Oo]ver |[Mm]ore than )?\S+ years['’]? (of )?(\S+ )?experience .+)"
+)
 ADJECTIVE_PATTERN = re.compile(r"[A-Z][a-z]+(-[a-z]+|ed|en|ly|ic|ive|ate|ous|le),?")
 THIRD_PERSON_WORDS = {"is", "has", "he", "she", "his", "her"}
+CLAUSE_WORDS = {"i", "a", "an", "seeking", "looking"}
 MAX_DESCRIPTION_WORDS = 45
 CELL_SEPARATOR = " | "
 
 
 def convert_self_description(sentence: str) -> str | None:
     """Turn "Staff nurse with five years of…" into "I'm a staff nurse with five years of…"."""
-    match = SELF_DESCRIPTION_PATTERN.fullmatch(sentence)
     words = sentence.lower().split()
-    if not match or len(words) > MAX_DESCRIPTION_WORDS or THIRD_PERSON_WORDS.intersection(words):
+    is_third_person = not THIRD_PERSON_WORDS.isdisjoint(words)
+    if len(words) > MAX_DESCRIPTION_WORDS or is_third_person or not is_english(sentence):
         return None
-    head_words = match["head"].lower().split()
-    if not is_person_noun(head_words[-1]) or get_words("prepositions").intersection(head_words):
-        return None
-    phrase = add_indefinite_article(lower_opening_word(match["phrase"]))
-    return finish_sentence(f"I'm {phrase}") if is_english(sentence) else None
+    if (match := SELF_DESCRIPTION_PATTERN.fullmatch(sentence)) and _names_person(match["head"]):
+        phrase = restore_articles(lower_opening_word(match["phrase"]).split())
+        return finish_sentence(f"I'm {add_indefinite_article(phrase)}")
+    if match := EXPERIENCE_PATTERN.search(sentence):
+        return finish_sentence(f"I have {lower_first_letter(match['experience'])}")
+    return None
 
 
 def lower_opening_word(phrase: str) -> str:
@@ -50,3 +56,11 @@ def read_section(resume_text: str, kind: SectionKind) -> list[str]:
         if current_kind is kind:
             lines.append(other_cells if heading_kind else line)
     return lines
+
+
+def _names_person(phrase: str) -> bool:
+    words = phrase.lower().split()
+    is_noun_phrase = get_words("prepositions").isdisjoint(words) and not CLAUSE_WORDS.intersection(
+        words
+    )
+    return is_noun_phrase and any(map(is_person_noun, words[-1:]))

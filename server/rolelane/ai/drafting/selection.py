@@ -88,8 +88,8 @@ def rank_skills(
 
     def build_sort_key(name: str) -> tuple[bool, bool, int]:
         is_in_title = name.lower() in context.posting.job.title.lower().split()
-        is_shown = any(name in example.skills for example in examples)
-        return is_in_title, is_shown, sum(name in item.skills for item in achievements)
+        is_shown = any(example.shows_skill(name) for example in examples)
+        return is_in_title, is_shown, sum(item.shows_skill(name) for item in achievements)
 
     return sorted(names, key=build_sort_key, reverse=True)
 
@@ -107,7 +107,7 @@ def find_matching_duty(context: DraftContext, achievement: Achievement) -> str |
 
 def _score_achievement(context: DraftContext, achievement: Achievement) -> float:
     stems = find_content_stems(achievement.line)
-    shared_skill_count = len(set(achievement.skills).intersection(context.shared_skills))
+    shared_skill_count = sum(map(achievement.shows_skill, context.shared_skills))
     roles = context.career.roles
     is_minor = achievement.has_verb_in("minor_verbs") or not achievement.clause.verb
     return (

@@ -23,6 +23,7 @@ ALTERNATIVE_SEPARATOR_PATTERN = re.compile(r"\bor\b|,")
 EXAMPLES_PATTERN = re.compile(r"\(?\b(such as|like|e\.g\.?|for example)(?!\w)|\((?=[^()]*,)")
 ELABORATION_PATTERN = re.compile(r"\b(includ(e|ing)|by providing|if (yes|so))\b.*")
 MAX_PHRASE_WORDS = 4
+PHRASE_CACHE_SIZE = 10_000
 VERB_KEY_PREFIX = "verb:"
 
 # A text has a term if it has any one of the term's keys.
@@ -60,6 +61,13 @@ def parse_subject(sentence: str, ignored_words: frozenset[str]) -> Subject:
         alternatives = (tuple(_parse_terms(tokenize_text(part), ignored_words)) for part in parts)
         requirements.append(tuple(filter(None, alternatives)))
     return Subject(tuple(filter(None, requirements)))
+
+
+@lru_cache(maxsize=PHRASE_CACHE_SIZE)
+def parse_phrase(phrase: str) -> Subject:
+    """Return the subject that requires every word of `phrase`."""
+    terms = tuple(_parse_terms(tokenize_text(phrase), ignored_words=frozenset()))
+    return Subject(((terms,) if terms else (),))
 
 
 def build_text_keys(text: str) -> frozenset[str]:

@@ -2,11 +2,12 @@
 
 from dataclasses import replace
 
-from rolelane.ai.drafting.career import Achievement
+from rolelane.ai.applicant import WorkEntry
+from rolelane.ai.drafting.career import Achievement, Career
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.names import cite_role, format_position
 from rolelane.ai.drafting.selection import DraftContext, rank_achievements, rank_skills
-from rolelane.ai.drafting.writing.outline import Part, Priority, Statement
+from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
 from rolelane.ai.drafting.writing.statements import (
     describe_education,
     describe_position,
@@ -20,26 +21,23 @@ MAX_LISTED_SKILL_COUNT = 5
 
 def outline_about_yourself(context: DraftContext) -> list[Part]:
     career = context.career
-    parts: list[Part] = [*introduce_applicant(context)]
-    if not parts:
+    introduction = introduce_applicant(context)
+    if not introduction:
         return []
     achievements = rank_achievements(context, career.achievements or career.projects)
     latest_role = next(iter(career.roles), None)
-    parts += list_examples(
-        [item for item in achievements if item.role == latest_role][:3], Priority.HIGH
-    )
-    priorities = (Priority.NORMAL, Priority.EXTRA)
-    for role, priority in zip(career.roles[1:], priorities, strict=False):
-        examples = list_examples([item for item in achievements if item.role == role][:1], priority)
-        text = finish_sentence(f"I have also worked {format_position(role)}")
-        parts += examples or [Statement(text, (cite_role(role),), priority)]
-    if career.roles:
-        parts += [
-            replace(degree, priority=Priority.NORMAL) for degree in describe_education(career)[:1]
-        ]
-    skills_priority = Priority.EXTRA if achievements else Priority.NORMAL
+    latest_work = [item for item in achievements if item.role == latest_role]
+    parts: list[Part] = [
+        *introduction,
+        *list_examples(latest_work[:3], Priority.HIGH, Priority.NORMAL),
+    ]
+    for role, priority in zip(career.roles[1:], (Priority.NORMAL, Priority.EXTRA), strict=False):
+        parts.append(replace(_describe_earlier_role(role, achievements), priority=priority))
+    degrees = [degree for degree in describe_education(career)[:1] if degree not in introduction]
+    parts += [replace(degree, priority=Priority.NORMAL) for degree in degrees]
     names = _choose_skills(context, list(career.skill_names))
     skills = _outline_skills(context, "My skills include", names, [])
+    skills_priority = Priority.EXTRA if achievements else Priority.NORMAL
     return parts + [replace(statement, priority=skills_priority) for statement in skills]
 
 
@@ -59,19 +57,29 @@ def outline_education(context: DraftContext) -> list[Part]:
 
 def outline_strengths(context: DraftContext) -> list[Part]:
     names = _choose_skills(context, list(context.career.skill_names))
-    achievements = _list_demonstrations(context, names) or context.career.achievements
-    return _outline_skills(context, "My core skills are", names, achievements)
+    return _outline_skills(
+        context, "My core skills are", names, _list_demonstrations(context, names)
+    )
 
 
 def outline_tools(context: DraftContext) -> list[Part]:
     if context.subject.requirements:
         return []
-    wordings = context.career.skill_names
-    tools = [name for name, wording in wordings.items() if not wording.split()[-1].islower()]
+    tools = [name for name in context.career.skill_names if _is_tool(context.career, name)]
     names = _choose_skills(context, tools)
     return _outline_skills(
         context, "I mainly work with", names, _list_demonstrations(context, names)
     )
+
+
+def _describe_earlier_role(role: WorkEntry, achievements: list[Achievement]) -> Part:
+    """Give the best result of `role`, or only its title if it lists routine duties."""
+    for achievement in achievements:
+        is_notable = achievement.has_quantity or achievement.has_verb_in("creation_verbs")
+        if achievement.role == role and is_notable:
+            return Example(achievement)
+    text = finish_sentence(f"I have also worked {format_position(role)}")
+    return Statement(text, (cite_role(role),))
 
 
 def _outline_skills(
@@ -87,10 +95,15 @@ def _outline_skills(
 
 
 def _choose_skills(context: DraftContext, names: list[str]) -> list[str]:
-    """Prefer the skills that the applicant lists to those that a resume line only mentions."""
-    listed_names = [name for name in names if name in context.career.listed_skill_names]
-    return rank_skills(context, listed_names or names, [])[:MAX_LISTED_SKILL_COUNT]
+    """Keep the skills that the applicant lists, and the tools that a resume line names."""
+    career = context.career
+    names = [name for name in names if name in career.listed_skill_names or _is_tool(career, name)]
+    return rank_skills(context, names, [])[:MAX_LISTED_SKILL_COUNT]
+
+
+def _is_tool(career: Career, name: str) -> bool:
+    return not career.skill_names[name].split()[-1].islower()
 
 
 def _list_demonstrations(context: DraftContext, names: list[str]) -> list[Achievement]:
-    return [item for item in context.career.achievements if not set(names).isdisjoint(item.skills)]
+    return [item for item in context.career.achievements if any(map(item.shows_skill, names))]

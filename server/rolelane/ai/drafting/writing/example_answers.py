@@ -141,7 +141,7 @@ def _outline_one_example(
         *list_examples(related, Priority.NORMAL),
         *sorted(list_examples(unrelated), key=lambda example: example.role != first.role),
     ]
-    is_relevant = not set(first.skills).isdisjoint(context.shared_skills)
+    is_relevant = any(map(first.shows_skill, context.shared_skills))
     if is_relevant and context.company and not context.other_drafts:
         closing = finish_sentence(f"I'd like to bring that experience to {context.company}")
         parts.append(Statement(closing, priority=Priority.NORMAL))

@@ -176,7 +176,20 @@ def _name_latest_role(context: DraftContext) -> list[Statement]:
 
 
 def _rank_work(context: DraftContext) -> list[Achievement]:
-    return rank_achievements(context, context.career.achievements or context.career.projects)
+    career = context.career
+    relevant = [item for item in career.achievements if _is_relevant(context, item)]
+    return rank_achievements(context, relevant or career.projects)
+
+
+def _is_relevant(context: DraftContext, achievement: Achievement) -> bool:
+    """Return False for a routine duty of an earlier role in another occupation."""
+    role = achievement.role
+    return (
+        role == context.career.achievements[0].role
+        or achievement.has_measured_result
+        or (role is not None and context.posting.is_same_occupation(role))
+        or any(map(achievement.shows_skill, context.shared_skills))
+    )
 
 
 def _format_vacancy(context: DraftContext) -> str:

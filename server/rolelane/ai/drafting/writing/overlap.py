@@ -6,7 +6,8 @@ from itertools import takewhile
 
 from rolelane.ai.applicant import WorkEntry
 from rolelane.ai.drafting.career import Achievement
-from rolelane.ai.drafting.grammar.articles import add_indefinite_article, is_person_noun
+from rolelane.ai.drafting.grammar.articles import add_indefinite_article
+from rolelane.ai.drafting.grammar.nouns import is_person_noun
 from rolelane.ai.drafting.grammar.sentences import lower_common_words
 from rolelane.ai.drafting.names import cite_role, format_title, shorten_title
 from rolelane.ai.drafting.selection import DraftContext, rank_skills
@@ -26,7 +27,7 @@ def find_overlap(context: DraftContext, examples: Sequence[Achievement]) -> Phra
 
 def find_shared_skills(context: DraftContext, examples: Sequence[Achievement]) -> Phrase | None:
     names = rank_skills(context, context.shared_skills, examples)[:MAX_NAMED_SKILL_COUNT]
-    is_shown = any(name in example.skills for name in names for example in examples)
+    is_shown = any(example.shows_skill(name) for name in names for example in examples)
     is_same_occupation = any(map(context.posting.is_same_occupation, context.career.roles))
     is_in_title = not set(names).isdisjoint(find_skills(context.posting.job.title))
     # One shared skill alone can be a coincidence of wording.

@@ -21,7 +21,7 @@ from rolelane.ai.drafting.writing.outline import Example, Priority, Statement
 from rolelane.ai.experience import MONTHS_PER_YEAR, count_experience_months
 
 MAX_EXAMPLE_COUNT = 6
-MIN_STATED_YEARS = 2
+MIN_STATED_YEARS = 3
 BARE_DEGREE_NAMES = {"bachelor", "master", "associate"}
 
 
@@ -44,7 +44,7 @@ def choose_wording(context: DraftContext, *wordings: str) -> str:
 def list_examples(
     achievements: Sequence[Achievement], *priorities: Priority, paragraph: int = 0
 ) -> list[Example]:
-    """Give `priorities` to the first achievements, and group all by role, the latest first."""
+    """Give `priorities` to the first achievements, and put all in the order of the resume."""
     padded_priorities = [*priorities, *[Priority.EXTRA] * MAX_EXAMPLE_COUNT]
     examples = [
         Example(achievement, priority, paragraph)
@@ -55,9 +55,10 @@ def list_examples(
     return sorted(examples, key=_build_recency_key, reverse=True)
 
 
-def _build_recency_key(example: Example) -> tuple[bool, str, str]:
+def _build_recency_key(example: Example) -> tuple[bool, str, str, int]:
     role = example.role or WorkEntry()
-    return role.current, role.end or role.start or "", cite_role(role)
+    line_offset = role.summary.find(example.achievement.line)
+    return role.current, role.end or role.start or "", cite_role(role), -line_offset
 
 
 def name_skills(career: Career, names: Sequence[str]) -> Phrase:
@@ -82,7 +83,7 @@ def introduce_applicant(context: DraftContext) -> list[Statement]:
         if text and not any(text in draft for draft in context.other_drafts):
             return [Statement(text, (sentence,))]
     if career.roles:
-        return [describe_experience(career, career.roles, "work experience")]
+        return [describe_experience(career, career.roles, "professional experience")]
     return describe_education(career)[:1]
 
 

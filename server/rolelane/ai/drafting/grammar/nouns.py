@@ -1,0 +1,44 @@
+"""Kinds of nouns, and the extent of a noun phrase."""
+
+from rolelane.ai.drafting.grammar.verbs import VerbForm, has_form
+from rolelane.ai.drafting.word_lists import get_words
+
+MAX_NOUN_PHRASE_WORDS = 6
+
+
+def is_activity_noun(word: str) -> bool:
+    has_suffix = word.endswith(tuple(get_words("activity_suffixes")))
+    return has_suffix or word in get_words("activity_nouns")
+
+
+def is_person_noun(word: str) -> bool:
+    if is_activity_noun(word) or word in get_words("prepositions", "conjunctions"):
+        return False
+    return word in get_words("person_nouns") or word.endswith(tuple(get_words("person_suffixes")))
+
+
+def read_noun_phrase(words: list[str]) -> list[str]:
+    """Return the noun phrase that opens `words`, or [] if its end is unclear."""
+    boundary_words = get_words("prepositions", "conjunctions", "particles")
+    for index, word in enumerate(words[: MAX_NOUN_PHRASE_WORDS + 1]):
+        next_word = words[index + 1] if index + 1 < len(words) else ""
+        starts_clause = has_form(next_word, VerbForm.PAST, VerbForm.GERUND) or next_word == "which"
+        if word in {"and", "or", "&"}:
+            # In "platform and data teams", the first noun only modifies the last.
+            return words[:index] if index > 1 or has_form(next_word, VerbForm.PAST) else []
+        if word in boundary_words or word.startswith("(") or _opens_participle_phrase(words, index):
+            return words[:index]
+        if word.endswith(",") and not starts_clause:
+            return []
+        if not next_word or word.endswith((",", ";", ":")):
+            return [*words[:index], word.rstrip(",;:")]
+    return []
+
+
+def _opens_participle_phrase(words: list[str], index: int) -> bool:
+    """Tell "pipeline processing 12 TB" and "tool used by" from "team building events"."""
+    if not 0 < index < len(words) - 1 or not has_form(words[index], VerbForm.PAST, VerbForm.GERUND):
+        return False
+    next_word = words[index + 1]
+    is_function_word = next_word in get_words("prepositions", "determiners", "quantity_words")
+    return is_function_word or not next_word[0].isalpha()
