@@ -6,13 +6,18 @@ from dataclasses import dataclass
 from enum import StrEnum
 
 from sqlalchemy import ColumnElement, case, false, func, or_, select
+from sqlalchemy.dialects.postgresql import distinct_on
 
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.keywords import Keywords, parse_keywords
 from rolelane.ai.levels import Level
 from rolelane.ai.places import Place, parse_locations
 from rolelane.ai.places.keys import UNKNOWN_PLACE_KEY, build_exact_key
-from rolelane.ai.ranking.applicant_facts import ApplicantFacts, derive_applicant_facts
+from rolelane.ai.ranking.applicant_facts import (
+    derive_applicant_facts,
+    find_home,
+    list_work_countries,
+)
 from rolelane.ai.ranking.scoring import score_candidate
 from rolelane.ai.vocabulary import normalize_company
 from rolelane.database import db, get_current_time
@@ -66,19 +71,16 @@ def find_batch_candidates(
 ) -> BatchCandidates:
     """Return one job per company and title: the selected ones first, then by fit."""
     facts = derive_applicant_facts(applicant, get_current_time().date())
-    places = [place for location in criteria.locations for place in parse_locations(location)]
-    roles = [parse_keywords(role) for role in criteria.roles]
-    note = _build_note(roles).label("note")
-    is_in_named_place = Job.place_keys.overlap([build_exact_key(place) for place in places])
+    note = _build_note(criteria).label("note")
+    is_in_named_place = Job.place_keys.overlap(list(map(build_exact_key, _list_places(criteria))))
     distinct_jobs = (
         select(Job.id, Job.posted_at, note, count_shared_skills(facts.skill_companies).label("fit"))
         .where(
-            match_listed_jobs(_build_text_query(criteria, roles, places, facts)),
+            match_criteria(applicant, criteria),
             exclude_applied_jobs(user_id),
             exclude_copies(criteria.excluded_job_ids),
-            ~or_(false(), *map(_match_company, criteria.excluded_companies)),
         )
-        .distinct(Job.company_key, Job.title_key)
+        .ext(distinct_on(Job.company_key, Job.title_key))
         .order_by(Job.company_key, Job.title_key, note.is_not(None), ~is_in_named_place)
         .order_by(Job.posted_at.desc(), Job.id)
         .subquery()
@@ -103,25 +105,35 @@ def find_batch_candidates(
     return BatchCandidates(items, total_count=rows[0].total_count if rows else 0)
 
 
-def _build_text_query(
-    criteria: BatchCriteria, roles: list[Keywords], places: list[Place], facts: ApplicantFacts
-) -> str:
-    location_queries = []
+def match_criteria(applicant: Applicant, criteria: BatchCriteria) -> ColumnElement[bool]:
+    """Select the open jobs that contradict no preference, whether applied to or not."""
+    text_query = join_all(
+        join_any(*(_build_role_query(parse_keywords(role)) for role in criteria.roles)),
+        join_any(text_queries.build_levels_query(criteria.levels or Level), UNKNOWN_LEVEL),
+        _build_location_query(applicant, criteria),
+    )
+    return match_listed_jobs(text_query) & ~match_companies(criteria.excluded_companies)
+
+
+def match_companies(names: Sequence[str]) -> ColumnElement[bool]:
+    return or_(false(), *map(_match_company, names))
+
+
+def _list_places(criteria: BatchCriteria) -> list[Place]:
+    return [place for location in criteria.locations for place in parse_locations(location)]
+
+
+def _build_location_query(applicant: Applicant, criteria: BatchCriteria) -> str:
+    area = _list_places(criteria) if criteria.locations else list_work_countries(applicant)
+    queries = []
     if criteria.remote != RemotePreference.NO:
-        residences = [*places, facts.home] if places and facts.home else places or facts.countries
-        location_queries.append(text_queries.build_remote_query(residences))
+        home = find_home(applicant)
+        queries.append(text_queries.build_remote_query([*area, home] if home else area))
     if criteria.remote != RemotePreference.ONLY:
-        area = places if criteria.locations else facts.countries
         is_unlimited = not criteria.locations and not area
         area_query = ANY_JOB if is_unlimited else text_queries.build_commute_query(area)
-        location_queries.append(
-            join_all(NOT_REMOTE, join_any(area_query, text_queries.UNKNOWN_PLACE))
-        )
-    return join_all(
-        join_any(*map(_build_role_query, roles)),
-        join_any(text_queries.build_levels_query(criteria.levels or Level), UNKNOWN_LEVEL),
-        join_any(*location_queries),
-    )
+        queries.append(join_all(NOT_REMOTE, join_any(area_query, text_queries.UNKNOWN_PLACE)))
+    return join_any(*queries)
 
 
 def _build_role_query(role: Keywords) -> str:
@@ -133,10 +145,10 @@ def _build_role_query(role: Keywords) -> str:
     return join_all(text_queries.build_roles_query(role.roles), *term_queries)
 
 
-def _build_note(roles: list[Keywords]) -> ColumnElement[str | None]:
+def _build_note(criteria: BatchCriteria) -> ColumnElement[str | None]:
     exact_role_queries = [
         text_queries.build_named_roles_query(role.roles) if role.roles else _build_role_query(role)
-        for role in roles
+        for role in map(parse_keywords, criteria.roles)
     ]
     has_unknown_place = Job.place_keys.contains([UNKNOWN_PLACE_KEY])
     return case(

@@ -53,8 +53,8 @@ def find_named_places(name: str, scope: Place | None = None) -> list[Place]:
     key = build_name_key(name)
     cities = [city for city in load_cities().get(key, ()) if _is_inside(city, scope)]
     regions = _find_regions(key, scope)
-    # "New York" means the city; "Wyoming" and "Victoria" mean the region.
-    major_cities = [city for city in cities[:1] if _outranks_regions(city, regions)]
+    # "New York" and "LA" mean the city; "Wyoming" and "Victoria" mean the region.
+    major_cities = [city for city in cities[:1] if _outranks_regions(key, city, regions)]
     places = [*major_cities, *regions, *cities[len(major_cities) :]]
     if scope is None and (country := find_country_code(name)):
         is_code = len(key) <= MAX_CODE_LENGTH
@@ -73,9 +73,9 @@ def find_area_places(name: str) -> list[Place]:
     return [Place(country=country) for country in find_group_countries(name)]
 
 
-def _outranks_regions(city: Place, regions: list[Place]) -> bool:
-    is_major = city.population >= MAJOR_CITY_POPULATION
-    return is_major and any(region.region == city.region for region in regions)
+def _outranks_regions(key: str, city: Place, regions: list[Place]) -> bool:
+    is_namesake = any(region.region == city.region for region in regions)
+    return city.population >= MAJOR_CITY_POPULATION and (is_namesake or len(key) <= MAX_CODE_LENGTH)
 
 
 def _find_regions(key: str, scope: Place | None) -> list[Place]:

@@ -3,8 +3,8 @@
 from rolelane.ai.query_planning.planner import (
     MAX_KEYWORDS_LENGTH,
     MAX_QUERY_COUNT,
-    SearchQuery,
     plan_queries,
 )
+from rolelane.ai.query_planning.search_query import SearchQuery
 
 __all__ = ["MAX_KEYWORDS_LENGTH", "MAX_QUERY_COUNT", "SearchQuery", "plan_queries"]

@@ -58,7 +58,7 @@ def load_phrases() -> dict[str, Phrase]:
         *(Phrase(PhraseKind.SKILL, *entry) for entry in load_skill_spellings().items()),
         *(Phrase(PhraseKind.SECTOR, text) for text in load_sectors()),
         *(
-            Phrase(PhraseKind.ROLE, title, role.name)
+            Phrase(PhraseKind.ROLE, _format_title(title, role.name), role.name)
             for role in roles
             for title in role.titles[::-1]
         ),
@@ -69,6 +69,11 @@ def load_phrases() -> dict[str, Phrase]:
     for kind, texts in data["kinds"].items():
         phrases += [Phrase(PhraseKind(kind), text) for text in split_list(texts)]
     return {phrase.text: phrase for phrase in phrases}
+
+
+def _format_title(title: str, role_name: str) -> str:
+    """In a role's other titles, a hyphen only groups words."""
+    return title.lower() if title == role_name else title.replace("-", " ")
 
 
 @cache

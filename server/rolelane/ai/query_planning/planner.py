@@ -1,49 +1,34 @@
 """Turns one sentence into structured searches."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass, replace
+from dataclasses import replace
 from itertools import chain, product, zip_longest
 
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.data_files import load_data_file
-from rolelane.ai.keywords import EXCLUSION_PATTERN, parse_keywords
+from rolelane.ai.keywords import parse_keywords
 from rolelane.ai.levels import Level, find_title_level, get_role_level
 from rolelane.ai.query_planning.locations import find_location_options
 from rolelane.ai.query_planning.phrases import DATA_FILE, Phrase, PhraseKind
 from rolelane.ai.query_planning.scanning import scan_sentence
+from rolelane.ai.query_planning.search_query import SearchQuery
 from rolelane.ai.query_planning.subjects import Subject, find_subjects
 from rolelane.ai.ranking import suggest_roles
-from rolelane.ai.vocabulary.roles import load_roles, load_title_matcher, tokenize_title
+from rolelane.ai.vocabulary.roles import (
+    find_named_roles,
+    load_roles,
+    load_title_matcher,
+    tokenize_title,
+)
 
 MAX_QUERY_COUNT = 5
 MAX_RELATED_ROLE_COUNT = 2
 MAX_TERM_COUNT = 3
 MAX_KEYWORDS_LENGTH = 500
 MAX_ABBREVIATION_LENGTH = 4
+ANY_JOB_PHRASES = ("any", "anything", "anything but", "whatever", "job")
+CANONICAL_KINDS = (PhraseKind.LEVEL, PhraseKind.PLACE)
 LOCATION_MODE_KINDS = (PhraseKind.REMOTE, PhraseKind.ON_SITE, PhraseKind.NEARBY)
-
-
-@dataclass(frozen=True)
-class SearchQuery:
-    """The parameters of one search. An unstated filter is None."""
-
-    keywords: str
-    level: Level | None = None
-    location: str | None = None
-    remote: bool | None = None
-
-    @property
-    def label(self) -> str:
-        title = " ".join(EXCLUSION_PATTERN.sub("", self.keywords).split()) or "Any job"
-        exclusions = [f"Not {''.join(item)}" for item in EXCLUSION_PATTERN.findall(self.keywords)]
-        parts = [
-            title[0].upper() + title[1:] if title.split()[0].islower() else title,
-            self.level.capitalize() if self.level else None,
-            self.location,
-            {True: "Remote", False: "Not remote", None: None}[self.remote],
-            *exclusions,
-        ]
-        return " · ".join(part for part in parts if part)
 
 
 def plan_queries(text: str, applicant: Applicant) -> list[SearchQuery]:
@@ -90,7 +75,7 @@ def _select_texts(phrases: Sequence[Phrase], *kinds: PhraseKind) -> list[str]:
 def _choose_default_subjects(phrases: Sequence[Phrase], applicant: Applicant) -> list[Subject]:
     """A sentence that names no job means the applicant's own roles, unless it asks for any."""
     asks_for_any = any(
-        phrase.text in ("any", "anything", "anything but") or phrase.kind is PhraseKind.QUALIFIER
+        phrase.text in ANY_JOB_PHRASES or phrase.kind in (PhraseKind.QUALIFIER, PhraseKind.EMPLOYER)
         for phrase in phrases
     )
     asks_for_own = bool(_select_texts(phrases, PhraseKind.OWN_ROLE))
@@ -101,17 +86,18 @@ def _choose_default_subjects(phrases: Sequence[Phrase], applicant: Applicant) ->
 def _list_term_options(free_phrases: Sequence[Phrase]) -> list[list[str]]:
     """Return alternative lists of required words: "with Go or Rust" gives two."""
     employer = [word.capitalize() for word in _select_texts(free_phrases, PhraseKind.EMPLOYER)]
+    employer = ["at", *employer] if employer else []
     skills = _select_texts(free_phrases, PhraseKind.SKILL)[:MAX_TERM_COUNT]
     texts = [phrase.text for phrase in free_phrases]
     if skills and "or" in texts[texts.index(skills[0]) : texts.index(skills[-1])]:
-        return [[skill, *employer] for skill in skills]
-    return [[*skills, *employer]]
+        return [["with", skill, *employer] for skill in skills]
+    return [["with", " and ".join(skills), *employer] if skills else employer]
 
 
 def _list_exclusions(phrases: Sequence[Phrase]) -> list[str]:
     negated_words = load_data_file(DATA_FILE)["negated_words"]
     texts = [
-        phrase.value if phrase.kind is PhraseKind.LEVEL else phrase.text
+        phrase.value.split(",")[0] if phrase.kind in CANONICAL_KINDS else phrase.text
         for phrase in phrases
         if phrase.negated and phrase.kind not in LOCATION_MODE_KINDS
     ]
@@ -143,17 +129,24 @@ def _expand_abbreviation(title: str) -> str:
     if not role or not is_abbreviation:
         return title
     # "CFO" and "SEO" are narrower than their roles.
-    return title.upper() if find_title_level(title) or parse_keywords(title).terms else role
+    is_narrower = find_title_level(title) or parse_keywords(title).terms
+    return title.upper() if is_narrower else role.lower()
 
 
 def _list_related_roles(title: str) -> list[str]:
     keywords = parse_keywords(title)
-    if len(keywords.roles) != 1 or keywords.terms:
+    if (
+        not keywords.roles
+        or keywords.terms
+        or not find_named_roles(title)
+        or find_title_level(title)
+    ):
         return []
     role = load_roles()[keywords.roles[0]]
     return [
         name
         for name in role.related[:MAX_RELATED_ROLE_COUNT]
         if load_roles()[name].family == role.family
+        and load_roles()[name].parent != role.name
         and (get_role_level(name) is Level.LEAD) == (get_role_level(role.name) is Level.LEAD)
     ]

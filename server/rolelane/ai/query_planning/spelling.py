@@ -29,9 +29,16 @@ def correct_word(word: str) -> str:
             spelling, candidates, scorer=OSA.distance, score_cutoff=max_distance
         )
         for candidate, _, _ in matches:
-            if len(word) >= MIN_LENGTH_FOR_SUBSTITUTION or not Counter(word) - Counter(candidate):
+            if _is_likely_typo(spelling, candidate):
                 return str(candidate)
     return word
+
+
+def _is_likely_typo(word: str, candidate: str) -> bool:
+    """A short word with one other letter, as "book" is to "cook", is usually another word."""
+    if len(word) < MIN_LENGTH_FOR_SUBSTITUTION:
+        return not Counter(word) - Counter(candidate)
+    return abs(len(word) - len(candidate)) <= 1
 
 
 @cache

@@ -97,15 +97,17 @@ def _build_subjects(phrases: Sequence[Phrase], span: range) -> list[Subject]:
     modifiers = [phrases[index] for index in span if index < main_indexes[0]]
     skills = [phrase.text for phrase in modifiers if find_skills(phrase.text)]
     optional_words = tuple(phrase.text for phrase in modifiers if phrase.text not in skills)
+    # "CDL truck driver" names one role twice.
+    indexes_by_role = {phrases[index].value: index for index in reversed(main_indexes)}
     return [
         Subject(" ".join([*skills, phrases[index].text]), span.start, index + 1, optional_words)
-        for index in main_indexes
+        for index in sorted(indexes_by_role.values())
     ]
 
 
 def _invert_title(title: str) -> str:
-    """Rewrite "director of sales" as "sales director"."""
-    head_noun, _, department = f"{title} ".partition(" of ")
+    """Rewrite "director of sales" and "head of sales" as "sales director"."""
+    head_noun, _, department = f"{title} ".replace("head of ", "director of ").partition(" of ")
     return f"{department}{head_noun}".strip()
 
 

@@ -1,0 +1,11 @@
+"""Loads the job vocabularies ahead of the first request."""
+
+from rolelane.ai.applicant import Applicant
+from rolelane.ai.places.suggestions import complete_place_name
+from rolelane.ai.query_planning import plan_queries
+
+
+def preload_vocabularies() -> None:
+    """Each vocabulary loads on first use, so these calls use all of them."""
+    plan_queries("senior Python developer or marketing in Berlin, Germany", Applicant())
+    complete_place_name("Berlin", limit=1)
