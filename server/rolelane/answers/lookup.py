@@ -9,6 +9,7 @@ from sqlalchemy import select
 
 from rolelane.ai.questions.dates import is_expired
 from rolelane.ai.questions.question import get_scope_width
+from rolelane.ai.questions.veterans import is_other_veteran_status
 from rolelane.answers.field_questions import classify_field
 from rolelane.answers.keys import compute_rules_version, get_current_key, hash_question
 from rolelane.answers.models import Answer, AnswerSource
@@ -33,10 +34,11 @@ def find_answers(
         answers_by_key[get_current_key(answer)].append(answer)
 
     best_answers = {}
-    for field_id, keys in keys_by_field_id.items():
+    for field in fields:
+        keys = keys_by_field_id[field.field_id]
         answers = [answer for key in keys for answer in answers_by_key[key]]
-        if usable_answers := [answer for answer in answers if _is_usable(answer, job)]:
-            best_answers[field_id] = max(usable_answers, key=_rank_answer)
+        if usable_answers := [answer for answer in answers if _is_usable(answer, field, job)]:
+            best_answers[field.field_id] = max(usable_answers, key=_rank_answer)
     return best_answers
 
 
@@ -51,7 +53,11 @@ def _list_keys(user_id: uuid.UUID, field: FormField, job: Job | None) -> set[str
     return {hash_question(user_id, question) for question in questions if question}
 
 
-def _is_usable(answer: Answer, job: Job | None) -> bool:
+def _is_usable(answer: Answer, field: FormField, job: Job | None) -> bool:
+    saved_texts = [answer.question_text, answer.answer]
+    needs_matching = field.options and answer.answer not in field.options
+    if needs_matching and is_other_veteran_status(saved_texts, [field.label, *field.options]):
+        return False
     has_no_job = job is None and answer.employer is None
     return (has_no_job or is_in_scope(answer, job)) and not has_past_date(answer)
 

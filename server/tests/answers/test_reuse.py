@@ -41,6 +41,22 @@ def test_years_are_not_claimed_for_another_skill(client):
     assert resolve_value(client, "Years of JavaScript experience") is None
 
 
+@pytest.mark.parametrize(
+    ("answer", "options", "expected_reuse"),
+    [
+        ("I am not a protected veteran", ["Veteran", "Not a veteran"], False),
+        ("I am a veteran", ["Protected veteran", "Not a protected veteran"], False),
+        ("I am not a veteran", ["Protected veteran", "Not a protected veteran"], True),
+    ],
+)
+def test_a_veteran_is_not_assumed_to_be_a_protected_one(client, answer, options, expected_reuse):
+    post_answer(client, "Veteran status", answer)
+
+    value = resolve_value(client, "Veteran status", controlType="select", options=options)
+
+    assert (value == answer) is expected_reuse
+
+
 def test_a_cover_letter_does_not_answer_how_the_user_heard_of_the_job(client, jobs):
     post_answer(client, "Cover letter", "I heard about this job from a friend.", jobs["original"])
 

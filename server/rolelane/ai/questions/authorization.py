@@ -22,6 +22,8 @@ YES_NO_PREFIX_PATTERN = re.compile(
 )
 FIRST_PERSON_PATTERN = re.compile(r"(i|ich|je|j)\b", re.IGNORECASE)
 IF_YES_PATTERN = re.compile(r"\(?if (yes|so)\b", re.IGNORECASE)
+# A longer text has conditions that the user should read.
+MAX_TEXT_LENGTH = 1_500
 SHORT_ANSWER_GROUPS = {"filler", "not", "now", "future"}
 
 
@@ -29,6 +31,8 @@ def answer_authorization_question(
     label: str, options: Sequence[str], applicant: Applicant, job_countries: Sequence[str]
 ) -> str | None:
     """Return one of `options`, or "Yes" or "No" if there are none. None means: ask the user."""
+    if sum(map(len, [label, *options])) > MAX_TEXT_LENGTH:
+        return None
     parts = split_label(label)
     remarks = " ".join(parts.remarks)
     prompts = [prompt for prompt in parts.prompts if not IF_YES_PATTERN.match(prompt)]

@@ -17,10 +17,11 @@ from rolelane.ai.questions.vocabulary import (
 )
 from rolelane.ai.text import tokenize_text
 
+NAME_EXPRESSION = r"[A-Z][a-z]\w*(?:,? [A-Z]\w*\.?){0,3}"
 # An employer's name, in the only positions where a name cannot be a visa type or a place.
 EMPLOYER_NAME_PATTERN = re.compile(
-    r"(?:(?<=require )|(?<=need ))(?:[A-Z][\w.,]*[a-zI.,] ?){1,4}(?= to |['’]s )"
-    r"|(?:(?<= for )|(?<= at )|(?<=sponsorship from ))(?:[A-Z][a-z]\w* ?){1,4}"
+    rf"(?:(?<=require )|(?<=need )){NAME_EXPRESSION}(?= to |['’]s )"
+    rf"|(?:(?<= for )|(?<= at )|(?<=sponsorship from )){NAME_EXPRESSION}"
 )
 CLAUSE_BOUNDARY_PATTERN = re.compile(
     r";|\b(?:but|aber|mais|pero|mas)\b|(?:,|\band\b|\bor\b)(?= (?:i|do|will|would|am|are)\b)"

@@ -6,8 +6,9 @@ if their qualifiers are. So an unknown word prevents reuse; it cannot cause a wr
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import lru_cache
 
-from rolelane.ai.questions.employers import find_employer_indexes, find_unknown_employer_indexes
+from rolelane.ai.questions.employers import find_employer_indexes, find_unknown_employers
 from rolelane.ai.questions.qualifiers import build_qualifiers
 from rolelane.ai.questions.question import AnswerScope, AnswerType, Question, intersect_scopes
 from rolelane.ai.questions.sentences import LabelParts, detect_answer_type, split_label
@@ -16,12 +17,12 @@ from rolelane.ai.questions.vocabulary import (
     Topic,
     detect_language,
     find_groups,
-    list_group_names,
     load_topics,
     merge_groups,
     split_words,
 )
 
+QUESTION_CACHE_SIZE = 4_096
 NO_TOPIC = Topic(name=None)
 SCOPES_BY_GROUP = {
     "job": AnswerScope.JOB,
@@ -41,7 +42,12 @@ class TopicMatch:
     # The tokens that are neither stop words nor accounted for by `topic`.
     qualifier_indexes: set[int]
 
+    @property
+    def qualifiers(self) -> list[str]:
+        return build_qualifiers(self.tokens, self.qualifier_indexes)
 
+
+@lru_cache(maxsize=QUESTION_CACHE_SIZE)
 def classify_question(text: str, employer: str | None = None) -> Question:
     """Classify the label `text` of a form of `employer`, which is None if there is no job."""
     parts = split_label(text)
@@ -53,8 +59,7 @@ def classify_question(text: str, employer: str | None = None) -> Question:
         # Without a job, nothing shows that two wordings are about the same employer.
         terms = ["wording", *split_words(text)]
     else:
-        qualifiers = build_qualifiers(match.tokens, match.qualifier_indexes)
-        terms = [match.topic.name or "", answer_type, *qualifiers]
+        terms = [match.topic.name or "", answer_type, *match.qualifiers]
     return Question(
         topic=match.topic.name,
         answer_type=answer_type,
@@ -74,7 +79,7 @@ def _match_label(parts: LabelParts, employer: str | None) -> TopicMatch:
     label_match = _match_topic(sentences, load_topics(), employer)
     if prompt_match.topic is NO_TOPIC or label_match.groups["human_test"]:
         return label_match
-    if prompt_match.topic.ignores_remarks and not prompt_match.qualifier_indexes:
+    if prompt_match.topic.ignores_remarks and not prompt_match.qualifiers:
         return prompt_match
     return _match_topic(sentences, [prompt_match.topic], employer)
 
@@ -82,15 +87,26 @@ def _match_label(parts: LabelParts, employer: str | None) -> TopicMatch:
 def _match_topic(sentences: list[str], topics: Sequence[Topic], employer: str | None) -> TopicMatch:
     text = " ".join(sentences)
     tokens = split_words(text)
-    groups = find_groups(tokens)
-    groups["employer"] |= find_employer_indexes(tokens, employer or "")
-    groups["employer_name"] = find_unknown_employer_indexes(text)
-    topic, pattern = _find_topic(topics, list_group_names(groups))
+    groups = _find_label_groups(text, tokens, employer)
+    compound_indexes = groups["compound"]
+    group_names = {name for name, indexes in groups.items() if indexes - compound_indexes}
+    topic, pattern = _find_topic(topics, group_names)
     topic_indexes = merge_groups(groups, [*pattern, *topic.ignored_groups, "request"])
     stop_words = detect_language(tokens).stop_words
     content_indexes = {index for index, token in enumerate(tokens) if token not in stop_words}
-    kept_indexes = merge_groups(groups, [*topic.kept_groups, "compound"])
+    kept_indexes = merge_groups(groups, topic.kept_groups) | compound_indexes
     return TopicMatch(topic, tokens, groups, content_indexes - (topic_indexes - kept_indexes))
+
+
+def _find_label_groups(text: str, tokens: list[str], employer: str | None) -> GroupIndexes:
+    groups = find_groups(tokens)
+    # The "us" of "tell us" does not make a question one about the employer.
+    groups["employer"] -= groups["request"]
+    if employer:
+        groups["employer"] |= find_employer_indexes(tokens, employer)
+    names = find_unknown_employers(text)
+    groups["employer_name"] = {index for index, token in enumerate(tokens) if token in names}
+    return groups
 
 
 def _find_topic(topics: Sequence[Topic], group_names: set[str]) -> tuple[Topic, frozenset[str]]:
@@ -111,7 +127,7 @@ def _select_scope(match: TopicMatch) -> AnswerScope:
 
 
 def _select_answer_type(parts: LabelParts, match: TopicMatch) -> AnswerType:
-    if match.topic.ignores_answer_type and not match.qualifier_indexes:
+    if match.topic.ignores_answer_type and not match.qualifiers:
         return match.topic.default_answer_type
     stated_types = filter(None, map(detect_answer_type, parts.prompts))
     return next(stated_types, match.topic.default_answer_type)

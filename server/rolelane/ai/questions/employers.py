@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Sequence
+from functools import lru_cache
 
 from rolelane.ai.questions.vocabulary import detect_language, find_groups, merge_groups, split_words
 from rolelane.ai.text import PhraseMatcher
@@ -17,16 +18,14 @@ EMPLOYER_POSITION_PATTERN = re.compile(
 
 def find_employer_indexes(tokens: Sequence[str], employer: str) -> set[int]:
     """Return the indexes of `tokens` that spell the name `employer`, without its legal form."""
-    matcher = PhraseMatcher({normalize_company(employer): True, employer: True}, split_words)
-    matches = matcher.find_matches(tokens)
+    matches = _build_employer_matcher(employer).find_matches(tokens)
     return {index for match in matches for index in range(match.start, match.end)}
 
 
-def find_unknown_employer_indexes(text: str) -> set[int]:
-    """Return the indexes of the words of `text` that look like some employer's name."""
+def find_unknown_employers(text: str) -> set[str]:
+    """Return the words of `text` that look like some employer's name."""
     words = [first or second for first, second in EMPLOYER_POSITION_PATTERN.findall(text)]
-    names = find_possible_names(" ".join(word for word in words if not find_skills(word)))
-    return {index for index, token in enumerate(split_words(text)) if token in names}
+    return {name for word in words if not find_skills(word) for name in find_possible_names(word)}
 
 
 def has_employer_name(text: str, employer: str) -> bool:
@@ -46,3 +45,8 @@ def find_possible_names(text: str) -> set[str]:
     known_words = {tokens[index] for index in merge_groups(groups, groups.keys())}
     capitalized_words = set(split_words(" ".join(CAPITALIZED_WORD_PATTERN.findall(text))))
     return capitalized_words - known_words - detect_language(tokens).stop_words
+
+
+@lru_cache
+def _build_employer_matcher(employer: str) -> PhraseMatcher[bool]:
+    return PhraseMatcher({normalize_company(employer): True, employer: True}, split_words)

@@ -54,9 +54,10 @@ def expand_abbreviations(text: str) -> str:
 
 def detect_answer_type(sentence: str) -> AnswerType | None:
     """Return the type that the first clause with an opener ("Do you", "How") asks for."""
-    openers = detect_language(split_words(sentence)).openers
-    for clause in CLAUSE_BOUNDARY_PATTERN.split(sentence):
-        matches = openers.find_matches(split_words(clause))
+    clauses = [split_words(clause) for clause in CLAUSE_BOUNDARY_PATTERN.split(sentence)]
+    openers = detect_language([token for clause in clauses for token in clause]).openers
+    for clause in clauses:
+        matches = openers.find_matches(clause)
         if matches and matches[0].start == 0:
             return matches[0].value
     return None

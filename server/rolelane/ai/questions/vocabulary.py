@@ -12,7 +12,6 @@ from rolelane.ai.text import PhraseMatcher, singularize_word, tokenize_text
 
 # English is first because it wins a tie in language detection.
 LANGUAGE_CODES = ("en", "de", "fr", "es", "pt")
-MAX_PHRASE_TOKEN_COUNT = 7
 # A shorter word that ends in "s" is seldom a plural: "SaaS", or French "pays".
 MIN_PLURAL_LENGTH = 5
 
@@ -53,11 +52,14 @@ def split_words(text: str) -> list[str]:
 
 def find_groups(tokens: Sequence[str], section: str = "groups") -> GroupIndexes:
     """Return the indexes of `tokens` that each word group of `section` covers. Groups overlap."""
-    matcher = _load_group_matcher(section)
+    groups_by_phrase = _load_groups_by_phrase(section)
     indexes: GroupIndexes = defaultdict(set)
     for start in range(len(tokens)):
-        for end in range(start + 1, min(start + MAX_PHRASE_TOKEN_COUNT, len(tokens)) + 1):
-            for group in matcher.get_value(tokens[start:end]) or ():
+        for end in range(start + 1, len(tokens) + 1):
+            groups = groups_by_phrase.get(tuple(tokens[start:end]))
+            if groups is None:
+                break
+            for group in groups:
                 indexes[group].update(range(start, end))
     return indexes
 
@@ -71,7 +73,8 @@ def list_group_names(groups: GroupIndexes) -> set[str]:
 
 
 def detect_language(tokens: Sequence[str]) -> Language:
-    return max(_load_languages(), key=lambda language: len(language.stop_words & set(tokens)))
+    words = set(tokens)
+    return max(_load_languages(), key=lambda language: len(language.stop_words & words))
 
 
 @cache
@@ -120,11 +123,15 @@ def _list_entries(section: str, codes: Sequence[str] = LANGUAGE_CODES) -> list[t
 
 
 @cache
-def _load_group_matcher(section: str) -> PhraseMatcher[set[str]]:
-    groups_by_phrase: defaultdict[str, set[str]] = defaultdict(set)
+def _load_groups_by_phrase(section: str) -> dict[tuple[str, ...], set[str]]:
+    """Every prefix of a phrase is a key too, so a missing key means that no phrase continues."""
+    groups_by_phrase: dict[tuple[str, ...], set[str]] = {}
     for group, phrase in _list_entries(section):
-        groups_by_phrase[" ".join(split_words(phrase))].add(group)
-    return PhraseMatcher(groups_by_phrase, str.split)
+        tokens = tuple(split_words(phrase))
+        for end in range(1, len(tokens) + 1):
+            groups_by_phrase.setdefault(tokens[:end], set())
+        groups_by_phrase[tokens].add(group)
+    return groups_by_phrase
 
 
 @cache
