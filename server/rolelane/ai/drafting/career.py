@@ -13,12 +13,8 @@ from rolelane.ai.drafting.grammar.nouns import is_activity_noun
 from rolelane.ai.drafting.grammar.sentences import is_english, lower_common_words, split_sentences
 from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
 from rolelane.ai.drafting.resume_sections import lower_opening_word, read_section
-from rolelane.ai.drafting.subjects import (
-    build_text_keys,
-    build_title_keys,
-    is_single_word_key,
-    parse_phrase,
-)
+from rolelane.ai.drafting.subjects import parse_phrase
+from rolelane.ai.drafting.terms import build_text_keys, build_title_keys, is_single_word_key
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.resume_parser.headings import SectionKind
 from rolelane.ai.text import tokenize_text

@@ -9,7 +9,8 @@ from rolelane.ai.drafting.grammar.verbs import find_verb
 from rolelane.ai.drafting.names import shorten_organization, shorten_title
 from rolelane.ai.drafting.posting import Posting
 from rolelane.ai.drafting.request import Draft
-from rolelane.ai.drafting.subjects import build_text_keys, list_stems, parse_phrase
+from rolelane.ai.drafting.subjects import parse_phrase
+from rolelane.ai.drafting.terms import build_text_keys, list_stems
 from rolelane.ai.drafting.word_lists import get_words, load_drafting_data
 from rolelane.ai.text import normalize_text, tokenize_text
 from rolelane.ai.vocabulary import find_skills
@@ -61,12 +62,11 @@ def find_grounding_fault(
 
 
 def _remove_job_references(text: str, posting: Posting) -> str:
-    """Remove the job's names and quotations of its posting, which claim nothing."""
+    """Remove the job's names and its quoted mission, which claim nothing of the applicant."""
     job = posting.job
     titles = filter(None, (job.title, shorten_title(job.title)))
     references = [
-        *(f"chance to {duty}" for duty in (posting.duties if "chance to" in text else ())),
-        *([f"mission to {posting.mission}"] if "mission to" in text else []),
+        posting.mission and f"mission to {posting.mission}",
         *(f"{title} {noun}" for title in titles for noun in ("role", "position")),
         job.company,
         shorten_organization(job.company),

@@ -10,8 +10,10 @@ REMARK_PATTERN = re.compile(r" ?(\([^()]*\)|\[[^\[\]]*\]|[®™])")
 LEGAL_SUFFIX_PATTERN = re.compile(
     r",? (Inc|LLC|LLP|Ltd|Limited|GmbH|PLC|Pty|Pvt)\b.*|(?<=Corp)\.$", re.I
 )
-TITLE_SEPARATOR_PATTERN = re.compile(r" [-–—] ?|[-–—] |[|,:;]")
-WORK_ARRANGEMENT_PATTERN = re.compile(r"^((remote|hybrid|full.time|part.time) )+", re.IGNORECASE)
+TITLE_SEPARATOR_PATTERN = re.compile(r" [-–—] ?|[-–—] | / |[|,:;!]|\.$")
+WORK_ARRANGEMENT_PATTERN = re.compile(
+    r"^((remote|hybrid|full.time|part.time|20\d\d\S*) )+", re.IGNORECASE
+)
 SELF_EMPLOYED_PATTERN = re.compile(
     r"(self.?employed|freelancer?|independent|various)$", re.IGNORECASE
 )

@@ -7,9 +7,7 @@ from itertools import product
 
 from rolelane.ai.applicant import JobContext, WorkEntry
 from rolelane.ai.drafting.career import list_sentences
-from rolelane.ai.drafting.grammar.clauses import convert_line
-from rolelane.ai.drafting.grammar.verbs import VerbForm, has_form
-from rolelane.ai.drafting.subjects import list_stems
+from rolelane.ai.drafting.terms import list_stems
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary import find_roles, find_skills
@@ -18,7 +16,9 @@ from rolelane.ai.vocabulary.roles import list_narrower_roles, load_roles
 MISSION_PATTERN = re.compile(r"\b(?:on a mission|[Oo]ur mission is) to ([^.!:;—–(]+)[.!]?$")
 # A quotation with one of these would need rewording, or would read as a claim of the applicant's.
 UNQUOTABLE_PATTERN = re.compile(
-    r"\b(we|us|our|you|your|this|etc)\b|[^\w ,/'’-]|\d| - ", re.IGNORECASE
+    r"\b(we|us|our|you|this|etc|mission|and (every|the|it|that|they))\b"
+    r"|[^\w ,/'’-]|\d| - ",
+    re.IGNORECASE,
 )
 QUOTATION_WORD_COUNTS = range(4, 19)
 MAX_DESCRIPTION_LENGTH = 12_000
@@ -43,25 +43,10 @@ class Posting:
     @cached_property
     def mission(self) -> str | None:
         """The words after "Our mission is to"."""
-        for match in filter(None, map(MISSION_PATTERN.search, self._sentences)):
+        for match in filter(None, map(MISSION_PATTERN.search, list_sentences(self.text))):
             if _is_quotable(match[1]):
                 return match[1]
         return None
-
-    @cached_property
-    def duties(self) -> list[str]:
-        """The instructions of the posting, such as "design and run backend services"."""
-        sentences = [text for text in self._sentences if has_form(text.split()[0], VerbForm.BASE)]
-        clauses = [convert_line(text, is_current=True) for text in sentences]
-        return [
-            clause.predicate
-            for clause in clauses
-            if clause and clause.verb and _is_quotable(clause.predicate)
-        ]
-
-    @cached_property
-    def _sentences(self) -> list[str]:
-        return list_sentences(self.text)[1:]
 
     def mentions_skill(self, name: str) -> bool:
         """`name` is a skill of the vocabulary, or any other skill that an applicant lists."""

@@ -29,7 +29,6 @@ MINOR_PART_SCORE = -1.5
 EARLIER_ROLE_SCORE = -1.0
 # A reworded sentence still shares most of its words with its source.
 MIN_REPEATED_WORD_RATIO = 0.8
-MIN_SHARED_DUTY_WORD_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -92,17 +91,6 @@ def rank_skills(
         return is_in_title, is_shown, sum(item.shows_skill(name) for item in achievements)
 
     return sorted(names, key=build_sort_key, reverse=True)
-
-
-def find_matching_duty(context: DraftContext, achievement: Achievement) -> str | None:
-    """Return the duty of the posting that is closest to `achievement`, if any is close."""
-    stems = find_content_stems(achievement.line)
-
-    def count_shared_words(duty: str) -> int:
-        return len(stems & find_content_stems(duty))
-
-    duty = max(context.posting.duties, key=count_shared_words, default="")
-    return duty if count_shared_words(duty) >= MIN_SHARED_DUTY_WORD_COUNT else None
 
 
 def _score_achievement(context: DraftContext, achievement: Achievement) -> float:

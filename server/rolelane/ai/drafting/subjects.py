@@ -1,33 +1,24 @@
-"""What a question is about, and whether a text covers all of it.
+"""What a question is about, and whether the keys of a text cover all of it.
 
-A text is a set of keys: its phrases, and the skills, roles and concepts that it names. A word of a
-question that is in no list must occur in the text, so an unknown word prevents a draft.
+A word of the question that is in no list must occur in the text, so it can only prevent a draft.
 """
 
 import re
-from collections.abc import Iterable, Iterator
 from collections.abc import Set as AbstractSet
 from dataclasses import dataclass
-from functools import cache, lru_cache
-from itertools import chain
+from functools import lru_cache
 
-from rolelane.ai.data_files import split_list
-from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
-from rolelane.ai.drafting.word_lists import load_drafting_data
-from rolelane.ai.text import STEM_CACHE_SIZE, singularize_word, stem_word, tokenize_text
-from rolelane.ai.vocabulary import find_roles, find_skills, roles
-from rolelane.ai.vocabulary.skills import load_skill_matcher
+from rolelane.ai.drafting.grammar.nouns import is_activity_noun, is_person_noun
+from rolelane.ai.drafting.grammar.verbs import VerbForm, has_form
+from rolelane.ai.drafting.terms import Term, parse_terms
+from rolelane.ai.text import tokenize_text
 
 REQUIREMENT_SEPARATOR_PATTERN = re.compile(r"\b(?:in|with|for|using|at|through|as an?)\b|[()]")
 ALTERNATIVE_SEPARATOR_PATTERN = re.compile(r"\bor\b|,")
 EXAMPLES_PATTERN = re.compile(r"\(?\b(such as|like|e\.g\.?|for example)(?!\w)|\((?=[^()]*,)")
 ELABORATION_PATTERN = re.compile(r"\b(includ(e|ing)|by providing|if (yes|so))\b.*")
-MAX_PHRASE_WORDS = 4
 PHRASE_CACHE_SIZE = 10_000
-VERB_KEY_PREFIX = "verb:"
 
-# A text has a term if it has any one of the term's keys.
-Term = frozenset[str]
 Alternative = tuple[Term, ...]
 
 
@@ -46,19 +37,13 @@ class Subject:
             for alternatives in self.requirements
         )
 
-    def is_mentioned_by(self, keys: AbstractSet[str]) -> bool:
-        alternatives = chain.from_iterable(self.requirements)
-        return any(term & keys for term in chain.from_iterable(alternatives))
-
 
 def parse_subject(sentence: str, ignored_words: frozenset[str]) -> Subject:
     text = EXAMPLES_PATTERN.sub(" or ", ELABORATION_PATTERN.sub("", sentence.lower()))
     requirements = []
     for segment in REQUIREMENT_SEPARATOR_PATTERN.split(text):
-        # Without "or", a comma separates items that are all required.
-        has_alternatives = "or" in tokenize_text(segment)
-        parts = ALTERNATIVE_SEPARATOR_PATTERN.split(segment) if has_alternatives else [segment]
-        alternatives = (tuple(_parse_terms(tokenize_text(part), ignored_words)) for part in parts)
+        parts = _split_alternatives(segment, ignored_words)
+        alternatives = (tuple(parse_terms(tokens, ignored_words)) for tokens in parts)
         requirements.append(tuple(filter(None, alternatives)))
     return Subject(tuple(filter(None, requirements)))
 
@@ -66,118 +51,25 @@ def parse_subject(sentence: str, ignored_words: frozenset[str]) -> Subject:
 @lru_cache(maxsize=PHRASE_CACHE_SIZE)
 def parse_phrase(phrase: str) -> Subject:
     """Return the subject that requires every word of `phrase`."""
-    terms = tuple(_parse_terms(tokenize_text(phrase), ignored_words=frozenset()))
+    terms = tuple(parse_terms(tokenize_text(phrase), ignored_words=frozenset()))
     return Subject(((terms,) if terms else (),))
 
 
-def build_text_keys(text: str) -> frozenset[str]:
-    stems = list_stems(text)
-    keys = {f"skill:{skill}" for skill in find_skills(text)}
-    keys.update(_list_verb_keys(tokenize_text(text)))
-    for length in range(1, MAX_PHRASE_WORDS + 1):
-        keys.update(" ".join(stems[start : start + length]) for start in range(len(stems)))
-    concept_keys = [key for key, term in _load_concept_evidence().items() if term & keys]
-    return frozenset(keys.union(concept_keys))
-
-
-def build_title_keys(title: str) -> frozenset[str]:
-    role_keys = {f"role:{role}" for role in find_roles(title)}
-    return build_text_keys(title) | role_keys | {f"title:{stem}" for stem in list_stems(title)}
-
-
-def is_single_word_key(key: str) -> bool:
-    return key.removeprefix(VERB_KEY_PREFIX).isalnum()
-
-
-def list_stems(text: str) -> list[str]:
-    return [_stem_token(token) for token in tokenize_text(text)]
-
-
-@lru_cache(maxsize=STEM_CACHE_SIZE)
-def _stem_token(token: str) -> str:
-    """Stem `token` so that "led" equals "leading" and "LLMs" equals "LLM"."""
-    verb = find_verb(token)
-    return stem_word(verb.base if verb else singularize_word(token))
-
-
-def _list_verb_keys(tokens: list[str]) -> Iterator[str]:
-    """Yield a key for "led a team", and none for "cut lead time"."""
-    for index, token in enumerate(tokens):
-        verb = find_verb(token)
-        if verb and (index == 0 or verb.form in (VerbForm.PAST, VerbForm.GERUND)):
-            yield f"{VERB_KEY_PREFIX}{verb.base}"
-
-
-def _join_stems(tokens: Iterable[str]) -> str:
-    return " ".join(map(_stem_token, tokens))
-
-
-def _parse_terms(tokens: list[str], ignored_words: frozenset[str]) -> Iterator[Term]:
-    """Yield known phrases and verbs as separate terms. Other adjacent words form one phrase."""
-    phrase: list[str] = []
-    index = 0
-    while index < len(tokens):
-        term, length = _read_known_term(tokens[index:], ignored_words)
-        if phrase and length == 1 and tokens[index].endswith("ing"):
-            # The word ends a compound noun, as in "prompt engineering".
-            term = None
-        if term or tokens[index] in ignored_words or tokens[index].isdigit():
-            yield from filter(None, (_build_phrase_term(phrase), term))
-            phrase = []
-        else:
-            phrase.append(tokens[index])
-        index += length
-    if phrase:
-        yield _build_phrase_term(phrase)
-
-
-def _build_phrase_term(tokens: list[str]) -> Term:
-    return frozenset({_join_stems(tokens)} if tokens else ())
-
-
-def _read_known_term(tokens: list[str], ignored_words: frozenset[str]) -> tuple[Term | None, int]:
-    """Return the longest known phrase that opens `tokens`, and how many tokens to skip."""
-    for length in range(min(MAX_PHRASE_WORDS, len(tokens)), 0, -1):
-        phrase = tokens[:length]
-        if (length > 1 or phrase[0] not in ignored_words) and (term := _look_up_phrase(phrase)):
-            return term, length
-    return None, 1
-
-
-def _look_up_phrase(tokens: list[str]) -> Term | None:
-    if concept_key := _load_concept_names().get(_join_stems(tokens)):
-        return frozenset({concept_key})
-    keys = set()
-    if skill := load_skill_matcher().get_value(tokens):
-        keys.add(f"skill:{skill}")
-    words = roles.tokenize_title(" ".join(tokens))
-    role = roles.load_title_matcher().get_value(words) or roles.load_field_matcher().get_value(
-        words
-    )
-    if role and not find_skills(", ".join(tokens).title()):
-        keys.update(f"role:{name}" for name in (role, *roles.list_narrower_roles(role)))
-        # One word, such as "design" or "sales", names an occupation only in a job title.
-        keys.add(_join_stems(tokens) if len(tokens) > 1 else f"title:{_join_stems(tokens)}")
-    if not keys and len(tokens) == 1 and has_form(tokens[0], VerbForm.PAST, VerbForm.GERUND):
-        return frozenset(_list_verb_keys(tokens))
-    return frozenset(keys) or None
-
-
-@cache
-def _load_concept_names() -> dict[str, str]:
-    return {
-        _join_stems(tokenize_text(phrase)): f"concept:{name}"
-        for name, concept in load_drafting_data("concepts").items()
-        for phrase in split_list(concept["names"])
-    }
-
-
-@cache
-def _load_concept_evidence() -> dict[str, Term]:
-    return {
-        f"concept:{name}": frozenset(
-            _join_stems(tokenize_text(phrase)) if phrase.islower() else f"skill:{phrase}"
-            for phrase in split_list(concept["evidence"])
-        )
-        for name, concept in load_drafting_data("concepts").items()
-    }
+def _split_alternatives(segment: str, ignored_words: frozenset[str]) -> list[list[str]]:
+    """Repeat the word that is shared in "teaching Go or C" and "sales or store management"."""
+    # Without "or", a comma separates items that are all required.
+    if "or" not in tokenize_text(segment):
+        return [tokenize_text(segment)]
+    all_parts = map(tokenize_text, ALTERNATIVE_SEPARATOR_PATTERN.split(segment))
+    parts = [part for part in all_parts if not ignored_words.issuperset(part)]
+    if not parts:
+        return []
+    words = [[token for token in part if token not in ignored_words] for part in parts]
+    verb, noun = words[0][0], words[-1][-1]
+    shares_verb = len(words[0]) > 1 and has_form(verb, VerbForm.PAST, VerbForm.GERUND)
+    shares_noun = len(words[-1]) > 1 and (is_activity_noun(noun) or is_person_noun(noun))
+    prefix, suffix = [verb] if shares_verb else [], [noun] if shares_noun else []
+    return [
+        [*prefix, *part_words, *suffix] if len(part_words) == 1 else part
+        for part, part_words in zip(parts, words, strict=True)
+    ]

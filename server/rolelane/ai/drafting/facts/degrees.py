@@ -9,7 +9,8 @@ from rolelane.ai.applicant import EducationEntry
 from rolelane.ai.drafting.career import Career
 from rolelane.ai.drafting.facts.options import choose_yes_option
 from rolelane.ai.drafting.request import Draft, NoDraftReason
-from rolelane.ai.drafting.subjects import build_text_keys, parse_subject
+from rolelane.ai.drafting.subjects import parse_subject
+from rolelane.ai.drafting.terms import build_text_keys
 from rolelane.ai.drafting.word_lists import get_words, load_drafting_data
 from rolelane.ai.experience import has_date_passed
 from rolelane.ai.text import PhraseMatcher, tokenize_text

@@ -28,7 +28,7 @@ def choose_duration_option(month_count: int, options: Sequence[str]) -> str | No
 
 def _parse_month_range(option: str) -> tuple[float, float] | None:
     """Return the half-open range of months that `option` describes."""
-    text = replace_number_words(option.lower())
+    text = replace_number_words(option.lower()).replace("a year", "1 year")
     durations = [
         (float(number), 1 if unit == "month" else MONTHS_PER_YEAR)
         for number, unit in DURATION_PATTERN.findall(text)

@@ -10,19 +10,15 @@ from rolelane.ai.drafting.facts.options import choose_duration_option, choose_ye
 from rolelane.ai.drafting.grammar.sentences import replace_number_words
 from rolelane.ai.drafting.names import cite_role
 from rolelane.ai.drafting.request import Draft, NoDraftReason
-from rolelane.ai.drafting.subjects import (
-    Subject,
-    build_text_keys,
-    build_title_keys,
-    is_single_word_key,
-    parse_subject,
-)
+from rolelane.ai.drafting.subjects import Subject, parse_subject
+from rolelane.ai.drafting.terms import build_text_keys, build_title_keys, is_single_word_key
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.experience import MONTHS_PER_YEAR, count_experience_months
 
 YEAR_COUNT_PATTERN = re.compile(
     r"(?<![\d.])(\d\d?(?:\.\d)?)(?: ?(?:[-–]|to) ?\d+)? ?\+? (?:or more )?(?:years?|yrs)\b"
 )
+WORKPLACE_PATTERN = re.compile(r"professional|commercial|work experience|industry|\brole\b")
 EXCLUSIVE_MINIMUM_PATTERN = re.compile(r"(more than|over) \d")
 # Without a subject of its own, such a question refers to one that is stated elsewhere.
 REFERENCE_PATTERN = re.compile(r"\b(with|in(?! total| years)|this|as|industry|(?!work)\w+ing)\b")
@@ -69,13 +65,12 @@ def answer_has_experience(
     if not subject.requirements:
         return NoDraftReason.UNRECOGNIZED
     evidence = [line for role in career.roles for line in _cite_role_lines(career, role, subject)]
-    if not evidence and subject.is_covered_by(career.listed_skill_keys):
-        skills = [
-            skill
-            for skill in career.applicant.skills
-            if subject.is_mentioned_by(build_text_keys(skill))
+    # A listed skill shows experience, but not that it was gained in a job.
+    if not evidence and not WORKPLACE_PATTERN.search(sentence):
+        skills = career.applicant.skills
+        evidence = [
+            f"Skills: {name}" for name in skills if subject.is_covered_by(build_text_keys(name))
         ]
-        evidence = [f"Skills: {', '.join(skills)}"]
     return _answer_yes(evidence, options)
 
 
@@ -125,7 +120,7 @@ def _cite_role_lines(career: Career, role: WorkEntry, subject: Subject) -> list[
     if subject.is_covered_by(title_keys):
         return [cite_role(role)]
     for line in list_sentences(role.summary):
-        # One ordinary word is too weak: "built marketing sites" is no experience in marketing.
+        # One ordinary word is too weak: "built marketing pages" is no experience in marketing.
         keys = {
             key
             for key in build_text_keys(line)
@@ -137,7 +132,7 @@ def _cite_role_lines(career: Career, role: WorkEntry, subject: Subject) -> list[
 
 
 def _list_stated_experience(career: Career, subject: Subject) -> list[Experience]:
-    """Read "6 years of backend work, including 3 years with LLMs" as two statements."""
+    """Read "9 years of nursing, including 2 years in oncology" as two statements."""
     statements = []
     for sentence in career.summary_sentences:
         _, *pieces = YEAR_COUNT_PATTERN.split(replace_number_words(sentence))

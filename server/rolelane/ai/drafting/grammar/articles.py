@@ -3,7 +3,7 @@
 import re
 
 from rolelane.ai.drafting.grammar.nouns import is_activity_noun, read_noun_phrase
-from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb
+from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
 from rolelane.ai.drafting.word_lists import get_words
 
 VOWEL_SOUND_PATTERN = re.compile(r"(?!uni|us[ae]|uti|eu|one\b)[aeiou]|hour|hono|\W?(8|1[18](?!\d))")
@@ -37,7 +37,7 @@ def restore_articles(words: list[str]) -> str:
 def _choose_missing_article(words: list[str], index: int) -> str | None:
     verb_base = _find_governing_verb(words, index)
     follows_preposition = words[index - 1] in ARTICLE_PREPOSITIONS
-    if not verb_base and (not follows_preposition or words[index].endswith("ing")):
+    if not verb_base and (not follows_preposition or has_form(words[index], VerbForm.GERUND)):
         return None
     phrase = read_noun_phrase(words[index:])
     if not phrase or _is_determined(phrase):

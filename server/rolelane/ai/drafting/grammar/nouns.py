@@ -36,7 +36,7 @@ def read_noun_phrase(words: list[str]) -> list[str]:
 
 
 def _opens_participle_phrase(words: list[str], index: int) -> bool:
-    """Tell "pipeline processing 12 TB" and "tool used by" from "team building events"."""
+    """Tell "queue serving 9 shops" and "tool used by" from "team building events"."""
     if not 0 < index < len(words) - 1 or not has_form(words[index], VerbForm.PAST, VerbForm.GERUND):
         return False
     next_word = words[index + 1]

@@ -10,7 +10,7 @@ from rolelane.ai.text import remove_accents
 
 SENTENCE_BREAK_PATTERN = re.compile(r"(?<=[.!?])\s+(?=[A-Z\"“(])|(?<=[!?])\s+|\n+")
 ABBREVIATION_PATTERN = re.compile(
-    r"(\b(Dr|Mrs?|Ms|St|Sr|Jr|Inc|Corp|Co|Ltd|No|vs|approx|incl)|(^|\s)[A-Z]|\b\w+\.[A-Za-z])\.$"
+    r"(\b(Dr|Mrs?|Ms|St|Sr|Jr|Inc|Corp|Co|Ltd|No|vs|approx|incl)|\b[A-Z][a-z]+ [A-Z]|\b\w+\.[A-Za-z])\.$"
 )
 WORD_PATTERN = re.compile(r"(?<![\w.@/-])[^\W\d_]+(?![\w@/-]|\.\w)")
 NUMBER_WORDS = (
@@ -27,13 +27,14 @@ NUMBER_WORDS = (
     "ten",
 )
 NUMBER_WORD_PATTERN = re.compile(rf"\b({'|'.join(NUMBER_WORDS)})\b", re.IGNORECASE | re.ASCII)
+MAX_ABBREVIATION_LENGTH = 30
 MAX_NON_LATIN_RATIO = 0.2
 
 
 def split_sentences(text: str) -> list[str]:
     sentences: list[str] = []
     for part in filter(None, map(str.strip, SENTENCE_BREAK_PATTERN.split(text))):
-        if sentences and ABBREVIATION_PATTERN.search(sentences[-1].rsplit(maxsplit=1)[-1]):
+        if sentences and ABBREVIATION_PATTERN.search(sentences[-1][-MAX_ABBREVIATION_LENGTH:]):
             sentences[-1] += f" {part}"
         else:
             sentences.append(part)

@@ -7,7 +7,7 @@ from rolelane.ai.drafting.career import Achievement
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.names import format_position, format_workplace
 from rolelane.ai.drafting.selection import DraftContext, rank_achievements
-from rolelane.ai.drafting.subjects import build_text_keys, build_title_keys
+from rolelane.ai.drafting.terms import build_text_keys, build_title_keys, list_topic_keys
 from rolelane.ai.drafting.themes import Theme
 from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
 from rolelane.ai.drafting.writing.statements import (
@@ -149,10 +149,7 @@ def _outline_one_example(
 
 
 def _is_related(achievement: Achievement, other: Achievement) -> bool:
-    shared_keys = achievement.keys & other.keys
-    return achievement.role == other.role and any(
-        key.startswith(("skill:", "concept:")) for key in shared_keys
-    )
+    return achievement.role == other.role and bool(list_topic_keys(achievement.keys & other.keys))
 
 
 def _is_project(achievement: Achievement) -> bool:

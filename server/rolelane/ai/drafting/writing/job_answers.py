@@ -7,7 +7,6 @@ from rolelane.ai.drafting.career import Achievement
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.selection import (
     DraftContext,
-    find_matching_duty,
     rank_achievements,
 )
 from rolelane.ai.drafting.themes import Theme
@@ -66,8 +65,6 @@ def outline_why_role(context: DraftContext) -> list[Part]:
         f"I'm applying because {role} would make direct use of {overlap.text}",
     )
     closing = f"I'd like to keep doing that kind of work {_format_destination(context)}"
-    if achievements and (duty := find_matching_duty(context, achievements[0])):
-        closing = f"I'd welcome the chance to {duty}"
     return [
         Statement(opening, overlap.evidence),
         *(

@@ -1,0 +1,171 @@
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from rolelane.ai.drafting.grammar.articles import add_indefinite_article
+from rolelane.ai.drafting.grammar.clauses import convert_line
+from rolelane.ai.drafting.grammar.sentences import split_sentences
+from rolelane.ai.drafting.names import format_organization, format_title
+from rolelane.ai.drafting.resume_sections import convert_self_description
+
+
+@pytest.mark.parametrize(
+    ("line", "expected_text"),
+    [
+        ("Cut refunds by 12%.", "I cut refunds by 12%"),
+        ("Successfully ran 3 audits", "I successfully ran 3 audits"),
+        ("Planned, Built and Tested 4 kiosks", "I planned, built and tested 4 kiosks"),
+        ("Re-engineered the intake form", "I re-engineered the intake form"),
+        ("Laminated 200 menus", "I laminated 200 menus"),
+        ("Inspect and repair pumps", "I inspected and repaired pumps"),
+        ("Oversees the bakery and hires its staff", "I oversaw the bakery and hired its staff"),
+        ("Prepares rotas and reports", "I prepared rotas and reports"),
+        (
+            "Greets guests, books rooms and handles keys",
+            "I greeted guests, booked rooms and handled keys",
+        ),
+        ("Handle returns and stock shelves", "it was my job to handle returns and stock shelves"),
+        ("Running the night desk", "my work included running the night desk"),
+        ("Responsible for two wards", "I was responsible for two wards"),
+        ("Promoted to shift lead", "I was promoted to shift lead"),
+        ("Promoted summer events", "I promoted summer events"),
+        ("Calibration of lab scales", "my work included the calibration of lab scales"),
+        ("Payroll administration", "my work included payroll administration"),
+        ("Duties included filing and billing", "my work included filing and billing"),
+        ("Search: Rewrote the ranker", "I rewrote the ranker"),
+        ("I was the only chef on Sundays", "I was the only chef on Sundays"),
+        ("Opened two shops; hired 9 people", "I opened two shops and hired 9 people"),
+        ("Worked w/ buyers & Pine & Co", "I worked with buyers and Pine & Co"),
+    ],
+)
+def test_line_of_a_past_role_becomes_a_first_person_clause(line, expected_text):
+    assert convert_line(line, is_current=False).text == expected_text
+
+
+@pytest.mark.parametrize(
+    ("line", "expected_text"),
+    [
+        ("Oversees the bakery", "I oversee the bakery"),
+        ("Responsible for two wards", "I am responsible for two wards"),
+        ("Running the night desk", "my work includes running the night desk"),
+        ("Opened two shops", "I opened two shops"),
+    ],
+)
+def test_line_of_a_current_role_keeps_its_tense(line, expected_text):
+    assert convert_line(line, is_current=True).text == expected_text
+
+
+@pytest.mark.parametrize(
+    ("line", "expected_text"),
+    [
+        ("Led migration of billing system", "I led the migration of the billing system"),
+        ("Built internal tool used by 40 agents", "I built an internal tool used by 40 agents"),
+        ("Managed team of 6", "I managed a team of 6"),
+        ("Achieved 18% increase in renewals", "I achieved an 18% increase in renewals"),
+        ("Organized team building events", "I organized team building events"),
+        ("Coached platform and data teams", "I coached platform and data teams"),
+        ("Delivered 3 stores on budget", "I delivered 3 stores on budget"),
+        ("Built a reliable, automated pipeline", "I built a reliable, automated pipeline"),
+    ],
+)
+def test_article_is_added_only_where_one_is_missing(line, expected_text):
+    assert convert_line(line, is_current=False).text == expected_text
+
+
+@pytest.mark.parametrize(
+    "line",
+    [
+        "Design system for two brands",
+        "Lead nurse on the night shift",
+        "Monthly reports for the board",
+        "Teaching Assistant for Algebra",
+        "Stack: Python, Django",
+        "Used by 300 schools",
+        "Founded in 1990, the firm makes valves",
+        "Experienced in handling complaints",
+        "Reviewed contracts for the",
+        "Covered several areas, including:",
+        "MANAGED THE FRONT DESK",
+        "Entwicklung von Werkzeugen für die Buchhaltung",
+        "Organise les réunions et la paie",
+        "管理五人团队 并完成迁移",
+    ],
+)
+def test_line_that_cannot_be_converted_reliably_is_skipped(line):
+    assert convert_line(line, is_current=False) is None
+
+
+@given(
+    st.lists(
+        st.sampled_from(["Led", "runs", "and", "team", "of", "42", "7%", "to", "build,", "&"]),
+        min_size=1,
+    )
+)
+def test_conversion_keeps_every_number(words):
+    clause = convert_line(" ".join(words), is_current=False)
+
+    assert clause is None or clause.text.count("42") == words.count("42")
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected_text"),
+    [
+        ("Pastry chef with nine years in hotels.", "I'm a pastry chef with nine years in hotels."),
+        (
+            "Python developer with strong background in maps",
+            "I'm a Python developer with a strong background in maps.",
+        ),
+        (
+            "Over 4 years of retail experience in Leeds",
+            "I have over 4 years of retail experience in Leeds.",
+        ),
+        ("Ana is a chef with a love of bread.", None),
+        ("Seeking a position with a growing firm.", None),
+    ],
+)
+def test_resume_summary_becomes_a_self_description(sentence, expected_text):
+    assert convert_self_description(sentence) == expected_text
+
+
+@pytest.mark.parametrize(
+    "expected_phrase",
+    [
+        "an analyst",
+        "a UX designer",
+        "an HR partner",
+        "an MSc",
+        "a RAG tool",
+        "an 18% rise",
+        "a user guide",
+    ],
+)
+def test_indefinite_article_follows_pronunciation(expected_phrase):
+    assert add_indefinite_article(expected_phrase.partition(" ")[2]) == expected_phrase
+
+
+@pytest.mark.parametrize(
+    ("title", "expected_phrase"),
+    [
+        ("Editor, Travel Desk", "an Editor"),
+        ("Remote Data Analyst (m/f/d)", "a Data Analyst"),
+        ("SENIOR QA TESTER", "a Senior QA Tester"),
+        ("Head of Design", "Head of Design"),
+        ("Kitchen Staff", "Kitchen Staff"),
+    ],
+)
+def test_title_reads_as_part_of_a_sentence(title, expected_phrase):
+    assert format_title(title) == expected_phrase
+
+
+@pytest.mark.parametrize(
+    ("name", "expected_phrase"),
+    [("Halden Freight, Inc.", "Halden Freight"), ("City of Larkfield", "the City of Larkfield")],
+)
+def test_organization_reads_as_part_of_a_sentence(name, expected_phrase):
+    assert format_organization(name) == expected_phrase
+
+
+def test_abbreviation_does_not_end_a_sentence():
+    sentences = ["I earned a B.S. From St. Anne's.", "I wrote it in C.", "It ran well."]
+
+    assert split_sentences(" ".join(sentences)) == sentences

@@ -1,0 +1,227 @@
+from dataclasses import replace
+
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from rolelane.ai.applicant import Applicant, JobContext
+from rolelane.ai.drafting.request import NoDraftReason, SavedAnswer
+from tests.support.drafting import (
+    DEGREE,
+    JOB,
+    build_applicant,
+    build_applicant_with_lines,
+    request_draft,
+)
+
+COMMON_QUESTIONS = [
+    "Cover letter",
+    "Why us?",
+    "Why this role?",
+    "Why are you a strong candidate?",
+    "What would you bring to the team?",
+    "What do you want from your next job?",
+    "Give us a short bio",
+    "Share a career highlight",
+    "Describe a system you designed",
+    "Describe a hard problem you solved",
+    "What are your top three skills?",
+    "What is your tech stack?",
+    "Describe your current responsibilities",
+    "Feel free to add anything else here",
+]
+OWN_STORY = "I once shipped a bad price list. I told my manager at once and added a review step."
+
+
+def test_why_company_relates_shared_skills_to_the_job():
+    assert request_draft("Why us?").text == (
+        "I'd like to join Halden Freight because the Backend Engineer role builds directly on "
+        "my experience with Python and Kubernetes. In my current role at Tidewater Labs, I rebuilt "
+        "the invoice service in Python, cutting errors by 40%. Earlier, at Bramble Books, I "
+        "automated stock reports with Python, saving 6 hours a week. "
+        "I'd like to put that experience to work for you."
+    )
+
+
+@pytest.mark.parametrize("question", COMMON_QUESTIONS)
+def test_common_question_is_answered_from_a_resume_line(question):
+    draft = request_draft(question)
+
+    assert any(line[1:] in draft.text and "Python" in line for line in draft.evidence)
+
+
+@pytest.mark.parametrize("question", COMMON_QUESTIONS)
+def test_skill_that_only_the_posting_names_is_never_claimed(question):
+    assert "Rust" not in request_draft(question).text
+
+
+@pytest.mark.parametrize("question", COMMON_QUESTIONS)
+def test_empty_profile_gets_no_draft(question):
+    assert isinstance(request_draft(question, Applicant()), NoDraftReason)
+
+
+def test_evidence_follows_the_job():
+    job = JobContext("Frontend Engineer", "Quill", "Build our React storefront for readers.")
+
+    assert "React storefront" in request_draft("Why this role?", job=job).text
+
+
+def test_fit_is_not_claimed_for_an_unrelated_job():
+    draft = request_draft("Why this role?", job=JobContext("Pastry Chef", "Quill", "Bake bread."))
+
+    assert draft.text.endswith(
+        "I'd like to bring that experience to the Pastry Chef role at Quill."
+    )
+    assert "builds" not in draft.text
+
+
+def test_mission_is_quoted_from_the_posting():
+    job = replace(JOB, description=f"Our mission is to make freight run on time. {JOB.description}")
+
+    assert request_draft("Why us?", job=job).text.endswith(
+        "your mission to make freight run on time."
+    )
+
+
+def test_employer_is_not_named_when_the_question_names_another():
+    assert "Halden" not in request_draft("Why do you want to work at Orchard Mobility?").text
+
+
+def test_question_about_the_job_needs_a_job():
+    assert request_draft("Why us?", job=None) is NoDraftReason.JOB_REQUIRED
+
+
+def test_cover_letter_is_addressed_and_signed():
+    paragraphs = request_draft("Cover letter").text.split("\n\n")
+
+    assert paragraphs[0] == "Dear Hiring Team,"
+    assert "the Backend Engineer role at Halden Freight." in paragraphs[1]
+    assert paragraphs[-1] == "Sincerely,\nNoor Halvorsen"
+
+
+def test_experience_answer_uses_only_lines_about_the_subject():
+    assert request_draft("Describe your experience with k8s").text == (
+        "As a Senior Software Engineer at Tidewater Labs, I migrated 12 services to Kubernetes."
+    )
+
+
+@pytest.mark.parametrize(
+    ("subject", "line"),
+    [
+        ("Java", "Wrote JavaScript widgets"),
+        ("React Native", "Built pages with React"),
+        ("customer service", "Built a service for each customer"),
+        ("leading projects", "Cut lead time on 4 projects"),
+        ("prompt engineering", "Sent prompt replies"),
+        ("Python in banking", "Wrote Python scripts"),
+    ],
+)
+def test_similar_words_are_no_evidence_of_experience(subject, line):
+    applicant = build_applicant_with_lines(line)
+
+    result = request_draft(f"Describe your experience with {subject}", applicant)
+
+    assert result is NoDraftReason.NO_EVIDENCE
+
+
+def test_yes_or_no_question_is_answered_before_its_example():
+    draft = request_draft("Have you mentored engineers? Please give an example.")
+
+    assert draft.text == "Yes. In my current role at Tidewater Labs, I mentored 3 junior engineers."
+
+
+def test_ai_use_names_the_listed_tools():
+    applicant = build_applicant(skills=("Python", "GitHub Copilot"))
+
+    assert (
+        request_draft("Which AI tools do you use?", applicant).text == "I work with GitHub Copilot."
+    )
+
+
+def test_routine_duty_is_not_offered_as_an_achievement():
+    applicant = build_applicant_with_lines("Answered the phone")
+
+    assert request_draft("Share a career highlight", applicant) is NoDraftReason.NO_EVIDENCE
+
+
+def test_introduction_uses_the_resumes_summary():
+    applicant = build_applicant(resume_text="Summary\nBackend engineer with a taste for billing.")
+
+    draft = request_draft("Give us a short bio", applicant)
+
+    assert draft.text.startswith("I'm a backend engineer with a taste for billing.")
+
+
+def test_side_project_comes_from_the_resumes_projects():
+    applicant = build_applicant(resume_text="Projects\nTidepool\nOpen-source app that charts tides")
+
+    draft = request_draft("Tell us about a side project", applicant)
+
+    assert draft.text == "In one of my projects, I developed an open-source app that charts tides."
+
+
+def test_unfinished_degree_is_not_claimed():
+    applicant = build_applicant(education=(replace(DEGREE, end="2028"),))
+
+    assert request_draft("Describe your academic background", applicant).text == (
+        "I am studying for a BSc in Computer Science at the University of Larkfield."
+    )
+
+
+def test_resume_in_another_language_gets_no_prose():
+    applicant = build_applicant_with_lines("Entwicklung von Werkzeugen für die Buchhaltung")
+
+    assert request_draft("Give us a short bio", applicant) is NoDraftReason.UNSUPPORTED_LANGUAGE
+
+
+def test_posting_in_another_language_gets_no_english_cover_letter():
+    job = replace(
+        JOB, description="Wir suchen eine Verstärkung für das Team und freuen uns auf dich."
+    )
+
+    assert request_draft("Cover letter", job=job) is NoDraftReason.UNSUPPORTED_LANGUAGE
+
+
+def test_second_question_of_a_form_uses_other_examples():
+    first = request_draft("Why us?")
+
+    second = request_draft("Why this role?", other_drafts=(first.text,))
+
+    assert "invoice service" in first.text
+    assert "invoice service" not in second.text
+
+
+def test_own_story_answers_the_same_question_in_other_words():
+    saved_answers = [SavedAnswer("Tell us about a mistake you made at work", OWN_STORY)]
+
+    assert (
+        request_draft("Describe your biggest mistake", saved_answers=saved_answers).text
+        == OWN_STORY
+    )
+
+
+def test_own_story_does_not_answer_a_different_question():
+    saved_answers = [SavedAnswer("Tell us about a mistake you made at work", OWN_STORY)]
+
+    result = request_draft("Describe a conflict with a colleague", saved_answers=saved_answers)
+
+    assert result is NoDraftReason.PERSONAL_STORY
+
+
+def test_own_answer_outranks_the_resume():
+    own_answer = "I taught my whole team to review code kindly, and nobody has left since then."
+    saved_answers = [SavedAnswer("What are you proudest of?", own_answer)]
+
+    assert request_draft("Share a career highlight", saved_answers=saved_answers).text == own_answer
+
+
+@given(text=st.text(max_size=60), question=st.sampled_from(COMMON_QUESTIONS))
+def test_any_text_in_the_profile_or_job_gives_a_reason_or_a_draft_with_evidence(text, question):
+    applicant = replace(
+        build_applicant_with_lines(f"Built {text}", text, title=text, company=text),
+        skills=(text, "Go"),
+    )
+
+    result = request_draft(question, applicant, JobContext(text, text, text))
+
+    assert isinstance(result, NoDraftReason) or result.evidence
