@@ -10,20 +10,12 @@ from rolelane.database import db
 from rolelane.files.models import StoredFile
 from rolelane.profiles.service import load_applicant
 from rolelane.resumes.uploads import MAX_RESUME_BYTES
-from tests.support.resumes import build_docx, build_pdf, post_resume, upload_resume
+from tests.support.resumes import build_archive, build_docx, build_pdf, post_resume, upload_resume
 from tests.support.users import create_client, save_profile
 
 
 def count_stored_files():
     return db.session.scalar(select(func.count()).select_from(StoredFile))
-
-
-def build_archive(members):
-    output = io.BytesIO()
-    with zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED) as archive:
-        for name, content in members.items():
-            archive.writestr(name, content)
-    return output.getvalue()
 
 
 def test_new_user_has_no_resume(client):

@@ -1,11 +1,16 @@
 """Builders of small resume files, and their upload."""
 
 import io
+import zipfile
 from dataclasses import dataclass
 from functools import cache
 
 import docx
 from fpdf import FPDF
+
+from rolelane.ai.resume_parser.extraction.formats import extract_document
+from rolelane.ai.resume_parser.limits import DOCX_MIME_TYPE, PDF_MIME_TYPE
+from rolelane.ai.resume_parser.parser import parse_document
 
 LINE_SPACING = 1.4
 
@@ -46,7 +51,7 @@ class Column:
     top: float = 50
 
 
-def parse_markup(markup):
+def split_markup(markup):
     """Yield (text, font size, bold) for each line of `markup`; see MARKUP_STYLES."""
     for line in markup.strip().splitlines():
         text = line.lstrip(" ")
@@ -64,7 +69,7 @@ def create_pdf_document():
 
 def draw_column(pdf, column):
     baseline = column.top
-    for text, size, bold in parse_markup(column.markup):
+    for text, size, bold in split_markup(column.markup):
         baseline += size * LINE_SPACING
         left_text, _, right_text = text.partition("\t")
         pdf.set_font("Helvetica", "B" if bold else "", size)
@@ -87,7 +92,7 @@ def build_pdf(markup=RESUME_MARKUP):
 
 
 def add_paragraphs(container, markup):
-    for text, size, bold in parse_markup(markup):
+    for text, size, bold in split_markup(markup):
         run = container.add_paragraph().add_run(text)
         run.bold = bold
         run.font.size = docx.shared.Pt(size)
@@ -114,3 +119,25 @@ def upload_resume(client, content=None, file_name="resume.pdf"):
     response = post_resume(client, content or build_pdf(), file_name)
     assert response.status_code == 201, response.json
     return response.json
+
+
+def parse_in_process(content):
+    """Parse a PDF or DOCX without the cost of starting the child process."""
+    mime_type = PDF_MIME_TYPE if content.startswith(b"%PDF") else DOCX_MIME_TYPE
+    return parse_document(extract_document(bytes(content), mime_type))
+
+
+def parse_markup(markup):
+    return parse_in_process(build_pdf(markup))
+
+
+def list_positions(applicant):
+    return [(item.title, item.company) for item in applicant.work_items]
+
+
+def build_archive(members):
+    output = io.BytesIO()
+    with zipfile.ZipFile(output, "w", zipfile.ZIP_DEFLATED) as archive:
+        for name, content in members.items():
+            archive.writestr(name, content)
+    return output.getvalue()

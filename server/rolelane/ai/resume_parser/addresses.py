@@ -24,6 +24,7 @@ POSTAL_CODE_PATTERNS = (
     re.compile(r"\b\d{4,6}(?:-\d{3,4})?\b"),
 )
 POSTAL_LABEL_PATTERN = re.compile(r"\b(?:CEP:? |C\.?P\.? |[AD]-|CH-)(?=\d{4})")
+METROPOLITAN_AREA_PATTERN = re.compile(r"^(?:Greater )?(.+?)(?: Bay| Metro\w*)? Area$")
 HOUSE_NUMBER_PATTERN = re.compile(r"^\d{1,3}[a-zA-Z]?\b|\b\d{1,3} ?[a-zA-Z]?$")
 TRAILING_REGION_PATTERN = re.compile(r"(?<=[a-z]) (?=[A-Z]{3}$)|(?<=\w{3}) (?=[A-Z]{2}$)")
 MAX_PART_WORD_COUNT = 7
@@ -59,6 +60,7 @@ def _split_address_parts(value: LabeledValue) -> list[str]:
     text = LINK_PATTERN.sub("|", EMAIL_PATTERN.sub("|", value.text))
     for phone in list_phones(text):
         text = text.replace(phone, "|")
+    text = METROPOLITAN_AREA_PATTERN.sub(r"\1", text)
     label, text = split_leading_term(POSTAL_LABEL_PATTERN.sub("", text), "address_labels")
     parts = [part.strip(" -–—") for part in PART_SEPARATOR_PATTERN.split(text)]
     parts = [
@@ -79,7 +81,8 @@ def _separate_city_from_street(part: str) -> list[str]:
     for index in range(2, len(words)):
         street, city = " ".join(words[:index]), part.split(maxsplit=index)[-1]
         ends_street = is_term(words[index - 1], "street_words") or words[index].isdigit()
-        if ends_street and _is_street(street) and _list_city_countries(_get_place_name(city)):
+        is_street = _is_street(street) or has_term(street, "street_words")
+        if ends_street and is_street and _list_city_countries(_get_place_name(city)):
             return [street, city]
     return [part]
 
@@ -89,7 +92,10 @@ def _get_place_name(part: str) -> str:
 
 
 def _can_be_in_address(part: str) -> bool:
-    return is_town_name(part) or has_term(part, "city_words") or part.isdigit()
+    starts_with_street_word = is_term(part.split()[0], "street_words")
+    is_house_number = part.removesuffix(" bis").isdigit()
+    is_town = is_town_name(part) or has_term(part, "city_words")
+    return starts_with_street_word or is_house_number or is_town
 
 
 def _is_address_evidence(part: str) -> bool:
@@ -103,8 +109,10 @@ def _is_address_evidence(part: str) -> bool:
 def _is_street(part: str) -> bool:
     if find_named_places(_split_postal_code(part)[1]):
         return False
-    has_street_word = has_term(part, "street_words") or has_suffix(part, "street_suffixes")
-    return has_term(part, "district_words") or (has_street_word and any(map(str.isdigit, part)))
+    if has_suffix(part, "street_suffixes") and HOUSE_NUMBER_PATTERN.search(part):
+        return True
+    has_number = any(map(str.isdigit, part))
+    return has_term(part, "district_words") or (has_number and has_term(part, "street_words"))
 
 
 def _split_postal_code(part: str) -> tuple[str, str]:

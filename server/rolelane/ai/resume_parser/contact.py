@@ -14,6 +14,8 @@ PHONE_PATTERN = re.compile(r"(?<![\w/#-])\(?\+? ?\d(?:[ ()./–-]{0,3}\d){6,14}(
 LINK_PATTERN = re.compile(r"(?<![\w.@-])(https?://)?((?:[\w-]+\.)+[a-z]{2,})\b(/[^\s|,;()]*)?")
 POSTAL_NUMBER_PATTERN = re.compile(r"\b\d{5}-\d{3,4}\b(?!-)|\b\d{4}-\d{3}(?= [A-Z])")
 LEADING_POSTAL_CODE_PATTERN = re.compile(r"(?<=[A-Z]{2} )\d{5}(?:-\d{4})? ")
+# A slash after a whole number starts a second number. After an area code, it does not.
+PHONE_SEPARATOR_PATTERN = re.compile(r"(?<=[\d -]{9}) ?/ ?")
 MIN_UNLABELED_PHONE_DIGIT_COUNT = 8
 
 
@@ -38,7 +40,8 @@ def find_phone(values: list[LabeledValue]) -> str:
 
 
 def list_phones(text: str) -> Iterator[str]:
-    for match in PHONE_PATTERN.finditer(LEADING_POSTAL_CODE_PATTERN.sub("| ", text)):
+    text = PHONE_SEPARATOR_PATTERN.sub(" | ", LEADING_POSTAL_CODE_PATTERN.sub("| ", text))
+    for match in PHONE_PATTERN.finditer(text):
         phone = match[0].strip()
         if remove_dates(phone) and not POSTAL_NUMBER_PATTERN.fullmatch(phone):
             yield phone if ")" in phone else phone.lstrip("(")

@@ -13,7 +13,7 @@ SHORT_YEAR = r"(?P<year>\d\d)"
 MONTH_NUMBER = r"(?P<month>1[0-2]|0?[1-9])"
 DAY = r"(?:[12]\d|3[01]|0?[1-9])(?:st|nd|rd|th)?"
 DASH = r"[-–—‒―~→]+"
-OPEN_END = rf" ?{DASH}(?=$|\)| \|)"
+OPEN_END = rf" ?{DASH}(?=$|\))|{DASH}(?= \|)"
 # A two-digit year below this is in the 2000s.
 CENTURY_PIVOT = 50
 SEPARATOR_CHARACTERS = " ,;:|•·-–—/"

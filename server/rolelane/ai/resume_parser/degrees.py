@@ -6,7 +6,7 @@ from rolelane.ai.resume_parser.header_parts import trim_part
 from rolelane.ai.resume_parser.lexicon import has_term, is_term, split_leading_term
 
 FIELD_SEPARATOR_PATTERN = re.compile(r",? (?:(?:with a )?major(?:ing)? )?(?:in|en|em) |: ", re.I)
-HONORS_PATTERN = re.compile(r"\(?Hon(?:ou?r)?s\.?\)?", re.IGNORECASE)
+HONORS_PATTERN = re.compile(r"\(?Hon(?:ou?r)?s\.?\)?(?: degree)?", re.IGNORECASE)
 OPEN_DEGREE_PATTERN = re.compile(r"(?:of|and|&) ", re.IGNORECASE)
 
 

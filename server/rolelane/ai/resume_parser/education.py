@@ -114,8 +114,12 @@ def _assign_part(study: Study, part: Part) -> None:
         study.degree, study.degree_line_index = degree[0], part.line_index
         if degree[1] and not has_term(degree[1], "education_notes"):
             study.field_of_study = degree[1]
-    elif not degree and not has_term(text, "education_notes") and not text[0].islower():
+    elif not degree and not _is_note(text):
         study.other_parts.append(part)
+
+
+def _is_note(text: str) -> bool:
+    return has_term(text, "education_notes") or text[0].islower() or ":" in text
 
 
 def _is_school(text: str) -> bool:

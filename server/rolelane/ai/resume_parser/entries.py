@@ -45,17 +45,21 @@ def split_entries(section_lines: list[Line]) -> list[Entry]:
 def _unmark_bulleted_headers(lines: list[Line]) -> list[Line]:
     """Some resumes list the entries themselves as bullets, or draw a timeline dot beside them."""
 
-    def is_header(line: Line) -> bool:
-        has_date_cell = not all(map(remove_dates, line.cells))
-        is_like_first_line = lines[0].is_bullet and line.style == lines[0].style
-        return has_date_cell or (
-            is_like_first_line and bool(line.style.bold or find_date_range(line.text))
-        )
+    def is_header(line: Line, next_line: Line) -> bool:
+        if _has_date_cell(line):
+            return True
+        if not lines[0].is_bullet or line.style != lines[0].style:
+            return False
+        return line.style.bold or not next_line.is_bullet or bool(find_date_range(line.text))
 
     return [
-        replace(line, is_bullet=False) if line.is_bullet and is_header(line) else line
-        for line in lines
+        replace(line, is_bullet=False) if line.is_bullet and is_header(line, next_line) else line
+        for line, next_line in pairwise(lines + lines[-1:])
     ]
+
+
+def _has_date_cell(line: Line) -> bool:
+    return not all(map(remove_dates, line.cells))
 
 
 def _split_inline_description(line: Line) -> list[Line]:
@@ -74,7 +78,7 @@ def _split_inline_description(line: Line) -> list[Line]:
 def _is_description(line: Line) -> bool:
     if line.is_bullet:
         return True
-    if not all(map(remove_dates, line.cells)):
+    if _has_date_cell(line):
         return False
     label = LABEL_PATTERN.match(line.text)
     if label and not _is_header_label(label[1]):

@@ -13,7 +13,7 @@ from rolelane.ai.resume_parser.lexicon import (
 )
 
 PLACE_SEPARATOR_PATTERN = re.compile(r" ?[,/()] ?| [-–—] ")
-TRAILING_SEPARATOR_PATTERN = re.compile(r", | [-–—/] | \(| in ")
+TRAILING_SEPARATOR_PATTERN = re.compile(r", | [-–—/] | \(| in |-(?=[\w ]+, [A-Z]{2}$)")
 POSTAL_NUMBER_PATTERN = re.compile(r"\b\d[\d-]+\b")
 REGION_CODE_PATTERN = re.compile(r"[A-Z]{2,3}")
 MAX_TOWN_WORD_COUNT = 3

@@ -76,7 +76,8 @@ def _split_name_words(text: str) -> list[str]:
         return [text[1:], text[0]]
     text = split_leading_term(NICKNAME_PATTERN.sub("", text), "document_titles")[1]
     name, *other_parts = NAME_END_PATTERN.split(text.removeprefix("of "))
-    if other_parts and text.startswith(f"{name},") and " " not in name:
+    is_surname = " " not in split_leading_term(name, "name_particles")[1]
+    if is_surname and text.startswith(f"{name},"):
         name = f"{other_parts[0]} {name}"
     words = [
         word

@@ -76,6 +76,8 @@ def _list_largest_values(lines: list[Line]) -> list[LabeledValue]:
 def _exclude_name(values: list[LabeledValue], name: str) -> list[LabeledValue]:
     """A name such as "Reed, Austin" must not become part of the address below it."""
     name_words = set(tokenize_text(name))
-    return [
-        value for value in values if not (name_words and name_words <= {*tokenize_text(value.text)})
-    ]
+
+    def is_name(text: str) -> bool:
+        return "@" not in text and bool(name_words) and name_words <= set(tokenize_text(text))
+
+    return [value for value in values if not is_name(value.text)]

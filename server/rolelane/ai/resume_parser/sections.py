@@ -55,14 +55,15 @@ class HeadingClassifier:
 
     def __init__(self, lines: list[Line]) -> None:
         self._heading_formats: set[Format] = set()
-        content_formats: set[Format] = set()
+        content_lines: list[Line] = []
         for index, line in enumerate(lines):
             if not line.is_bullet and match_heading(line.cells[0]) in ENTRY_KINDS:
                 self._heading_formats.add(_get_format(line))
-                first_lines = lines[index + 1 : index + 3]
-                content_formats |= {
-                    _get_format(item) for item in first_lines if not match_heading(item.cells[0])
-                }
+                content_lines += lines[index + 1 : index + 2]
+                content_lines += filter(_is_entry_header, lines[index + 2 : index + 4])
+        content_formats = {
+            _get_format(line) for line in content_lines if not match_heading(line.cells[0])
+        }
         body_formats = dict(Counter(map(_get_format, lines)).most_common(1))
         self._exclusive_formats = self._heading_formats - content_formats - body_formats.keys()
 
@@ -104,9 +105,12 @@ def _get_format(line: Line) -> Format:
 def _has_heading_shape(line: Line) -> bool:
     text = line.text
     is_short = len(text) <= MAX_HEADING_LENGTH and len(text.split()) <= MAX_HEADING_WORD_COUNT
-    is_entry_header = has_role_word(text) or has_school_word(text) or has_legal_form(text)
     has_data = any(character.isdigit() or character in "@|" for character in text)
-    return is_short and not is_entry_header and not has_data
+    return is_short and not _is_entry_header(line) and not has_data
+
+
+def _is_entry_header(line: Line) -> bool:
+    return has_role_word(line.text) or has_school_word(line.text) or has_legal_form(line.text)
 
 
 def _is_subordinate(line: Line, section: Section) -> bool:

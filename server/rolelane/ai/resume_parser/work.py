@@ -12,6 +12,7 @@ from rolelane.ai.resume_parser.locations import is_location
 from rolelane.ai.resume_parser.positions import Position, list_positions
 
 USUAL_ORDER_SCORE = 0.6
+TEAM_SEPARATORS = (",", " -", " –", " —", " (")
 
 
 def parse_work(entries: list[Entry]) -> list[WorkEntry]:
@@ -75,7 +76,8 @@ def _is_further_role(entry: Entry, position: Position, company_line: Line) -> bo
     if title is None:
         return not has_company_style and entry.dates is not None
     if company.line_index == title.line_index:
-        return bool(position.is_title_first) and has_role_word(title.text)
+        remainder = entry.header[title.line_index].text.partition(title.text)[2]
+        return has_role_word(title.text) and remainder.startswith(TEAM_SEPARATORS)
     return company.line_index > title.line_index and not has_company_style
 
 

@@ -12,12 +12,13 @@ BULLET_PATTERN = re.compile(
 LETTER_SPACED_PATTERN = re.compile(r"(?:\S {1,3}){3,}\S")
 # A font without a Unicode mapping for a ligature yields NUL in its position.
 LOST_LIGATURE_PATTERN = re.compile(r"(?<=[A-Za-z])\x00|\x00(?=[a-z])")
-LIGATURES = ("fi", "ffi", "ff", "fl", "ffl", "ti", "tt", "ft", "tf")
+LIGATURES = ("fi", "ff", "ffi", "fl", "ffl", "ti", "tt", "ft", "tf")
 # TeX draws an accent as a separate glyph before its letter.
 DETACHED_ACCENT_PATTERN = re.compile(r"([´`¨ˆ˜¸])([aeiıouncAEIOUNC])")
 COMBINING_ACCENTS = dict(zip("´`¨ˆ˜¸", "\u0301\u0300\u0308\u0302\u0303\u0327", strict=True))
-# Control characters, private use, surrogates, unassigned code points and pictographs.
-NON_TEXT_CATEGORIES = {"Cc", "Co", "Cs", "Cn", "So"}
+# Control characters, surrogates and unassigned code points become spaces. Icons (private use
+# and other symbols) separate values.
+CATEGORY_REPLACEMENTS = {"Cc": " ", "Cs": " ", "Cn": " ", "Co": "•", "So": "•"}
 # NFKC splits ligatures, but would also turn the ordinal in "3º" into a letter.
 NORMALIZED_TEXT_PATTERN = re.compile("[^ºª]+")
 INVISIBLE_PATTERN = re.compile("[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufe0f\ufeff®™]")
@@ -27,7 +28,7 @@ def clean_text(text: str) -> str:
     text = LOST_LIGATURE_PATTERN.sub(_restore_ligature, INVISIBLE_PATTERN.sub("", text))
     text = DETACHED_ACCENT_PATTERN.sub(_attach_accent, text)
     text = NORMALIZED_TEXT_PATTERN.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
-    text = "".join(character if _is_text(character) else " " for character in text).strip()
+    text = "".join(map(_replace_non_text, text)).strip(" •")
     if LETTER_SPACED_PATTERN.fullmatch(text):
         text = " ".join(word.replace(" ", "") for word in text.split("  "))
     return " ".join(text.replace("\u2010", "-").replace("\u2212", "-").split())
@@ -39,8 +40,10 @@ def remove_bullet(text: str) -> tuple[str, bool]:
     return (text[match.end() :], True) if match else (text, False)
 
 
-def _is_text(character: str) -> bool:
-    return character == "°" or unicodedata.category(character) not in NON_TEXT_CATEGORIES
+def _replace_non_text(character: str) -> str:
+    if character == "°":
+        return character
+    return CATEGORY_REPLACEMENTS.get(unicodedata.category(character), character)
 
 
 def _attach_accent(match: re.Match[str]) -> str:

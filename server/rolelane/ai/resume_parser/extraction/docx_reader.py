@@ -17,6 +17,7 @@ from lxml.etree import strip_elements, strip_tags
 from rolelane.ai.resume_parser.dates import find_date_range
 from rolelane.ai.resume_parser.document import Document, Hyperlink, Line
 from rolelane.ai.resume_parser.errors import ParseErrorCode, ResumeParseError
+from rolelane.ai.resume_parser.extraction.cleaning import clean_text
 from rolelane.ai.resume_parser.extraction.columns import (
     Box,
     mark_column_start,

@@ -11,6 +11,7 @@ from pdfplumber.page import Page
 from rolelane.ai.resume_parser.document import Document, Hyperlink, Line
 from rolelane.ai.resume_parser.errors import ParseErrorCode, ResumeParseError
 from rolelane.ai.resume_parser.extraction.columns import mark_column_start, split_regions
+from rolelane.ai.resume_parser.extraction.entry_grids import split_entry_grids
 from rolelane.ai.resume_parser.extraction.pdf_glyphs import count_unmapped_glyphs, read_glyphs
 from rolelane.ai.resume_parser.extraction.pdf_rows import build_lines
 from rolelane.ai.resume_parser.extraction.pdf_segments import Segment, build_segments, group_rows
@@ -37,7 +38,8 @@ def read_pdf(content: bytes) -> Document:
 
     lines = []
     for region in split_regions(body_segments):
-        region_lines = build_lines(region.boxes)
+        blocks = split_entry_grids(region.boxes)
+        region_lines = [line for block in blocks for line in build_lines(block)]
         lines += mark_column_start(region_lines) if region.starts_column else region_lines
     # Running headers and footers may hold contact details, but belong to no section.
     for segment in running_segments:

@@ -47,6 +47,7 @@ def _group_paragraphs(segments: list[Segment]) -> list[list[Paragraph]]:
                 paragraphs.append(Paragraph([segment], right_limit, row_index, above))
                 row_paragraphs.append(paragraphs[-1])
         _move_margin_notes(row_paragraphs)
+    paragraphs = [item for item in paragraphs if any(map(str.isalnum, item.build_line().text))]
     paragraphs.sort(key=lambda paragraph: paragraph.row_index)
     return [list(row) for _, row in groupby(paragraphs, lambda paragraph: paragraph.row_index)]
 

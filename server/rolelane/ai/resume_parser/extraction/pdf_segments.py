@@ -20,7 +20,8 @@ BASELINE_TOLERANCE = 0.45
 
 # An icon before a sentence is a bullet. Before a date or an address, it is a label.
 MIN_ICON_BULLET_WORD_COUNT = 7
-LETTER_OR_DIGIT_PATTERN = re.compile(r"[^\W_]")
+# A dash can stand alone between two stacked dates.
+CONTENT_PATTERN = re.compile(r"[^\W_]|[-–—]")
 
 Item = TypeVar("Item")
 
@@ -37,7 +38,7 @@ def build_segments(glyphs: Iterable[Glyph]) -> list[Segment]:
     segments = []
     for row in group_rows(_split_runs(glyphs), lambda run: (run[-1].baseline, run[-1].style.size)):
         for run in _join_adjacent_runs(row):
-            if any(glyph.text.isalnum() for glyph in run):
+            if any(CONTENT_PATTERN.match(glyph.text) for glyph in run):
                 segments.append(_build_segment(run))
     return [segment for segment in segments if segment.line.cells]
 
@@ -124,14 +125,14 @@ def _measure_letter_spacing(glyphs: list[Glyph]) -> float:
 def _build_segment(glyphs: list[Glyph]) -> Segment:
     text, is_bullet = remove_bullet(_join_glyphs(glyphs))
     has_icon = glyphs[0].text == ICON
-    text_glyphs = glyphs[1:] if is_bullet or has_icon else glyphs
-    letters = [glyph for glyph in glyphs if glyph.text.isalnum()]
+    text_glyphs = (glyphs[1:] or glyphs) if is_bullet or has_icon else glyphs
+    letters = [glyph for glyph in text_glyphs if glyph.text.isalnum()] or text_glyphs
     style = letters[0].style
     lead_glyphs = list(
         takewhile(lambda glyph: glyph.style == style or not glyph.text.isalnum(), text_glyphs)
     )
     line = Line(
-        cells=tuple(filter(LETTER_OR_DIGIT_PATTERN.search, map(clean_text, text.split(ICON)))),
+        cells=tuple(filter(CONTENT_PATTERN.search, map(clean_text, text.split(ICON)))),
         style=style,
         lead_text=clean_text(_join_glyphs(lead_glyphs)),
         is_bullet=is_bullet or (has_icon and _is_icon_bullet(text)),
