@@ -121,6 +121,9 @@ class FormVisit:
                 step.fill_fields()
                 self._check_step(step)
             snapshot = self._runner.run(self._page.advance_step())
+            if snapshot.state is PageState.NO_FORM and snapshot.next_action is NextAction.NONE:
+                # The form ended, perhaps in a confirmation whose wording is not recognized.
+                raise FormStoppedError(FormOutcome.UNCONFIRMED)
             if not snapshot.fields or snapshot.field_ids != step.snapshot.field_ids:
                 return snapshot
 

@@ -56,9 +56,13 @@ def classify_submit_reaction(
     # A form that resets itself after a successful submission shows errors or a new captcha too.
     if _was_reset(before, after):
         return None
-    if after.field_errors.items() - before.field_errors.items():
-        return _find_challenge(after) or FormOutcome.VALUE_REJECTED
-    return _find_challenge(after)
+    if after.asks_for_emailed_code or after.state is PageState.CAPTCHA:
+        return _find_challenge(after)
+    # Another form, such as a survey or a sign-up, can follow a successful submission.
+    if after.field_ids.isdisjoint(before.field_ids):
+        return None
+    has_new_errors = bool(after.field_errors.items() - before.field_errors.items())
+    return _find_challenge(after) or (FormOutcome.VALUE_REJECTED if has_new_errors else None)
 
 
 def _was_reset(before: PageSnapshot, after: PageSnapshot) -> bool:

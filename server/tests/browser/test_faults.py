@@ -1,0 +1,140 @@
+import os
+import subprocess
+import sys
+from concurrent.futures import ThreadPoolExecutor
+from contextlib import closing, suppress
+
+import psutil
+import pytest
+
+from rolelane.browser.service import FormBrowser
+from tests.browser.applicant import build_request
+from tests.support.employer_site import PROJECT_DIRECTORY
+from tests.support.polling import wait_until
+
+MAIN_PROCESS_ARGUMENT = "--no-startup-window"
+RENDERER_ARGUMENT = "--type=renderer"
+DRIVER_ARGUMENT = "run-driver"
+
+WORKER_PROGRAM = """
+import os, sys
+from rolelane.browser.address_policy import AddressPolicy
+from rolelane.browser.service import FormBrowser
+from tests.browser.applicant import build_request
+
+policy = AddressPolicy(frozenset({("127.0.0.1", int(sys.argv[1]))}))
+FormBrowser(policy, os.environ.get("CHROMIUM_PATH")).fill_form(build_request(sys.argv[2]))
+"""
+
+
+class KillableBrowser(FormBrowser):
+    def __init__(self, address_policy):
+        self.unrelated_children = set(psutil.Process().children())
+        super().__init__(address_policy, os.environ.get("CHROMIUM_PATH"))
+
+    def kill_processes(self, argument):
+        """Kill those of this browser's processes whose command line contains `argument`."""
+        (driver,) = set(psutil.Process().children()) - self.unrelated_children
+        for process in [driver, *driver.children(recursive=True)]:
+            with suppress(psutil.NoSuchProcess):
+                if argument in " ".join(process.cmdline()):
+                    process.kill()
+
+
+@pytest.fixture
+def killable_browser(employer_site):
+    with closing(KillableBrowser(employer_site.address_policy)) as browser:
+        yield browser
+
+
+def has_exited(process):
+    try:
+        return process.status() == psutil.STATUS_ZOMBIE
+    except psutil.NoSuchProcess:
+        return True
+
+
+@pytest.mark.parametrize("form_type", ["hang", "endless", "spin"])
+def test_page_that_never_finishes_times_out_and_the_next_form_works(
+    employer_site, fill_form, form_type
+):
+    result = fill_form(employer_site.build_posting_url(form_type), timeout_seconds=2)
+    next_result = fill_form(employer_site.build_posting_url("basic"))
+
+    assert (result.outcome, next_result.outcome) == ("timeout", "complete")
+
+
+@pytest.mark.parametrize(
+    "forged_result",
+    [
+        "null",
+        "({...snapshot, state: 'hired'})",
+        "({...snapshot, fields: Array(501).fill(snapshot.fields[0])})",
+        "({...snapshot, fields: [{...snapshot.fields[0], label: 'a\\0b'}]})",
+        "({...snapshot, padding: 'x'.repeat(3e6)})",
+    ],
+)
+def test_forged_script_result_is_refused(page_server, fill_form, forged_result):
+    url = page_server.add_form(f"""<script>
+        const snapshot = FillScript.inspectPage();
+        const stringify = JSON.stringify;
+        JSON.stringify = value => stringify(value?.[0]?.state ? [{forged_result}] : value);
+    </script>""")
+
+    result = fill_form(url)
+
+    assert (result.outcome, result.fields) == ("no_form", ())
+
+
+@pytest.mark.parametrize("argument", [MAIN_PROCESS_ARGUMENT, RENDERER_ARGUMENT, DRIVER_ARGUMENT])
+def test_crash_while_filling_is_reported_and_the_next_form_works(
+    employer_site, killable_browser, argument
+):
+    def kill_browser(fields):
+        killable_browser.kill_processes(argument)
+        return {}
+
+    url = employer_site.build_posting_url("basic")
+
+    result = killable_browser.fill_form(build_request(url, get_values=kill_browser))
+    next_result = killable_browser.fill_form(build_request(url))
+
+    assert (result.outcome, next_result.outcome) == ("browser_crash", "complete")
+
+
+def test_crash_while_idle_does_not_fail_the_next_form(employer_site, killable_browser):
+    request = build_request(employer_site.build_posting_url("basic"))
+    killable_browser.fill_form(request)
+
+    killable_browser.kill_processes(MAIN_PROCESS_ARGUMENT)
+
+    assert killable_browser.fill_form(request).outcome == "complete"
+
+
+def test_crash_after_the_press_is_unconfirmed(employer_site, killable_browser):
+    url = employer_site.build_posting_url("basic")
+    employer_site.hold(url, "submit")
+
+    with ThreadPoolExecutor() as executor:
+        future = executor.submit(killable_browser.submit_form, build_request(url), lambda: None)
+        employer_site.wait_until_held(url, "submit")
+        killable_browser.kill_processes(MAIN_PROCESS_ARGUMENT)
+
+    assert future.result().outcome == "unconfirmed"
+    assert len(employer_site.list_submissions(url)) == 1
+
+
+def test_killed_worker_leaves_no_browser_process(employer_site):
+    url = employer_site.build_posting_url("basic")
+    employer_site.hold(url, "load")
+    command = [sys.executable, "-c", WORKER_PROGRAM, str(employer_site.port), url]
+
+    with subprocess.Popen(command, cwd=PROJECT_DIRECTORY / "server") as worker:
+        try:
+            employer_site.wait_until_held(url, "load")
+            descendants = psutil.Process(worker.pid).children(recursive=True)
+        finally:
+            worker.kill()
+
+    assert descendants
+    assert wait_until(lambda: all(has_exited(process) for process in descendants))
