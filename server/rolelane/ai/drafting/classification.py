@@ -24,6 +24,7 @@ REASONS_BY_PATTERN = {
     "attention_check": NoDraftReason.HUMAN_TEST,
     "other_language": NoDraftReason.UNSUPPORTED_LANGUAGE,
     "follow_up": NoDraftReason.UNRECOGNIZED,
+    "multiple_choice": NoDraftReason.NO_MATCHING_OPTION,
 }
 
 
@@ -90,7 +91,7 @@ def _match_theme(question_text: str, company: str) -> Intent | None:
     return Intent(
         theme=theme,
         sentence=_normalize_sentence(sentence),
-        text=normalize_text(question_text),
+        text=_normalize_sentence(text_without_company),
         all_themes=frozenset(theme for theme, _ in matches),
         names_other_company=NAME_TOKEN in masked_text and NAME_TOKEN not in text_without_company,
     )

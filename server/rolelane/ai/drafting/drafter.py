@@ -100,7 +100,8 @@ def draft_answer(
 
 def _answer_fact(request: DraftRequest, context: DraftContext) -> Draft | NoDraftReason:
     answer_question = FACT_ANSWERERS[context.intent.theme]
-    result = answer_question(context.career, context.intent.sentence, request.options)
+    # Every sentence counts: "Have you used Rust? For how many years?" is about Rust.
+    result = answer_question(context.career, context.intent.text, request.options)
     # Unlike prose, one fact can be the answer to two questions of a form.
     if isinstance(result, Draft) and not satisfies_request(
         result, replace(request, other_drafts=())

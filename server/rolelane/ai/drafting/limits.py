@@ -16,7 +16,11 @@ MINIMUM_SUFFIX_PATTERN = re.compile(r" (min(imum)?|or more)\b")
 SINGLE_UNIT_PATTERN = re.compile(r"\bin a (single |short )?(?=sentence|line)")
 THOUSANDS_SEPARATOR_PATTERN = re.compile(r"(?<=\d)[,.](?=\d{3}\b)")
 UNIT_FIRST_PATTERN = re.compile(r"(word|character) (?:limit|count|max\w*)(?: is| of|:)? (\d+)")
-VAGUE_COUNTS = {"a sentence or 2": "2 sentences", "a few": "4", "a couple of": "3"}
+VAGUE_COUNTS = {
+    "a sentence or 2": "2 sentences",
+    "a few sentences": "4 sentences",
+    "a couple of sentences": "3 sentences",
+}
 
 
 class Unit(StrEnum):

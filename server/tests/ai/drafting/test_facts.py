@@ -153,3 +153,7 @@ def test_later_degree_of_unknown_level_leaves_the_highest_to_the_user():
 
 def test_open_question_with_options_gets_no_prose():
     assert request_draft("Why us?", options=("Pay", "Team")) is NoDraftReason.NO_MATCHING_OPTION
+
+
+def test_subject_in_an_earlier_sentence_limits_the_years():
+    assert request_draft("Have you used Rust? How many years?") is NoDraftReason.NO_EVIDENCE

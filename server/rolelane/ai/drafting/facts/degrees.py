@@ -22,7 +22,7 @@ UNFINISHED_PATTERN = re.compile(
 
 
 def answer_highest_degree(
-    career: Career, _sentence: str, options: Sequence[str]
+    career: Career, _question: str, options: Sequence[str]
 ) -> Draft | NoDraftReason:
     degrees = _list_completed_degrees(career)
     if not degrees:
@@ -35,16 +35,16 @@ def answer_highest_degree(
 
 
 def answer_has_degree(
-    career: Career, sentence: str, options: Sequence[str]
+    career: Career, question: str, options: Sequence[str]
 ) -> Draft | NoDraftReason:
     """Answer "Yes" or nothing, because a resume need not list every qualification."""
-    levels = set(_load_level_matcher().find_values(sentence))
-    if levels and OR_HIGHER_PATTERN.search(sentence):
+    levels = set(_load_level_matcher().find_values(question))
+    if levels and OR_HIGHER_PATTERN.search(question):
         levels.update(range(min(levels), len(load_drafting_data("degrees")["levels"])))
-    field = parse_subject(sentence, get_words("function_words", "degree_words"))
+    field = parse_subject(question, get_words("function_words", "degree_words"))
     for level, entry in _list_completed_degrees(career):
         keys = build_text_keys(f"{entry.degree.replace('.', '')}, {entry.field}")
-        is_asked_level = level in levels if levels else "degree" in sentence and level > 0
+        is_asked_level = level in levels if levels else "degree" in question and level > 0
         if is_asked_level and field.is_covered_by(keys):
             text = choose_yes_option(options)
             return (

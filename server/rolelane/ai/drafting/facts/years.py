@@ -30,8 +30,8 @@ class Experience:
     evidence: tuple[str, ...]
 
 
-def answer_years(career: Career, sentence: str, options: Sequence[str]) -> Draft | NoDraftReason:
-    experience = _measure_experience(career, sentence)
+def answer_years(career: Career, question: str, options: Sequence[str]) -> Draft | NoDraftReason:
+    experience = _measure_experience(career, question)
     year_count = experience.month_count // MONTHS_PER_YEAR
     if options and experience.month_count:
         option = choose_duration_option(experience.month_count, options)
@@ -39,34 +39,34 @@ def answer_years(career: Career, sentence: str, options: Sequence[str]) -> Draft
     if not year_count:
         return NoDraftReason.NO_EVIDENCE
     # A field that names the unit often accepts only a number.
-    text = str(year_count) if "years" in sentence else _format_count(year_count, "year")
+    text = str(year_count) if "years" in question else _format_count(year_count, "year")
     return Draft(text, experience.evidence)
 
 
 def answer_minimum_years(
-    career: Career, sentence: str, options: Sequence[str]
+    career: Career, question: str, options: Sequence[str]
 ) -> Draft | NoDraftReason:
-    year_counts = [float(count) for count in YEAR_COUNT_PATTERN.findall(sentence)]
+    year_counts = [float(count) for count in YEAR_COUNT_PATTERN.findall(question)]
     if len(year_counts) != 1:
         return NoDraftReason.UNRECOGNIZED
     minimum_months = year_counts[0] * MONTHS_PER_YEAR + bool(
-        EXCLUSIVE_MINIMUM_PATTERN.search(sentence)
+        EXCLUSIVE_MINIMUM_PATTERN.search(question)
     )
-    experience = _measure_experience(career, YEAR_COUNT_PATTERN.sub("", sentence))
+    experience = _measure_experience(career, YEAR_COUNT_PATTERN.sub("", question))
     return _answer_yes(
         experience.evidence if experience.month_count >= minimum_months else (), options
     )
 
 
 def answer_has_experience(
-    career: Career, sentence: str, options: Sequence[str]
+    career: Career, question: str, options: Sequence[str]
 ) -> Draft | NoDraftReason:
-    subject = _parse_fact_subject(sentence)
+    subject = _parse_fact_subject(question)
     if not subject.requirements:
         return NoDraftReason.UNRECOGNIZED
     evidence = [line for role in career.roles for line in _cite_role_lines(career, role, subject)]
     # A listed skill shows experience, but not that it was gained in a job.
-    if not evidence and not WORKPLACE_PATTERN.search(sentence):
+    if not evidence and not WORKPLACE_PATTERN.search(question):
         skills = career.applicant.skills
         evidence = [
             f"Skills: {name}" for name in skills if subject.is_covered_by(build_text_keys(name))
@@ -93,14 +93,14 @@ def _answer_yes(evidence: Sequence[str], options: Sequence[str]) -> Draft | NoDr
     return Draft(option, tuple(evidence)) if option else NoDraftReason.NO_MATCHING_OPTION
 
 
-def _parse_fact_subject(sentence: str) -> Subject:
-    return parse_subject(sentence, get_words("function_words", "experience_words"))
+def _parse_fact_subject(question: str) -> Subject:
+    return parse_subject(question, get_words("function_words", "experience_words"))
 
 
-def _measure_experience(career: Career, sentence: str) -> Experience:
+def _measure_experience(career: Career, question: str) -> Experience:
     """Add up the roles that show the subject, unless the resume's summary states more."""
-    subject = _parse_fact_subject(sentence)
-    if not subject.requirements and REFERENCE_PATTERN.search(sentence):
+    subject = _parse_fact_subject(question)
+    if not subject.requirements and REFERENCE_PATTERN.search(question):
         return Experience(0, ())
     citations = {
         role: lines for role in career.roles if (lines := _cite_role_lines(career, role, subject))

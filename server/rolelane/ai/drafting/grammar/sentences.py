@@ -10,7 +10,8 @@ from rolelane.ai.text import remove_accents
 
 SENTENCE_BREAK_PATTERN = re.compile(r"(?<=[.!?])\s+(?=[A-Z\"“(])|(?<=[!?])\s+|\n+")
 ABBREVIATION_PATTERN = re.compile(
-    r"(\b(Dr|Mrs?|Ms|St|Sr|Jr|Inc|Corp|Co|Ltd|No|vs|approx|incl)|\b[A-Z][a-z]+ [A-Z]|\b\w+\.[A-Za-z])\.$"
+    r"(\b(Dr|Mrs?|Ms|St|Sr|Jr|Inc|Corp|Co|Ltd|No|vs|approx|incl)"
+    r"|\b[A-Z][a-z]+ [A-Z]|\b\w+\.[A-Za-z])\.$"
 )
 WORD_PATTERN = re.compile(r"(?<![\w.@/-])[^\W\d_]+(?![\w@/-]|\.\w)")
 NUMBER_WORDS = (

@@ -67,10 +67,8 @@ def outline_why_role(context: DraftContext) -> list[Part]:
     closing = f"I'd like to keep doing that kind of work {_format_destination(context)}"
     return [
         Statement(opening, overlap.evidence),
-        *(
-            list_examples(achievements, Priority.HIGH, Priority.NORMAL)
-            or _name_latest_role(context)
-        ),
+        *([] if achievements else _name_latest_role(context)),
+        *list_examples(achievements, Priority.HIGH, Priority.NORMAL),
         Statement(finish_sentence(closing), priority=Priority.NORMAL),
     ]
 
