@@ -37,6 +37,10 @@ RESIDENCE_PATTERN = re.compile(
 )
 ONLY_COUNTRY_PATTERN = re.compile(r"[Rr]emote\b([^\n;]{2,30}) only\b")
 
+BOILERPLATE_HEADING_PATTERN = re.compile(r"benefit|perks|we offer|compensation|about us|diversity")
+BOILERPLATE_PHRASES = ("equal opportunit", "equal employment", "accommodation", "401", "paid time")
+MAX_HEADING_LENGTH = 60
+
 
 @dataclass(frozen=True)
 class WorkLocation:
@@ -45,6 +49,26 @@ class WorkLocation:
     places: list[Place]
     remote: bool
     worldwide: bool = False
+
+
+def split_boilerplate(description: str) -> tuple[str, str]:
+    """Return the text about the work, and the text about benefits and legal matters.
+
+    "Childcare" or "accessibility" in the second is no skill that the job asks for.
+    """
+    work_lines: list[str] = []
+    boilerplate_lines: list[str] = []
+    is_in_boilerplate_section = False
+    for line in description.splitlines():
+        lowercase_line = line.lower()
+        if 0 < len(line) <= MAX_HEADING_LENGTH and not line.startswith("- "):
+            is_in_boilerplate_section = bool(BOILERPLATE_HEADING_PATTERN.search(lowercase_line))
+        has_phrase = any(phrase in lowercase_line for phrase in BOILERPLATE_PHRASES)
+        is_boilerplate = is_in_boilerplate_section or has_phrase
+        # A description without line breaks is one line, which has the requirements too.
+        is_minor_part = 2 * len(line) < len(description)
+        (boilerplate_lines if is_boilerplate and is_minor_part else work_lines).append(line)
+    return "\n".join(work_lines), "\n".join(boilerplate_lines)
 
 
 def find_required_years(description: str) -> int | None:

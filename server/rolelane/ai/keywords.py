@@ -40,14 +40,16 @@ MAX_WORD_COUNT = 20
 
 @dataclass(frozen=True)
 class Term:
-    """One word, or the words of one skill."""
+    """One word, the words of one skill, or the name of an employer."""
 
     words: tuple[str, ...]
     skill: str | None = None
+    is_employer: bool = False
 
     @property
     def is_head_noun(self) -> bool:
-        return self.skill is None and normalize_title_word(self.words[0]) in load_head_nouns()
+        is_plain_word = self.skill is None and not self.is_employer
+        return is_plain_word and normalize_title_word(self.words[0]) in load_head_nouns()
 
 
 @dataclass(frozen=True)
@@ -61,17 +63,20 @@ class Keywords:
 
 
 def parse_keywords(text: str) -> Keywords:
-    """A minus sign before a word or a quoted phrase excludes it."""
+    """A minus sign before a word or a quoted phrase excludes it. "at" precedes an employer."""
     excluded_phrases = ["".join(groups) for groups in EXCLUSION_PATTERN.findall(text)]
     exclusions = tuple(map(parse_keywords, excluded_phrases[:MAX_WORD_COUNT]))
     words = tokenize_text(EXCLUSION_PATTERN.sub(" ", text))[:MAX_WORD_COUNT]
+    employer_words = words[words.index("at") + 1 :] if "at" in words else []
+    employers = [Term(tuple(employer_words), is_employer=True)] if employer_words else []
+    words = words[: len(words) - len(employer_words)]
     roles, start, end = _find_role_span(words)
     role_words = words[start:end]
     specialties = _find_specialties(role_words, roles[0]) if len(roles) == 1 else []
     if specialties:
         # "Python developer" also finds a "Software Engineer" who uses Python.
         roles = (load_roles()[roles[0]].parent or roles[0],)
-    terms = (*_split_terms(words[:start]), *specialties, *_split_terms(words[end:]))
+    terms = (*_split_terms(words[:start]), *specialties, *_split_terms(words[end:]), *employers)
     return Keywords(roles, tuple(role_words), terms, exclusions)
 
 

@@ -7,11 +7,12 @@ from rolelane.ai.job_facts import (
     derive_level,
     derive_work_location,
     find_required_years,
+    split_boilerplate,
 )
 from rolelane.ai.levels import Level
 from rolelane.ai.places import get_country_name, parse_locations
 from rolelane.ai.places.keys import UNKNOWN_PLACE_KEY, WORLDWIDE_KEY, build_job_keys
-from rolelane.ai.text import stem_text, stem_word, tokenize_text
+from rolelane.ai.text import stem_text, tokenize_text
 from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
 from rolelane.ai.vocabulary.roles import find_named_roles, split_title, tokenize_title
 from rolelane.jobs import lexemes
@@ -24,7 +25,8 @@ WORK_MODE_WORDS = frozenset({"remote", "hybrid", "onsite"})
 
 def build_job_values(posting: Posting) -> dict[str, Any]:
     title, description = posting.title, posting.description
-    description_words = tokenize_text(description)
+    work_text, boilerplate = split_boilerplate(description)
+    work_words = tokenize_text(work_text)
     roles = find_roles(title)
     required_years = find_required_years(description)
     level = derive_level(title, roles, posting.level, required_years)
@@ -32,12 +34,12 @@ def build_job_values(posting: Posting) -> dict[str, Any]:
     place_keys = _build_place_keys(location)
     # An employer that is named after its product mentions it without asking for it.
     company_skills = find_skills(posting.company)
-    mentioned_skills = [*find_skills(title), *find_skills(description, description_words)]
+    mentioned_skills = [*find_skills(title), *find_skills(work_text, work_words)]
     skills = [skill for skill in dict.fromkeys(mentioned_skills) if skill not in company_skills]
     title_lexemes = _build_title_lexemes(posting, level, location)
     search_lexemes = [
         *title_lexemes,
-        *format_lexemes(LexemeKind.STEM, set(map(stem_word, set(description_words)))),
+        *map(lexemes.format_stem_lexeme, {*work_words, *tokenize_text(boilerplate)}),
         *format_lexemes(LexemeKind.SKILL, skills),
         *format_lexemes(LexemeKind.PLACE, place_keys),
         format_lexeme(LexemeKind.LEVEL, level) if level else lexemes.UNKNOWN_LEVEL,

@@ -6,6 +6,9 @@ Derived facts are lexemes too, so that one GIN index answers a search with all o
 
 from collections.abc import Iterable
 from enum import StrEnum
+from functools import lru_cache
+
+from rolelane.ai.text import STEM_CACHE_SIZE, stem_word
 
 MAX_VALUE_LENGTH = 80
 
@@ -32,6 +35,11 @@ def format_lexeme(kind: LexemeKind, value: str) -> str:
 
 def format_lexemes(kind: LexemeKind, values: Iterable[str]) -> list[str]:
     return [format_lexeme(kind, value) for value in values]
+
+
+@lru_cache(maxsize=STEM_CACHE_SIZE)
+def format_stem_lexeme(word: str) -> str:
+    return format_lexeme(LexemeKind.STEM, stem_word(word))
 
 
 def join_all(*queries: str) -> str:

@@ -13,6 +13,7 @@ from rolelane.jobs.lexemes import (
     LexemeKind,
     format_lexeme,
     format_lexemes,
+    format_stem_lexeme,
     join_all,
     join_any,
     negate_query,
@@ -30,8 +31,7 @@ EXCLUDED_LEVELS = {
 def build_keywords_query(keywords: Keywords) -> str:
     queries = [build_term_query(term) for term in keywords.terms]
     if keywords.roles:
-        title_query = build_title_words_query(keywords.role_words)
-        queries.append(join_any(build_roles_query(keywords.roles), title_query))
+        queries.append(_build_role_or_title_query(keywords))
     exclusions = [item for item in keywords.exclusions if item.roles or item.terms]
     return join_all(join_all(*queries), *map(_build_exclusion_query, exclusions))
 
@@ -63,13 +63,13 @@ def build_heading_query(term: Term) -> str:
 
 
 def build_term_query(term: Term) -> str:
-    """Match `term` anywhere. A noun such as "manager" counts only in the title."""
+    """Match `term` anywhere. An employer, or a noun like "manager", needs the heading."""
     queries = [build_heading_query(term)]
     if term.skill:
         queries.append(format_lexeme(LexemeKind.SKILL, term.skill))
-    elif not term.is_head_noun:
+    elif not (term.is_head_noun or term.is_employer):
         (word,) = term.words
-        queries.append(format_lexeme(LexemeKind.STEM, stem_word(word)))
+        queries.append(format_stem_lexeme(word))
         if len(word) >= MIN_PREFIX_LENGTH:
             queries.append(format_lexeme(LexemeKind.TITLE_WORD, word) + ":*")
     return join_any(*queries)
@@ -95,12 +95,13 @@ def _add_narrower_roles(roles: Iterable[str]) -> list[str]:
     return sorted({name for role in roles for name in (role, *list_narrower_roles(role))})
 
 
+def _build_role_or_title_query(keywords: Keywords) -> str:
+    return join_any(build_roles_query(keywords.roles), build_title_words_query(keywords.role_words))
+
+
 def _build_exclusion_query(exclusion: Keywords) -> str:
     """A passing mention in the description excludes nothing, unless it is a skill."""
-    queries = []
-    if exclusion.roles:
-        title_query = build_title_words_query(exclusion.role_words)
-        queries.append(join_any(build_roles_query(exclusion.roles), title_query))
+    queries = [_build_role_or_title_query(exclusion)] if exclusion.roles else []
     for term in exclusion.terms:
         if levels := EXCLUDED_LEVELS.get(term.words[0]):
             queries.append(join_any(build_levels_query(levels), build_heading_query(term)))

@@ -22,7 +22,7 @@ def join_initials(text: str) -> str:
 
 def get_country_name(code: str) -> str:
     """Return the English name, or `code` itself if it is unknown."""
-    name: str = Locale("en").territories.get(code.upper(), code)
+    name = _load_english_names().get(code.upper(), code)
     return name.removesuffix(" SAR China")
 
 
@@ -62,6 +62,11 @@ def load_country_names() -> dict[str, str]:
         ]
         codes |= {" ".join(tokenize_text(name)): country.alpha_2 for name in names if name}
     return codes
+
+
+@cache
+def _load_english_names() -> dict[str, str]:
+    return dict(Locale("en").territories)
 
 
 @cache

@@ -10,7 +10,6 @@ UNKNOWN_PLACE_KEY = "unknown"
 COMMUTE_RADIUS_KM = 35
 CELL_SIZE_DEGREES = 0.2
 KM_PER_DEGREE = 111
-MAX_CELL_OFFSET = 5
 
 
 def build_exact_key(place: Place) -> str:
@@ -35,13 +34,13 @@ def build_job_keys(places: Iterable[Place]) -> list[str]:
     return sorted(keys)
 
 
-def build_commute_keys(places: Iterable[Place]) -> list[str]:
-    """Return the keys of the jobs in `places`, or within `COMMUTE_RADIUS_KM` of a city."""
+def build_commute_keys(places: Iterable[Place], radius_km: int = COMMUTE_RADIUS_KM) -> list[str]:
+    """Return the keys of the jobs in `places`, or within about `radius_km` of a city."""
     keys = set()
     for place in places:
         keys.add(build_exact_key(place))
         if place.coordinates:
-            cells = _list_nearby_cells(place.coordinates)
+            cells = _list_nearby_cells(place.coordinates, radius_km)
             keys |= {_format_cell(place.country, *cell) for cell in cells}
     return sorted(keys)
 
@@ -61,10 +60,12 @@ def _format_cell(country: str, row: int, column: int) -> str:
     return f"{country}@{row},{column}"
 
 
-def _list_nearby_cells(coordinates: tuple[float, float]) -> list[tuple[int, int]]:
+def _list_nearby_cells(coordinates: tuple[float, float], radius_km: int) -> list[tuple[int, int]]:
     latitude, longitude = coordinates
     center_row, center_column = _get_cell(coordinates)
-    offsets = range(-MAX_CELL_OFFSET, MAX_CELL_OFFSET + 1)
+    # Cells are half as wide as they are high at 60 degrees of latitude.
+    max_offset = math.ceil(2 * radius_km / KM_PER_DEGREE / CELL_SIZE_DEGREES)
+    offsets = range(-max_offset, max_offset + 1)
 
     def measure_distance_km(row: int, column: int) -> float:
         north = row * CELL_SIZE_DEGREES - latitude
@@ -72,4 +73,4 @@ def _list_nearby_cells(coordinates: tuple[float, float]) -> list[tuple[int, int]
         return math.hypot(north, east) * KM_PER_DEGREE
 
     cells = [(center_row + row, center_column + column) for row in offsets for column in offsets]
-    return [cell for cell in cells if measure_distance_km(*cell) <= COMMUTE_RADIUS_KM]
+    return [cell for cell in cells if measure_distance_km(*cell) <= radius_km]

@@ -29,7 +29,7 @@ MAX_CODE_LENGTH = 3
 MAJOR_CITY_POPULATION = 400_000
 # Alone, these codes mean Germany and India rather than Delaware and Indiana.
 COUNTRY_FIRST_CODES = ("DE", "IN")
-CITY_STATES = ("Berlin", "Bremen", "Delhi", "Hamburg")
+CITY_STATES = ("berlin", "bremen", "delhi", "hamburg")
 
 
 @dataclass(frozen=True)
@@ -74,20 +74,22 @@ def find_area_places(name: str) -> list[Place]:
 
 
 def _outranks_regions(key: str, city: Place, regions: list[Place]) -> bool:
-    is_namesake = any(region.region == city.region for region in regions)
-    return city.population >= MAJOR_CITY_POPULATION and (is_namesake or len(key) <= MAX_CODE_LENGTH)
+    is_abbreviation = len(key) <= MAX_CODE_LENGTH and city.population >= MAJOR_CITY_POPULATION
+    return is_abbreviation or any(_is_inside(city, region) for region in regions)
 
 
 def _find_regions(key: str, scope: Place | None) -> list[Place]:
     countries: tuple[str, ...]
-    if scope is None:
+    if key in CITY_STATES:
+        countries = ()
+    elif scope is None:
         countries = REGION_CODE_COUNTRIES if len(key) <= MAX_CODE_LENGTH else REGION_NAME_COUNTRIES
     else:
         countries = () if scope.region else (scope.country,)
     return [
         Place(region=name, country=country)
         for country in countries
-        if (name := load_regions(country).get(key)) and name not in CITY_STATES
+        if (name := load_regions(country).get(key))
     ]
 
 

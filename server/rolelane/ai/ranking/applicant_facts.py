@@ -24,6 +24,8 @@ from rolelane.ai.ranking.applicant_roles import (
 from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
 from rolelane.ai.vocabulary.roles import load_roles
 
+LONG_COMMUTE_RADIUS_KM = 80
+
 
 @dataclass(frozen=True)
 class ApplicantFacts:
@@ -36,6 +38,7 @@ class ApplicantFacts:
     level: Level
     home: Place | None
     commute_keys: frozenset[str]
+    long_commute_keys: frozenset[str]
     countries: list[Place]
     current_company_keys: frozenset[str]
 
@@ -64,6 +67,7 @@ def derive_applicant_facts(applicant: Applicant, today: date) -> ApplicantFacts:
     ]
     year_count = count_experience_months(career_items, today) // MONTHS_PER_YEAR
     home = find_home(applicant)
+    home_cities = [home] if home and home.city else []
     current_companies = [item.company for item in applicant.work_items if item.current]
     return ApplicantFacts(
         role_evidence=evidence,
@@ -72,7 +76,8 @@ def derive_applicant_facts(applicant: Applicant, today: date) -> ApplicantFacts:
         year_count=year_count,
         level=_derive_level(evidence[0], year_count) if evidence else Level.JUNIOR,
         home=home,
-        commute_keys=frozenset(build_commute_keys([home] if home and home.city else [])),
+        commute_keys=frozenset(build_commute_keys(home_cities)),
+        long_commute_keys=frozenset(build_commute_keys(home_cities, LONG_COMMUTE_RADIUS_KM)),
         countries=list_work_countries(applicant),
         current_company_keys=frozenset(map(normalize_company, current_companies)),
     )

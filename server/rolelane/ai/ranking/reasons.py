@@ -23,7 +23,7 @@ def list_reasons(facts: ApplicantFacts, candidate: Candidate) -> Iterator[str]:
         yield f"Asks for {_join_names(skills[:MAX_NAMED_SKILL_COUNT])}, which you have"
     for company, used_skills in skills_by_company.items():
         yield f"Asks for {used_skills[0]}, part of your role at {company}"
-    if candidate.required_years and candidate.required_years <= facts.year_count:
+    if 1 < (candidate.required_years or 0) <= facts.year_count:
         yield f"Wants {candidate.required_years}+ years of experience; you have {facts.year_count}"
     if len(skills) == 1:
         yield f"Asks for {skills[0]}, one of your skills"

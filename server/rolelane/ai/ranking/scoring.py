@@ -10,13 +10,14 @@ from rolelane.ai.vocabulary import find_skills
 from rolelane.ai.vocabulary.roles import find_named_roles, tokenize_title
 
 ROLE_WEIGHT = 5.0
-LOCATION_WEIGHT = 3.0
+LOCATION_WEIGHT = 3.5
 LEVEL_WEIGHT = 1.5
 SKILL_WEIGHT = 2.5
 
 INFERRED_ROLE_FACTOR = 0.6
-SAME_REGION_SCORE = 0.5
-UNKNOWN_REMOTE_SCOPE_SCORE = 0.7
+LONG_COMMUTE_SCORE = 0.7
+UNKNOWN_REMOTE_SCOPE_SCORE = 0.6
+SAME_REGION_SCORE = 0.4
 RELOCATION_SCORE = 0.2
 UNKNOWN_LEVEL_SCORE = 0.7
 ADJACENT_LEVEL_SCORE = 0.5
@@ -62,11 +63,14 @@ def _score_location(facts: ApplicantFacts, candidate: Candidate) -> float:
     if not facts.countries or keys & facts.commute_keys:
         return 1.0
     if UNKNOWN_PLACE_KEY in keys:
-        return UNKNOWN_REMOTE_SCOPE_SCORE if candidate.remote else 0.0
+        names_town = len(keys) > 1
+        return UNKNOWN_REMOTE_SCOPE_SCORE if candidate.remote and not names_town else 0.0
     if keys.isdisjoint(build_remote_keys(facts.countries)):
         return 0.0
     if candidate.remote:
         return 1.0
+    if keys & facts.long_commute_keys:
+        return LONG_COMMUTE_SCORE
     home = facts.home or Place()
     region_key = build_exact_key(Place(region=home.region, country=home.country))
     return SAME_REGION_SCORE if region_key in keys else RELOCATION_SCORE

@@ -2,12 +2,12 @@
 
 import itertools
 import re
-from collections.abc import Iterator, Sequence
+from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache, lru_cache
 
 from rolelane.ai.data_files import load_data_file, split_list
-from rolelane.ai.text import PhraseMatcher, singularize_word, tokenize_text
+from rolelane.ai.text import PhraseMatch, PhraseMatcher, singularize_word, tokenize_text
 
 GRAMMAR_FILE = "vocabulary/titles.toml"
 SEGMENT_SEPARATOR_PATTERN = re.compile(
@@ -122,41 +122,45 @@ def _expand_titles(patterns: str) -> Iterator[str]:
 def find_named_roles(title: str) -> tuple[str, ...]:
     """Like `find_roles`, without the weaker inference from a field such as "marketing"."""
     segments = [tokenize_title(segment) for segment in split_title(title)]
-    words = [word for segment in segments for word in segment]
     for segment in segments:
-        if roles := _find_segment_roles(segment, words):
+        if roles := _find_segment_roles(segment, segments):
             return tuple(dict.fromkeys(roles))
     return ()
 
 
-def _find_segment_roles(segment: list[str], title_words: list[str]) -> list[str]:
+def _find_segment_roles(segment: list[str], all_segments: list[list[str]]) -> list[str]:
     head_indexes = [index for index, word in enumerate(segment) if word in load_head_nouns()]
     # In "Director of Software Engineering", the words after "of" only name the department.
     leading_heads = [index for index in head_indexes if segment[index + 1 : index + 2] == ["of"]]
-    if leading_heads and (roles := _combine_with_head(title_words, segment[leading_heads[0]])):
+    if leading_heads and (roles := _combine_with_head(all_segments, segment[leading_heads[0]])):
         return roles[:1]
     matches = load_title_matcher().find_matches(segment)
-    # The second noun of "Diesel Technician/Mechanic" repeats the first.
-    main_matches = [
-        match
-        for match in matches
-        if match.end not in head_indexes
-        or match.value in _combine_with_head(segment[match.start : match.end], segment[match.end])
-    ]
-    if main_matches:
-        roles = [match.value for match in main_matches]
-        combined_roles = _combine_with_head(title_words, segment[main_matches[0].end - 1])
-        narrower_roles = [role for role in combined_roles if role in list_narrower_roles(roles[0])]
+    if main_matches := [match for match in matches if not _is_modifier(match, segment)]:
+        first_match, *other_matches = main_matches
         # A bare noun after a full title, as in "LPN Clinic Nurse", names no second role.
         other_roles = [
             match.value
-            for match in main_matches[1:]
+            for match in other_matches
             if match.end - match.start > 1 or match.start not in head_indexes
         ]
-        return [*(narrower_roles or roles[:1]), *other_roles]
-    if head_indexes and (roles := _combine_with_head(title_words, segment[head_indexes[-1]])):
+        head_noun = segment[first_match.end - 1]
+        return [_narrow_role(first_match.value, head_noun, all_segments), *other_roles]
+    if head_indexes and (roles := _combine_with_head(all_segments, segment[head_indexes[-1]])):
         return roles[:1]
     return [match.value for match in matches if not _is_person_noun(segment[match.end - 1])]
+
+
+def _is_modifier(match: PhraseMatch[str], segment: list[str]) -> bool:
+    """True for the first role of "Nurse Recruiter", but not of "Diesel Technician/Mechanic"."""
+    if match.end == len(segment) or segment[match.end] not in load_head_nouns():
+        return False
+    return match.value not in _combine_with_head([segment[: match.end]], segment[match.end])
+
+
+def _narrow_role(role: str, head_noun: str, segments: list[list[str]]) -> str:
+    """Return "Frontend engineer" for "Software Engineer, Frontend"."""
+    combined_roles = _combine_with_head(segments, head_noun)
+    return next((name for name in combined_roles if name in list_narrower_roles(role)), role)
 
 
 def _is_person_noun(word: str) -> bool:
@@ -164,11 +168,15 @@ def _is_person_noun(word: str) -> bool:
     return word in load_head_nouns() or word.endswith(("er", "ist", "ian"))
 
 
-def _combine_with_head(words: Sequence[str], head_noun: str) -> list[str]:
-    """Return the roles of the form "modifier head_noun", as in "Manager, Accounting"."""
+def _combine_with_head(segments: list[list[str]], head_noun: str) -> list[str]:
+    """Return the roles of the form "modifier head_noun", as in "Manager, Accounting".
+
+    An earlier segment comes first, then a longer modifier, then a later one.
+    """
     phrases = (
         [*words[start : start + length], head_noun]
+        for words in segments
         for length in (3, 2, 1)
-        for start in range(len(words) - length + 1)
+        for start in reversed(range(len(words) - length + 1))
     )
     return [role for phrase in phrases if (role := load_title_matcher().get_value(phrase))]

@@ -1,6 +1,6 @@
 """Stores the records of a feed, one transaction per chunk."""
 
-from collections.abc import Callable, Iterable, Mapping
+from collections.abc import Callable, Iterable
 from dataclasses import dataclass, field
 from datetime import datetime
 from itertools import islice
@@ -93,18 +93,6 @@ class FeedImport:
         feed_name = record.feed_name or self.feed_name
         self.stored_feed_names.add(feed_name)
         return {**build_job_values(posting), "feed_name": feed_name, "imported_at": self.started_at}
-
-
-def import_postings(postings: Iterable[Mapping[str, object]], feed_name: str) -> ImportCounts:
-    """Import objects of the JSON Lines format. Raise InvalidRecordError for an invalid one."""
-
-    def raise_error(problem: str) -> None:
-        raise InvalidRecordError(problem)
-
-    feed_import = FeedImport(feed_name, report_problem=raise_error)
-    records = (FeedRecord(f"posting {index}", values) for index, values in enumerate(postings))
-    feed_import.store_records(records, report_progress=lambda _counts: None)
-    return feed_import.counts
 
 
 def _upsert_rows(rows: list[dict[str, Any]]) -> dict[str, bool]:

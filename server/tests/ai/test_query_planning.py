@@ -1,0 +1,125 @@
+import pytest
+from hypothesis import given
+from hypothesis import strategies as st
+
+from rolelane.ai.applicant import Applicant, WorkEntry
+from rolelane.ai.query_planning import SearchQuery, plan_queries
+
+WELDER = Applicant(city="Oakland", country="US", work_items=(WorkEntry("Welder"),))
+SENTENCE_WORDS = [
+    "not",
+    "or",
+    ",",
+    "in",
+    "at",
+    "of",
+    "remote",
+    "senior",
+    "nurse",
+    "head",
+    "NYC",
+    "Go",
+]
+
+
+def plan_labels(sentence):
+    return [query.label for query in plan_queries(sentence, WELDER)]
+
+
+def test_broad_title_gives_one_query_for_each_role():
+    assert plan_queries("remote junior designer", WELDER) == [
+        SearchQuery("Product designer", "junior", None, True),
+        SearchQuery("UX designer", "junior", None, True),
+        SearchQuery("Graphic designer", "junior", None, True),
+    ]
+
+
+def test_related_roles_follow_the_stated_role():
+    assert plan_labels("chef") == ["Chef", "Cook"]
+
+
+def test_filler_words_are_dropped():
+    sentence = "Hi, I'm really looking for a good paralegal job in Boston please"
+
+    assert plan_labels(sentence) == ["Paralegal · Boston, MA"]
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected"),
+    [
+        ("plumber or electrician", ["Plumber", "Electrician"]),
+        ("data or business analyst", ["Data analyst", "Business analyst"]),
+        ("junior or mid plumber", ["Plumber · Junior", "Plumber · Mid"]),
+        ("plumber in Denver or Boise", ["Plumber · Denver, CO", "Plumber · Boise, ID"]),
+        (
+            "dentist in Austin or remote",
+            ["Dentist · Austin, TX", "Dentist · United States · Remote"],
+        ),
+        ("programmer with Go or Rust", ["Programmer with Go", "Programmer with Rust"]),
+    ],
+)
+def test_alternatives_give_separate_queries(sentence, expected):
+    assert plan_labels(sentence) == expected
+
+
+def test_each_alternative_keeps_its_own_level_and_location():
+    assert plan_labels("senior welder in Denver or junior plumber in Boston") == [
+        "Welder · Senior · Denver, CO",
+        "Plumber · Junior · Boston, MA",
+    ]
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected"),
+    [
+        ("paralegal, not senior", SearchQuery("paralegal -senior")),
+        ("nurse, no nights or weekends", SearchQuery("nurse -night -weekend")),
+        ("paralegal but I don't want remote", SearchQuery("paralegal", remote=False)),
+        ("anything but sales", SearchQuery("-sales")),
+        ("paralegal, no experience", SearchQuery("paralegal", level="junior")),
+    ],
+)
+def test_negation(sentence, expected):
+    assert plan_queries(sentence, WELDER) == [expected]
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected"),
+    [
+        ("sr swe sf", "Software engineer · Senior · San Francisco, CA"),
+        ("RN wfh", "Registered nurse · Remote"),
+        ("PM in the UK", "Product manager · United Kingdom"),
+    ],
+)
+def test_abbreviations_are_expanded(sentence, expected):
+    assert plan_labels(sentence) == [expected]
+
+
+def test_typing_errors_are_corrected():
+    assert plan_labels("remtoe sofware enginer in Germny") == [
+        "Software engineer · Germany · Remote"
+    ]
+
+
+def test_region_selects_among_cities_of_one_name():
+    assert plan_labels("plumber in Portland, Maine") == ["Plumber · Portland, ME"]
+
+
+def test_title_outside_the_vocabulary_is_searched_by_its_words():
+    assert plan_labels("looking for a sommelier job") == ["Sommelier"]
+
+
+def test_current_occupation_is_not_searched():
+    assert plan_labels("I'm a teacher and want to become a paralegal") == ["Paralegal"]
+
+
+def test_sentence_without_a_job_or_place_uses_the_profile():
+    assert plan_labels("something near me")[0] == "Welder · Oakland, CA"
+
+
+@given(st.text(max_size=200) | st.lists(st.sampled_from(SENTENCE_WORDS)).map(" ".join))
+def test_any_sentence_gives_one_to_five_labeled_queries(sentence):
+    labels = plan_labels(sentence)
+
+    assert 1 <= len(labels) <= 5
+    assert all(labels)

@@ -1,0 +1,94 @@
+import pytest
+
+from rolelane.matches.service import was_found_by_ai
+from tests.support.ai import FIXED_QUERIES
+from tests.support.jobs import create_job
+from tests.support.users import create_client, create_user
+
+
+def plan_queries(client, text):
+    return client.post("/ai/queries", json={"text": text}).json["queries"]
+
+
+def search_titles(client, text):
+    response = client.post("/ai/search", json={"queries": plan_queries(client, text)})
+    return [job["title"] for job in response.json["items"]]
+
+
+def test_queries_come_from_the_ai_service(client, fake_ai_service):
+    labels = [query["label"] for query in plan_queries(client, "anything")]
+
+    assert labels == [query.label for query in FIXED_QUERIES]
+
+
+def test_job_that_several_queries_find_appears_once(client):
+    create_job(title="Junior UX Designer/Product Designer", remote=True)
+    create_job(title="Senior Product Designer", remote=True)
+    create_job(title="Junior Product Designer", remote=False)
+
+    titles = search_titles(client, "remote junior designer")
+
+    assert titles == ["Junior UX Designer/Product Designer"]
+
+
+def test_stated_role_outranks_a_newer_related_role(client):
+    create_job(title="Chef")
+    create_job(title="Cook")
+
+    assert search_titles(client, "chef") == ["Chef", "Cook"]
+
+
+def test_job_with_the_described_trait_outranks_a_newer_one(client):
+    create_job(title="Paralegal I", description="Join our startup.")
+    create_job(title="Paralegal II", description="Join our firm.")
+
+    assert search_titles(client, "paralegal at a startup") == ["Paralegal I", "Paralegal II"]
+
+
+def test_query_also_works_as_plain_search_parameters(client):
+    expected_job = create_job(title="Paralegal", location="New York, NY")
+    create_job(title="Senior Paralegal", location="New York, NY")
+    create_job(title="Paralegal", location="Austin, TX")
+    (query,) = plan_queries(client, "paralegal in NYC, not senior")
+
+    parameters = {"q": query["keywords"], "location": query["location"]}
+    jobs = client.get("/jobs", query_string=parameters).json["items"]
+
+    assert [job["id"] for job in jobs] == [str(expected_job.id)]
+
+
+def test_ai_mode_result_counts_as_found_by_ai_for_that_user_only(client, user):
+    job = create_job(title="Chef")
+
+    search_titles(client, "chef")
+
+    assert was_found_by_ai(user.id, job.id)
+    assert not was_found_by_ai(create_user().id, job.id)
+
+
+def test_plain_search_result_does_not_count_as_found_by_ai(client, user):
+    job = create_job(title="Chef")
+
+    client.get("/jobs?q=chef")
+
+    assert not was_found_by_ai(user.id, job.id)
+
+
+@pytest.mark.parametrize(
+    ("path", "body"),
+    [
+        ("/ai/queries", {"text": "chef"}),
+        ("/ai/search", {"queries": [{"keywords": "chef"}]}),
+        ("/matches", {}),
+    ],
+)
+def test_ai_route_answers_402_at_the_free_cap(app, path, body):
+    client = create_client(create_user(ai_apps_used=15))
+
+    assert client.post(path, json=body).status_code == 402
+
+
+def test_plain_search_works_at_the_free_cap(app):
+    client = create_client(create_user(ai_apps_used=15))
+
+    assert client.get("/jobs?q=chef").status_code == 200
