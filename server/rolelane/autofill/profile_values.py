@@ -53,7 +53,7 @@ def build_profile_values(applicant: Applicant) -> dict[FieldKind, str]:
 
 def build_entry_values(applicant: Applicant, entry_index: int) -> dict[FieldKind, str]:
     """Return the values for row `entry_index` of the work and education sections."""
-    values = {}
+    values: dict[FieldKind, str] = {}
     if entry_index < len(applicant.work_items):
         role = applicant.work_items[entry_index]
         values |= {

@@ -28,7 +28,7 @@ class FieldValueField(fields.Field[FieldValue]):
     def _deserialize(self, value: Any, *args: Any, **kwargs: Any) -> FieldValue:
         if isinstance(value, list):
             return [option for option in self.list_field.deserialize(value) if option]
-        return self.text_field.deserialize(value)
+        return str(self.text_field.deserialize(value))
 
 
 class FormFieldPropertiesSchema(RequestSchema):

@@ -5,10 +5,14 @@ if their qualifiers are. So an unknown word prevents reuse; it cannot cause a wr
 """
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import lru_cache
 
-from rolelane.ai.questions.employers import find_employer_indexes, find_unknown_employers
+from rolelane.ai.questions.employers import (
+    find_employer_indexes,
+    find_unknown_employers,
+    has_employer_name,
+)
 from rolelane.ai.questions.qualifiers import build_qualifiers
 from rolelane.ai.questions.question import AnswerScope, AnswerType, Question, intersect_scopes
 from rolelane.ai.questions.sentences import LabelParts, detect_answer_type, split_label
@@ -47,24 +51,27 @@ class TopicMatch:
         return build_qualifiers(self.tokens, self.qualifier_indexes)
 
 
-@lru_cache(maxsize=QUESTION_CACHE_SIZE)
 def classify_question(text: str, employer: str | None = None) -> Question:
     """Classify the label `text` of a form of `employer`, which is None if there is no job."""
+    named_employer = employer if employer and has_employer_name(text, employer) else None
+    question = _classify_label(text, named_employer)
+    if employer is None and question.scope in (AnswerScope.JOB, AnswerScope.EMPLOYER):
+        # Without a job, nothing shows that two wordings are about the same employer.
+        return replace(question, canonical_form=" ".join(["wording", *split_words(text)]))
+    return question
+
+
+@lru_cache(maxsize=QUESTION_CACHE_SIZE)
+def _classify_label(text: str, employer: str | None) -> Question:
     parts = split_label(text)
     match = _match_label(parts, employer)
-    scope = _select_scope(match)
     answer_type = _select_answer_type(parts, match)
     needs_context = _needs_context(match)
-    if employer is None and scope in (AnswerScope.JOB, AnswerScope.EMPLOYER):
-        # Without a job, nothing shows that two wordings are about the same employer.
-        terms = ["wording", *split_words(text)]
-    else:
-        terms = [match.topic.name or "", answer_type, *match.qualifiers]
     return Question(
         topic=match.topic.name,
         answer_type=answer_type,
-        scope=scope,
-        canonical_form=" ".join(terms),
+        scope=_select_scope(match),
+        canonical_form=" ".join([match.topic.name or "", answer_type, *match.qualifiers]),
         user_only=match.topic.user_only or needs_context,
         needs_context=needs_context,
     )

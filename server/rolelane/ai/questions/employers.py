@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 from functools import lru_cache
 
+from rolelane.ai.questions.sentences import expand_abbreviations
 from rolelane.ai.questions.vocabulary import detect_language, find_groups, merge_groups, split_words
 from rolelane.ai.text import PhraseMatcher
 from rolelane.ai.vocabulary import find_skills, normalize_company
@@ -49,4 +50,5 @@ def find_possible_names(text: str) -> set[str]:
 
 @lru_cache
 def _build_employer_matcher(employer: str) -> PhraseMatcher[bool]:
-    return PhraseMatcher({normalize_company(employer): True, employer: True}, split_words)
+    spellings = [employer, normalize_company(employer), expand_abbreviations(employer)]
+    return PhraseMatcher(dict.fromkeys(spellings, True), split_words)
