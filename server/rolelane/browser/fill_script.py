@@ -70,8 +70,8 @@ class PageSnapshot:
     has_visible_captcha: bool
     embedded_form_url: str | None
     next_action: NextAction
-    # Validation messages by field ID.
-    field_errors: dict[str, str]
+    # Messages by field ID. The key of a message about the whole form is None.
+    validation_errors: dict[str | None, str]
     asks_for_emailed_code: bool
     confirmation_messages: list[str]
 
@@ -115,11 +115,8 @@ class PageSnapshotSchema(RequestSchema):
 
     @post_load
     def build_snapshot(self, data: dict[str, Any], **_kwargs: Any) -> PageSnapshot:
-        errors = data.pop("validation_errors")
-        field_errors = {
-            error["field_id"]: error["message"] for error in errors if error["field_id"]
-        }
-        return PageSnapshot(**data, field_errors=field_errors)
+        errors = {error["field_id"]: error["message"] for error in data.pop("validation_errors")}
+        return PageSnapshot(**data, validation_errors=errors)
 
 
 SNAPSHOT_RESULTS = fields.Tuple([fields.Nested(PageSnapshotSchema)])

@@ -67,6 +67,17 @@ class FormPage:
                 await self._check_document_loaded()
                 return snapshot
 
+    async def wait_for_requests(self, timeout_seconds: float) -> PageSnapshot:
+        """Wait for the requests that the latest write or attachment caused, and their effects."""
+        snapshot = await self.wait_for_stable_page()
+        with suppress(TimeoutError):
+            async with asyncio.timeout(timeout_seconds):
+                while self._monitor.pending_requests:
+                    await self._monitor.requests_finished.wait()
+                    snapshot = await self.wait_for_stable_page()
+                return snapshot
+        return await self.wait_for_stable_page()
+
     async def dismiss_cookie_dialog(self) -> bool:
         return await self._press_button("dismissCookieDialog")
 
@@ -101,6 +112,7 @@ class FormPage:
     ) -> tuple[dict[str, FillStatus], dict[str, FieldValue]]:
         """Return each field's status, and the values that the form held directly afterwards."""
         fill_values = {field_id: {"value": value} for field_id, value in values.items()}
+        self._monitor.pending_requests.clear()
         try:
             statuses, page_values = await self._call_script(
                 [("fillForm", fill_values, {"overwrite": True}), ("readValues",)],
@@ -126,12 +138,7 @@ class FormPage:
                     ("attachFile", field_id, description, {"overwrite": True}),
                 ]
             )
-        with suppress(TimeoutError):
-            async with asyncio.timeout(UPLOAD_TIMEOUT_SECONDS):
-                await self.wait_for_stable_page()
-                while self._monitor.pending_requests:
-                    await self._monitor.requests_finished.wait()
-                    await self.wait_for_stable_page()
+        await self.wait_for_requests(UPLOAD_TIMEOUT_SECONDS)
 
     async def advance_step(self) -> PageSnapshot:
         return await self._press_and_wait("advanceStep")

@@ -11,6 +11,7 @@ from rolelane.browser.forms import FieldResult, FieldStatus, FormRequest
 
 MAX_PASS_COUNT = 8
 MAX_ATTACH_COUNT = 2
+LOOKUP_TIMEOUT_SECONDS = 5
 
 
 class FormStep:
@@ -68,7 +69,7 @@ class FormStep:
         values = self._build_writable_values()
         self._statuses, written_values = self._run(self._page.write_values(values))
         self._load_missing_options()
-        self.snapshot = self._run(self._page.wait_for_stable_page())
+        self.snapshot = self._run(self._page.wait_for_requests(LOOKUP_TIMEOUT_SECONDS))
 
         changed_ids = [
             field_id
@@ -162,7 +163,7 @@ class FormStep:
             return FieldResult(field, FieldStatus.FILLED, self._values[field.field_id])
 
         page_value = self.snapshot.values.get(field.field_id)
-        error_message = self.snapshot.field_errors.get(field.field_id)
+        error_message = self.snapshot.validation_errors.get(field.field_id)
         if field.field_id not in self._values:
             # A default that cannot be cleared would be sent as the applicant's answer.
             if error_message is not None or self._holds_page_default(field):

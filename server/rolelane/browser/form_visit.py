@@ -68,8 +68,6 @@ class FormVisit:
                 snapshot = self._runner.run(self._page.wait_for_stable_page())
             if snapshot.state is PageState.FORM:
                 return snapshot
-            if snapshot.state is not PageState.NO_FORM:
-                break
             if snapshot.embedded_form_url:
                 snapshot = self._runner.run(self._page.load_url(snapshot.embedded_form_url))
             elif snapshot.next_action is NextAction.APPLY:
@@ -128,10 +126,11 @@ class FormVisit:
                 return snapshot
 
             step.snapshot = snapshot
+            invalid_ids = snapshot.field_ids.intersection(snapshot.validation_errors)
             needed_files = [
                 field
                 for field in step.list_deferred_files()
-                if field.field_id in snapshot.field_errors or not snapshot.field_errors
+                if field.field_id in invalid_ids or not invalid_ids
             ]
             if not needed_files:
                 self._check_step(step)

@@ -61,7 +61,7 @@ def classify_submit_reaction(
     # Another form, such as a survey or a sign-up, can follow a successful submission.
     if after.field_ids.isdisjoint(before.field_ids):
         return None
-    has_new_errors = bool(after.field_errors.items() - before.field_errors.items())
+    has_new_errors = bool(after.validation_errors.items() - before.validation_errors.items())
     return _find_challenge(after) or (FormOutcome.VALUE_REJECTED if has_new_errors else None)
 
 

@@ -17,7 +17,7 @@ class PageHandler(BaseHTTPRequestHandler):
         super().handle()
 
     def do_GET(self):
-        self.server.cookies_by_url[self.server.url + self.path] = self.headers["Cookie"]
+        self.server.request_headers_by_url[self.server.url + self.path] = self.headers
         status, headers, html = self.server.responses.get(self.path, (404, {}, ""))
         self.send_response(status)
         for name, value in {"Content-Type": "text/html; charset=utf-8", **headers}.items():
@@ -37,7 +37,7 @@ class PageServer(ThreadingHTTPServer):
         self.url = f"http://127.0.0.1:{self.server_port}"
         self.responses = {}
         self.connection_count = 0
-        self.cookies_by_url = {}
+        self.request_headers_by_url = {}
 
     def add_page(self, html="", status=200, headers=None):
         path = f"/{uuid.uuid4().hex}"
@@ -47,14 +47,14 @@ class PageServer(ThreadingHTTPServer):
     def add_redirect(self, location):
         return self.add_page(status=302, headers={"Location": location})
 
-    def add_form(self, extra_html="", on_submit=""):
+    def add_form(self, extra_html="", on_submit="", button_text="Submit application"):
         return self.add_page(f"""<!doctype html><h1>Apply for this job</h1>
             <form onsubmit="event.preventDefault(); {on_submit}">
               <p><label>First name <input name="first_name" required></label></p>
               <p><label>Last name <input name="last_name" required></label></p>
               <p><label>Email <input name="email" type="email" required></label></p>
               {extra_html}
-              <button>Submit application</button>
+              <button>{button_text}</button>
             </form>""")
 
 

@@ -4,6 +4,7 @@ from ipaddress import ip_address
 import pytest
 
 from rolelane.browser.address_policy import AddressPolicy
+from tests.support.polling import wait_until
 
 
 @pytest.mark.parametrize(
@@ -86,7 +87,8 @@ def test_popup_cannot_reach_loopback(page_server, private_server, fill_form):
 
 
 def test_subresources_and_websockets_cannot_reach_loopback(page_server, private_server, fill_form):
-    url = page_server.add_page(f"""<body><script>
+    completion_url = page_server.add_page()
+    url = page_server.add_form(f"""<script>
         const target = '{private_server.url}';
         const loadElement = tag => new Promise(resolve => document.body.append(Object.assign(
           document.createElement(tag), {{src: target, onload: resolve, onerror: resolve}})));
@@ -94,10 +96,13 @@ def test_subresources_and_websockets_cannot_reach_loopback(page_server, private_
           ...['img', 'script', 'iframe'].map(loadElement),
           fetch(target),
           new Promise(resolve => new WebSocket(target.replace('http', 'ws')).onclose = resolve),
-        ]).then(() => location.assign('{page_server.add_form()}'));
+        ]).then(() => fetch('{completion_url}'));
     </script>""")
 
-    result = fill_form(url)
+    def wait_for_attempts(*counts):
+        wait_until(lambda: completion_url in page_server.request_headers_by_url)
+
+    result = fill_form(url, report_progress=wait_for_attempts)
 
     assert (result.outcome, private_server.connection_count) == ("complete", 0)
 

@@ -139,4 +139,27 @@ def test_cookies_do_not_reach_the_next_application(page_server, fill_form):
 
     fill_form(next_url)
 
-    assert page_server.cookies_by_url[next_url] is None
+    assert "Cookie" not in page_server.request_headers_by_url[next_url]
+
+
+def test_question_that_a_lookup_reveals_is_read(page_server, fill_form):
+    question_url = page_server.add_page("<label>Why do you apply again? <input required></label>")
+    url = page_server.add_form(f"""<div id="question"></div><script>
+        document.forms[0].email.addEventListener('input', async () => {{
+          question.innerHTML = await (await fetch('{question_url}')).text();
+        }}, {{once: true}});
+    </script>""")
+
+    result = fill_form(url)
+
+    assert get_field_result(result, "Why do you apply again?").status == "empty"
+
+
+def test_next_button_that_ends_in_a_confirmation_is_possibly_sent(page_server, fill_form):
+    url = page_server.add_form(
+        extra_html="<p>Step 1 of 2</p>",
+        on_submit="document.body.innerHTML = '<h1>Thank you for applying</h1>'",
+        button_text="Next",
+    )
+
+    assert fill_form(url).outcome == "unconfirmed"

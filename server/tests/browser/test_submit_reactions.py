@@ -13,7 +13,7 @@ FILLED_FORM = PageSnapshot(
     has_visible_captcha=False,
     embedded_form_url=None,
     next_action=NextAction.SUBMIT,
-    field_errors={},
+    validation_errors={},
     asks_for_emailed_code=False,
     confirmation_messages=[],
 )
@@ -42,13 +42,13 @@ def test_confirmation_text_on_an_error_response_proves_nothing():
 
 
 def test_error_on_a_field_that_kept_its_value_is_a_rejection():
-    after = replace(FILLED_FORM, field_errors={"email": "Use a work address."})
+    after = replace(FILLED_FORM, validation_errors={"email": "Use a work address."})
 
     assert classify_submit_reaction(FILLED_FORM, after, 422) == "value_rejected"
 
 
 @pytest.mark.parametrize(
-    "changes", [{"field_errors": {"email": "Required"}}, {"has_visible_captcha": True}]
+    "changes", [{"validation_errors": {"email": "Required"}}, {"has_visible_captcha": True}]
 )
 def test_form_that_reset_itself_is_not_a_rejection(changes):
     after = replace(FILLED_FORM, values={}, **changes)
