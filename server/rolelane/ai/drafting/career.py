@@ -2,7 +2,7 @@
 
 import re
 from collections.abc import Iterator
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date
 from functools import cached_property
 from itertools import islice
@@ -22,6 +22,7 @@ from rolelane.ai.vocabulary import find_skills
 
 QUANTITY_PATTERN = re.compile(r"(?<![\w.-])(?!(19|20)\d\d\b)\d")
 MEASURE_PATTERN = re.compile(r"\d ?(%|percent|x\b)|[$€£]\d|from \S*\d.* to \S*\d")
+PAST_TIME_PATTERN = re.compile(r"\b((19|20)\d\d|last|during|until|when)\b")
 MAX_ACHIEVEMENT_COUNT = 80
 MAX_SKILL_WORDS = 4
 
@@ -56,6 +57,14 @@ class Achievement:
         verbs = filter(None, map(find_verb, self.line.split()))
         has_result_verb = any(verb.base in get_words("result_verbs") for verb in verbs)
         return bool(MEASURE_PATTERN.search(self.line)) or (has_result_verb and self.has_quantity)
+
+    @property
+    def is_project(self) -> bool:
+        return self.clause.is_past and self.has_verb_in("creation_verbs", "change_verbs")
+
+    @property
+    def is_accomplishment(self) -> bool:
+        return self.has_measured_result or self.is_project or self.has_verb_in("distinction_verbs")
 
     def shows_skill(self, name: str) -> bool:
         return name in self.skills or parse_phrase(name).is_covered_by(self.keys)
@@ -100,8 +109,12 @@ class Career:
         """The wording of each skill of the profile, by its name in the vocabulary."""
         names: dict[str, str] = {}
         for listed_skill in filter(_is_usable_skill, self.applicant.skills):
-            name = next(iter(find_skills(listed_skill)), listed_skill)
-            names.setdefault(name, _format_skill(listed_skill, name))
+            # One item can list several skills, as "HTML/CSS" does.
+            found_names = find_skills(listed_skill) or [listed_skill]
+            for name in found_names:
+                names.setdefault(
+                    name, name if found_names[1:] else _format_skill(listed_skill, name)
+                )
         return names
 
     @cached_property
@@ -145,7 +158,26 @@ def _read_role(role: WorkEntry) -> Iterator[Achievement]:
                 continue
             follows_past_tense = has_form(first_word, VerbForm.PAST)
             if clause := convert_line(sentence, is_current=role.current):
-                yield Achievement(sentence, clause, role)
+                yield _mark_ongoing_duty(Achievement(sentence, clause, role))
+
+
+def _mark_ongoing_duty(achievement: Achievement) -> Achievement:
+    """Write "I have handled claims" for a duty of the current role that is listed as past."""
+    clause, role = achievement.clause, achievement.role
+    if not (role and role.current and clause.verb) or achievement.is_accomplishment:
+        return achievement
+    words = clause.predicate.split()
+    # Only the past tense of a regular verb is certain to be its participle too.
+    is_regular = all(
+        word.rstrip(",").endswith("ed") for word in words if has_form(word, VerbForm.PAST)
+    )
+    if (
+        not has_form(words[0], VerbForm.PAST)
+        or not is_regular
+        or PAST_TIME_PATTERN.search(achievement.line)
+    ):
+        return achievement
+    return replace(achievement, clause=replace(clause, predicate=f"have {clause.predicate}"))
 
 
 def _read_project_line(line: str) -> Achievement | None:

@@ -20,7 +20,7 @@ IGNORED_LISTS_BY_THEME: dict[Theme, tuple[str, ...]] = {
     Theme.SIDE_PROJECT: ("generic_words", "project_words", "side_project_words"),
 }
 SHARED_SKILL_SCORE = 1.5
-MAX_SCORED_SKILL_COUNT = 2
+SECOND_SHARED_SKILL_SCORE = 0.5
 SHARED_WORDS_SCORE = 3.0
 MEASURED_RESULT_SCORE = 2.0
 QUANTITY_SCORE = 1.0
@@ -99,7 +99,8 @@ def _score_achievement(context: DraftContext, achievement: Achievement) -> float
     roles = context.career.roles
     is_minor = achievement.has_verb_in("minor_verbs") or not achievement.clause.verb
     return (
-        SHARED_SKILL_SCORE * min(shared_skill_count, MAX_SCORED_SKILL_COUNT)
+        SHARED_SKILL_SCORE * (shared_skill_count > 0)
+        + SECOND_SHARED_SKILL_SCORE * (shared_skill_count > 1)
         + SHARED_WORDS_SCORE * len(stems & context.posting.content_stems) / (len(stems) + 2)
         + MEASURED_RESULT_SCORE * achievement.has_measured_result
         + QUANTITY_SCORE * achievement.has_quantity

@@ -127,7 +127,10 @@ def test_similar_words_are_no_evidence_of_experience(subject, line):
 def test_yes_or_no_question_is_answered_before_its_example():
     draft = request_draft("Have you mentored engineers? Please give an example.")
 
-    assert draft.text == "Yes. In my current role at Tidewater Labs, I mentored 3 junior engineers."
+    assert (
+        draft.text
+        == "Yes. In my current role at Tidewater Labs, I have mentored 3 junior engineers."
+    )
 
 
 def test_ai_use_names_the_listed_tools():
@@ -142,6 +145,12 @@ def test_routine_duty_is_not_offered_as_an_achievement():
     applicant = build_applicant_with_lines("Answered the phone")
 
     assert request_draft("Share a career highlight", applicant) is NoDraftReason.NO_EVIDENCE
+
+
+def test_item_that_lists_two_skills_names_each_once():
+    applicant = build_applicant(skills=("Python/Kubernetes",))
+
+    assert "with Python and Kubernetes." in request_draft("Why us?", applicant).text
 
 
 def test_introduction_uses_the_resumes_summary():

@@ -24,8 +24,12 @@ PROJECT_PATTERN = re.compile(r"\b(project|built|shipped|created)\b")
 
 def outline_proudest_work(context: DraftContext) -> list[Part]:
     asks_for_project = PROJECT_PATTERN.search(context.intent.sentence)
-    achievements = _select_achievements(context, _is_project) if asks_for_project else []
-    achievements = achievements or _select_achievements(context, _is_accomplishment)
+    achievements = (
+        _select_achievements(context, lambda item: item.is_project) if asks_for_project else []
+    )
+    achievements = achievements or _select_achievements(
+        context, lambda item: item.is_accomplishment
+    )
     opening = "a highlight of my career is"
     if "proud" in context.intent.text:
         opening = "I'm especially proud of"
@@ -39,7 +43,12 @@ def outline_proudest_work(context: DraftContext) -> list[Part]:
 
 
 def outline_something_built(context: DraftContext) -> list[Part]:
-    return _outline_one_example(context, _select_achievements(context, _is_project))
+    """Prefer something new to a change of something that existed."""
+    creations = _select_achievements(
+        context, lambda item: item.is_project and item.has_verb_in("creation_verbs")
+    )
+    projects = creations or _select_achievements(context, lambda item: item.is_project)
+    return _outline_one_example(context, projects)
 
 
 def outline_solved_problem(context: DraftContext) -> list[Part]:
@@ -75,26 +84,20 @@ def outline_experience(context: DraftContext) -> list[Part]:
 
 def outline_ai_use(context: DraftContext) -> list[Part]:
     career = context.career
-    achievements = _select_achievements(context, lambda item: "concept:ai" in item.keys)
+    achievements = _select_achievements(context, _shows_ai_use)
     examples = list_examples(achievements, Priority.REQUIRED, Priority.NORMAL)
     tools = [name for name in career.skill_names if "concept:ai_tools" in build_text_keys(name)]
     if tools:
         phrase = name_skills(career, tools)
         return [Statement(f"I work with {phrase.text}.", phrase.evidence), *examples]
-    if any(_is_project(item) for item in achievements[:1]):
+    if any(item.is_project for item in achievements[:2]):
         return [Statement("I use AI in the things I build.", priority=Priority.HIGH), *examples]
     return [*examples]
 
 
 def outline_additional_information(context: DraftContext) -> list[Part]:
-    achievements = rank_achievements(
-        context,
-        (
-            item
-            for item in context.career.achievements
-            if item.has_quantity or _is_accomplishment(item)
-        ),
-    )
+    accomplishments = [item for item in context.career.achievements if item.is_accomplishment]
+    achievements = rank_achievements(context, accomplishments)
     if not achievements:
         return []
     first, *others = achievements
@@ -152,15 +155,12 @@ def _is_related(achievement: Achievement, other: Achievement) -> bool:
     return achievement.role == other.role and bool(list_topic_keys(achievement.keys & other.keys))
 
 
-def _is_project(achievement: Achievement) -> bool:
-    return achievement.clause.is_past and achievement.has_verb_in("creation_verbs", "change_verbs")
-
-
 def _is_improvement(achievement: Achievement) -> bool:
     is_change = achievement.has_verb_in("change_verbs", "result_verbs")
     return achievement.clause.is_past and is_change and achievement.has_measured_result
 
 
-def _is_accomplishment(achievement: Achievement) -> bool:
-    has_result = achievement.has_measured_result or achievement.has_verb_in("distinction_verbs")
-    return has_result or _is_project(achievement)
+def _shows_ai_use(achievement: Achievement) -> bool:
+    """Return False for a passing mention, as in "hired for the AI team"."""
+    keys = achievement.keys
+    return "concept:ai" in keys and (achievement.is_accomplishment or "concept:ai_tools" in keys)

@@ -34,7 +34,8 @@ def find_shared_skills(context: DraftContext, examples: Sequence[Achievement]) -
     if len(names) < 2 and not (is_in_title or (is_shown and is_same_occupation)):
         return None
     skills = name_skills(context.career, names)
-    return Phrase(f"my experience with {skills.text}", skills.evidence)
+    preposition = "in" if is_in_title and skills.text.islower() else "with"
+    return Phrase(f"my experience {preposition} {skills.text}", skills.evidence)
 
 
 def _find_shared_role(context: DraftContext) -> Phrase | None:
