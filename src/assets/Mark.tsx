@@ -1,7 +1,14 @@
 import Svg, { Path, Rect } from 'react-native-svg';
 import { useTheme } from '../context/ThemeContext';
+import type { ColorName } from '../theme';
 
-export function Mark({ size = 52 }: { size?: number }) {
+export function Mark({
+  size,
+  background = 'primary',
+}: {
+  size: number;
+  background?: ColorName;
+}) {
   const { colors } = useTheme();
   return (
     <Svg width={size} height={size} viewBox="18 18 72 72">
@@ -11,7 +18,7 @@ export function Mark({ size = 52 }: { size?: number }) {
         width={72}
         height={72}
         rx={20}
-        fill={colors.primary}
+        fill={colors[background]}
       />
       <Path
         d="M35.5,43l11,11l-11,11M49,43l11,11l-11,11M62.5,43l11,11l-11,11"

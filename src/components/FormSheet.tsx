@@ -1,9 +1,38 @@
 import { useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
-import { DiscardSheet } from './ConfirmSheet';
 import { Row } from './Layout';
+import { Notice } from './Notice';
 import { Sheet } from './Sheet';
+
+interface DiscardPromptProps {
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Replaces a sheet's footer. iOS cannot reliably dismiss two stacked sheets at once. */
+export function DiscardPrompt({ onConfirm, onCancel }: DiscardPromptProps) {
+  const { t } = useTranslation();
+  return (
+    <>
+      <Notice tone="warning" title={t('common.discard.title')} />
+      <Row>
+        <Button
+          flex
+          variant="outline"
+          label={t('common.discard.cancel')}
+          onPress={onCancel}
+        />
+        <Button
+          flex
+          variant="danger"
+          label={t('common.discard.confirm')}
+          onPress={onConfirm}
+        />
+      </Row>
+    </>
+  );
+}
 
 type Props = PropsWithChildren<{
   visible: boolean;
@@ -39,25 +68,27 @@ export function FormSheet({
       swipeToClose={!hasChanges}
       onClose={hasChanges ? () => setIsConfirmingDiscard(true) : onClose}
       footer={
-        <Row gap="xl">
-          {onRemove && (
-            <Button
-              variant="dangerText"
-              icon="trash-can-outline"
-              label={t('common.remove')}
-              onPress={onRemove}
-            />
-          )}
-          <Button flex label={t('common.done')} onPress={onSubmit} />
-        </Row>
+        isConfirmingDiscard ? (
+          <DiscardPrompt
+            onConfirm={discardChanges}
+            onCancel={() => setIsConfirmingDiscard(false)}
+          />
+        ) : (
+          <Row gap="xl">
+            {onRemove && (
+              <Button
+                variant="dangerText"
+                icon="trash-can-outline"
+                label={t('common.remove')}
+                onPress={onRemove}
+              />
+            )}
+            <Button flex label={t('common.done')} onPress={onSubmit} />
+          </Row>
+        )
       }
     >
       {children}
-      <DiscardSheet
-        visible={isConfirmingDiscard}
-        onConfirm={discardChanges}
-        onCancel={() => setIsConfirmingDiscard(false)}
-      />
     </Sheet>
   );
 }

@@ -89,11 +89,6 @@ export function StackHeader({
   );
 }
 
-/** The header of a screen that has no title and no back button. */
-export function StatusBarSpacer() {
-  return <Column style={{ height: useSafeAreaInsets().top }} />;
-}
-
 export function SectionHeader({
   title,
   trailing,

@@ -1,3 +1,4 @@
+import { spacing } from '../theme';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -9,7 +10,7 @@ interface Props {
 
 export function PageTitle({ title, message, variant = 'title' }: Props) {
   return (
-    <Column gap="xs">
+    <Column gap="xs" style={{ marginBottom: spacing.xs }}>
       <Text role="heading" variant={variant}>
         {title}
       </Text>

@@ -16,7 +16,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, useTheme } from '../context/ThemeContext';
 import { TAB_BAR_HEIGHT, getTabBarOffset } from '../navigation/tabBarLayout';
-import { spacing, type SpacingName } from '../theme';
+import { spacing, type ColorName, type SpacingName } from '../theme';
 import { OfflineBanner } from './OfflineBanner';
 
 type ScreenProps = PropsWithChildren<{
@@ -24,7 +24,7 @@ type ScreenProps = PropsWithChildren<{
   footer?: ReactNode;
   /** What being offline means on this screen. */
   offlineMessage?: string;
-  background?: 'screen' | 'card';
+  background?: 'screen' | 'card' | 'header';
 }>;
 
 export function Screen({
@@ -65,7 +65,10 @@ export function useContentPadding() {
 }
 
 /** Returns a `refreshControl` element that spins until `onRefresh` settles. */
-export function useRefreshControl(onRefresh: (() => unknown) | undefined) {
+export function useRefreshControl(
+  onRefresh: (() => unknown) | undefined,
+  iosSpinnerColor: ColorName = 'link',
+) {
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
@@ -83,7 +86,7 @@ export function useRefreshControl(onRefresh: (() => unknown) | undefined) {
       <RefreshControl
         refreshing={isRefreshing}
         onRefresh={refreshContent}
-        tintColor={colors.link}
+        tintColor={colors[iosSpinnerColor]}
         colors={[colors.link]}
         progressBackgroundColor={colors.card}
       />

@@ -19,6 +19,7 @@ import {
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
+  useReducedMotion,
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -171,6 +172,7 @@ function SheetOverlay(props: Props) {
 export function Sheet(props: Props) {
   const styles = useStyles();
   const isFocused = useIsFocused();
+  const isMotionReduced = useReducedMotion();
   const { visible, onClose, title, accessibilityLabel = title } = props;
   const [isMounted, setIsMounted] = useState(visible);
 
@@ -183,8 +185,9 @@ export function Sheet(props: Props) {
     return () => clearTimeout(timer);
   }, [visible]);
 
+  const isAnimatingOut = isMounted && !isMotionReduced;
   // A modal would cover a screen that opens above its owner, such as the Paywall.
-  if (!isFocused || !(visible || isMounted)) {
+  if (!isFocused || !(visible || isAnimatingOut)) {
     return null;
   }
   return (

@@ -11,6 +11,7 @@ export * from './FormError';
 export * from './FormSheet';
 export * from './FormTextField';
 export * from './Header';
+export * from './HeroScreen';
 export * from './Icon';
 export * from './Layout';
 export * from './ListRow';

@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { NotifierWrapper } from 'react-native-notifier';
+import { useReducedMotion } from 'react-native-reanimated';
 import { Provider } from 'react-redux';
 import '../i18n';
 import type { AppStore } from '../redux/store';
@@ -11,12 +12,17 @@ import { ThemeProvider } from './ThemeContext';
 type Props = PropsWithChildren<{ services: Services; store: AppStore }>;
 
 export function AppProviders({ services, store, children }: Props) {
+  const isMotionReduced = useReducedMotion();
   return (
     <GestureHandlerRootView>
       <ServicesContext value={services}>
         <Provider store={store}>
           <ThemeProvider>
-            <NotifierWrapper>{children}</NotifierWrapper>
+            <NotifierWrapper
+              animationDuration={isMotionReduced ? 0 : undefined}
+            >
+              {children}
+            </NotifierWrapper>
           </ThemeProvider>
         </Provider>
       </ServicesContext>

@@ -29,7 +29,10 @@ export function createEncryptedStorage({
   );
 
   return {
-    async createKey(): Promise<void> {
+    async ensureKey(): Promise<void> {
+      if (await keyPromise) {
+        return;
+      }
       const key = randomBytes(KEY_LENGTH_BYTES);
       await keychain.setSecret('storageKey', encodeBase64(key));
       keyPromise = Promise.resolve(key);

@@ -53,7 +53,9 @@ export const nativeDocuments: DocumentService = {
     await fs.writeFile(temporaryPath, content, encoding);
     try {
       const results = await saveDocuments({
-        sourceUris: [encodeURI(`file://${temporaryPath}`)],
+        sourceUris: [
+          `file://${fs.dirs.CacheDir}/${encodeURIComponent(fileName)}`,
+        ],
         fileName,
         mimeType,
         copy: true,

@@ -1,4 +1,11 @@
-import type { PlanStatus, Profile, User } from '../api/generated';
+import type {
+  PlanStatus,
+  Profile,
+  Resume,
+  User,
+  WorkItem,
+} from '../api/generated';
+import type { PickedDocument } from '../services/types';
 
 export function buildUser(overrides: Partial<User> = {}): User {
   return {
@@ -48,6 +55,47 @@ export function buildProfile(overrides: Partial<Profile> = {}): Profile {
     workAuth: [],
     workItems: [],
     education: [],
+    ...overrides,
+  };
+}
+
+export function buildWorkItem(overrides: Partial<WorkItem> = {}): WorkItem {
+  return {
+    id: 'work-1',
+    title: 'Product Designer',
+    company: 'Northwind Labs',
+    start: '2024-03',
+    end: null,
+    current: true,
+    summary: '',
+    ...overrides,
+  };
+}
+
+export function buildResume(overrides: Partial<Resume> = {}): Resume {
+  return {
+    id: 'resume-1',
+    userId: 'user-1',
+    fileKey: 'file-1',
+    fileName: 'resume.pdf',
+    mimeType: 'application/pdf',
+    sizeBytes: 184_000,
+    uploadedAt: '2027-01-01T12:00:00Z',
+    parsedAt: '2027-01-01T12:00:00Z',
+    ...overrides,
+  };
+}
+
+export function buildPickedDocument(
+  overrides: Partial<PickedDocument> = {},
+): PickedDocument {
+  const name = 'resume.pdf';
+  const mimeType = 'application/pdf';
+  return {
+    name,
+    mimeType,
+    sizeBytes: 184_000,
+    formPart: { uri: 'file:///resume.pdf', name, type: mimeType },
     ...overrides,
   };
 }

@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Mark } from '../../assets/Mark';
 import {
   Button,
@@ -8,7 +9,6 @@ import {
   Screen,
   ScrollContent,
   StackHeader,
-  StatusBarSpacer,
   Text,
 } from '../../components';
 import { spacing } from '../../theme';
@@ -22,9 +22,12 @@ type Props = PropsWithChildren<{
 
 export function AuthLayout({ canGoBack, footer, children }: Props) {
   const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
   return (
     <Screen
-      header={canGoBack ? <StackHeader /> : <StatusBarSpacer />}
+      header={
+        canGoBack ? <StackHeader /> : <View style={{ height: insets.top }} />
+      }
       offlineMessage={t('common.offline.required')}
     >
       <ScrollContent gap="lg" contentContainerStyle={styles.content}>

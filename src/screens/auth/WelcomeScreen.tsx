@@ -1,21 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Illustration } from '../../assets/Illustration';
 import { Mark } from '../../assets/Mark';
 import {
   Button,
   Column,
   FooterBar,
+  HeroScreen,
   IconTile,
   Row,
-  Screen,
-  ScrollContent,
-  StatusBarSpacer,
   Text,
 } from '../../components';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { AuthPrompt } from './AuthLayout';
+import { WelcomeHero } from './WelcomeHero';
 
 const BENEFITS = [
   { name: 'autofill', icon: 'lightning-bolt', tone: 'primary' },
@@ -26,8 +24,16 @@ const BENEFITS = [
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation();
   return (
-    <Screen
-      header={<StatusBarSpacer />}
+    <HeroScreen
+      titleBar={
+        <>
+          <Mark size={36} background="headerHighlight" />
+          <Text variant="title" color="onPrimary">
+            {t('common.appName')}
+          </Text>
+        </>
+      }
+      hero={<WelcomeHero />}
       offlineMessage={t('common.offline.required')}
       footer={
         <FooterBar>
@@ -43,36 +49,24 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
         </FooterBar>
       }
     >
-      <ScrollContent gap="lg" contentContainerStyle={styles.content}>
-        <Row>
-          <Mark size={36} />
-          <Text variant="heading" weight="bold">
-            {t('common.appName')}
-          </Text>
+      <Text role="heading" variant="display" style={styles.tagline}>
+        {t('auth.tagline')}
+      </Text>
+      {BENEFITS.map(({ name, icon, tone }) => (
+        <Row key={name} gap="md">
+          <IconTile icon={icon} tone={tone} size={42} />
+          <Column flex>
+            <Text variant="label">{t(`auth.welcome.${name}.title`)}</Text>
+            <Text variant="caption" color="secondaryText">
+              {t(`auth.welcome.${name}.message`)}
+            </Text>
+          </Column>
         </Row>
-        <Column align="center" justify="center" style={styles.illustration}>
-          <Illustration name="batch" width={270} />
-        </Column>
-        <Text role="heading" variant="display">
-          {t('auth.tagline')}
-        </Text>
-        {BENEFITS.map(({ name, icon, tone }) => (
-          <Row key={name} gap="md">
-            <IconTile icon={icon} tone={tone} size={42} />
-            <Column flex>
-              <Text variant="label">{t(`auth.welcome.${name}.title`)}</Text>
-              <Text variant="caption" color="secondaryText">
-                {t(`auth.welcome.${name}.message`)}
-              </Text>
-            </Column>
-          </Row>
-        ))}
-      </ScrollContent>
-    </Screen>
+      ))}
+    </HeroScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: spacing.xl },
-  illustration: { flexGrow: 1 },
+  tagline: { marginTop: spacing.md, marginBottom: spacing.xs },
 });

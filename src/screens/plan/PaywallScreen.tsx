@@ -1,14 +1,12 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useGetPlanQuery } from '../../api/plan';
 import {
   ErrorState,
-  HeaderPanel,
+  HeroScreen,
   IconButton,
   IconTile,
-  Row,
-  Screen,
-  ScrollContent,
   SkeletonRows,
   Text,
 } from '../../components';
@@ -43,24 +41,20 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
   }
 
   return (
-    <Screen
-      header={
-        <HeaderPanel>
-          <Row align="flex-start" justify="space-between">
-            <IconTile icon="crown" tone="header" size={56} />
-            <IconButton
-              icon="close"
-              color="onPrimary"
-              accessibilityLabel={t('common.close')}
-              onPress={navigation.goBack}
-            />
-          </Row>
-          <Text
-            role="heading"
-            variant="display"
-            color="onPrimary"
-            maxFontSizeMultiplier={1.15}
-          >
+    <HeroScreen
+      titleBar={
+        <IconButton
+          icon="close"
+          color="onPrimary"
+          accessibilityLabel={t('common.close')}
+          onPress={navigation.goBack}
+          style={styles.closeButton}
+        />
+      }
+      hero={
+        <>
+          <IconTile icon="crown" tone="header" size={56} />
+          <Text role="heading" variant="display" color="onPrimary">
             {t(
               plan?.hasAiAccess
                 ? 'plan.paywall.title'
@@ -68,12 +62,14 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
             )}
           </Text>
           {plan && <AiUsage plan={plan} surface="header" />}
-        </HeaderPanel>
+        </>
       }
       offlineMessage={t('plan.offline')}
       footer={<BillingFooter primaryAction="upgrade" />}
     >
-      <ScrollContent>{renderContent()}</ScrollContent>
-    </Screen>
+      {renderContent()}
+    </HeroScreen>
   );
 }
+
+const styles = StyleSheet.create({ closeButton: { marginLeft: -10 } });

@@ -4,12 +4,12 @@ import { useGetPlanQuery } from '../../api/plan';
 import { useGetProfileQuery } from '../../api/profile';
 import { useGetResumeQuery } from '../../api/resume';
 import {
+  Card,
   ErrorState,
+  HeroScreen,
   IconButton,
-  Screen,
-  ScrollContent,
   SkeletonRows,
-  TabHeader,
+  Text,
 } from '../../components';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { ProfileIdentity } from './ProfileIdentity';
@@ -39,36 +39,41 @@ export function ProfileScreen() {
     }
     const error = profileQuery.error ?? resumeQuery.error;
     return error ? (
-      <ErrorState error={error} onRetry={refetchAll} />
+      <Card>
+        <ErrorState error={error} onRetry={refetchAll} />
+      </Card>
     ) : (
       <SkeletonRows count={7} />
     );
   }
 
   return (
-    <Screen
-      header={
-        <TabHeader
-          title={t('profile.title')}
-          trailing={
-            <IconButton
-              icon="cog-outline"
-              color="onPrimary"
-              accessibilityLabel={t('settings.title')}
-              onPress={() => navigation.navigate('Settings')}
-            />
-          }
-        >
-          {profile && (
-            <ProfileIdentity
-              profile={profile}
-              syncedAt={profileQuery.fulfilledTimeStamp}
-            />
-          )}
-        </TabHeader>
+    <HeroScreen
+      titleBar={
+        <>
+          <Text role="heading" variant="title" color="onPrimary" flex>
+            {t('profile.title')}
+          </Text>
+          <IconButton
+            icon="cog-outline"
+            color="onPrimary"
+            accessibilityLabel={t('settings.title')}
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
+      hero={
+        profile && (
+          <ProfileIdentity
+            profile={profile}
+            syncedAt={profileQuery.fulfilledTimeStamp}
+          />
+        )
+      }
+      overlapsHero
+      onRefresh={refetchAll}
     >
-      <ScrollContent onRefresh={refetchAll}>{renderContent()}</ScrollContent>
-    </Screen>
+      {renderContent()}
+    </HeroScreen>
   );
 }

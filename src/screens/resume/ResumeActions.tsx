@@ -21,6 +21,7 @@ export function ResumeActions({ disabled }: { disabled: boolean }) {
     const request = dispatch(
       resumeApi.endpoints.getResumeContent.initiate(undefined, {
         subscribe: false,
+        forceRefetch: true,
       }),
     );
     const { contentBase64, ...file } = await request.unwrap();

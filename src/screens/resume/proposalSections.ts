@@ -32,15 +32,18 @@ function buildPreview({
   education = [],
   skills = [],
   links = [],
+  firstName = '',
+  lastName = '',
   ...contact
 }: Proposal): string {
   const items = [
+    `${firstName} ${lastName}`.trim(),
     ...Object.values(contact),
     ...workItems.map(({ title, company }) => title || company),
     ...education.map(({ school, degree }) => school || degree),
     ...skills,
     ...links.map(shortenUrl),
-  ];
+  ].filter(Boolean);
   const preview = items.slice(0, MAX_PREVIEW_ITEM_COUNT).join(', ');
   return items.length > MAX_PREVIEW_ITEM_COUNT ? `${preview}…` : preview;
 }

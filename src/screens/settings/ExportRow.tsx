@@ -12,6 +12,7 @@ export function ExportRow({ disabled }: { disabled: boolean }) {
     const request = dispatch(
       accountApi.endpoints.exportAccount.initiate(undefined, {
         subscribe: false,
+        forceRefetch: true,
       }),
     );
     return {

@@ -96,6 +96,11 @@ export function ContactFields() {
             label={t(`profile.contact.${name}`)}
             labelAccessory={<GapMarker name={name} />}
             hint={name === 'phone' ? t('profile.contact.phoneHint') : undefined}
+            placeholder={
+              ESSENTIAL_CONTACT_FIELDS.includes(name)
+                ? undefined
+                : t('common.optional')
+            }
             autoCapitalize="words"
             autoCorrect={false}
             returnKeyType={nextField ? 'next' : 'done'}

@@ -1,4 +1,4 @@
-import { useState, type ComponentType } from 'react';
+import { useState, type ComponentType, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { Button, type IconName } from '../../../components';
 import type { ProfileValues } from '../../../validation/profile';
@@ -21,6 +21,8 @@ interface Props<Name extends ListName, Entry = ProfileValues[Name][number]> {
   name: Name;
   icon: IconName;
   labels: { empty: string; add: string; edit: string };
+  /** Replaces the placeholder of an empty list. */
+  emptyContent?: ReactNode;
   summarizeEntry: (entry: Entry) => EntrySummary;
   EntrySheet: ComponentType<EntrySheetProps<Entry>>;
 }
@@ -30,6 +32,7 @@ export function EntryList<Name extends ListName>({
   name,
   icon,
   labels,
+  emptyContent = <EmptySection icon={icon} title={labels.empty} />,
   summarizeEntry,
   EntrySheet,
 }: Props<Name>) {
@@ -59,9 +62,7 @@ export function EntryList<Name extends ListName>({
 
   return (
     <>
-      {entries.length === 0 && (
-        <EmptySection icon={icon} title={labels.empty} />
-      )}
+      {entries.length === 0 && emptyContent}
       {entries.map((entry, index) => (
         <EntryCard
           key={index}

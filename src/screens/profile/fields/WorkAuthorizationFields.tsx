@@ -1,50 +1,26 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import {
-  useController,
-  useForm,
-  useFormContext,
-  type Control,
-} from 'react-hook-form';
+import { useController, useForm, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-  Field,
+  Card,
   FormSheet,
+  IconTile,
   OptionPicker,
-  SegmentedControl,
+  Row,
+  Text,
 } from '../../../components';
-import { COUNTRY_OPTIONS, getCountryName } from '../../../utils/countries';
-import { joinDetails } from '../../../utils/text';
+import {
+  COUNTRY_OPTIONS,
+  findCountryCode,
+  getCountryName,
+} from '../../../utils/countries';
 import {
   workAuthorizationSchema,
   type ProfileValues,
   type WorkAuthorizationValues,
 } from '../../../validation/profile';
+import { AuthorizationQuestions } from './AuthorizationQuestions';
 import { EntryList, type EntrySheetProps } from './EntryList';
-
-interface YesNoFieldProps {
-  control: Control<WorkAuthorizationValues>;
-  name: 'authorized' | 'needsSponsorship';
-  label: string;
-}
-
-function YesNoField({ control, name, label }: YesNoFieldProps) {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name });
-  const options = [
-    { value: true, label: t('common.yes') },
-    { value: false, label: t('common.no') },
-  ];
-  return (
-    <Field label={label} error={fieldState.error?.message}>
-      <SegmentedControl
-        accessibilityLabel={label}
-        options={options}
-        value={field.value}
-        onChange={field.onChange}
-      />
-    </Field>
-  );
-}
 
 function WorkAuthorizationSheet({
   entry,
@@ -52,20 +28,16 @@ function WorkAuthorizationSheet({
   ...sheetProps
 }: EntrySheetProps<WorkAuthorizationValues>) {
   const { t } = useTranslation();
-  const profileValues = useFormContext<ProfileValues>().getValues();
+  const entries = useFormContext<ProfileValues>().getValues('workAuth');
   const availableCountries = COUNTRY_OPTIONS.filter(
     ({ value }) =>
       value === entry?.country ||
-      !profileValues.workAuth.some(({ country }) => country === value),
-  );
-  const homeCountry = availableCountries.find(
-    ({ label }) => label === profileValues.country,
+      !entries.some(({ country }) => country === value),
   );
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(workAuthorizationSchema),
-    // Both answers are legal statements, so neither has a default.
     defaultValues: entry ?? {
-      country: homeCountry?.value ?? '',
+      country: '',
       authorized: undefined,
       needsSponsorship: undefined,
     },
@@ -85,35 +57,58 @@ function WorkAuthorizationSheet({
         onChange={field.onChange}
         error={fieldState.error?.message}
       />
-      <YesNoField
-        control={control}
-        name="authorized"
-        label={t('profile.authorization.authorizedQuestion')}
-      />
-      <YesNoField
-        control={control}
-        name="needsSponsorship"
-        label={t('profile.authorization.sponsorshipQuestion')}
-      />
+      <AuthorizationQuestions control={control} />
     </FormSheet>
+  );
+}
+
+/** Asks about the country that the user lives in, and adds the entry once both answers are given. */
+function HomeCountryCard({ country }: { country: string }) {
+  const profileForm = useFormContext<ProfileValues>();
+  const { control, getValues } = useForm<WorkAuthorizationValues>();
+
+  function addEntryIfComplete() {
+    const { data: entry } = workAuthorizationSchema.safeParse({
+      ...getValues(),
+      country,
+    });
+    if (entry) {
+      profileForm.setValue('workAuth', [entry], { shouldDirty: true });
+    }
+  }
+
+  return (
+    <Card gap="md">
+      <Row gap="md">
+        <IconTile icon="passport" size={44} />
+        <Text variant="subheading" flex>
+          {getCountryName(country)}
+        </Text>
+      </Row>
+      <AuthorizationQuestions control={control} onAnswer={addEntryIfComplete} />
+    </Card>
   );
 }
 
 export function WorkAuthorizationFields() {
   const { t } = useTranslation();
   const labels = t('profile.authorization', { returnObjects: true });
+  const homeCountry = findCountryCode(
+    useFormContext<ProfileValues>().getValues('country'),
+  );
   return (
     <EntryList
       name="workAuth"
       icon="passport"
       labels={labels}
+      emptyContent={homeCountry && <HomeCountryCard country={homeCountry} />}
       EntrySheet={WorkAuthorizationSheet}
       summarizeEntry={({ country, authorized, needsSponsorship }) => ({
         title: getCountryName(country),
-        subtitle: joinDetails(
+        subtitle: [
           authorized ? labels.authorized : labels.notAuthorized,
           needsSponsorship ? labels.needsSponsorship : labels.noSponsorship,
-        ),
+        ].join('\n'),
       })}
     />
   );

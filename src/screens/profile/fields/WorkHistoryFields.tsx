@@ -3,7 +3,6 @@ import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSheet, FormTextField, SwitchRow } from '../../../components';
 import { formatDateRange } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
 import {
   workItemSchema,
   type WorkItemValues,
@@ -99,7 +98,7 @@ export function WorkHistoryFields() {
       EntrySheet={WorkItemSheet}
       summarizeEntry={workItem => ({
         title: workItem.title || t('profile.work.untitled'),
-        subtitle: joinDetails(workItem.company, formatDateRange(workItem)),
+        subtitle: `${workItem.company}\n${formatDateRange(workItem)}`.trim(),
         organization: workItem.company,
         body: workItem.summary,
         gaps: findWorkItemGaps(workItem).map(gap =>
