@@ -1,8 +1,10 @@
+from contextlib import suppress
 from http import HTTPStatus
 
-from flask import Response
+from flask import Response, request
 from werkzeug.datastructures import FileStorage
-from werkzeug.exceptions import RequestEntityTooLarge
+from werkzeug.exceptions import ClientDisconnected, RequestEntityTooLarge
+from werkzeug.wsgi import LimitedStream
 
 from rolelane.auth.tokens import get_current_user
 from rolelane.blueprint import Blueprint
@@ -16,11 +18,21 @@ from rolelane.resumes.schemas import CurrentResumeSchema, ResumeFileSchema, Resu
 from rolelane.resumes.uploads import ResumeRefusedError, read_upload
 from rolelane.schemas import FileContentSchema
 
+MAX_DISCARDED_BYTES = 100 * 1024 * 1024
+DISCARD_CHUNK_BYTES = 64 * 1024
+
 blueprint = Blueprint("resumes", __name__)
 
 
 @blueprint.errorhandler(RequestEntityTooLarge)
 def refuse_oversized_request(_exception: RequestEntityTooLarge) -> Response:
+    # A client that is still sending sees a broken connection unless its body is read first.
+    body = LimitedStream(
+        request.input_stream, min(request.content_length or 0, MAX_DISCARDED_BYTES)
+    )
+    with suppress(ClientDisconnected):
+        while body.read(DISCARD_CHUNK_BYTES):
+            pass
     return build_error_response(ResumeRefusedError(HTTPStatus.REQUEST_ENTITY_TOO_LARGE))
 
 

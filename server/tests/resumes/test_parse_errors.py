@@ -59,10 +59,11 @@ def build_encrypted_docx():
     return b"".join(sectors).ljust(2048, b"\x00")
 
 
-def build_long_pdf():
+def build_long_pdf(page_count):
     pdf = create_pdf_document()
-    for _ in range(limits.MAX_PAGE_COUNT):
+    for _ in range(page_count - 1):
         pdf.add_page()
+        draw_column(pdf, Column(f"{'word ' * 18}\n" * 50))
     return bytes(pdf.output())
 
 
@@ -76,7 +77,8 @@ def build_long_pdf():
         (lambda: build_pdf()[:300], "damaged"),
         (lambda: build_docx()[:20_000], "damaged"),
         (lambda: build_docx(""), "empty"),
-        (build_long_pdf, "too_many_pages"),
+        (lambda: build_pdf("\x01\x02\x03" * 40), "unreadable_text"),
+        (lambda: build_long_pdf(limits.MAX_PAGE_COUNT + 1), "too_many_pages"),
         (lambda: build_docx("word " * limits.MAX_CHARACTER_COUNT), "too_much_content"),
         (lambda: build_pdf("Boil the pasta for nine minutes."), "no_details"),
     ],
@@ -96,7 +98,9 @@ def test_archive_above_the_unpacked_size_limit_is_not_read(client):
 def test_parse_is_stopped_at_the_timeout(client, monkeypatch):
     monkeypatch.setattr(limits, "TIMEOUT_SECONDS", 0)
 
-    assert upload_resume(client)["parseError"]["code"] == "timeout"
+    body = upload_resume(client, build_long_pdf(limits.MAX_PAGE_COUNT))
+
+    assert body["parseError"]["code"] == "timeout"
 
 
 def test_unreadable_file_is_kept_for_applications(client):

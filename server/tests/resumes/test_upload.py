@@ -54,6 +54,14 @@ def test_oversized_file_is_refused_and_not_saved(client, size_bytes):
     assert count_stored_files() == 0
 
 
+def test_oversized_body_is_read_so_that_the_client_receives_the_refusal(client):
+    body = io.BytesIO(bytes(2 * MAX_RESUME_BYTES))
+
+    client.post("/resume", input_stream=body, content_type="multipart/form-data; boundary=part")
+
+    assert body.read() == b""
+
+
 def test_file_of_exactly_the_size_limit_is_accepted(client):
     resume = upload_resume(client, build_docx().ljust(MAX_RESUME_BYTES))["resume"]
 

@@ -9,7 +9,7 @@ import phonenumbers
 
 from rolelane.ai.places import find_country_code, find_region_name, get_country_name
 from rolelane.ai.places.parsing import find_named_places
-from rolelane.ai.resume_parser.casing import restore_title_case
+from rolelane.ai.resume_parser.casing import restore_name_case, restore_title_case
 from rolelane.ai.resume_parser.contact import EMAIL_PATTERN, LINK_PATTERN, list_phones
 from rolelane.ai.resume_parser.dates import remove_dates
 from rolelane.ai.resume_parser.labels import LabeledValue
@@ -155,10 +155,14 @@ def _read_place(names: list[str], phone: str) -> Address:
         region = find_region_name(region, country) or region
     return Address(
         street_address=", ".join(names[: city_index or 0]),
-        city=restore_title_case(city),
-        region=restore_title_case(region),
+        city=_restore_place_case(city),
+        region=_restore_place_case(region),
         country=country and get_country_name(country),
     )
+
+
+def _restore_place_case(name: str) -> str:
+    return name if REGION_CODE_PATTERN.fullmatch(name) else restore_name_case(name)
 
 
 def _find_stated_country(names: list[str]) -> str:

@@ -97,8 +97,10 @@ def _build_position(
 ) -> Position:
     score = -cost
     if title:
-        title = Part(remove_trailing_location(title.text), title.line_index)
-        score += _score_title(title.text) - LINE_COST * title.line_index
+        name = remove_trailing_location(title.text)
+        # A location normally follows the company.
+        score += _score_title(name) - 0.5 * (name != title.text) - LINE_COST * title.line_index
+        title = Part(name, title.line_index)
     if company:
         name = _remove_company_details(company.text)
         score += _score_company(name, company.text) - LINE_COST * company.line_index

@@ -1,6 +1,5 @@
 """Divides the lines of a resume into sections."""
 
-from collections import Counter
 from dataclasses import dataclass, field, replace
 
 from rolelane.ai.resume_parser.document import Line, Style
@@ -55,7 +54,7 @@ class HeadingClassifier:
 
     def __init__(self, lines: list[Line]) -> None:
         self._heading_formats: set[Format] = set()
-        content_lines: list[Line] = []
+        content_lines = [_find_body_line(lines)]
         for index, line in enumerate(lines):
             if not line.is_bullet and match_heading(line.cells[0]) in ENTRY_KINDS:
                 self._heading_formats.add(_get_format(line))
@@ -64,8 +63,7 @@ class HeadingClassifier:
         content_formats = {
             _get_format(line) for line in content_lines if not match_heading(line.cells[0])
         }
-        body_formats = dict(Counter(map(_get_format, lines)).most_common(1))
-        self._exclusive_formats = self._heading_formats - content_formats - body_formats.keys()
+        self._exclusive_formats = self._heading_formats - content_formats
 
     def classify_line(self, line: Line, section: Section) -> SectionKind | None:
         """Return the kind of the section that `line` starts, or None if it continues `section`."""
@@ -89,13 +87,17 @@ class HeadingClassifier:
 
 def _unmark_bulleted_headings(lines: list[Line]) -> list[Line]:
     """Some templates decorate their headings with a dot."""
-    body_size = max(lines, key=lambda line: len(line.text)).style.size
+    body_size = _find_body_line(lines).style.size
 
     def is_heading(line: Line) -> bool:
         is_prominent = line.style.size > body_size + 1 or (line.style.bold and line.text.isupper())
         return is_prominent and match_heading(line.text) is not None
 
     return [replace(line, is_bullet=False) if is_heading(line) else line for line in lines]
+
+
+def _find_body_line(lines: list[Line]) -> Line:
+    return max(lines, key=lambda line: len(line.text))
 
 
 def _get_format(line: Line) -> Format:

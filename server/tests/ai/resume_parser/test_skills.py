@@ -21,3 +21,9 @@ def test_skills_come_from_achievements_without_a_skills_section():
     applicant = parse_markup("## Experience\nAnalyst, Fauna\t2020 - 2023\n• Wrote reports in SQL")
 
     assert "SQL" in applicant.skills
+
+
+def test_list_that_wraps_after_a_separator_keeps_its_items_apart():
+    applicant = parse_markup("## Skills\nWelding • Rigging • Brazing • Milling •\nForklifts")
+
+    assert applicant.skills[-2:] == ("Milling", "Forklifts")

@@ -28,7 +28,7 @@ def clean_text(text: str) -> str:
     text = LOST_LIGATURE_PATTERN.sub(_restore_ligature, INVISIBLE_PATTERN.sub("", text))
     text = DETACHED_ACCENT_PATTERN.sub(_attach_accent, text)
     text = NORMALIZED_TEXT_PATTERN.sub(lambda match: unicodedata.normalize("NFKC", match[0]), text)
-    text = "".join(map(_replace_non_text, text)).strip(" •")
+    text = "".join(map(_replace_non_text, text)).lstrip(" •").rstrip()
     if LETTER_SPACED_PATTERN.fullmatch(text):
         text = " ".join(word.replace(" ", "") for word in text.split("  "))
     return " ".join(text.replace("\u2010", "-").replace("\u2212", "-").split())

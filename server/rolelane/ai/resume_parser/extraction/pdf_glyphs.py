@@ -4,11 +4,11 @@ import re
 from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cache
-from typing import Any
 
-from pdfplumber.page import Page
+from pdfminer.layout import LTChar
 
 from rolelane.ai.resume_parser.document import Style
+from rolelane.ai.resume_parser.extraction.pdf_pages import PageContent
 
 ICON = "\ue000"
 BULLET = "•"
@@ -41,38 +41,40 @@ class Glyph:
         return self.text == other.text and offset < (self.right - self.left) / 3
 
 
-def read_glyphs(page: Page) -> Iterator[Glyph]:
+def read_glyphs(page: PageContent) -> Iterator[Glyph]:
     """Yield glyphs in drawing order, with baselines measured from the top of the document."""
     previous = None
     space_count = 0
-    for character in page.chars:
-        if character["text"].isspace():
+    for character in page.characters:
+        if character.get_text().isspace():
             space_count += 1
-        elif character["upright"] and character["text"] not in ("", "\u200b"):
-            glyph = _build_glyph(character, previous, space_count)
+        elif character.upright and character.get_text() not in ("", "\u200b"):
+            glyph = _build_glyph(character, page.origin, previous, space_count)
             if previous is None or not glyph.overprints(previous):
                 yield glyph
             previous, space_count = glyph, 0
     yield from _read_drawn_bullets(page)
 
 
-def count_unmapped_glyphs(page: Page) -> int:
-    return sum(bool(UNMAPPED_GLYPH_PATTERN.match(character["text"])) for character in page.chars)
+def count_unmapped_glyphs(page: PageContent) -> int:
+    return sum(
+        bool(UNMAPPED_GLYPH_PATTERN.match(character.get_text())) for character in page.characters
+    )
 
 
-def _build_glyph(character: dict[str, Any], previous: Glyph | None, space_count: int) -> Glyph:
-    font_name = str(character["fontname"])
-    style = _build_style(font_name, character["size"], str(character["non_stroking_color"]))
-    text = _get_glyph_text(character["text"], font_name)
+def _build_glyph(
+    character: LTChar, origin: float, previous: Glyph | None, space_count: int
+) -> Glyph:
+    font_name = str(character.fontname)
+    style = _build_style(font_name, character.size, str(character.graphicstate.ncolor))
+    text = _get_glyph_text(character.get_text(), font_name)
     if UNMAPPED_GLYPH_PATTERN.match(text) and text != ICON:
         # Within running text, an unmapped glyph is a ligature.
         is_in_text = previous is not None and previous.style == style and previous.text.isalpha()
-        is_adjacent = (
-            previous is not None and abs(character["x0"] - previous.right) < style.size / 2
-        )
+        is_adjacent = previous is not None and abs(character.x0 - previous.right) < style.size / 2
         text = "\x00" if is_in_text and is_adjacent else ICON
-    baseline = character["doctop"] + character["y1"] - character["matrix"][5]
-    return Glyph(text, character["x0"], character["x1"], baseline, style, space_count)
+    baseline = origin - character.matrix[5]
+    return Glyph(text, character.x0, character.x1, baseline, style, space_count)
 
 
 @cache
@@ -98,10 +100,10 @@ def _build_style(font_name: str, size: float, color: str) -> Style:
     )
 
 
-def _read_drawn_bullets(page: Page) -> Iterator[Glyph]:
+def _read_drawn_bullets(page: PageContent) -> Iterator[Glyph]:
     """Browsers draw list markers as shapes, not as text."""
     min_size, max_size = BULLET_SHAPE_POINTS
-    for shape in page.curves + page.rects:
-        if min_size <= shape["width"] <= max_size and abs(shape["width"] - shape["height"]) < 0.1:
-            baseline = shape["doctop"] + shape["height"] + 1
-            yield Glyph(BULLET, shape["x0"], shape["x1"], baseline, Style())
+    for shape in page.shapes:
+        if min_size <= shape.width <= max_size and abs(shape.width - shape.height) < 0.1:
+            baseline = page.origin - shape.y0 + 1
+            yield Glyph(BULLET, shape.x0, shape.x1, baseline, Style())

@@ -10,55 +10,63 @@ from pdfplumber.page import Page
 
 from rolelane.ai.resume_parser.document import Document, Hyperlink, Line
 from rolelane.ai.resume_parser.errors import ParseErrorCode, ResumeParseError
+from rolelane.ai.resume_parser.extraction.cleaning import clean_text
 from rolelane.ai.resume_parser.extraction.columns import mark_column_start, split_regions
 from rolelane.ai.resume_parser.extraction.entry_grids import split_entry_grids
 from rolelane.ai.resume_parser.extraction.pdf_glyphs import count_unmapped_glyphs, read_glyphs
+from rolelane.ai.resume_parser.extraction.pdf_pages import PageContent, read_page_content
 from rolelane.ai.resume_parser.extraction.pdf_rows import build_lines
 from rolelane.ai.resume_parser.extraction.pdf_segments import Segment, build_segments, group_rows
 from rolelane.ai.resume_parser.limits import MAX_CHARACTER_COUNT, MAX_PAGE_COUNT
 
 MARGIN_FRACTION = 0.09
+# Text that was converted to outlines is a picture too.
+MIN_OUTLINE_COUNT = 50
 PAGE_NUMBER_PATTERN = re.compile(r"^\W*\d{1,2}(?: ?/ ?\d| of \d)?\W*$")
 PAGE_LABEL_PATTERN = re.compile(r"\b(?:page|seite|p[áa]gina) \d", re.IGNORECASE)
 
 
 def read_pdf(content: bytes) -> Document:
-    body_segments: list[Segment] = []
-    margin_lines: dict[str, Line] = {}
-    hyperlinks: list[Hyperlink] = []
     with pdfplumber.open(io.BytesIO(content)) as pdf:
-        _check_pages(pdf.pages)
-        page_segments = [(page, build_segments(read_glyphs(page))) for page in pdf.pages]
-        running_segments = _find_running_segments(page_segments)
-        for page, segments in page_segments:
-            hyperlinks += _read_hyperlinks(page, segments)
-            body_segments += [segment for segment in segments if segment not in running_segments]
-        # Text that was converted to outlines is a picture too.
-        has_images = any(page.images or page.curves for page in pdf.pages)
+        contents = _read_contents(pdf.pages)
+        page_segments = [
+            (page, build_segments(read_glyphs(page_content)))
+            for page, page_content in zip(pdf.pages, contents, strict=True)
+        ]
+        hyperlinks = [
+            link for page, items in page_segments for link in _read_hyperlinks(page, items)
+        ]
 
+    running_segments = _find_running_segments(page_segments)
+    lines = _read_body(
+        [item for _, items in page_segments for item in items if item not in running_segments]
+    )
+    # Running headers and footers may hold contact details, but belong to no section.
+    lines += dict.fromkeys(replace(item.line, starts_column=True) for item in running_segments)
+    return Document(lines, hyperlinks, has_images=any(page.has_images for page in contents))
+
+
+def _read_body(segments: list[Segment]) -> list[Line]:
     lines = []
-    for region in split_regions(body_segments):
+    for region in split_regions(segments):
         blocks = split_entry_grids(region.boxes)
         region_lines = [line for block in blocks for line in build_lines(block)]
         lines += mark_column_start(region_lines) if region.starts_column else region_lines
-    # Running headers and footers may hold contact details, but belong to no section.
-    for segment in running_segments:
-        margin_lines[segment.line.text] = replace(segment.line, starts_column=True)
-    return Document([*lines, *margin_lines.values()], hyperlinks, has_images)
+    return lines
 
 
-def _check_pages(pages: list[Page]) -> None:
+def _read_contents(pages: list[Page]) -> list[PageContent]:
     if not pages:
         raise ResumeParseError(ParseErrorCode.DAMAGED)
     if len(pages) > MAX_PAGE_COUNT:
         raise ResumeParseError(ParseErrorCode.TOO_MANY_PAGES)
-    glyph_count = 0
-    for page in pages:
-        glyph_count += len(page.chars)
-        if glyph_count > MAX_CHARACTER_COUNT:
-            raise ResumeParseError(ParseErrorCode.TOO_MUCH_CONTENT)
-    if sum(map(count_unmapped_glyphs, pages)) > glyph_count / 2:
+    contents = [read_page_content(page) for page in pages]
+    character_count = sum(len(content.characters) for content in contents)
+    if character_count > MAX_CHARACTER_COUNT:
+        raise ResumeParseError(ParseErrorCode.TOO_MUCH_CONTENT)
+    if sum(map(count_unmapped_glyphs, contents)) > character_count / 2:
         raise ResumeParseError(ParseErrorCode.UNREADABLE_TEXT)
+    return contents
 
 
 def _find_running_segments(page_segments: list[tuple[Page, list[Segment]]]) -> list[Segment]:
@@ -94,4 +102,4 @@ def _read_hyperlinks(page: Page, segments: list[Segment]) -> Iterator[Hyperlink]
             and link["x0"] < segment.right
             and 0 <= segment.baseline - link["doctop"] <= link["height"] + 1
         )
-        yield Hyperlink(link["uri"], next(covered_texts, ""))
+        yield Hyperlink(clean_text(link["uri"]), next(covered_texts, ""))
