@@ -6,6 +6,13 @@ export const auth = {
   passwordHint: 'At least {{count}} characters.',
   welcome: {
     start: 'Get started',
+    picture: {
+      title: 'Ready to send',
+      filled: 'Filled',
+      attached: 'Attached',
+      question: 'Why this role?',
+      draft: 'AI draft',
+    },
     autofill: {
       title: 'Forms fill themselves',
       message: "Your profile goes into the employer's own form.",
