@@ -93,9 +93,10 @@ def draft_answer(
     result = _write_prose(request, sources, context)
     if isinstance(result, Draft):
         return _reword_draft(result, request, context, model_writer) if model_writer else result
-    if intent.theme in FACT_ANSWERERS and (request.options or not intent.asks_for_details):
-        return _answer_fact(request, context)
-    return result
+    if result is NoDraftReason.NO_OTHER_EXAMPLE:
+        return result
+    is_fact = intent.theme in FACT_ANSWERERS and (request.options or not intent.asks_for_details)
+    return _answer_fact(request, context) if is_fact else result
 
 
 def _answer_fact(request: DraftRequest, context: DraftContext) -> Draft | NoDraftReason:
@@ -103,9 +104,8 @@ def _answer_fact(request: DraftRequest, context: DraftContext) -> Draft | NoDraf
     # Every sentence counts: "Have you used Rust? For how many years?" is about Rust.
     result = answer_question(context.career, context.intent.text, request.options)
     # Unlike prose, one fact can be the answer to two questions of a form.
-    if isinstance(result, Draft) and not satisfies_request(
-        result, replace(request, other_drafts=())
-    ):
+    request = replace(request, other_drafts=())
+    if isinstance(result, Draft) and not satisfies_request(result, request):
         return explain_unsatisfied_request(request)
     return result
 
@@ -115,12 +115,11 @@ def _write_prose(
 ) -> Draft | NoDraftReason:
     if request.options:
         return NoDraftReason.NO_MATCHING_OPTION
-    is_foreign_letter = context.intent.theme is Theme.COVER_LETTER and not is_english(
-        context.posting.text
-    )
+    theme = context.intent.theme
+    is_foreign_letter = theme is Theme.COVER_LETTER and not is_english(context.posting.text)
     if is_foreign_letter or not context.career.is_in_english:
         return NoDraftReason.UNSUPPORTED_LANGUAGE
-    reason = REASONS_BY_THEME.get(context.intent.theme, NoDraftReason.NO_EVIDENCE)
+    reason = REASONS_BY_THEME.get(theme, NoDraftReason.NO_EVIDENCE)
     outlines = filter(None, _generate_outlines(request, sources, context))
     # Shorter and Longer keep the example.
     for parts in islice(outlines, 1 if request.length else None):

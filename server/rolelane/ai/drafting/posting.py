@@ -75,4 +75,7 @@ def _is_quotable(text: str) -> bool:
 
 
 def _is_close_role(name: str, other_name: str) -> bool:
-    return other_name in (name, *list_narrower_roles(name), *load_roles()[name].related)
+    role, other_role = load_roles()[name], load_roles()[other_name]
+    # Two kinds of engineer in one field are close; a nurse and a surgeon are not.
+    is_sibling = role.family == other_role.family and name.split()[-1] == other_name.split()[-1]
+    return is_sibling or other_name in (*list_narrower_roles(name), *role.related)

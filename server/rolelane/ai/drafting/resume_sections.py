@@ -18,7 +18,8 @@ EXPERIENCE_PATTERN = re.compile(
 )
 ADJECTIVE_PATTERN = re.compile(r"[A-Z][a-z]+(-[a-z]+|ed|en|ly|ic|ive|ate|ous|le),?")
 THIRD_PERSON_WORDS = {"is", "has", "he", "she", "his", "her"}
-CLAUSE_WORDS = {"i", "a", "an", "seeking", "looking"}
+# These open an objective or a clause, or name a course of study.
+NON_OCCUPATION_WORDS = {"i", "a", "an", "seeking", "looking", "major"}
 MAX_DESCRIPTION_WORDS = 45
 CELL_SEPARATOR = " | "
 
@@ -60,7 +61,7 @@ def read_section(resume_text: str, kind: SectionKind) -> list[str]:
 
 def _names_person(phrase: str) -> bool:
     words = phrase.lower().split()
-    is_noun_phrase = get_words("prepositions").isdisjoint(words) and not CLAUSE_WORDS.intersection(
+    is_noun_phrase = get_words("prepositions").isdisjoint(
         words
-    )
+    ) and not NON_OCCUPATION_WORDS.intersection(words)
     return is_noun_phrase and any(map(is_person_noun, words[-1:]))

@@ -97,6 +97,7 @@ def _score_achievement(context: DraftContext, achievement: Achievement) -> float
     stems = find_content_stems(achievement.line)
     shared_skill_count = sum(map(achievement.shows_skill, context.shared_skills))
     roles = context.career.roles
+    is_owner = achievement.has_verb_in("creation_verbs", "change_verbs", "leadership_verbs")
     is_minor = achievement.has_verb_in("minor_verbs") or not achievement.clause.verb
     return (
         SHARED_SKILL_SCORE * (shared_skill_count > 0)
@@ -104,7 +105,7 @@ def _score_achievement(context: DraftContext, achievement: Achievement) -> float
         + SHARED_WORDS_SCORE * len(stems & context.posting.content_stems) / (len(stems) + 2)
         + MEASURED_RESULT_SCORE * achievement.has_measured_result
         + QUANTITY_SCORE * achievement.has_quantity
-        + OWNERSHIP_SCORE * achievement.has_verb_in("creation_verbs", "change_verbs")
+        + OWNERSHIP_SCORE * is_owner
         + MINOR_PART_SCORE * is_minor
         + EARLIER_ROLE_SCORE * (roles.index(achievement.role) if achievement.role else len(roles))
     )

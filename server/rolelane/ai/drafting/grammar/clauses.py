@@ -31,6 +31,7 @@ DESCRIPTION_PATTERN = re.compile(
 UNUSABLE_CHARACTER_PATTERN = re.compile(r"[|•·→\[\]{}]|https?://|:$")
 # The ampersand of a name, as in "Pine & Co", stays.
 AMPERSAND_PATTERN = re.compile(r"(^\S+|\s[a-z]\S*) & | & (?=[a-z])")
+WRAPPED_SLASH_PATTERN = re.compile(r"(?<=\w\w)/ ")
 SHORTHAND = {"w/": "with", "w/o": "without"}
 WORD_COUNTS = range(2, 61)
 MAX_ACTIVITY_NAME_WORDS = 5
@@ -78,7 +79,7 @@ def convert_line(line: str, *, is_current: bool) -> Clause | None:
 
 def _split_words(text: str) -> list[str]:
     """Return no words if `text` is foreign, cut off, in title case or not prose."""
-    words = AMPERSAND_PATTERN.sub(r"\1 and ", text).split()
+    words = AMPERSAND_PATTERN.sub(r"\1 and ", WRAPPED_SLASH_PATTERN.sub("/", text)).split()
     if len(words) not in WORD_COUNTS or not is_english(text) or text.count("(") != text.count(")"):
         return []
     is_cut_off = words[-1] in get_words("prepositions", "conjunctions") | {"a", "an", "the"}

@@ -78,8 +78,8 @@ def _describe_earlier_role(role: WorkEntry, achievements: list[Achievement]) -> 
         is_notable = achievement.has_quantity or achievement.has_verb_in("creation_verbs")
         if achievement.role == role and is_notable:
             return Example(achievement)
-    text = finish_sentence(f"I have also worked {format_position(role)}")
-    return Statement(text, (cite_role(role),))
+    opening = "I also work" if role.current else "I previously worked"
+    return Statement(finish_sentence(f"{opening} {format_position(role)}"), (cite_role(role),))
 
 
 def _outline_skills(

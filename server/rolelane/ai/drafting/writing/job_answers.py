@@ -76,7 +76,7 @@ def outline_why_role(context: DraftContext) -> list[Part]:
 def outline_fit(context: DraftContext) -> list[Part]:
     achievements = _rank_work(context)
     examples = list_examples(achievements, Priority.HIGH, Priority.NORMAL)
-    support = [*examples, *_conclude_fit(context, achievements[:2])]
+    support: list[Part] = [*examples, *_conclude_fit(context, achievements[:2])]
     return [*introduce_applicant(context), *support] if support else []
 
 

@@ -19,15 +19,17 @@ MAX_NAMED_SKILL_COUNT = 3
 
 
 def find_overlap(context: DraftContext, examples: Sequence[Achievement]) -> Phrase | None:
-    """Return "my experience with Go", or "…as a nurse" if another draft has said the former."""
-    overlaps = filter(None, (find_shared_skills(context, examples), _find_shared_role(context)))
-    other_text = " ".join(context.other_drafts).lower()
-    return min(overlaps, key=lambda overlap: overlap.text.lower() in other_text, default=None)
+    """Return "my experience with Go" or "…as a nurse", whichever the other drafts lack."""
+    overlaps = [find_shared_skills(context, examples), _find_shared_role(context)]
+    if examples and not _shows_any_skill(examples, context.shared_skills):
+        overlaps.reverse()
+    other_text = " ".join(context.other_drafts)
+    return min(filter(None, overlaps), key=lambda overlap: overlap.text in other_text, default=None)
 
 
 def find_shared_skills(context: DraftContext, examples: Sequence[Achievement]) -> Phrase | None:
     names = rank_skills(context, context.shared_skills, examples)[:MAX_NAMED_SKILL_COUNT]
-    is_shown = any(example.shows_skill(name) for name in names for example in examples)
+    is_shown = _shows_any_skill(examples, names)
     is_same_occupation = any(map(context.posting.is_same_occupation, context.career.roles))
     is_in_title = not set(names).isdisjoint(find_skills(context.posting.job.title))
     # One shared skill alone can be a coincidence of wording.
@@ -36,6 +38,10 @@ def find_shared_skills(context: DraftContext, examples: Sequence[Achievement]) -
     skills = name_skills(context.career, names)
     preposition = "in" if is_in_title and skills.text.islower() else "with"
     return Phrase(f"my experience {preposition} {skills.text}", skills.evidence)
+
+
+def _shows_any_skill(examples: Sequence[Achievement], names: Sequence[str]) -> bool:
+    return any(example.shows_skill(name) for name in names for example in examples)
 
 
 def _find_shared_role(context: DraftContext) -> Phrase | None:
