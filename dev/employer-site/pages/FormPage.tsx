@@ -68,7 +68,9 @@ function NativeForm({
           errors={errors}
         />
       ))}
-      {form.captcha === 'checkbox' && <Captcha error={errors.captcha_token} />}
+      {form.captcha === 'checkbox' && (
+        <Captcha error={errors['captcha-response']} />
+      )}
       {form.captcha === 'invisible' && <CaptchaBadge />}
       <div className="row actions">
         <button type="submit" className="button">

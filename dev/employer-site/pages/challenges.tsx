@@ -10,7 +10,7 @@ export function Captcha({ error }: { error?: string }) {
         width={304}
         height={78}
       />
-      <input type="hidden" name="captcha_token" />
+      <input type="hidden" name="captcha-response" />
       {error && (
         <p className="error" role="alert">
           {error}

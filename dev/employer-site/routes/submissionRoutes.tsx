@@ -35,8 +35,8 @@ function validateSubmission(
     values[name] = file.name;
   }
   const errors = validateSteps(form.steps, values);
-  if (form.captcha === 'checkbox' && !fields.captcha_token) {
-    errors.captcha_token = 'Confirm that you are not a robot.';
+  if (form.captcha === 'checkbox' && !fields['captcha-response']) {
+    errors['captcha-response'] = 'Confirm that you are not a robot.';
   }
   return errors;
 }
@@ -104,7 +104,7 @@ export function createSubmissionRoutes(state: SiteState): Router {
 
   router.post('/verify', async ({ body }, response: PageResponse) => {
     const submission = state.unverifiedSubmissions.get(body.token);
-    if (submission && (body.code || body.captcha_token)) {
+    if (submission && (body.code || body['captcha-response'])) {
       state.unverifiedSubmissions.delete(body.token);
       await acceptSubmission(submission, response);
     } else {

@@ -19,6 +19,7 @@ class FormStep:
         self, request: FormRequest, page: FormPage, runner: DeadlineRunner, snapshot: PageSnapshot
     ) -> None:
         self.snapshot = snapshot
+        self._initial_errors = snapshot.validation_errors
         self._request = request
         self._page = page
         self._run = runner.run
@@ -158,12 +159,17 @@ class FormStep:
         status = self._statuses.get(field.field_id)
         return field.field_id in self._values and status is FillStatus.FILLED
 
+    def _find_error_message(self, field: FormField) -> str | None:
+        """A message that was shown before anything was written is not about the value."""
+        message = self.snapshot.validation_errors.get(field.field_id)
+        return None if message == self._initial_errors.get(field.field_id) else message
+
     def _build_result(self, field: FormField) -> FieldResult:
         if self._is_deferred_file(field):
             return FieldResult(field, FieldStatus.FILLED, self._values[field.field_id])
 
         page_value = self.snapshot.values.get(field.field_id)
-        error_message = self.snapshot.validation_errors.get(field.field_id)
+        error_message = self._find_error_message(field)
         if field.field_id not in self._values:
             # A default that cannot be cleared would be sent as the applicant's answer.
             if error_message is not None or self._holds_page_default(field):

@@ -163,3 +163,10 @@ def test_next_button_that_ends_in_a_confirmation_is_possibly_sent(page_server, f
     )
 
     assert fill_form(url).outcome == "unconfirmed"
+
+
+def test_error_text_that_precedes_any_input_rejects_nothing(page_server, fill_form):
+    url = page_server.add_form("""<div><label>Phone <input type="tel" required></label>
+        <p class="error">Enter a valid phone number.</p></div>""")
+
+    assert fill_form(url).outcome == "complete"

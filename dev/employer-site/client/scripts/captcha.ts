@@ -1,6 +1,6 @@
 window.addEventListener('message', event => {
   if (event.origin === location.origin && event.data === 'captcha-passed') {
-    document.querySelector<HTMLInputElement>('[name=captcha_token]')!.value =
+    document.querySelector<HTMLInputElement>('[name=captcha-response]')!.value =
       'passed';
   }
 });
