@@ -13,7 +13,7 @@ const projectRoot = path.resolve(import.meta.dirname, '../..');
 const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
 const SCRIPT_FILE = /\.(js|tsx?)$/;
-const WORKLET_MARKER = /['"]worklet['"]|react-native-reanimated/;
+const WORKLET_MARKER = /['"](worklet|react-native-reanimated)['"]/;
 
 /** Runs the Babel plugin that Metro runs for Reanimated. */
 function compileWorklets(): Plugin {

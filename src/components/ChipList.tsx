@@ -1,8 +1,8 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme';
 import { Chip } from './Chip';
-import { Row } from './Layout';
 
 type Props = PropsWithChildren<{
   /** Appends a "+ Add" chip. */
@@ -13,7 +13,7 @@ type Props = PropsWithChildren<{
 export function ChipList({ children, onAdd, addAccessibilityLabel }: Props) {
   const { t } = useTranslation();
   return (
-    <Row wrap style={styles.list}>
+    <View style={styles.list}>
       {children}
       {onAdd && (
         <Chip
@@ -23,8 +23,15 @@ export function ChipList({ children, onAdd, addAccessibilityLabel }: Props) {
           onPress={onAdd}
         />
       )}
-    </Row>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ list: { rowGap: 2 } });
+const styles = StyleSheet.create({
+  list: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+});

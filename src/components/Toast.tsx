@@ -86,7 +86,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.card,
+    backgroundColor: colors.toast,
     boxShadow: shadows.floating,
   },
 }));

@@ -9,6 +9,9 @@ import type { Services } from '../services/types';
 import { ServicesContext } from './ServicesContext';
 import { ThemeProvider } from './ThemeContext';
 
+// With a duration of 0 the notifier finishes hiding before it starts, and then never hides again.
+const INSTANT_ANIMATION_MS = 1;
+
 type Props = PropsWithChildren<{ services: Services; store: AppStore }>;
 
 export function AppProviders({ services, store, children }: Props) {
@@ -19,7 +22,9 @@ export function AppProviders({ services, store, children }: Props) {
         <Provider store={store}>
           <ThemeProvider>
             <NotifierWrapper
-              animationDuration={isMotionReduced ? 0 : undefined}
+              animationDuration={
+                isMotionReduced ? INSTANT_ANIMATION_MS : undefined
+              }
             >
               {children}
             </NotifierWrapper>

@@ -64,6 +64,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             icon="email-outline"
             title={t('auth.email')}
             subtitle={account?.email}
+            subtitleLines={1}
             trailing={
               account?.emailVerified && (
                 <Badge
