@@ -7,6 +7,7 @@ from rolelane.ai.drafting.career import Achievement
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.names import format_position, format_workplace
 from rolelane.ai.drafting.selection import DraftContext, rank_achievements
+from rolelane.ai.drafting.subjects import Subject
 from rolelane.ai.drafting.terms import build_text_keys, build_title_keys, list_topic_keys
 from rolelane.ai.drafting.themes import Theme
 from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
@@ -17,6 +18,8 @@ from rolelane.ai.drafting.writing.statements import (
     name_skills,
 )
 
+AI_KEY = "concept:ai"
+AI_TOOLS_KEY = "concept:ai_tools"
 WHY_PATTERN = re.compile(r"\bwhy\W*$")
 RECENT_PATTERN = re.compile(r"\b(recent|recently|latest|last)\b")
 PROJECT_PATTERN = re.compile(r"\b(project|built|shipped|created)\b")
@@ -43,11 +46,12 @@ def outline_proudest_work(context: DraftContext) -> list[Part]:
 
 
 def outline_something_built(context: DraftContext) -> list[Part]:
-    """Prefer something new to a change of something that existed."""
-    creations = _select_achievements(
+    """A change to something that existed is a project, but not something built."""
+    projects = _select_achievements(
         context, lambda item: item.is_project and item.has_verb_in("creation_verbs")
     )
-    projects = creations or _select_achievements(context, lambda item: item.is_project)
+    if not projects and "project" in context.intent.sentence:
+        projects = _select_achievements(context, lambda item: item.is_project)
     return _outline_one_example(context, projects)
 
 
@@ -84,9 +88,9 @@ def outline_experience(context: DraftContext) -> list[Part]:
 
 def outline_ai_use(context: DraftContext) -> list[Part]:
     career = context.career
-    achievements = _select_achievements(context, _shows_ai_use)
+    achievements = _select_achievements(context, lambda item: _shows_ai_use(item, context.subject))
     examples = list_examples(achievements, Priority.REQUIRED, Priority.NORMAL)
-    tools = [name for name in career.skill_names if "concept:ai_tools" in build_text_keys(name)]
+    tools = [name for name in career.skill_names if AI_TOOLS_KEY in build_text_keys(name)]
     if tools:
         phrase = name_skills(career, tools)
         return [Statement(f"I work with {phrase.text}.", phrase.evidence), *examples]
@@ -160,7 +164,7 @@ def _is_improvement(achievement: Achievement) -> bool:
     return achievement.clause.is_past and is_change and achievement.has_measured_result
 
 
-def _shows_ai_use(achievement: Achievement) -> bool:
-    """Return False for a passing mention, as in "hired for the AI team"."""
-    keys = achievement.keys
-    return "concept:ai" in keys and (achievement.is_accomplishment or "concept:ai_tools" in keys)
+def _shows_ai_use(achievement: Achievement, subject: Subject) -> bool:
+    """An AI feature answers "How do you use AI?", but not "How do you use AI in testing?"."""
+    is_feature = achievement.is_accomplishment and subject.is_covered_by({AI_KEY})
+    return AI_TOOLS_KEY in achievement.keys or (is_feature and AI_KEY in achievement.keys)

@@ -5,12 +5,13 @@ from dataclasses import replace
 
 from rolelane.ai.drafting.career import Achievement
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
+from rolelane.ai.drafting.names import format_workplace
 from rolelane.ai.drafting.selection import (
     DraftContext,
     rank_achievements,
 )
 from rolelane.ai.drafting.themes import Theme
-from rolelane.ai.drafting.writing.outline import Part, Priority, Statement
+from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
 from rolelane.ai.drafting.writing.overlap import find_overlap, find_shared_skills
 from rolelane.ai.drafting.writing.statements import (
     choose_wording,
@@ -32,6 +33,12 @@ def outline_why_company(context: DraftContext) -> list[Part]:
     overlap = find_overlap(context, achievements[:2])
     if overlap is None:
         return _outline_interest_without_overlap(context, achievements)
+    if Theme.ABOUT_YOURSELF in context.intent.all_themes:
+        return [
+            *introduce_applicant(context),
+            *list_examples(achievements, Priority.HIGH, Priority.NORMAL),
+            Statement(f"I'd like to join {employer} because {role} builds on that experience."),
+        ]
     opening = choose_wording(
         context,
         f"I'd like to join {employer} because {role} builds directly on {overlap.text}",
@@ -44,10 +51,9 @@ def outline_why_company(context: DraftContext) -> list[Part]:
     )
     if context.company and (mission := context.posting.mission):
         closing = f"I'd like to put that experience toward your mission to {mission}."
-    asks_for_introduction = Theme.ABOUT_YOURSELF in context.intent.all_themes
     return [
         Statement(opening, overlap.evidence),
-        *(_name_latest_role(context) if asks_for_introduction or not achievements else []),
+        *([] if achievements else _name_latest_role(context)),
         *list_examples(achievements, Priority.HIGH, Priority.NORMAL),
         Statement(closing, priority=Priority.NORMAL),
     ]
@@ -100,15 +106,20 @@ def outline_next_role(context: DraftContext) -> list[Part]:
     """The application itself shows the goal, but only for a job in the applicant's occupation."""
     achievements = _rank_work(context)
     overlap = find_overlap(context, achievements[:1])
-    roles = context.career.roles
-    if not (overlap and achievements and roles and context.posting.is_same_occupation(roles[0])):
+    is_same_occupation = any(map(context.posting.is_same_occupation, context.career.roles[:1]))
+    if not (overlap and is_same_occupation and achievements and achievements[0].role):
         return []
-    opening = finish_sentence(f"I'm looking for a role where I can keep building on {overlap.text}")
-    closing = f"I'm applying for {context.role_phrase} to do more work of that kind."
+    opening = f"I'm looking for a role where I can keep building on {overlap.text}"
+    workplace = format_workplace(achievements[0].role)
     return [
-        Statement(opening, overlap.evidence),
-        *list_examples(achievements, Priority.HIGH),
-        Statement(closing, priority=Priority.NORMAL),
+        Statement(finish_sentence(opening), overlap.evidence),
+        Example(
+            achievements[0],
+            Priority.HIGH,
+            lead_in=f"I'd like more of the kind of work I've done {workplace}, where",
+        ),
+        *list_examples(achievements[1:]),
+        Statement(f"That is why I'm applying for {context.role_phrase}.", priority=Priority.NORMAL),
     ]
 
 
