@@ -5,6 +5,7 @@ import {
 import { useGetPlanQuery } from '../api/plan';
 import { useGetResumeQuery } from '../api/resume';
 import { AnswersScreen } from '../screens/answers/AnswersScreen';
+import { useFillSessionSync } from '../screens/apply/useFillSessionSync';
 import { ApplyForMeScreen } from '../screens/applyForMe/ApplyForMeScreen';
 import { useBatchSync } from '../screens/applyForMe/useBatchSync';
 import { JobsScreen } from '../screens/jobs/JobsScreen';
@@ -26,6 +27,7 @@ function BackgroundSync() {
   useGetResumeQuery();
   useQueueSync();
   useBatchSync();
+  useFillSessionSync();
   return null;
 }
 

@@ -12,6 +12,7 @@ export function createAppListeners({
   encryptedStorage,
   keychain,
   notifications,
+  webView,
 }: ThunkServices) {
   const listeners = createListenerMiddleware();
 
@@ -23,6 +24,7 @@ export function createAppListeners({
         keychain.deleteSecret('sessionToken'),
         encryptedStorage.deleteKeyAndItems(),
         notifications.clearNotifications(),
+        webView.clearCookies(),
       ]);
     },
   });

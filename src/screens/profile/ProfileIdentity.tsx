@@ -38,7 +38,9 @@ export function ProfileIdentity({
       <Column aria-hidden align="center" justify="center" style={styles.avatar}>
         {name ? (
           <Text variant="title" color="header" allowFontScaling={false}>
-            {getInitials(name)}
+            {getInitials(
+              `${profile.firstName.split(' ')[0]} ${profile.lastName}`,
+            )}
           </Text>
         ) : (
           <Icon name="account" size={32} color="header" />
