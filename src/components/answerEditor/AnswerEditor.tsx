@@ -67,6 +67,7 @@ interface Props {
   jobId?: string;
   /** Drafts for the form's other questions, which a new draft must not repeat. */
   otherDrafts?: string[];
+  hideDraftActions?: boolean;
 }
 
 /** The control for `field`, with the actions that draft its answer and the draft's evidence. */
@@ -77,6 +78,7 @@ export function AnswerEditor({
   error,
   jobId,
   otherDrafts,
+  hideDraftActions,
 }: Props) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
@@ -116,7 +118,7 @@ export function AnswerEditor({
         readOnly={draftRequest.isLoading}
         onChange={value => onChange(applyUserInput(field, answer, value))}
       />
-      {canRequestDraft(field) && !unconfirmedAction && (
+      {canRequestDraft(field) && !hideDraftActions && !unconfirmedAction && (
         <ChipList>
           {actions.map(action => (
             <Chip

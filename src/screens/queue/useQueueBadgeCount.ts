@@ -1,3 +1,7 @@
+import { useGetApplicationCountsQuery } from '../../api/applications';
+
 export function useQueueBadgeCount(): number {
-  return 0;
+  return useGetApplicationCountsQuery(undefined, {
+    selectFromResult: ({ data }) => ({ count: data?.needsInput ?? 0 }),
+  }).count;
 }

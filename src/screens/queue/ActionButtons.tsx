@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Application } from '../../api/generated';
+import { Button, Row, type ButtonProps } from '../../components';
+import { useIsOffline } from '../../hooks/connection';
+import { listActions, type ApplicationAction } from './applicationRules';
+import type { ActionHandler } from './useApplicationActions';
+
+interface Props {
+  application: Application;
+  onAction: ActionHandler;
+  size: ButtonProps['size'];
+}
+
+export function ActionButtons({ application, onAction, size }: Props) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const [runningAction, setRunningAction] = useState<ApplicationAction>();
+  const actions = listActions(application);
+  if (actions.length === 0) {
+    return null;
+  }
+
+  async function runAction(action: ApplicationAction) {
+    setRunningAction(action);
+    await onAction(action, application);
+    setRunningAction(undefined);
+  }
+
+  return (
+    <Row wrap>
+      {actions.map(action => {
+        const isPrimary = action === actions.at(-1) && action !== 'remove';
+        return (
+          <Button
+            key={action}
+            flex
+            size={size}
+            variant={isPrimary ? 'primary' : 'outline'}
+            label={t(`queue.actions.${action}`)}
+            loading={action === runningAction}
+            disabled={isOffline}
+            onPress={() => runAction(action)}
+          />
+        );
+      })}
+    </Row>
+  );
+}
