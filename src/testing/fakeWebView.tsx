@@ -1,5 +1,5 @@
 import type { WebViewService } from '../services/webView/types';
 
 export function createFakeWebView(): WebViewService {
-  return { View: () => null };
+  return { View: () => null, clearCookies: async () => {} };
 }
