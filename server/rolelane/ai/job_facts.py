@@ -35,6 +35,7 @@ RESIDENCE_PATTERN = re.compile(
     r"(?:based|located|reside|live|to work) (?:with)?in ([^\n;]{2,40})",
     re.IGNORECASE,
 )
+REMOTE_AREA_PATTERN = re.compile(r"\bremote\b([^;|)]+)", re.IGNORECASE)
 ONLY_COUNTRY_PATTERN = re.compile(r"[Rr]emote\b([^\n;]{2,30}) only\b")
 
 BOILERPLATE_HEADING_PATTERN = re.compile(r"benefit|perks|we offer|compensation|about us|diversity")
@@ -49,6 +50,8 @@ class WorkLocation:
     places: list[Place]
     remote: bool
     worldwide: bool = False
+    # False if a remote job only names its office, and so is open to the whole country.
+    limited_to_region: bool = False
 
 
 def split_boilerplate(description: str) -> tuple[str, str]:
@@ -95,8 +98,8 @@ def derive_level(
     if title_level := find_title_level(title):
         return title_level
     role_level = get_role_level(roles[0]) if roles else None
-    if role_level is Level.LEAD:
-        return role_level
+    if role_level is Level.LEAD or (role_level and "manager" in title.lower()):
+        return Level.LEAD
     source_level = find_source_level(stated_level)
     if required_years is None:
         return role_level or source_level
@@ -111,6 +114,8 @@ def derive_work_location(
     places = parse_locations(location)
     if not _is_remote(f"{title} {location}".lower(), description, stated_remote):
         return WorkLocation(places, remote=False)
+    if regions := _find_remote_regions(title, location, places):
+        return WorkLocation(regions, remote=True, limited_to_region=True)
     if any(place.country for place in places):
         return WorkLocation(places, remote=True)
     limits = [
@@ -121,6 +126,18 @@ def derive_work_location(
     places = [Place(country=country) for country in find_countries(" and ".join(limits))]
     is_worldwide = not places and WORLDWIDE_PATTERN.search(location) is not None
     return WorkLocation(places, remote=True, worldwide=is_worldwide)
+
+
+def _find_remote_regions(title: str, location: str, places: list[Place]) -> list[Place]:
+    """Return the places of "Remote in Ohio" or "Remote - TX"; none if a country is named."""
+    countries = {place.country for place in places}
+    named_places = [
+        place
+        for text in REMOTE_AREA_PATTERN.findall(f"{title};{location}")
+        for place in parse_locations(text)
+        if place.country and (not countries or place.country in countries)
+    ]
+    return named_places if all(place.region for place in named_places) else []
 
 
 def _is_remote(heading: str, description: str, stated_remote: bool) -> bool:

@@ -32,6 +32,8 @@ def find_title_level(title: str) -> Level | None:
     data = load_data_file(DATA_FILE)
     words = tokenize_title(SUPERIOR_PATTERN.sub("", title))
     levels = {match.value for match in _load_title_word_matcher().find_matches(words)}
+    if "entry" in words and Level.JUNIOR in levels:
+        levels -= {Level.MID, Level.SENIOR}
     if _precedes_noun("staff", words, data["titles"]["staff_nouns"]):
         levels.add(Level.LEAD)
     is_associate = _precedes_noun("associate", words, data["titles"]["associate_nouns"])

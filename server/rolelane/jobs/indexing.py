@@ -11,7 +11,12 @@ from rolelane.ai.job_facts import (
 )
 from rolelane.ai.levels import Level
 from rolelane.ai.places import get_country_name, parse_locations
-from rolelane.ai.places.keys import UNKNOWN_PLACE_KEY, WORLDWIDE_KEY, build_job_keys
+from rolelane.ai.places.keys import (
+    REGION_LIMIT_KEY,
+    UNKNOWN_PLACE_KEY,
+    WORLDWIDE_KEY,
+    build_job_keys,
+)
 from rolelane.ai.text import stem_text, tokenize_text
 from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
 from rolelane.ai.vocabulary.roles import find_named_roles, split_title, tokenize_title
@@ -67,6 +72,8 @@ def _build_place_keys(location: WorkLocation) -> list[str]:
     if location.worldwide:
         return [WORLDWIDE_KEY]
     keys = build_job_keys(location.places)
+    if location.limited_to_region:
+        return [*keys, REGION_LIMIT_KEY]
     return keys if any(place.country for place in location.places) else [*keys, UNKNOWN_PLACE_KEY]
 
 

@@ -89,6 +89,10 @@ def _build_strong_query(keywords: Keywords) -> str:
     """Match the jobs whose title names the role or, without a role, has every term."""
     if keywords.roles:
         return text_queries.build_named_roles_query(keywords.roles)
+    return _build_heading_terms_query(keywords)
+
+
+def _build_heading_terms_query(keywords: Keywords) -> str:
     return join_all(*map(text_queries.build_heading_query, keywords.terms))
 
 
@@ -105,8 +109,7 @@ def _build_score(strong_query: str, keyword_sets: Sequence[Keywords]) -> ColumnE
         main_roles = _list_main_roles(with_roles)
         criteria.append(match_title(text_queries.build_roles_query(main_roles)))
     if with_terms:
-        terms = {term for keywords in with_terms for term in keywords.terms}
-        criteria.append(match_title(join_any(*map(text_queries.build_heading_query, terms))))
+        criteria.append(match_title(join_any(*map(_build_heading_terms_query, with_terms))))
     if with_roles:
         titles = {keywords.role_words for keywords in with_roles}
         criteria.append(match_title(join_any(*map(text_queries.build_title_words_query, titles))))

@@ -12,7 +12,12 @@ from rolelane.ai.applicant import Applicant
 from rolelane.ai.keywords import Keywords, parse_keywords
 from rolelane.ai.levels import Level
 from rolelane.ai.places import Place, parse_locations
-from rolelane.ai.places.keys import UNKNOWN_PLACE_KEY, build_exact_key
+from rolelane.ai.places.keys import (
+    REGION_LIMIT_KEY,
+    UNKNOWN_PLACE_KEY,
+    build_exact_key,
+    build_region_key,
+)
 from rolelane.ai.ranking.applicant_facts import (
     derive_applicant_facts,
     find_home,
@@ -71,7 +76,7 @@ def find_batch_candidates(
 ) -> BatchCandidates:
     """Return one job per company and title: the selected ones first, then by fit."""
     facts = derive_applicant_facts(applicant, get_current_time().date())
-    note = _build_note(criteria).label("note")
+    note = _build_note(criteria, facts.home).label("note")
     is_in_named_place = Job.place_keys.overlap(list(map(build_exact_key, _list_places(criteria))))
     distinct_jobs = (
         select(Job.id, Job.posted_at, note, count_shared_skills(facts.skill_companies).label("fit"))
@@ -145,13 +150,17 @@ def _build_role_query(role: Keywords) -> str:
     return join_all(text_queries.build_roles_query(role.roles), *term_queries)
 
 
-def _build_note(criteria: BatchCriteria) -> ColumnElement[str | None]:
+def _build_note(criteria: BatchCriteria, home: Place | None) -> ColumnElement[str | None]:
     exact_role_queries = [
         text_queries.build_named_roles_query(role.roles) if role.roles else _build_role_query(role)
         for role in map(parse_keywords, criteria.roles)
     ]
     has_unknown_place = Job.place_keys.contains([UNKNOWN_PLACE_KEY])
+    region_keys = [build_region_key(place) for place in (*_list_places(criteria), home) if place]
+    is_for_other_region = Job.place_keys.contains([REGION_LIMIT_KEY])
+    is_for_other_region &= ~Job.place_keys.overlap(region_keys)
     return case(
+        (is_for_other_region, "Remote, but may require living in another region"),
         (has_unknown_place & Job.remote, "Doesn't say which countries it hires in"),
         (has_unknown_place, "Location not stated"),
         (Job.level.is_(None), "Level not stated"),

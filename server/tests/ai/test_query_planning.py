@@ -101,6 +101,24 @@ def test_typing_errors_are_corrected():
     ]
 
 
+@pytest.mark.parametrize(
+    ("sentence", "expected"),
+    [
+        ("plumber in the US", ["United States"]),
+        ("plumber in Canada or the States", ["Canada", "United States"]),
+        ("plumber in Texas, USA", ["Texas, United States"]),
+    ],
+)
+def test_country_is_read_beside_words_that_are_state_codes(sentence, expected):
+    assert [query.location for query in plan_queries(sentence, WELDER)] == expected
+
+
+def test_field_of_study_is_not_searched():
+    assert plan_labels("finished my law degree, want my first paralegal job") == [
+        "Paralegal · Junior"
+    ]
+
+
 def test_region_selects_among_cities_of_one_name():
     assert plan_labels("plumber in Portland, Maine") == ["Plumber · Portland, ME"]
 

@@ -59,6 +59,7 @@ def test_job_outside_the_preferences_is_left_out(user, overrides):
         ({"level": ""}, "Level not stated"),
         ({"location": ""}, "Location not stated"),
         ({"location": "Remote"}, "Doesn't say which countries it hires in"),
+        ({"location": "Remote in Ohio"}, "Remote, but may require living in another region"),
     ],
 )
 def test_job_with_an_underivable_fact_starts_unticked(user, overrides, note):

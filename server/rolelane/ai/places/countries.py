@@ -38,6 +38,10 @@ def find_group_countries(name: str) -> list[str]:
     return _load_groups("unions").get(key) or _load_groups("zones").get(key, [])
 
 
+def list_group_names() -> list[str]:
+    return [*_load_groups("unions"), *_load_groups("zones")]
+
+
 def find_countries(sentence: str) -> list[str]:
     """Return the countries that `sentence` names, in order. The EU and EEA give their members."""
     text = join_initials(sentence)
@@ -53,7 +57,7 @@ def load_country_names() -> dict[str, str]:
     """Return the code for each normalized name."""
     aliases = load_data_file(DATA_FILE)["aliases"]
     territories = [Locale(language).territories for language in LANGUAGES]
-    codes = {}
+    codes: dict[str, str] = {}
     for country in pycountry.countries:
         names = [
             *(names_by_code.get(country.alpha_2, "") for names_by_code in territories),

@@ -7,6 +7,7 @@ from rolelane.ai.places.gazetteer import Place, build_name_key
 
 WORLDWIDE_KEY = "worldwide"
 UNKNOWN_PLACE_KEY = "unknown"
+REGION_LIMIT_KEY = "regional"
 COMMUTE_RADIUS_KM = 35
 CELL_SIZE_DEGREES = 0.2
 KM_PER_DEGREE = 111
@@ -15,6 +16,10 @@ KM_PER_DEGREE = 111
 def build_exact_key(place: Place) -> str:
     """Return "country/region/city", with an empty segment for each unknown part."""
     return f"{place.country}/{build_name_key(place.region)}/{build_name_key(place.city)}"
+
+
+def build_region_key(place: Place) -> str:
+    return build_exact_key(Place(region=place.region, country=place.country))
 
 
 def build_job_keys(places: Iterable[Place]) -> list[str]:

@@ -162,7 +162,7 @@ def _parse_parts(parts: tuple[str, ...]) -> tuple[Place, ...]:
     country_first = _choose_interpretation(parts[::-1])
     if country_first and country_first.recognized_count > best.recognized_count:
         best = country_first
-    places = []
+    places: list[Place] = []
     while best:
         place, remaining_parts = best.place, best.remaining_parts
         if remaining_parts and _is_town_in(remaining_parts[-1], place):

@@ -52,13 +52,18 @@ def _has_location(phrases: Sequence[Phrase]) -> bool:
 
 
 def _list_locations(phrases: Sequence[Phrase], applicant: Applicant) -> list[str]:
-    wanted = [phrase for phrase in phrases if not phrase.negated]
-    locations = [phrase.value for phrase in wanted if phrase.kind is PhraseKind.PLACE]
-    if any(phrase.kind is PhraseKind.NEARBY for phrase in wanted) and (
+    affirmed = [phrase for phrase in phrases if not phrase.negated]
+    locations = [phrase.value for phrase in affirmed if phrase.kind is PhraseKind.PLACE]
+    if any(phrase.kind is PhraseKind.NEARBY for phrase in affirmed) and (
         home := find_home(applicant)
     ):
         locations.append(format_place(home))
-    return list(dict.fromkeys(locations))
+    # In "Texas, USA", the country only qualifies the state.
+    return [
+        location
+        for location in dict.fromkeys(locations)
+        if not any(other.endswith(f", {location}") for other in locations)
+    ]
 
 
 def _find_remote_filter(phrases: Sequence[Phrase]) -> bool | None:

@@ -34,6 +34,7 @@ class PhraseKind(StrEnum):
     PLACE_MARKER = auto()
     EMPLOYER_MARKER = auto()
     BACKGROUND_MARKER = auto()
+    EDUCATION = auto()
     ARTICLE = auto()
     FILLER = auto()
 

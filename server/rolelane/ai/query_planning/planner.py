@@ -12,7 +12,7 @@ from rolelane.ai.query_planning.locations import find_location_options
 from rolelane.ai.query_planning.phrases import DATA_FILE, Phrase, PhraseKind
 from rolelane.ai.query_planning.scanning import scan_sentence
 from rolelane.ai.query_planning.search_query import SearchQuery
-from rolelane.ai.query_planning.subjects import Subject, find_subjects
+from rolelane.ai.query_planning.subjects import Subject, find_subjects, remove_background
 from rolelane.ai.ranking import suggest_roles
 from rolelane.ai.vocabulary.roles import (
     find_named_roles,
@@ -33,7 +33,7 @@ LOCATION_MODE_KINDS = (PhraseKind.REMOTE, PhraseKind.ON_SITE, PhraseKind.NEARBY)
 
 def plan_queries(text: str, applicant: Applicant) -> list[SearchQuery]:
     """Return 1 to `MAX_QUERY_COUNT` searches: those that `text` states, then broader ones."""
-    phrases = scan_sentence(text)
+    phrases = remove_background(scan_sentence(text))
     subjects = find_subjects(phrases) or _choose_default_subjects(phrases, applicant)
     free_phrases = [
         phrase

@@ -22,7 +22,7 @@ MAX_PHRASE_LENGTH = 6
 MAX_CODE_LENGTH = 3
 MIN_UNMARKED_CITY_POPULATION = 150_000
 # A negation passes over these to reach what it negates.
-TRANSPARENT_KINDS = (PhraseKind.FILLER, PhraseKind.ARTICLE)
+TRANSPARENT_KINDS = (PhraseKind.FILLER, PhraseKind.ARTICLE, PhraseKind.EDUCATION)
 MARKER_KINDS = (PhraseKind.PLACE_MARKER, PhraseKind.EMPLOYER_MARKER)
 
 
@@ -107,8 +107,9 @@ def _read_qualifier(city_name: str, words: list[str]) -> tuple[Place | None, int
         if length < len(clause) and load_phrase_matcher().get_value(clause[:length]):
             continue
         for scope in find_named_places(" ".join(clause[:length])):
-            if not scope.city and (places := find_named_places(city_name, scope)):
-                return places[0], comma_count + length
+            cities = [place for place in find_named_places(city_name, scope) if place.city]
+            if cities and not scope.city:
+                return cities[0], comma_count + length
     return None, 0
 
 
@@ -124,6 +125,14 @@ def _is_unmistakable(name: str, place: Place) -> bool:
     return len(name) > MAX_CODE_LENGTH or place.country == "US" or name in load_country_names()
 
 
+def _continues_negated_qualifier(phrase: Phrase, earlier_phrases: list[Phrase]) -> bool:
+    """True for "contracts" in "no travel contracts"."""
+    return any(
+        previous.negated and previous.kind is phrase.kind is PhraseKind.QUALIFIER
+        for previous in earlier_phrases[-1:]
+    )
+
+
 def _mark_negations(phrases: list[Phrase]) -> list[Phrase]:
     """A negation covers the next phrase and its alternatives: "no nights or weekends"."""
     marked_phrases = []
@@ -137,7 +146,8 @@ def _mark_negations(phrases: list[Phrase]) -> list[Phrase]:
         elif phrase.kind is PhraseKind.BOUNDARY:
             is_pending = follows_negated = False
         elif phrase.kind not in (*TRANSPARENT_KINDS, *MARKER_KINDS):
-            phrase = replace(phrase, negated=is_pending)
-            follows_negated, is_pending = is_pending, False
+            is_negated = is_pending or _continues_negated_qualifier(phrase, marked_phrases)
+            phrase = replace(phrase, negated=is_negated)
+            follows_negated, is_pending = is_negated, False
         marked_phrases.append(phrase)
     return marked_phrases

@@ -6,8 +6,8 @@ from functools import cache
 from rapidfuzz import process
 from rapidfuzz.distance import OSA
 
-from rolelane.ai.places.countries import get_country_name, load_country_names
-from rolelane.ai.places.gazetteer import load_cities, load_regions
+from rolelane.ai.places.countries import get_country_name, list_group_names, load_country_names
+from rolelane.ai.places.gazetteer import load_areas, load_cities, load_regions
 from rolelane.ai.query_planning.phrases import load_phrases
 from rolelane.ai.text import singularize_word, tokenize_text
 
@@ -47,6 +47,8 @@ def _load_words_by_initial() -> dict[str, list[str]]:
     cities = {city for group in load_cities().values() for city in group}
     texts = [
         *load_phrases(),
+        *load_areas(),
+        *list_group_names(),
         *sorted(city.city for city in cities if city.population >= MIN_CITY_POPULATION),
         *sorted(set(load_regions("US").values())),
         *sorted(map(get_country_name, set(load_country_names().values()))),

@@ -15,7 +15,7 @@ MODIFIER_KINDS = (PhraseKind.SECTOR, PhraseKind.SKILL, PhraseKind.UNKNOWN)
 
 @dataclass(frozen=True)
 class Subject:
-    """One wanted job, named by `phrases[start:end]`. `optional_words` may be mere description."""
+    """One requested job, named by `phrases[start:end]`. `optional_words` may be mere description."""
 
     title: str
     start: int
@@ -23,27 +23,36 @@ class Subject:
     optional_words: tuple[str, ...] = ()
 
 
+def remove_background(phrases: Sequence[Phrase]) -> list[Phrase]:
+    """Drop the "teacher" of "I'm a teacher" and the "law" of "law degree", if a job remains."""
+    spans = _find_noun_spans(phrases)
+    background_spans = [span for span in spans if _is_background(phrases, span)]
+    if background_spans == spans:
+        return list(phrases)
+    background_indexes = {index for span in background_spans for index in span}
+    return [phrase for index, phrase in enumerate(phrases) if index not in background_indexes]
+
+
 def find_subjects(phrases: Sequence[Phrase]) -> list[Subject]:
     """Prefer titles, then sectors, then skills, then words outside every vocabulary."""
     spans = _find_noun_spans(phrases)
-    wanted_spans = [span for span in spans if not _is_background(phrases, span)] or spans
 
     def select_spans(*kinds: PhraseKind) -> list[range]:
-        return [span for span in wanted_spans if any(phrases[i].kind in kinds for i in span)]
+        return [span for span in spans if any(phrases[i].kind in kinds for i in span)]
 
     main_spans = (
         select_spans(*NOUN_KINDS)
         or select_spans(PhraseKind.SECTOR)
         or select_spans(PhraseKind.SKILL)
-        or wanted_spans[:1]
+        or spans[:1]
     )
     subjects = []
-    for span in wanted_spans:
+    for span in spans:
         neighbors = [other for other in main_spans if _are_alternatives(phrases, span, other)]
         shared_title = _share_head_noun(phrases, span, neighbors)
         if shared_title:
             subjects.append(Subject(shared_title, span.start, span.stop))
-        elif span in main_spans or (neighbors and phrases[span[-1]].kind is not PhraseKind.SKILL):
+        elif span in main_spans or (neighbors and not _is_skill_list(phrases, span, neighbors)):
             subjects += _build_subjects(phrases, span)
     return subjects
 
@@ -62,14 +71,23 @@ def _find_noun_spans(phrases: Sequence[Phrase]) -> list[range]:
 
 
 def _is_background(phrases: Sequence[Phrase], span: range) -> bool:
-    return span.start > 0 and phrases[span.start - 1].kind is PhraseKind.BACKGROUND_MARKER
+    kinds = [None, *(phrase.kind for phrase in phrases), None]
+    preceding_kind, following_kind = kinds[span.start], kinds[span.stop + 1]
+    return preceding_kind is PhraseKind.BACKGROUND_MARKER or following_kind is PhraseKind.EDUCATION
 
 
 def _are_alternatives(phrases: Sequence[Phrase], first: range, second: range) -> bool:
     between = phrases[min(first.stop, second.stop) : max(first.start, second.start)]
-    kinds = {phrase.kind for phrase in between}
+    kinds = {phrase.kind for phrase in between} - {*NOUN_KINDS, *MODIFIER_KINDS}
     allowed_kinds = {PhraseKind.ALTERNATIVE, PhraseKind.BOUNDARY, PhraseKind.ARTICLE}
     return PhraseKind.ALTERNATIVE in kinds and kinds <= allowed_kinds
+
+
+def _is_skill_list(phrases: Sequence[Phrase], span: range, neighbors: list[range]) -> bool:
+    """True for "Rust" in "developer, Go or Rust", but not in "developer or Rust"."""
+    follows_or = phrases[span.start - 1].text == "or"
+    is_own_option = follows_or and any(other.stop + 1 == span.start for other in neighbors)
+    return phrases[span[-1]].kind is PhraseKind.SKILL and not is_own_option
 
 
 def _share_head_noun(phrases: Sequence[Phrase], span: range, neighbors: list[range]) -> str | None:

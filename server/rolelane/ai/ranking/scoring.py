@@ -3,7 +3,12 @@
 from rolelane.ai.keywords import STOP_WORDS
 from rolelane.ai.levels import LEVEL_RANKS
 from rolelane.ai.places import Place
-from rolelane.ai.places.keys import UNKNOWN_PLACE_KEY, build_exact_key, build_remote_keys
+from rolelane.ai.places.keys import (
+    REGION_LIMIT_KEY,
+    UNKNOWN_PLACE_KEY,
+    build_region_key,
+    build_remote_keys,
+)
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.vocabulary import find_skills
@@ -13,6 +18,7 @@ ROLE_WEIGHT = 5.0
 LOCATION_WEIGHT = 3.5
 LEVEL_WEIGHT = 1.5
 SKILL_WEIGHT = 2.5
+TITLE_WEIGHT = 1.0
 
 INFERRED_ROLE_FACTOR = 0.6
 LONG_COMMUTE_SCORE = 0.7
@@ -33,6 +39,7 @@ def score_candidate(facts: ApplicantFacts, candidate: Candidate) -> float:
         + LOCATION_WEIGHT * _score_location(facts, candidate)
         + LEVEL_WEIGHT * _score_level(facts, candidate)
         + SKILL_WEIGHT * _score_skills(facts, candidate)
+        + TITLE_WEIGHT * _score_title(facts, candidate)
     )
 
 
@@ -57,6 +64,13 @@ def _score_role(facts: ApplicantFacts, candidate: Candidate) -> float:
     return weight if find_named_roles(candidate.title) else weight * INFERRED_ROLE_FACTOR
 
 
+def _score_title(facts: ApplicantFacts, candidate: Candidate) -> float:
+    """Favor the applicant's specialty within a role, such as the "Pediatric" of a nurse."""
+    own_titles = [item.work_item.title for item in facts.role_evidence[:1] if item.work_item]
+    own_words = set(tokenize_title(" ".join(own_titles))) - STOP_WORDS
+    return len(own_words.intersection(tokenize_title(candidate.title))) / max(len(own_words), 1)
+
+
 def _score_location(facts: ApplicantFacts, candidate: Candidate) -> float:
     """Return 0 for a job, remote or not, in a country that the applicant has no tie to."""
     keys = set(candidate.place_keys)
@@ -67,13 +81,12 @@ def _score_location(facts: ApplicantFacts, candidate: Candidate) -> float:
         return UNKNOWN_REMOTE_SCOPE_SCORE if candidate.remote and not names_town else 0.0
     if keys.isdisjoint(build_remote_keys(facts.countries)):
         return 0.0
-    if candidate.remote:
+    is_in_home_region = build_region_key(facts.home or Place()) in keys
+    if candidate.remote and (is_in_home_region or REGION_LIMIT_KEY not in keys):
         return 1.0
     if keys & facts.long_commute_keys:
         return LONG_COMMUTE_SCORE
-    home = facts.home or Place()
-    region_key = build_exact_key(Place(region=home.region, country=home.country))
-    return SAME_REGION_SCORE if region_key in keys else RELOCATION_SCORE
+    return SAME_REGION_SCORE if is_in_home_region else RELOCATION_SCORE
 
 
 def _score_level(facts: ApplicantFacts, candidate: Candidate) -> float:

@@ -10,7 +10,7 @@ from rolelane.ai.vocabulary.roles import GRAMMAR_FILE, load_roles, tokenize_titl
 @cache
 def load_sectors() -> dict[str, tuple[str, ...]]:
     """Return the role names for each sector phrase."""
-    sectors = {}
+    sectors: dict[str, tuple[str, ...]] = {}
     for phrases, members in load_data_file(GRAMMAR_FILE)["sectors"].items():
         names = set(split_list(members))
         roles = [role.name for role in load_roles().values() if {role.name, role.family} & names]

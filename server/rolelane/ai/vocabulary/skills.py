@@ -30,7 +30,7 @@ def find_skills(text: str, tokens: Sequence[str] | None = None) -> list[str]:
 @cache
 def load_skill_spellings() -> dict[str, str]:
     """Return the skill's name for each of its spellings."""
-    names = {}
+    names: dict[str, str] = {}
     for entries in load_data_file(DATA_FILE)["skills"].values():
         for entry in split_list(entries):
             spellings = entry.split(" = ")

@@ -6,7 +6,7 @@ from datetime import datetime
 from itertools import islice
 from typing import Any
 
-from sqlalchemy import Boolean, case, func, literal_column, text, update
+from sqlalchemy import case, false, func, select, text, update
 from sqlalchemy.dialects.postgresql import insert
 
 from rolelane.database import db, get_current_time
@@ -69,17 +69,23 @@ class FeedImport:
 
     def _store_chunk(self, records: list[FeedRecord]) -> None:
         valid_rows = [(item.position, row) for item in records if (row := self._build_row(item))]
-        first_rows = {row["posting_key"]: row for _, row in reversed(valid_rows)}
-        is_new_by_key = _upsert_rows(list(first_rows.values())) if first_rows else {}
-        db.session.commit()
+        import_times = _load_import_times([row["posting_key"] for _, row in valid_rows])
+        unique_rows = []
         for position, row in valid_rows:
-            if row["posting_key"] not in is_new_by_key:
+            posting_key = row["posting_key"]
+            if import_times.get(posting_key) == self.started_at:
                 self.counts.duplicate += 1
                 self.report_problem(f"{position}: skipped: an earlier record has this applyUrl")
-            elif is_new_by_key.pop(row["posting_key"]):
-                self.counts.added += 1
-            else:
+                continue
+            if posting_key in import_times:
                 self.counts.updated += 1
+            else:
+                self.counts.added += 1
+            import_times[posting_key] = self.started_at
+            unique_rows.append(row)
+        if unique_rows:
+            _upsert_rows(unique_rows)
+        db.session.commit()
 
     def _build_row(self, record: FeedRecord) -> dict[str, Any] | None:
         try:
@@ -95,8 +101,14 @@ class FeedImport:
         return {**build_job_values(posting), "feed_name": feed_name, "imported_at": self.started_at}
 
 
-def _upsert_rows(rows: list[dict[str, Any]]) -> dict[str, bool]:
-    """Return whether each stored posting key is new. A key of an earlier chunk is omitted."""
+def _load_import_times(posting_keys: list[str]) -> dict[str, datetime | None]:
+    query = select(Job.posting_key, Job.imported_at).where(
+        Job.user_id.is_(None), Job.posting_key.in_(posting_keys)
+    )
+    return {row.posting_key: row.imported_at for row in db.session.execute(query)}
+
+
+def _upsert_rows(rows: list[dict[str, Any]]) -> None:
     statement = insert(Job)
     incoming = statement.excluded
     upsert = statement.on_conflict_do_update(
@@ -106,12 +118,8 @@ def _upsert_rows(rows: list[dict[str, Any]]) -> dict[str, bool]:
             **{name: incoming[name] for name in rows[0]},
             "posted_at": func.least(Job.posted_at, incoming.posted_at),
             "closed_at": case((~Job.missing_from_feed, Job.closed_at)),
-            "missing_from_feed": False,
+            "missing_from_feed": false(),
         },
-        where=Job.imported_at.is_distinct_from(incoming.imported_at),
     )
-    # PostgreSQL leaves `xmax` at 0 in an inserted row and sets it in an updated one.
-    query = upsert.returning(Job.posting_key, literal_column("xmax = 0", Boolean))
-    # Without `render_nulls`, rows with different null columns are sent in separate statements.
-    result = db.session.execute(query.execution_options(render_nulls=True), rows)
-    return {row[0]: row[1] for row in result}
+    # Without `render_nulls`, rows with different null columns are sent in separate batches.
+    db.session.execute(upsert.execution_options(render_nulls=True), rows)
