@@ -112,6 +112,8 @@ def _mask_name(match: re.Match[str]) -> str:
     is_common_word = tokenize_text(name)[0] in get_words(
         "function_words", "experience_words", "application_words"
     )
-    if is_common_word or find_skills(name) or find_roles(name):
+    # One joins the company Figma, but works with the tool.
+    is_skill = not match[1].startswith(("join", "at")) and (find_skills(name) or find_roles(name))
+    if is_common_word or is_skill:
         return match[0]
     return match[0].removesuffix(name) + NAME_TOKEN

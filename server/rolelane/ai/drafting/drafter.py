@@ -88,8 +88,11 @@ def draft_answer(
         return NoDraftReason.AI_FORBIDDEN
     if intent.theme in JOB_OUTLINERS and sources.job is None:
         return NoDraftReason.JOB_REQUIRED
+    posting = Posting(job)
+    if intent.theme in (Theme.FIT, *JOB_OUTLINERS) and posting.is_other_job(intent.text):
+        return NoDraftReason.UNRECOGNIZED
     career = Career(sources.applicant, sources.today)
-    context = DraftContext(intent, career, Posting(job), request.other_drafts)
+    context = DraftContext(intent, career, posting, request.other_drafts)
     result = _write_prose(request, sources, context)
     if isinstance(result, Draft):
         return _reword_draft(result, request, context, model_writer) if model_writer else result

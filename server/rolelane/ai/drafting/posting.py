@@ -20,6 +20,7 @@ UNQUOTABLE_PATTERN = re.compile(
     r"|[^\w ,/'’-]|\d| - ",
     re.IGNORECASE,
 )
+NAMED_VACANCY_PATTERN = re.compile(r"\b(?:the|our|this) ((?:\S+ ){1,6}?)(?:role|position)\b")
 QUOTATION_WORD_COUNTS = range(4, 19)
 MAX_DESCRIPTION_LENGTH = 12_000
 
@@ -53,6 +54,12 @@ class Posting:
         if find_skills(name):
             return name in self.skills
         return bool(re.search(rf"(?<!\w){re.escape(name)}(?!\w)", self.text, re.IGNORECASE))
+
+    def is_other_job(self, question_text: str) -> bool:
+        """Return whether `question_text` asks about a vacancy in another occupation."""
+        titles = filter(find_roles, NAMED_VACANCY_PATTERN.findall(question_text))
+        is_other = any(not self.is_same_occupation(WorkEntry(title)) for title in titles)
+        return is_other and bool(find_roles(self.job.title))
 
     def is_same_occupation(self, role: WorkEntry) -> bool:
         pairs = product(find_roles(role.title), find_roles(self.job.title))

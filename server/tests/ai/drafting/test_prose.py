@@ -83,8 +83,15 @@ def test_mission_is_quoted_from_the_posting():
     )
 
 
-def test_employer_is_not_named_when_the_question_names_another():
-    assert "Halden" not in request_draft("Why do you want to work at Orchard Mobility?").text
+@pytest.mark.parametrize("company", ["Orchard Mobility", "Docker"])
+def test_employer_is_not_named_when_the_question_names_another(company):
+    assert "Halden" not in request_draft(f"Why do you want to work at {company}?").text
+
+
+def test_question_about_another_vacancy_gets_no_draft():
+    assert (
+        request_draft("Why are you a fit for the Pastry Chef role?") is NoDraftReason.UNRECOGNIZED
+    )
 
 
 def test_question_about_the_job_needs_a_job():
