@@ -25,8 +25,7 @@ def add_application(
     )
     db.session.add(application)
     db.session.flush()
-    if not application.provisional:
-        enqueue_application(application)
+    enqueue_application(application)
     append_timeline_event(application, event_type)
     publish_application(application)
     return application

@@ -48,7 +48,7 @@ def edit_fields(
             raise NotFoundError
         require_valid_value(stored_fields[edit.field_id], edit.value)
         stored_fields[edit.field_id] = apply_edit(application, stored_fields[edit.field_id], edit)
-    if application.leased:
+    if application.leased or application.provisional:
         restore_application(application)
     write_fields(application, stored_fields.values())
     update_readiness(application)

@@ -7,6 +7,7 @@ import uuid
 from collections.abc import Sequence
 
 from sqlalchemy import ColumnElement, select
+from sqlalchemy.orm import joinedload, undefer
 
 from rolelane.applications.models import Application
 from rolelane.auth.models import User
@@ -30,7 +31,8 @@ def lock_applications(
     return db.session.scalars(
         select(Application)
         .where(Application.user_id == user_id, *conditions)
-        .with_for_update(key_share=True)
+        .options(undefer(Application.field_records), joinedload(Application.job, innerjoin=True))
+        .with_for_update(key_share=True, of=Application)
         .execution_options(populate_existing=True)
     ).all()
 

@@ -87,6 +87,9 @@ class Application(UserRecord):
     draft_count: Mapped[int] = mapped_column(default=0)
     missing_count: Mapped[int] = mapped_column(default=0)
     has_unread_steps: Mapped[bool] = mapped_column(default=True)
+    # The rows that the form's repeated sections were given.
+    work_entry_count: Mapped[int] = mapped_column(default=0)
+    education_entry_count: Mapped[int] = mapped_column(default=0)
     # The `User.applicant_version` that the values were resolved from.
     applicant_version: Mapped[int] = mapped_column(default=0)
     found_by_ai: Mapped[bool] = mapped_column(default=False)
@@ -149,6 +152,10 @@ class Application(UserRecord):
             and self.error_code not in PERMANENT_CODES
             and self.attempt_count < MAX_ATTEMPT_COUNT
         )
+
+    @property
+    def entry_counts(self) -> tuple[int, int]:
+        return self.work_entry_count, self.education_entry_count
 
     @property
     def leased(self) -> bool:

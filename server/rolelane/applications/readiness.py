@@ -14,9 +14,13 @@ CODES_BY_PRECEDENCE = (
 )
 
 
-def find_field_error(application: Application) -> ErrorCode | None:
+def find_field_error(
+    application: Application, *, has_form_changed: bool = False
+) -> ErrorCode | None:
     stored_fields = read_fields(application).values()
     error_codes = {_get_error_code(stored) for stored in stored_fields if stored.problem}
+    if has_form_changed and error_codes == {ErrorCode.MISSING_VALUES}:
+        return ErrorCode.FORM_CHANGED
     return next((code for code in CODES_BY_PRECEDENCE if code in error_codes), None)
 
 
@@ -26,7 +30,8 @@ def update_readiness(application: Application) -> None:
     if not is_ready and application.error_code not in FIELD_CODES:
         publish_application(application)
         return
-    error_code = find_field_error(application)
+    has_form_changed = application.error_code is ErrorCode.FORM_CHANGED
+    error_code = find_field_error(application, has_form_changed=has_form_changed)
     state = ApplicationState.NEEDS_INPUT if error_code else _choose_complete_state(application)
     if state is application.state:
         application.error_code = error_code

@@ -68,11 +68,14 @@ def refresh_applications(user_id: uuid.UUID, *conditions: ColumnElement[bool]) -
     changed_applications = []
     for application in lock_applications(user_id, Application.id.in_(versions)):
         # An application that changed during resolution stays stale until the next chunk.
-        if application.version == versions[application.id]:
-            application.applicant_version = resolver.applicant_version
-            if write_fields(application, resolved_fields[application.id]):
-                update_readiness(application)
-                changed_applications.append(application)
+        if application.version != versions[application.id]:
+            continue
+        stored_fields = resolved_fields[application.id]
+        application.applicant_version = resolver.applicant_version
+        application.has_unread_steps |= len(stored_fields) < len(application.field_records)
+        if write_fields(application, stored_fields):
+            update_readiness(application)
+            changed_applications.append(application)
     commit_applications(*changed_applications)
     return True
 
@@ -80,4 +83,7 @@ def refresh_applications(user_id: uuid.UUID, *conditions: ColumnElement[bool]) -
 def _resolve_again(application: Application, resolver: FieldResolver) -> list[StoredField]:
     stored_fields = read_fields(application)
     fields = [stored.field for stored in stored_fields.values()]
+    if application.entry_counts != resolver.entry_counts:
+        # A worker has to read the repeated sections again, with their new number of rows.
+        fields = [field for field in fields if field.entry_index is None]
     return list(resolver.resolve_fields(application, fields, stored_fields).values())

@@ -3,11 +3,11 @@
 import hashlib
 import uuid
 from collections.abc import Mapping, Sequence
+from dataclasses import replace
 from functools import cached_property
 
 from sqlalchemy import select
 
-from rolelane.ai.applicant import Applicant
 from rolelane.answers.service import is_privacy_notice, list_answers_in_scope
 from rolelane.applications.models import Application
 from rolelane.applications.stored_fields import CHECKED_VALUE, StoredField, merge_field
@@ -19,7 +19,6 @@ from rolelane.billing.entitlements import has_ai_access
 from rolelane.database import db
 from rolelane.drafts.service import draft_fields
 from rolelane.jobs.models import Job
-from rolelane.profiles.service import load_applicant
 
 
 class FieldResolver:
@@ -35,6 +34,8 @@ class FieldResolver:
         self._user_id = user_id
         self._has_ai_access = has_ai_access(user)
         self._value_resolver = load_value_resolver(user_id)
+        self._applicant = self._value_resolver.applicant
+        self.entry_counts = (len(self._applicant.work_items), len(self._applicant.education))
 
     def resolve_fields(
         self,
@@ -42,7 +43,7 @@ class FieldResolver:
         fields: Sequence[FormField],
         stored_fields: Mapping[str, StoredField],
     ) -> dict[str, StoredField]:
-        """Return an entry for each of `fields`. `stored_fields` has the earlier edits and drafts."""
+        """Return an entry for each of `fields`. `stored_fields` has earlier edits and drafts."""
         merged = [merge_field(stored_fields, field) for field in fields]
         values = self._value_resolver.resolve_values(
             [stored.field for stored in merged], application.job
@@ -63,55 +64,53 @@ class FieldResolver:
             return stored
         if resolved := values.get(stored.field.field_id):
             return stored.replace_value(resolved.value, resolved.source)
-        return stored if self._is_usable_draft(stored, job) else stored.replace_value(None)
+        return stored if self._has_current_draft_result(stored, job) else stored.replace_value(None)
 
-    def _is_usable_draft(self, stored: StoredField, job: Job) -> bool:
+    def _has_current_draft_result(self, stored: StoredField, job: Job) -> bool:
         if stored.draft_fingerprint is None:
             return False
         # A draft from before the free cap can still be sent, and cannot be written again.
         if not self._has_ai_access:
             return True
-        return stored.draft_fingerprint == self._compute_fingerprint(stored.evidence, job)
+        return stored.draft_fingerprint == self._compute_fingerprint(stored, job)
 
     def _draft_required_fields(
         self, targets: Mapping[str, StoredField], form: Mapping[str, StoredField], job: Job
     ) -> dict[str, StoredField]:
-        unanswered_fields = [
-            stored.field
-            for stored in targets.values()
-            if stored.field.required and stored.value is None and not stored.edited
-        ]
+        unanswered = {key: stored for key, stored in targets.items() if _needs_draft(stored)}
+        if not unanswered or not self._has_ai_access:
+            return {}
+        fields = [stored.field for stored in unanswered.values()]
         existing_drafts = [
             str(stored.value) for stored in form.values() if stored.source is ValueSource.AI_DRAFT
         ]
-        drafts = draft_fields(self._user_id, unanswered_fields, job, existing_drafts)
-        return {
-            field_id: targets[field_id].replace_value(
-                draft.text,
-                ValueSource.AI_DRAFT,
-                evidence=draft.evidence,
-                draft_fingerprint=self._compute_fingerprint(draft.evidence, job),
+        for field_id, draft in draft_fields(self._user_id, fields, job, existing_drafts).items():
+            unanswered[field_id] = unanswered[field_id].replace_value(
+                draft.text, ValueSource.AI_DRAFT, evidence=draft.evidence
             )
-            for field_id, draft in drafts.items()
+        return {
+            field_id: replace(stored, draft_fingerprint=self._compute_fingerprint(stored, job))
+            for field_id, stored in unanswered.items()
         }
 
-    def _compute_fingerprint(self, evidence: Sequence[str], job: Job) -> str:
-        """Digest the profile, the resume and the saved answers that `evidence` quotes."""
+    def _compute_fingerprint(self, stored: StoredField, job: Job) -> str:
+        """Digest the field's limits, the applicant and the saved answers that the draft quotes."""
+        answers = list_answers_in_scope(self._user_id, job) if stored.evidence else []
         quoted_answers = sorted(
-            answer.answer
-            for answer in list_answers_in_scope(self._user_id, job)
-            if any(line in answer.answer for line in evidence)
+            item.answer for item in answers if any(line in item.answer for line in stored.evidence)
         )
-        return hashlib.sha256(repr((self._applicant, quoted_answers)).encode()).hexdigest()
-
-    @cached_property
-    def _applicant(self) -> Applicant:
-        return load_applicant(self._user_id)
+        inputs = (list(stored.field.options), stored.field.max_length, self._applicant)
+        return hashlib.sha256(repr((inputs, quoted_answers)).encode()).hexdigest()
 
     @cached_property
     def _accepts_privacy_notices(self) -> bool:
         query = select(ApplyPrefs.accept_privacy_notices).where(ApplyPrefs.user_id == self._user_id)
         return bool(db.session.scalar(query))
+
+
+def _needs_draft(stored: StoredField) -> bool:
+    is_settled = stored.value or stored.edited or stored.draft_fingerprint
+    return stored.field.required and not is_settled
 
 
 def _accept_privacy_notices(stored_fields: Sequence[StoredField]) -> dict[str, ResolvedValue]:

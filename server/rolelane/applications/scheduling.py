@@ -25,6 +25,8 @@ class Priority(IntEnum):
 
 def enqueue_application(application: Application) -> None:
     """An application that is already in the queue keeps its position."""
+    if application.removed:
+        return
     if application.queue_round is None:
         priority = _choose_priority(application)
         application.queue_round = _choose_round(application, priority)
@@ -66,7 +68,11 @@ def _count_interactive(user_id: uuid.UUID) -> int:
 
 def _choose_round(application: Application, priority: Priority) -> int:
     is_enqueued = (Application.queue_priority == priority) & Application.queue_round.is_not(None)
-    current_round = db.session.scalar(select(func.min(Application.queue_round)).where(is_enqueued))
+    current_round = db.session.scalar(
+        select(func.min(Application.queue_round)).where(
+            is_enqueued, Application.lease_expires_at.is_(None)
+        )
+    )
     # A batch's ready application has waited for its round once already, to be filled.
     if current_round is None or application.state is ApplicationState.READY:
         return current_round or 0

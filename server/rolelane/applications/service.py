@@ -9,7 +9,6 @@ from rolelane.applications.creation import add_application
 from rolelane.applications.locks import lock_application, lock_posting_application
 from rolelane.applications.models import Application, ApplicationState, SubmitMode
 from rolelane.applications.refresh import lock_current_application, refresh_applications
-from rolelane.applications.scheduling import enqueue_application
 from rolelane.applications.state_machine import (
     delete_application,
     hide_application,
@@ -17,7 +16,7 @@ from rolelane.applications.state_machine import (
     restore_application,
     transition_application,
 )
-from rolelane.applications.states import FROZEN_STATES
+from rolelane.applications.states import FROZEN_STATES, ApplicationGroup
 from rolelane.applications.submit_press import clear_press, record_user_submission
 from rolelane.applications.timeline import TimelineEventType
 from rolelane.batches.progress import commit_applications
@@ -40,7 +39,10 @@ def queue_job(user_id: uuid.UUID, job_id: uuid.UUID, request_id: str | None) -> 
         raise ConflictError(Conflict.JOB_CLOSED)
 
     if application and (application.possibly_sent or _has_fill_session(application)):
-        _requeue_removed(application, request_id)
+        # The row has recorded a submit press, or can still receive one.
+        restore_application(application)
+        application.request_id = request_id
+        publish_application(application)
     else:
         if application:
             delete_application(application)
@@ -87,6 +89,8 @@ def retry_application(
 ) -> Application:
     application = lock_application(user_id, application_id)
     require_unsent(application)
+    if application.group is ApplicationGroup.FILLING:
+        return application
     if not application.can_retry or application.removed:
         raise ConflictError(Conflict.CANNOT_RETRY)
     if application.possibly_sent and not confirm_possibly_sent:
@@ -119,12 +123,3 @@ def _require_no_lease(application: Application) -> None:
 def _has_fill_session(application: Application) -> bool:
     query = select(FillSession.id).where(FillSession.application_id == application.id)
     return db.session.scalar(query.limit(1)) is not None
-
-
-def _requeue_removed(application: Application, request_id: str | None) -> None:
-    """Keep the row, because it has recorded a submit press or can still receive one."""
-    restore_application(application)
-    application.request_id = request_id
-    if application.state is ApplicationState.QUEUED:
-        enqueue_application(application)
-    publish_application(application)

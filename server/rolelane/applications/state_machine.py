@@ -80,6 +80,8 @@ def restore_application(application: Application) -> None:
     """Show a removed or provisional application. The caller publishes the change."""
     application.removed_at = None
     application.provisional = False
+    if application.state is State.QUEUED:
+        enqueue_application(application)
 
 
 def delete_application(application: Application) -> None:

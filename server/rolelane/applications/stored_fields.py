@@ -30,7 +30,7 @@ class StoredField:
     value: FieldValue | None = None
     source: ValueSource | None = None
     evidence: tuple[str, ...] = ()
-    # A digest of the data that the draft was written from.
+    # A digest of the data from which a draft was written, or could not be written.
     draft_fingerprint: str | None = None
     # The user set `value` for this application, so it is never resolved again.
     edited: bool = False
@@ -119,8 +119,7 @@ def write_fields(application: Application, stored_fields: Iterable[StoredField])
     """Replace the stored fields and their counts. Return whether anything changed."""
     items = list(stored_fields)
     records = STORED_FIELDS_ADAPTER.dump_python(items, mode="json")
-    if records == application.field_records:
-        return False
+    has_changed = bool(records != application.field_records)
     application.field_records = records
     application.total_fields = len(items)
     application.filled_fields = sum(item.filled for item in items)
@@ -128,7 +127,7 @@ def write_fields(application: Application, stored_fields: Iterable[StoredField])
     application.draft_count = sum(
         item.filled and item.source is ValueSource.AI_DRAFT for item in items
     )
-    return True
+    return has_changed
 
 
 def find_stored_field(

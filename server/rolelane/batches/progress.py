@@ -13,7 +13,7 @@ from rolelane.applications.timeline import TimelineEventType
 from rolelane.auth.models import User
 from rolelane.batches.models import Batch, BatchState, PauseReason
 from rolelane.batches.quota import Quota, load_quota
-from rolelane.batches.summary import count_outcomes, publish_batch
+from rolelane.batches.summary import publish_batch, update_summary
 from rolelane.billing.entitlements import is_premium
 from rolelane.database import db, get_current_time
 from rolelane.jobs.models import Job
@@ -50,8 +50,7 @@ def advance_batch(batch: Batch, *, has_changed: bool = False) -> None:
     if can_send or batch.finished_at:
         _enqueue_ready_applications(active_applications)
 
-    batch.counts = count_outcomes(batch)
-    batch.sent = batch.counts["submitted"]
+    update_summary(batch)
     if not active_applications and not batch.waiting_job_ids:
         _finish_batch(batch)
     if has_changed or (batch.state, batch.counts) != previous_progress:

@@ -8,6 +8,7 @@ from sqlalchemy import ColumnElement, func, select
 
 from rolelane.applications.models import Application, ApplicationState
 from rolelane.batches.models import Batch
+from rolelane.batches.summary import publish_batch, update_summary
 from rolelane.database import db, get_current_time
 
 MONTHLY_LIMIT = 200
@@ -49,9 +50,11 @@ def load_quota(user_id: uuid.UUID, *conditions: ColumnElement[bool]) -> Quota:
 
 def detach_if_over_quota(application: Application) -> None:
     """The user can always send an application themselves. Past the limit it leaves its batch."""
-    if application.batch_id is None or application.state is ApplicationState.SUBMITTING:
+    batch = application.batch
+    if batch is None or application.state is ApplicationState.SUBMITTING:
         return
     if load_quota(application.user_id, Application.id != application.id).remaining == 0:
         application.batch = None
-        application.batch_id = None
         application.auto_submit = False
+        update_summary(batch)
+        publish_batch(batch)

@@ -6,7 +6,6 @@ from typing import Any
 
 from sqlalchemy import select
 
-from rolelane.ai.vocabulary import normalize_company
 from rolelane.applications.conflicts import Conflict, ConflictError
 from rolelane.applications.locks import lock_user
 from rolelane.applications.models import Application
@@ -14,16 +13,13 @@ from rolelane.batches.models import Batch, BatchState, PauseReason
 from rolelane.batches.preferences import load_preferences, save_preferences
 from rolelane.batches.progress import advance_batch
 from rolelane.batches.quota import load_quota
-from rolelane.batches.selection import list_candidates, select_job_ids
+from rolelane.batches.selection import drop_unfitting_jobs, select_job_ids
 from rolelane.batches.withdrawal import withdraw_applications
 from rolelane.billing.entitlements import require_premium
 from rolelane.database import db, get_current_time
 from rolelane.errors import NotFoundError
-from rolelane.jobs.models import Job
+from rolelane.matches.batch_candidates import match_companies
 from rolelane.pagination import Page, fetch_page
-
-# Wider preferences rank other jobs ahead of a batch's own, which still fit.
-RECHECK_CANDIDATE_LIMIT = 1000
 
 
 def start_batch(
@@ -82,12 +78,11 @@ def stop_batch(user_id: uuid.UUID, batch_id: uuid.UUID) -> Batch:
 def update_preferences(user_id: uuid.UUID, changes: dict[str, Any]) -> None:
     lock_user(user_id)
     preferences = save_preferences(user_id, changes)
-    company_keys = [normalize_company(name) for name in preferences.excluded_companies]
-    withdraw_applications(user_id, Application.job.has(Job.company_key.in_(company_keys)))
+    # An earlier batch can still send an application once it is answered.
+    is_excluded = Application.job.has(match_companies(preferences.excluded_companies))
+    withdraw_applications(user_id, is_excluded)
     if batch := _find_unfinished_batch(user_id):
-        candidates = list_candidates(user_id, preferences, RECHECK_CANDIDATE_LIMIT)
-        fitting_ids = {candidate.job.id for candidate in candidates.items}
-        batch.waiting_job_ids = [item for item in batch.waiting_job_ids if item in fitting_ids]
+        drop_unfitting_jobs(batch, preferences)
         advance_batch(batch)
     db.session.commit()
 

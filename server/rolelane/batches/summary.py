@@ -14,7 +14,17 @@ POSSIBLY_SENT = "possibly_sent"
 BATCH_SCHEMA = BatchSchema()
 
 
-def count_outcomes(batch: Batch) -> dict[str, int]:
+def update_summary(batch: Batch) -> None:
+    batch.counts = _count_outcomes(batch)
+    batch.sent = batch.counts[ApplicationGroup.SUBMITTED]
+
+
+def publish_batch(batch: Batch) -> None:
+    batch.version += 1
+    emit_after_commit(batch.user_id, "batchChanged", BATCH_SCHEMA.dump(batch))
+
+
+def _count_outcomes(batch: Batch) -> dict[str, int]:
     """Return counts that sum to `batch.target`. A closed or removed job counts as skipped."""
     rows = db.session.execute(
         select(Application.state, Application.error_code, func.count())
@@ -29,8 +39,3 @@ def count_outcomes(batch: Batch) -> dict[str, int]:
             counts[GROUP_BY_STATE[state]] += row_count
     counts["waiting"] = len(batch.waiting_job_ids)
     return {**counts, "skipped": batch.target - sum(counts.values())}
-
-
-def publish_batch(batch: Batch) -> None:
-    batch.version += 1
-    emit_after_commit(batch.user_id, "batchChanged", BATCH_SCHEMA.dump(batch))

@@ -5,9 +5,15 @@ from datetime import timedelta
 from sqlalchemy import func, select
 
 from rolelane.applications.conflicts import require_unsent
+from rolelane.applications.error_codes import FIELD_CODES
 from rolelane.applications.models import Application, ApplicationState
 from rolelane.applications.scheduling import enqueue_application
-from rolelane.applications.state_machine import cancel_fill, delete_application, publish_application
+from rolelane.applications.state_machine import (
+    cancel_fill,
+    delete_application,
+    publish_application,
+    transition_application,
+)
 from rolelane.applications.submit_press import record_unconfirmed_press
 from rolelane.config import get_settings
 from rolelane.database import db, get_current_time
@@ -41,5 +47,7 @@ def release_lease(application: Application) -> None:
         publish_application(application)
     if application.possibly_sent:
         record_unconfirmed_press(application)
-    elif application.state is ApplicationState.QUEUED and not application.removed:
+    elif application.state is ApplicationState.QUEUED:
         enqueue_application(application)
+    elif application.error_code in FIELD_CODES and application.has_unread_steps:
+        transition_application(application, ApplicationState.QUEUED)

@@ -101,6 +101,9 @@ def _commit_fields(application: Application, stored_fields: Mapping[str, StoredF
     if len(stored_fields) > MAX_FIELD_COUNT:
         message = f"This form has more than {MAX_FIELD_COUNT} fields, which is too many to fill."
         raise ApiError(HTTPStatus.UNPROCESSABLE_ENTITY, "too_many_fields", message)
+    new_field_ids = stored_fields.keys() - read_fields(application).keys()
+    # The user can hide a conditional question again, so a worker checks that it is still asked.
+    application.has_unread_steps |= any(stored_fields[key].problem for key in new_field_ids)
     if write_fields(application, stored_fields.values()):
         update_readiness(application)
     commit_applications(application)

@@ -11,8 +11,8 @@ import structlog
 from sqlalchemy import Engine, and_, select, update
 from sqlalchemy.exc import DBAPIError
 
-from rolelane.applications.locks import lock_application
 from rolelane.applications.models import Application
+from rolelane.applications.refresh import lock_current_application
 from rolelane.applications.scheduling import wake_worker
 from rolelane.config import get_settings
 from rolelane.database import db, get_current_time
@@ -65,12 +65,16 @@ def claim_next_application() -> Claim | None:
 
 def lock_claimed_application(claim: Claim) -> Application:
     try:
-        application = lock_application(claim.user_id, claim.application_id)
+        application = lock_current_application(claim.user_id, claim.application_id)
     except NotFoundError as error:
         raise ClaimLostError from error
+    require_claim(application, claim)
+    return application
+
+
+def require_claim(application: Application, claim: Claim) -> None:
     if application.claim_token != claim.token:
         raise ClaimLostError
-    return application
 
 
 @contextmanager

@@ -38,6 +38,7 @@ def store_field_results(
                 stored_fields.setdefault(field_id, stored)
     write_fields(application, stored_fields.values())
     application.has_unread_steps = result.has_unread_steps
+    application.work_entry_count, application.education_entry_count = visit.entry_counts
     # A submission resolves nothing, so a question that it found may already have an answer.
     is_resolved = not visit.is_submitting and not _has_newly_required_field(visit, result)
     application.applicant_version = visit.applicant_version if is_resolved else UNRESOLVED_VERSION

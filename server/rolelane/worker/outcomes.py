@@ -89,10 +89,10 @@ def _record_refused_submission(application: Application, outcome: FormOutcome) -
     application.interruption_count += 1
     if application.interruption_count >= MAX_INTERRUPTION_COUNT:
         application.auto_submit = False
-    error_code = find_field_error(application) or ErrorCode.FORM_REJECTED
-    if outcome is FormOutcome.FORM_CHANGED and error_code is ErrorCode.MISSING_VALUES:
-        error_code = ErrorCode.FORM_CHANGED
-    transition_application(application, ApplicationState.NEEDS_INPUT, error_code)
+    error_code = find_field_error(application, has_form_changed=outcome is FormOutcome.FORM_CHANGED)
+    transition_application(
+        application, ApplicationState.NEEDS_INPUT, error_code or ErrorCode.FORM_REJECTED
+    )
 
 
 def _record_filled_form(application: Application, outcome: FormOutcome) -> None:

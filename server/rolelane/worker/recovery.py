@@ -1,9 +1,10 @@
 """Repairs what a dead worker, a vanished phone or a lost Redis message left behind."""
 
-from collections.abc import Callable
-from contextlib import suppress
+from collections.abc import Callable, Iterator
+from contextlib import contextmanager
 from datetime import timedelta
 
+import structlog
 from sqlalchemy import ColumnElement, delete, select
 
 from rolelane.applications.locks import lock_applications, lock_user
@@ -20,6 +21,8 @@ from rolelane.fill_sessions.service import close_session
 from rolelane.worker.claims import IS_CLAIMABLE
 from rolelane.worker.outcomes import record_interruption
 from rolelane.worker.pacing import schedule_wake_up
+
+logger = structlog.get_logger()
 
 # How long after its lease a fill session can still report a submission.
 SESSION_RETENTION = timedelta(days=7)
@@ -39,12 +42,24 @@ def recover_queue() -> None:
         request_refresh(user_id)
 
 
+@contextmanager
+def _isolate_failure() -> Iterator[None]:
+    """A row that cannot be repaired must not keep the others from being repaired."""
+    try:
+        yield
+    except NotFoundError:
+        db.session.rollback()
+    except Exception:
+        db.session.rollback()
+        logger.exception("recovery_failed")
+
+
 def _repair_applications(
     condition: ColumnElement[bool], repair_application: Callable[[Application], None]
 ) -> None:
     query = select(Application.user_id, Application.id).where(condition)
     for user_id, application_id in db.session.execute(query).all():
-        with suppress(NotFoundError):
+        with _isolate_failure():
             lock_user(user_id)
             # `condition` is checked again, because it can have changed before the lock.
             applications = lock_applications(user_id, Application.id == application_id, condition)
@@ -56,9 +71,8 @@ def _repair_applications(
 def _close_sessions(condition: ColumnElement[bool]) -> None:
     query = select(FillSession.user_id, FillSession.id).where(condition)
     for user_id, session_id in db.session.execute(query).all():
-        with suppress(NotFoundError):
+        with _isolate_failure():
             close_session(user_id, session_id)
-        db.session.rollback()
 
 
 def _advance_running_batches() -> None:
@@ -67,7 +81,7 @@ def _advance_running_batches() -> None:
         Batch.finished_at.is_(None), Batch.state == BatchState.RUNNING
     )
     for user_id, batch_id in db.session.execute(query).all():
-        with suppress(NotFoundError):
+        with _isolate_failure():
             lock_user(user_id)
             advance_batch(load_batch(user_id, batch_id))
             db.session.commit()

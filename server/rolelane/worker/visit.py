@@ -6,14 +6,12 @@ from rolelane.applications.resolution import FieldResolver
 from rolelane.applications.state_machine import publish_application
 from rolelane.applications.stored_fields import merge_field, read_fields
 from rolelane.applications.submit_press import record_press
-from rolelane.auth.models import User
 from rolelane.autofill.fields import FieldValue, FormField
 from rolelane.browser.forms import Attachment, FormRequest, FormResult
 from rolelane.browser.service import FormBrowser
 from rolelane.config import get_settings
 from rolelane.database import db
-from rolelane.profiles.service import load_profile
-from rolelane.worker.claims import Claim, lock_claimed_application
+from rolelane.worker.claims import Claim, lock_claimed_application, require_claim
 
 
 class ApplicationVisit:
@@ -22,17 +20,21 @@ class ApplicationVisit:
     def __init__(self, claim: Claim, application: Application) -> None:
         self.is_submitting = application.state is ApplicationState.SUBMITTING
         self.stored_fields = read_fields(application)
-        self.applicant_version = db.session.get_one(User, claim.user_id).applicant_version
         self._claim = claim
+        self._resolver = FieldResolver(claim.user_id)
         self._unpublished_counts: tuple[int, int] | None = None
-        profile = load_profile(claim.user_id)
+        self.applicant_version = self._resolver.applicant_version
+        self.entry_counts = (
+            application.entry_counts if self.is_submitting else self._resolver.entry_counts
+        )
+        work_entry_count, education_entry_count = self.entry_counts
         self._request = FormRequest(
             url=application.job.apply_url,
             get_values=self._get_stored_values if self.is_submitting else self._resolve_values,
             get_file=self._load_file,
             report_progress=self._set_progress,
-            work_entry_count=len(profile.work_items),
-            education_entry_count=len(profile.education),
+            work_entry_count=work_entry_count,
+            education_entry_count=education_entry_count,
             timeout_seconds=get_settings().form_timeout_seconds,
             confirmation_timeout_seconds=get_settings().confirmation_timeout_seconds,
         )
@@ -51,10 +53,12 @@ class ApplicationVisit:
         }
 
     def _resolve_values(self, fields: list[FormField]) -> dict[str, FieldValue]:
-        self._publish_progress()
+        if self._unpublished_counts:
+            self._commit_progress(*self._unpublished_counts)
         application = db.session.get_one(Application, self._claim.application_id)
-        resolver = FieldResolver(self._claim.user_id)
-        resolved_fields = resolver.resolve_fields(application, fields, self.stored_fields)
+        # The page receives nothing more for an application that the user has removed.
+        require_claim(application, self._claim)
+        resolved_fields = self._resolver.resolve_fields(application, fields, self.stored_fields)
         db.session.commit()
         self.stored_fields |= resolved_fields
         return {
@@ -73,14 +77,12 @@ class ApplicationVisit:
         # Published when another step begins. The result of the visit covers the last step.
         self._unpublished_counts = (filled_count, total_count)
 
-    def _publish_progress(self) -> None:
-        """Also checks the claim, so that a removed application gives the page no more values."""
+    def _commit_progress(self, filled_count: int, total_count: int) -> None:
         application = lock_claimed_application(self._claim)
-        if self._unpublished_counts:
-            application.filled_fields, application.total_fields = self._unpublished_counts
-            self._unpublished_counts = None
-            publish_application(application)
+        application.filled_fields, application.total_fields = filled_count, total_count
+        publish_application(application)
         db.session.commit()
+        self._unpublished_counts = None
 
     def _commit_press(self) -> None:
         record_press(lock_claimed_application(self._claim), SubmitMode.APP)

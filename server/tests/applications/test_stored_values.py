@@ -163,3 +163,14 @@ def test_profile_edit_leaves_a_receipt_unchanged(applicant_client, worker):
     worker.drain_queue()
 
     assert application.fetch_field(FIRST_NAME)["value"] == "Maya"
+
+
+def test_changed_answer_without_a_matching_option_is_asked_again(applicant_client, worker):
+    field = replace(NOTICE_PERIOD, control_type=ControlType.SELECT, options=("None", "Two weeks"))
+    application = fill_form(applicant_client, worker, field)
+
+    for answer in ["Two weeks", "Six months"]:
+        applicant_client.post("/answers", json={"questionText": field.label, "answer": answer})
+        worker.drain_queue()
+
+    assert application.fetch_field(field)["problem"] == "no_matching_option"

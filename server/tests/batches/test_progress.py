@@ -1,7 +1,14 @@
+from datetime import timedelta
+
 from rolelane.batches.progress import MAX_ACTIVE_COUNT
 from rolelane.browser.forms import FormOutcome
 from rolelane.database import db, get_current_time
-from tests.batches.helpers import BatchClient, create_fitting_job, create_fitting_jobs
+from tests.batches.helpers import (
+    BatchClient,
+    create_fitting_job,
+    create_fitting_jobs,
+    save_preferences,
+)
 from tests.support.applications import (
     NOTICE_PERIOD,
     FillSessionClient,
@@ -9,7 +16,8 @@ from tests.support.applications import (
     queue_job,
 )
 from tests.support.polling import wait_until
-from tests.support.users import create_token, grant_premium
+from tests.support.users import create_token, grant_premium, save_profile
+from tests.support.worker import run_concurrently
 
 JOB_COUNT = MAX_ACTIVE_COUNT + 2
 
@@ -166,3 +174,55 @@ def test_lapsed_plan_pauses_the_batch_until_it_is_renewed(premium_client, user, 
     assert batch.send_action("resume").status_code == 402
     grant_premium(user)
     assert batch.send_action("resume").json["state"] == "running"
+
+
+def test_batch_sends_the_current_profile_without_the_refresh_task(premium_client, worker):
+    form = worker.browser.get_form(create_fitting_job(worker))
+    BatchClient(premium_client)
+    worker.process_next()
+    save_profile(premium_client, firstName="Amara")
+
+    worker.process_next()
+
+    assert form.submissions[0]["first_name"] == "Amara"
+
+
+def test_batch_does_not_send_a_form_that_may_still_be_open(premium_client, worker):
+    job = create_fitting_job(worker)
+    BatchClient(premium_client)
+    session = FillSessionClient(premium_client, job)
+
+    worker.recover_queue(after=timedelta(hours=1))
+    worker.drain_queue()
+
+    assert session.application.fetch_state() == "ready"
+
+
+def test_level_excluded_during_a_pause_is_not_sent(premium_client, worker):
+    create_fitting_jobs(worker, JOB_COUNT)
+    batch = BatchClient(premium_client)
+    batch.send_action("pause")
+    worker.drain_queue()
+
+    save_preferences(premium_client, levels=["senior"])
+    worker.drain_queue()
+
+    assert batch.fetch_progress() == ("done", 0)
+
+
+def test_requests_during_a_batch_neither_deadlock_nor_duplicate(premium_client, worker):
+    jobs = create_fitting_jobs(worker, JOB_COUNT)
+    batch = BatchClient(premium_client)
+
+    def edit_profile():
+        for index in range(5):
+            save_profile(premium_client, firstName=f"Maya {index}")
+
+    def pause_and_resume():
+        for action in ["pause", "resume"] * 3:
+            assert batch.send_action(action).status_code in (200, 409)
+
+    run_concurrently(edit_profile, pause_and_resume, *[worker.drain_queue] * 3)
+    worker.drain_queue()
+
+    assert {len(worker.browser.get_form(job).submissions) for job in jobs} == {1}

@@ -189,3 +189,12 @@ def test_rejected_press_keeps_the_warning_of_an_earlier_press(applicant_client, 
     session.send_event("submit_pressed")
 
     assert session.send_event("submit_rejected")["possiblySent"]
+
+
+def test_question_that_the_form_no_longer_asks_does_not_block(worker, review_session):
+    review_session.resolve_values(NOTICE_PERIOD)
+
+    review_session.close()
+    worker.drain_queue()
+
+    assert review_session.application.fetch_state() == "ready"

@@ -7,6 +7,7 @@ import pytest
 
 from tests.support.applications import RESUME_CONTENT, fill_job, submit_through_worker
 from tests.support.jobs import create_job
+from tests.support.users import COMPLETE_PROFILE, save_profile
 
 
 @pytest.fixture
@@ -35,7 +36,7 @@ def test_employer_receives_the_stored_values_once(
     assert base64.b64decode(screenshot["contentBase64"]).startswith(b"\xff\xd8")
 
 
-@pytest.mark.parametrize("form_type", ["multi-step", "react-select", "history", "cover-letter"])
+@pytest.mark.parametrize("form_type", ["multi-step", "react-select", "cover-letter"])
 def test_stored_values_complete_the_form_at_its_second_load(
     fill_posting, chromium_worker, employer_site, fake_ai_service, form_type
 ):
@@ -80,3 +81,17 @@ def test_press_without_a_confirmation_is_possibly_sent(
     body = submit_through_worker(chromium_worker, fill_posting("unconfirmed"))
 
     assert (body["state"], body["possiblySent"]) == ("failed", True)
+
+
+def test_role_removed_from_the_profile_leaves_the_form(
+    client, fill_posting, chromium_worker, employer_site
+):
+    application = fill_posting("history")
+    save_profile(client, workItems=COMPLETE_PROFILE["workItems"][:1])
+    chromium_worker.drain_queue()
+
+    submit_through_worker(chromium_worker, application)
+
+    [submission] = employer_site.list_submissions(application.job.apply_url)
+    assert "Northwind Labs" in submission["fields"].values()
+    assert "Fieldstone Creative" not in submission["fields"].values()

@@ -1,12 +1,15 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import select
 from structlog.testing import capture_logs
 
+from rolelane.applications.models import Application
 from rolelane.browser.forms import FormOutcome
 from rolelane.database import db
 from rolelane.jobs.service import close_job
 from tests.support.applications import create_form_job, queue_job, submit_through_worker
+from tests.support.polling import wait_until
 from tests.worker.fake_browser import kill_worker
 
 PAST_CLAIM_TIMEOUT = timedelta(hours=2)
@@ -116,3 +119,18 @@ def test_account_deletion_stops_a_submission_quietly(client, worker, ready_appli
 
     assert worker.browser.count_submissions() == 0
     assert [entry for entry in logs if entry["log_level"] == "error"] == []
+
+
+def test_live_worker_renews_its_claim(worker, application, override_settings):
+    override_settings(claim_timeout_seconds=0.2)
+    query = select(Application.claim_expires_at)
+
+    def wait_for_renewal():
+        first_expiry = db.session.scalar(query)
+        wait_until(lambda: db.session.scalar(query) > first_expiry)
+
+    worker.browser.call_once("load", wait_for_renewal)
+
+    worker.process_next()
+
+    assert application.fetch_state() == "ready"
