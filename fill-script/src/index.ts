@@ -1,7 +1,7 @@
 import { addEntries } from './fill/entries';
 import { appendFileChunk, attachFile } from './fill/files';
 import { fillForm } from './fill/fillForm';
-import { loadOptions, readValues, serializeField } from './fill/formFields';
+import { loadOptions, readValues, serializeForm } from './fill/formFields';
 import { trackUserEdits } from './fill/provenance';
 import { serializeCalls } from './fill/queue';
 import { dismissCookieDialog } from './page/cookies';
@@ -14,7 +14,7 @@ import type { FillScript } from './types';
 
 const fillScript: FillScript = {
   detectPageState: () => inspectPage().snapshot.state,
-  scanForm: () => scanPage().fields.map(serializeField),
+  scanForm: () => serializeForm(scanPage().fields),
   inspectPage: () => inspectPage().snapshot,
   waitForStablePage,
   dismissCookieDialog,

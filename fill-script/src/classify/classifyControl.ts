@@ -1,31 +1,37 @@
 /** Classifies one control from its own label, attributes and options. */
 import { getAttributeText, getIdentifiers, getText } from '../dom/text';
-import { getAncestryUpTo } from '../dom/tree';
+import { getAncestryUpTo, queryAll } from '../dom/tree';
 import { parseBoolean } from '../match/statements';
 import { findDialCode } from '../match/phones';
+import { HEADING_SELECTOR } from '../scan/labels';
 import type { DescribedControl } from '../scan/model';
 import {
   countWords,
   normalizeText,
   removeParentheticals,
+  splitSentences,
+  splitWords,
 } from '../text/normalize';
 import type { FieldKind } from '../types';
 import { LABEL_PHRASES, OPTION_PHRASES } from '../vocabulary';
 import {
   DOCUMENT_RULES,
   findDocumentKind,
+  HIGHEST_DEGREE_RULES,
   HISTORY_RULES,
   LINK_RULES,
   matchMention,
   matchName,
   PERSONAL_RULES,
-  type Rule,
   SENSITIVE_RULES,
   sortByOccurrence,
+  type Rule,
 } from './rules';
 
 const CLAUSE_END = /[.?!:]\s|\s[-–—]\s|,? e\.g\./;
+const TWO_ALTERNATIVES = /^([^/|]+) [/|] [^/|?]{1,25}$/;
 const MAXIMUM_UNRECOGNIZED_LABEL_WORDS = 3;
+const MAXIMUM_SINGLE_TOPIC_WORDS = 10;
 const MAXIMUM_SAMPLED_OPTIONS = 12;
 const KINDS_WITH_OPTIONS: FieldKind[] = [
   'phone_country_code',
@@ -38,10 +44,15 @@ const KINDS_WITH_OPTIONS: FieldKind[] = [
   'education_field',
 ];
 
-/** Returns the label whole, without parentheses, and cut to its first clause. */
+/** Returns the label whole, without parentheses, and cut to its first clause or translation. */
 export function listLabelVariants(label: string): string[] {
   const mainText = removeParentheticals(label);
-  const variants = [label, mainText, mainText.split(CLAUSE_END)[0]];
+  const variants = [
+    label,
+    mainText,
+    mainText.split(CLAUSE_END)[0],
+    TWO_ALTERNATIVES.exec(mainText)?.[1] ?? label,
+  ];
   return [...new Set(variants)].map(normalizeText);
 }
 
@@ -84,6 +95,7 @@ function matchAttributes(
   rules: Rule[],
   { element, label, groupLabel }: DescribedControl,
 ) {
+  const type = element.getAttribute('type');
   const tokens = getAttributeText(element, 'autocomplete').split(' ');
   const autocompleteKind = rules.find(rule =>
     rule.autocomplete?.some(token => tokens.includes(token)),
@@ -91,9 +103,14 @@ function matchAttributes(
   if (
     countWords(removeParentheticals(label)) > MAXIMUM_UNRECOGNIZED_LABEL_WORDS
   ) {
-    return label.includes('?') ? undefined : autocompleteKind;
+    // A sentence must name the kind too: attributes get copied between inputs.
+    const namedRules = rules.filter(rule =>
+      rule.names.occursIn(normalizeText(label)),
+    );
+    return namedRules.find(
+      rule => rule.kind === autocompleteKind || rule.inputType === type,
+    )?.kind;
   }
-  const type = element.getAttribute('type');
   const hints = [
     `${groupLabel} ${label}`,
     getAttributeText(element, 'placeholder'),
@@ -110,7 +127,7 @@ function matchAttributes(
 
 function classifyFile(control: DescribedControl): FieldKind | undefined {
   const { label, groupLabel, element, anchor, container } = control;
-  const labelKind = findDocumentKind(label);
+  const labelKind = findKind([label, getText(anchor)], findDocumentKind);
   if (labelKind || LABEL_PHRASES.otherDocument.occursIn(normalizeText(label))) {
     return labelKind;
   }
@@ -121,6 +138,43 @@ function classifyFile(control: DescribedControl): FieldKind | undefined {
     [...identifiers, getText(container), groupLabel],
     findDocumentKind,
   );
+}
+
+/** In "We cannot sponsor visas. Are you 18?" only the question itself counts. */
+function matchSensitiveLabel(
+  rules: Rule[],
+  { label, element }: DescribedControl,
+) {
+  const isShort = countWords(label) <= MAXIMUM_SINGLE_TOPIC_WORDS;
+  const mainText = removeParentheticals(label);
+  const questions = splitSentences(mainText).filter(sentence =>
+    sentence.includes('?'),
+  );
+  const consentRules = rules.filter(rule => rule.kind === 'consent');
+  const identifiers = countWords(mainText) <= 1 ? getIdentifiers(element) : [];
+  return (
+    matchLabel(rules, questions.join(' ') || mainText) ??
+    matchLabel(isShort ? rules : consentRules, label) ??
+    findKind(identifiers, words =>
+      matchMention(rules, splitWords(words).pop() ?? ''),
+    )
+  );
+}
+
+/** A heading or placeholder can say that a text box takes the cover letter. */
+function classifyEssay({
+  controlType,
+  container,
+  element,
+  label,
+}: DescribedControl) {
+  if (controlType !== 'textarea' || label.includes('?')) {
+    return undefined;
+  }
+  const headings = queryAll(HEADING_SELECTOR, container).map(getText);
+  return [...headings, getAttributeText(element, 'placeholder')]
+    .map(findDocumentKind)
+    .find(kind => kind === 'cover_letter');
 }
 
 function classifyByOptions(allOptions: string[] = []): FieldKind | undefined {
@@ -155,6 +209,41 @@ function isAboutOtherPerson({
   );
 }
 
+/** One URL does not answer "List your LinkedIn, GitHub and portfolio". */
+function selectLinkRules(label: string): Rule[] {
+  const words = normalizeText(removeParentheticals(label));
+  const asksForList =
+    LINK_RULES.filter(rule => rule.names.occursIn(words)).length > 1 &&
+    LABEL_PHRASES.enumeration.occursIn(words);
+  return asksForList ? [] : sortByOccurrence(LINK_RULES, normalizeText(label));
+}
+
+/** A label such as "Profile URL" leaves it to the context to name the site. */
+function classifyBareLink(
+  rules: Rule[],
+  { label, groupLabel, element, controlType }: DescribedControl,
+) {
+  const { link, filler, linkQualifier, otherQuestion } = LABEL_PHRASES;
+  const words = normalizeText(label);
+  if (
+    controlType !== 'text' ||
+    !link.coversText(words, linkQualifier, filler)
+  ) {
+    return undefined;
+  }
+  const context = [
+    normalizeText(`${groupLabel} ${getAttributeText(element, 'placeholder')}`),
+    ...getIdentifiers(element),
+  ].join(' ');
+  const linkRules = rules.filter(rule => LINK_RULES.includes(rule));
+  const isAnySite = link.coversText(words) && !otherQuestion.occursIn(context);
+  return linkRules.find(
+    rule =>
+      rule.names.occursIn(context) ||
+      (isAnySite && rule.kind === 'website_url'),
+  )?.kind;
+}
+
 function selectProfileRules(control: DescribedControl): Rule[] {
   const { controlType, options, label, multiple } = control;
   const isYesNoQuestion = options
@@ -170,9 +259,10 @@ function selectProfileRules(control: DescribedControl): Rule[] {
   }
   const rules = [
     ...PERSONAL_RULES,
-    ...sortByOccurrence(LINK_RULES, normalizeText(label)),
+    ...selectLinkRules(label),
     ...DOCUMENT_RULES,
     ...HISTORY_RULES.education,
+    ...HIGHEST_DEGREE_RULES,
   ];
   return selectRules(
     rules.filter(rule => !options || KINDS_WITH_OPTIONS.includes(rule.kind)),
@@ -189,6 +279,10 @@ export function classifyControl(control: DescribedControl): FieldKind {
     return 'phone_country_code';
   }
   const profileKind = matchLabel(profileRules, control.label);
+  if (profileKind === 'full_name' && control.section?.type === 'signature') {
+    // Typing the name there signs the form, which only the user may do.
+    return 'consent';
+  }
   if (profileKind) {
     return profileKind;
   }
@@ -197,7 +291,9 @@ export function classifyControl(control: DescribedControl): FieldKind {
     normalizeText(control.label),
   );
   return (
-    matchLabel(sensitiveRules, control.label) ??
+    matchSensitiveLabel(sensitiveRules, control) ??
+    classifyEssay(control) ??
+    classifyBareLink(profileRules, control) ??
     classifyByOptions(control.options) ??
     matchAttributes(
       isKnownQuestion ? [] : [...profileRules, ...sensitiveRules],

@@ -1,6 +1,7 @@
 /** Classifies the rows of work and education sections. */
 import { getIdentifiers } from '../dom/text';
 import type { ClassifiedControl, HistoryType } from '../scan/model';
+import { listRetainedFields } from '../scan/retainedFields';
 import { compileVocabulary } from '../text/phrases';
 import type { FieldKind } from '../types';
 import { LABEL_PHRASES, SECTION_PHRASES } from '../vocabulary';
@@ -23,6 +24,16 @@ export function getHistoryType(kind: FieldKind): HistoryType | undefined {
   return kind === 'work_authorization'
     ? undefined
     : HISTORY_TYPES.find(type => kind.startsWith(type));
+}
+
+export function countRows(
+  controls: ClassifiedControl[],
+  type: HistoryType,
+): number {
+  const rowNumbers = controls
+    .filter(control => getHistoryType(control.fieldKind) === type)
+    .map(control => (control.entryIndex ?? -1) + 1);
+  return Math.max(0, ...rowNumbers);
 }
 
 function findDateBound({ label, groupLabel, datePart }: ClassifiedControl) {
@@ -97,7 +108,10 @@ function classifySection(
   controls: ClassifiedControl[],
   type: HistoryType,
 ): void {
-  let entryIndex = 0;
+  let entryIndex = countRows(
+    listRetainedFields([]).map(({ field }) => field),
+    type,
+  );
   const rowKeys = new Set<string>();
   for (const run of findRuns(controls, type)) {
     const hasEndDate = run.some(({ kind }) => kind === `${type}_end_date`);

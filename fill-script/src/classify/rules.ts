@@ -44,6 +44,7 @@ export const PERSONAL_RULES = [...contactRules, ...addressRules].map(
 export const LINK_RULES = linkRules.map(compileRule);
 export const DOCUMENT_RULES = documentRules.map(compileRule);
 export const SENSITIVE_RULES = sensitiveRules.map(compileRule);
+export const HIGHEST_DEGREE_RULES = historyRules.highestDegree.map(compileRule);
 export const HISTORY_RULES = {
   work: historyRules.work.map(compileRule),
   education: historyRules.education.map(compileRule),
@@ -71,7 +72,7 @@ export function matchMention(
 /** Orders `rules` as `words` names them: "Portfolio or GitHub" is a portfolio. */
 export function sortByOccurrence(rules: Rule[], words: string): Rule[] {
   const findIndex = ({ names, mentions }: Rule) =>
-    (names.occursIn(words) ? names : mentions).findIndexIn(words);
+    (names.findIn(words) ?? mentions.findIn(words))?.start ?? words.length;
   return [...rules].sort(
     (first, second) => findIndex(first) - findIndex(second),
   );

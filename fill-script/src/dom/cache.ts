@@ -1,7 +1,7 @@
 let activeCaches: Map<unknown, Map<unknown, unknown>> | null = null;
 
-/** Runs `read`, which must not change the layout, with DOM reads cached. */
-export function withDomCache<Result>(read: () => Result): Result {
+/** Runs `read`, which must not change the layout, with `memoizeRead` caches active. */
+export function withReadCache<Result>(read: () => Result): Result {
   const outerCaches = activeCaches;
   activeCaches ??= new Map();
   try {
@@ -11,8 +11,8 @@ export function withDomCache<Result>(read: () => Result): Result {
   }
 }
 
-/** Memoizes `read` inside `withDomCache`. Elsewhere every call reads the DOM. */
-export function cacheDomRead<Key, Result>(
+/** Memoizes `read` inside `withReadCache`. Elsewhere nothing is cached. */
+export function memoizeRead<Key, Result>(
   read: (key: Key) => Result,
 ): (key: Key) => Result {
   return key => {

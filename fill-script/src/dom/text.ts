@@ -1,5 +1,5 @@
 import { collapseWhitespace, splitIdentifier } from '../text/normalize';
-import { cacheDomRead } from './cache';
+import { memoizeRead } from './cache';
 import { getChildNodes, hasTag, isElement } from './tree';
 import { getStyle } from './visibility';
 
@@ -50,10 +50,10 @@ export function getTextExcept(node: Node, shouldSkip?: SkipPredicate): string {
     : '';
 }
 
-export const getText = cacheDomRead((node: Node) => getTextExcept(node));
+export const getText = memoizeRead((node: Node) => getTextExcept(node));
 
 /** Returns the rendered text of `element`, one string per block. */
-export const getTextLines = cacheDomRead((element: HTMLElement) =>
+export const getTextLines = memoizeRead((element: HTMLElement) =>
   collectText(element).split('\n').map(collapseWhitespace).filter(Boolean),
 );
 
@@ -62,7 +62,7 @@ export function getAttributeText(element: Element, attribute: string): string {
 }
 
 /** Returns the name, ID and test IDs of `element` as normalized words. */
-export const getIdentifiers = cacheDomRead((element: HTMLElement) =>
+export const getIdentifiers = memoizeRead((element: HTMLElement) =>
   IDENTIFIER_ATTRIBUTES.flatMap(name => element.getAttribute(name) || []).map(
     splitIdentifier,
   ),

@@ -3,9 +3,13 @@
  * same-origin frames. `instanceof` is avoided because each frame has its own
  * constructors.
  */
-import { cacheDomRead } from './cache';
+import { memoizeRead } from './cache';
 
 const LEAF_TAGS = new Set(['svg', 'script', 'style', 'noscript', 'select']);
+
+/** The script never reads or operates the content of these frames. */
+export const CAPTCHA_FRAME_SELECTOR =
+  'iframe:is([src*="captcha/" i], [src*="captcha." i], [src*=captcha-], [title*=captcha i], [src*="challenges.cloudflare"], [src*=arkoselabs])';
 
 export function isElement(node: Node): node is HTMLElement {
   return node.nodeType === Node.ELEMENT_NODE;
@@ -43,7 +47,7 @@ export function getChildNodes(element: HTMLElement): Node[] {
   }
   if (hasTag(element, 'iframe')) {
     const body = element.contentDocument?.body;
-    return body ? [body] : [];
+    return body && !element.matches(CAPTCHA_FRAME_SELECTOR) ? [body] : [];
   }
   if (hasTag(element, 'slot') && element.assignedNodes().length > 0) {
     return element.assignedNodes();
@@ -58,11 +62,12 @@ export function getChildNodes(element: HTMLElement): Node[] {
 }
 
 /** Returns `element` and its ancestors, nearest first. */
-export const getAncestry: (element: HTMLElement) => HTMLElement[] =
-  cacheDomRead(element => {
+export const getAncestry: (element: HTMLElement) => HTMLElement[] = memoizeRead(
+  element => {
     const parent = getParent(element);
     return parent ? [element, ...getAncestry(parent)] : [element];
-  });
+  },
+);
 
 /** Returns `element` and its ancestors up to and including `boundary`. */
 export function getAncestryUpTo(
@@ -91,28 +96,52 @@ export function findCommonAncestor(elements: HTMLElement[]): HTMLElement {
   return commonAncestor ?? document.documentElement;
 }
 
+/** A closed country list can hold more elements than the rest of the page. */
+function isClosedListbox(element: HTMLElement): boolean {
+  return (
+    element.getAttribute('role') === 'listbox' &&
+    (element.getClientRects().length === 0 ||
+      getComputedStyle(element).visibility === 'hidden')
+  );
+}
+
 /** Returns `root` and its descendants in rendering order. */
-export const listElements = cacheDomRead((root: HTMLElement) => {
+export const listElements = memoizeRead((root: HTMLElement) => {
   const elements: HTMLElement[] = [];
   const visitNode = (node: Node) => {
     if (isElement(node)) {
       elements.push(node);
-      getChildNodes(node).forEach(visitNode);
+      if (!isClosedListbox(node)) {
+        getChildNodes(node).forEach(visitNode);
+      }
     }
   };
   visitNode(root);
   return elements;
 });
 
+const hasNestedTrees = memoizeRead((root: HTMLElement) =>
+  listElements(root).some(
+    element =>
+      element.shadowRoot ||
+      hasTag(element, 'slot') ||
+      (hasTag(element, 'iframe') && element.contentDocument?.body?.firstChild),
+  ),
+);
+
 /** Like `querySelectorAll`, but `root` itself can match. */
 export function queryAll(
   selector: string,
   root = document.documentElement,
 ): HTMLElement[] {
-  return listElements(root).filter(element => element.matches(selector));
+  if (hasNestedTrees(root)) {
+    return listElements(root).filter(element => element.matches(selector));
+  }
+  const descendants = [...root.querySelectorAll<HTMLElement>(selector)];
+  return root.matches(selector) ? [root, ...descendants] : descendants;
 }
 
-export const getDocumentIndex = cacheDomRead((element: HTMLElement) =>
+export const getDocumentIndex = memoizeRead((element: HTMLElement) =>
   listElements(document.documentElement).indexOf(element),
 );
 
@@ -127,7 +156,7 @@ export function getNextSiblings(node: Node): Node[] {
   return siblings.slice(siblings.indexOf(node) + 1);
 }
 
-const getCachedChildNodes = cacheDomRead(getChildNodes);
+const getCachedChildNodes = memoizeRead(getChildNodes);
 
 function getSiblings(node: Node): Node[] {
   const parent = getParent(node);

@@ -1,13 +1,13 @@
-import { cacheDomRead } from './cache';
+import { memoizeRead } from './cache';
 import { getAncestry, getParent, hasTag } from './tree';
 
 const MINIMUM_VISIBLE_PIXELS = 3;
 
-export const getStyle = cacheDomRead((element: HTMLElement) =>
+export const getStyle = memoizeRead((element: HTMLElement) =>
   getComputedStyle(element),
 );
 
-const isDisplayed: (element: HTMLElement) => boolean = cacheDomRead(element => {
+const isDisplayed: (element: HTMLElement) => boolean = memoizeRead(element => {
   const parent = getParent(element);
   if (!parent) {
     return element.isConnected;
@@ -52,7 +52,7 @@ export function isOffScreen(element: HTMLElement): boolean {
   return right < 0 || bottom < lockedOffset;
 }
 
-const clipsContent = cacheDomRead((element: HTMLElement) => {
+const clipsContent = memoizeRead((element: HTMLElement) => {
   const { overflow, display, clip, clipPath } = getStyle(element);
   if (clip === 'rect(0px, 0px, 0px, 0px)' || clipPath === 'inset(50%)') {
     return true;

@@ -1,4 +1,4 @@
-import { withDomCache } from './cache';
+import { withReadCache } from './cache';
 
 const MAXIMUM_POLL_INTERVAL_MS = 50;
 
@@ -21,7 +21,7 @@ export async function waitUntil<Result>(
   await Promise.resolve();
   for (;;) {
     const elapsedMs = performance.now() - startTime;
-    const result = withDomCache(read);
+    const result = withReadCache(read);
     if (result || elapsedMs >= timeoutMs) {
       return result || undefined;
     }

@@ -1,6 +1,6 @@
 /** Adds the rows of repeated work and education sections. */
-import { getHistoryType, HISTORY_TYPES } from '../classify/history';
-import { withDomCache } from '../dom/cache';
+import { countRows, getHistoryType, HISTORY_TYPES } from '../classify/history';
+import { withReadCache } from '../dom/cache';
 import { clickWithoutSubmitting } from '../dom/events';
 import { getAttributeText } from '../dom/text';
 import { getDocumentIndex } from '../dom/tree';
@@ -8,20 +8,24 @@ import { waitUntil } from '../dom/wait';
 import { listButtons, type Button } from '../page/buttons';
 import { ControlLayout } from '../scan/layout';
 import type { HistoryType, ScannedField } from '../scan/model';
+import { listRetainedFields } from '../scan/retainedFields';
 import { scanPage } from '../scan/scanPage';
 import { findSection, findSectionType } from '../scan/sections';
 import { normalizeText } from '../text/normalize';
 import type { EntryCounts } from '../types';
 import { BUTTON_PHRASES } from '../vocabulary';
+import { findEntryEditor } from './entryEditors';
 
 const NEW_ROW_TIMEOUT_MS = 3000;
 const MAXIMUM_ROW_COUNT = 20;
 
-function countRows(fields: ScannedField[], type: HistoryType): number {
-  const rowNumbers = fields
-    .filter(field => getHistoryType(field.fieldKind) === type)
-    .map(field => (field.entryIndex ?? 0) + 1);
-  return Math.max(0, ...rowNumbers);
+let requestedCounts: EntryCounts = { work: 0, education: 0 };
+
+function countEntries(fields: ScannedField[], type: HistoryType): number {
+  return countRows(
+    [...fields, ...listRetainedFields(fields).map(({ field }) => field)],
+    type,
+  );
 }
 
 /** Tells which section an "Add" button extends, by its text or its position. */
@@ -52,12 +56,13 @@ function findAddButton(
   type: HistoryType,
   fields: ScannedField[],
 ): HTMLElement | undefined {
-  return withDomCache(
+  return withReadCache(
     () =>
       listButtons()
         .filter(button => BUTTON_PHRASES.addEntry.occursIn(button.words))
         .filter(
-          button => !button.element.matches('a[href^=http], a[href^="/"]'),
+          button =>
+            !button.element.matches(':disabled, a[href^=http], a[href^="/"]'),
         )
         .filter(button => findButtonSection(button, fields) === type)
         .pop()?.element,
@@ -65,19 +70,20 @@ function findAddButton(
 }
 
 export async function addEntries(counts: EntryCounts): Promise<EntryCounts> {
+  requestedCounts = counts;
   let { fields } = scanPage();
   for (const type of HISTORY_TYPES) {
     while (
-      countRows(fields, type) < Math.min(counts[type], MAXIMUM_ROW_COUNT)
+      countEntries(fields, type) < Math.min(counts[type], MAXIMUM_ROW_COUNT)
     ) {
-      const rowCount = countRows(fields, type);
+      const rowCount = countEntries(fields, type);
       const button = findAddButton(type, fields);
-      if (!button) {
+      if (!button || findEntryEditor(fields, type)) {
         break;
       }
       clickWithoutSubmitting(button);
       const hasNewRow = await waitUntil(
-        () => countRows(scanPage().fields, type) > rowCount,
+        () => countEntries(scanPage().fields, type) > rowCount,
         NEW_ROW_TIMEOUT_MS,
       );
       ({ fields } = scanPage());
@@ -87,7 +93,12 @@ export async function addEntries(counts: EntryCounts): Promise<EntryCounts> {
     }
   }
   return {
-    work: countRows(fields, 'work'),
-    education: countRows(fields, 'education'),
+    work: countEntries(fields, 'work'),
+    education: countEntries(fields, 'education'),
   };
+}
+
+/** Opens the next row of a section that shows only one editor at a time. */
+export function addRemainingEntries(): Promise<EntryCounts> {
+  return addEntries(requestedCounts);
 }

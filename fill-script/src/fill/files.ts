@@ -1,6 +1,10 @@
 import { dispatchInputAndChange } from '../dom/events';
 import { getText } from '../dom/text';
+import { getParent } from '../dom/tree';
+import { isRendered } from '../dom/visibility';
 import { waitForPendingTasks, waitUntil } from '../dom/wait';
+import type { ScannedField } from '../scan/model';
+import { retainField } from '../scan/retainedFields';
 import { findField } from '../scan/scanPage';
 import type { FileDescription, FillOptions, FillStatus } from '../types';
 import { readFileNames } from '../widgets/file';
@@ -37,6 +41,26 @@ function acceptsFile(input: HTMLInputElement, { name, type }: File): boolean {
   );
 }
 
+/** Resolves to `replaced` when the page rendered the field again without the file. */
+async function uploadFile(field: ScannedField, file: File) {
+  const input = field.element as HTMLInputElement;
+  const transfer = new DataTransfer();
+  transfer.items.add(file);
+  input.files = transfer.files;
+  dispatchInputAndChange(input);
+  await waitForPendingTasks();
+  return waitUntil(() => {
+    const isInInput =
+      input.isConnected && readFileNames(field).includes(file.name);
+    if (isInInput || getText(document.documentElement).includes(file.name)) {
+      return 'attached';
+    }
+    return (
+      !field.container.isConnected && findField(field.fieldId) && 'replaced'
+    );
+  }, UPLOAD_TIMEOUT_MS);
+}
+
 export async function attachFile(
   fieldId: string,
   { fileKey, fileName, mimeType }: FileDescription,
@@ -51,25 +75,23 @@ export async function attachFile(
   if (field?.widget !== 'file' || (!overwrite && mustKeepValue(field))) {
     return 'skipped';
   }
-  const input = field.element as HTMLInputElement;
   const file = new File(chunks, fileName, { type: mimeType });
-  if (!acceptsFile(input, file)) {
+  if (!acceptsFile(field.element as HTMLInputElement, file)) {
     return 'rejected';
   }
-  const transfer = new DataTransfer();
-  transfer.items.add(file);
-  input.files = transfer.files;
-  dispatchInputAndChange(input);
-  await waitForPendingTasks();
-  const isAttached = await waitUntil(
-    () =>
-      (input.isConnected && readFileNames(field).includes(fileName)) ||
-      getText(document.documentElement).includes(fileName),
-    UPLOAD_TIMEOUT_MS,
-  );
-  if (!isAttached) {
+  const wrapper = getParent(field.container) ?? field.container;
+  let outcome = await uploadFile(field, file);
+  if (outcome === 'replaced') {
+    outcome = await uploadFile(findField(fieldId) ?? field, file);
+  }
+  if (outcome !== 'attached') {
     return 'rejected';
   }
   recordScriptWrite(findField(fieldId) ?? field, [fileName]);
+  retainField(
+    field,
+    [fileName],
+    () => isRendered(wrapper) && getText(wrapper).includes(fileName),
+  );
   return 'filled';
 }

@@ -3,6 +3,7 @@ import { isRendered } from '../dom/visibility';
 import { waitForPendingTasks, waitUntil } from '../dom/wait';
 import { findOptionIndex } from '../match/matchOption';
 import type { ScannedField } from '../scan/model';
+import { listRetainedFields } from '../scan/retainedFields';
 import { findField, scanPage } from '../scan/scanPage';
 import type {
   FieldKind,
@@ -15,6 +16,8 @@ import { readField, WIDGETS } from '../widgets';
 import { listSelectOptions } from '../widgets/select';
 import { isSameText } from '../widgets/textFormats';
 import { findSelectedDialCode } from './dialCode';
+import { addRemainingEntries } from './entries';
+import { saveEntryEditors } from './entryEditors';
 import {
   areListsEqual,
   findIntactWrite,
@@ -170,6 +173,18 @@ export async function fillForm(
     for (const field of await findLostFields(result, getValues)) {
       result[field.fieldId] = 'rejected';
       await WIDGETS[field.widget].write(field, []);
+    }
+  }
+  if (await saveEntryEditors()) {
+    await addRemainingEntries();
+  }
+  for (const retained of listRetainedFields(fields)) {
+    const { fieldId } = retained.field;
+    if (
+      fieldId in values &&
+      areListsEqual(retained.values, getValues(fieldId))
+    ) {
+      result[fieldId] = 'filled';
     }
   }
   return result;

@@ -1,6 +1,7 @@
 /** Converts scanned fields to the JSON that hosts receive. */
-import { withDomCache } from '../dom/cache';
+import { withReadCache } from '../dom/cache';
 import type { ScannedField } from '../scan/model';
+import { listRetainedFields } from '../scan/retainedFields';
 import { findField } from '../scan/scanPage';
 import type { CurrentValues, FieldValue, FormField } from '../types';
 import { readField } from '../widgets';
@@ -11,7 +12,7 @@ const MAXIMUM_LABEL_LENGTH = 1000;
 const MAXIMUM_OPTION_LENGTH = 500;
 const MAXIMUM_OPTION_COUNT = 1000;
 
-const loadedOptions = new Map<string, string[]>();
+const loadedLists = new Map<string, { options: string[]; multiple: boolean }>();
 
 function limitOptions(options: string[]): string[] {
   return options
@@ -20,16 +21,11 @@ function limitOptions(options: string[]): string[] {
 }
 
 export function serializeField(field: ScannedField): FormField {
-  const {
-    fieldId,
-    label,
-    controlType,
-    required,
-    fieldKind,
-    entryIndex,
-    multiple,
-  } = field;
-  const options = field.options ?? loadedOptions.get(fieldId);
+  const { fieldId, label, controlType, required, fieldKind, entryIndex } =
+    field;
+  const loadedList = loadedLists.get(fieldId);
+  const options = field.options ?? loadedList?.options;
+  const multiple = field.multiple || loadedList?.multiple;
   const maxLength =
     field.widget === 'text'
       ? Number(field.element.getAttribute('maxlength'))
@@ -52,17 +48,32 @@ export function readFieldValue(field: ScannedField): FieldValue {
   return field.multiple || values.length > 1 ? values : values.join();
 }
 
+export function serializeForm(fields: ScannedField[]): FormField[] {
+  return [
+    ...fields,
+    ...listRetainedFields(fields).map(({ field }) => field),
+  ].map(serializeField);
+}
+
 export function readValues(fields: ScannedField[]): CurrentValues {
-  return withDomCache(() =>
-    Object.fromEntries(
-      fields
-        .filter(field => readField(field).length > 0)
-        .map(field => [
-          field.fieldId,
-          { value: readFieldValue(field), origin: getValueOrigin(field) },
-        ]),
-    ),
-  );
+  return withReadCache(() => {
+    const currentValues: CurrentValues = {};
+    for (const field of fields.filter(
+      candidate => readField(candidate).length > 0,
+    )) {
+      currentValues[field.fieldId] = {
+        value: readFieldValue(field),
+        origin: getValueOrigin(field),
+      };
+    }
+    for (const { field, values } of listRetainedFields(fields)) {
+      currentValues[field.fieldId] = {
+        value: values.join(', '),
+        origin: 'script',
+      };
+    }
+    return currentValues;
+  });
 }
 
 export async function loadOptions(fieldId: string): Promise<string[]> {
@@ -70,9 +81,9 @@ export async function loadOptions(fieldId: string): Promise<string[]> {
   if (field?.widget !== 'dropdown') {
     return limitOptions(field?.options ?? []);
   }
-  const options = limitOptions(await loadDropdownOptions(field));
-  if (options.length > 0) {
-    loadedOptions.set(fieldId, options);
+  const list = await loadDropdownOptions(field);
+  if (list.options.length > 0) {
+    loadedLists.set(fieldId, list);
   }
-  return options;
+  return limitOptions(list.options);
 }

@@ -99,6 +99,6 @@ export function mustKeepValue(field: ScannedField): boolean {
   if (origin !== 'page' || readField(field).length === 0) {
     return origin === 'user';
   }
-  const isChoice = !['text', 'file'].includes(field.widget);
+  const isChoice = ['select', 'dropdown', 'choices'].includes(field.widget);
   return !isChoice || (wasUsedBeforeInjection && !isMarkupDefault(field));
 }

@@ -1,6 +1,7 @@
 import type { ScannedField } from '../scan/model';
 import {
   getDigits,
+  LETTER,
   normalizeText,
   removeParentheticals,
 } from '../text/normalize';
@@ -37,20 +38,23 @@ function filterEqual(options: string[], value: string): string[] {
     : options.filter(option => buildComparisonKey(option) === key);
 }
 
-/** Prefers the country, since many share one code: +1 is also Canada. */
+/** Many countries share a code, so an option that names another one is no match. */
 function filterDialCodes(options: string[], value: string): string[] {
   const dialCode = findDialCode(value);
-  const candidates = options.filter(option =>
-    [dialCode, undefined].includes(findDialCode(option)),
+  const candidates = options.filter(
+    option => !dialCode || [dialCode, undefined].includes(findDialCode(option)),
   );
-  const country = removeParentheticals(value);
-  const countryMatches = filterCountries(
-    dialCode ? candidates : options,
-    country,
-  ).filter(option => /\p{L}/u.test(option));
-  return countryMatches.length > 0
-    ? countryMatches
-    : candidates.filter(option => getDigits(option) === dialCode);
+  const countryNames = filterCountries(
+    candidates
+      .flatMap(option => option.split('/'))
+      .filter(name => LETTER.test(name)),
+    removeParentheticals(value),
+  );
+  return candidates.filter(option =>
+    countryNames.length > 0
+      ? option.split('/').some(name => countryNames.includes(name))
+      : !LETTER.test(option) && getDigits(option) === dialCode,
+  );
 }
 
 function filterMonths(options: string[], value: string): string[] {

@@ -10,6 +10,7 @@ const E164_NUMBER =
   /^\+([17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})(\d{4,})$/;
 const DIAL_CODE = /(?:\+|\b00) ?(\d{1,4})\b|\((\d{1,3})\)/;
 const BARE_DIAL_CODE = /^\+\d{0,3}$/;
+const NORTH_AMERICAN_LAYOUT = /^\(?\d{3}\)?[ -]\d{3}-\d{4}$/;
 const TEMPLATE = /^[\d#_xX() .-]+$/;
 const TEMPLATE_SLOT = /[\d#_xX]/g;
 const CODES_WITHOUT_TRUNK_ZERO = new Set(
@@ -60,9 +61,12 @@ export function applyTemplate(
 
 export function isSamePhoneNumber(text: string, phone: PhoneNumber): boolean {
   const { dialCode, nationalNumber } = phone;
-  const domesticForms = text.includes('+')
-    ? []
-    : [nationalNumber, formatDomesticNumber(phone)];
+  // A foreign number in this layout would be read as a North American one.
+  const isMisleading = dialCode !== '1' && NORTH_AMERICAN_LAYOUT.test(text);
+  const domesticForms =
+    text.includes('+') || isMisleading
+      ? []
+      : [nationalNumber, formatDomesticNumber(phone)];
   return [dialCode + nationalNumber, ...domesticForms].includes(
     getDigits(text),
   );

@@ -103,7 +103,16 @@ function filterByNames(options: string[], names: string[]): string[] {
 }
 
 export function filterCountries(options: string[], country: string): string[] {
-  return filterByNames(options, listCountryNames(country));
+  // The aliases spare most forms the cost of loading five `Intl` locales.
+  const aliases = Object.values(countryAliases)
+    .map(line => line.split(', '))
+    .find(names => names.includes(normalizePlace(country))) ?? [
+    normalizePlace(country),
+  ];
+  const matches = filterByNames(options, aliases);
+  return matches.length > 0
+    ? matches
+    : filterByNames(options, listCountryNames(country));
 }
 
 export function filterRegions(options: string[], region: string): string[] {

@@ -63,9 +63,11 @@ export function filterBooleans(
   const answer = parseBoolean(value);
   if (answer === undefined) {
     const leadingAnswer = parseLeadingBoolean(value);
+    const isPlain =
+      leadingAnswer !== undefined &&
+      !OPTION_PHRASES.condition.occursIn(normalizeText(value));
     return options.filter(
-      option =>
-        leadingAnswer !== undefined && parseBoolean(option) === leadingAnswer,
+      option => isPlain && parseBoolean(option) === leadingAnswer,
     );
   }
   const candidates = options.filter(option => !isRefusal(option));
@@ -118,12 +120,12 @@ export function filterImpliedNegations(
   return options.filter(option => {
     // The negation must come first: "a veteran, but not protected" is no match.
     const optionWords = normalizeText(removeParentheticals(option));
-    const negationIndex = negation.findIndexIn(optionWords);
+    const negationSpan = negation.findIn(optionWords);
     return (
-      negationIndex >= 0 &&
+      negationSpan &&
       !isRefusal(option) &&
       words.every(
-        word => ` ${optionWords} `.indexOf(` ${word} `) > negationIndex,
+        word => splitWords(optionWords).indexOf(word) >= negationSpan.end,
       )
     );
   });

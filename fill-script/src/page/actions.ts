@@ -1,5 +1,11 @@
 /** Decides which button moves the application on, and what pressing it does. */
-import { containsElement, findClosest, getDocumentIndex } from '../dom/tree';
+import {
+  containsElement,
+  findClosest,
+  getDocumentIndex,
+  queryAll,
+} from '../dom/tree';
+import { isVisible } from '../dom/visibility';
 import type { ScannedField } from '../scan/model';
 import { countWords } from '../text/normalize';
 import type { NextAction } from '../types';
@@ -45,7 +51,7 @@ function findWording({ words, element }: Button): Wording | undefined {
   const startsWithNext = next.isPrefixOf(words);
   if (startsWithNext || BUTTON_PHRASES.continue.isPrefixOf(words)) {
     // "Review and submit" could do either.
-    if (submit.occursIn(words)) {
+    if (submit.occursIn(words) || BUTTON_PHRASES.finalizing.occursIn(words)) {
       return 'unclear';
     }
     if (isLink && countWords(words) > 1) {
@@ -67,12 +73,13 @@ function findWording({ words, element }: Button): Wording | undefined {
 
 function interpretButton(button: Button): NextAction {
   const wording = findWording(button);
+  if (wording === 'submitApplication') {
+    return 'submit';
+  }
   const position = findStepPosition(button.element);
   const mayAdvance =
     position !== 'last' && !hasMessage(PAGE_PHRASES.pressSends);
   switch (wording) {
-    case 'submitApplication':
-      return 'submit';
     case 'submit':
       return position === 'intermediate' ? 'ambiguous' : 'submit';
     case 'next':
@@ -108,7 +115,10 @@ export function findFormAction(fields: ScannedField[]): PageAction {
   );
   const candidates = listPageButtons().filter(button => {
     const form = findOwnerForm(button.element);
-    const isForOtherForm = form && fields.length > 0 && !forms.includes(form);
+    const isForOtherForm =
+      form &&
+      !forms.includes(form) &&
+      queryAll('input:read-write', form).some(isVisible);
     // "Apply" above the fields only scrolls to them.
     const isShortcut =
       saysApply(button.words) &&
@@ -123,7 +133,7 @@ export function findFormAction(fields: ScannedField[]): PageAction {
     button => findWording(button) !== 'unclear',
     ({ element }) => !element.matches(':disabled'),
   );
-  const types = new Set(buttons.map(interpretButton));
+  const [type, conflictingType] = new Set(buttons.map(interpretButton));
   const [button] = narrowButtons(
     buttons,
     candidate => findWording(candidate) === 'submitApplication',
@@ -132,7 +142,7 @@ export function findFormAction(fields: ScannedField[]): PageAction {
     return NO_ACTION;
   }
   return {
-    type: types.size === 1 ? interpretButton(button) : 'ambiguous',
+    type: conflictingType ? 'ambiguous' : type,
     button: button.element,
   };
 }

@@ -1,4 +1,4 @@
-import { cacheDomRead } from '../dom/cache';
+import { memoizeRead } from '../dom/cache';
 import { getButtonText } from '../dom/text';
 import { queryAll } from '../dom/tree';
 import { isVisible } from '../dom/visibility';
@@ -13,7 +13,7 @@ export interface Button {
 export const BUTTON_SELECTOR =
   'button, a, [role=button], input[type=submit], input[type=button], input[type=image]';
 
-const listButtonsIn = cacheDomRead((root: HTMLElement) =>
+const listButtonsIn = memoizeRead((root: HTMLElement) =>
   queryAll(BUTTON_SELECTOR, root)
     .filter(isVisible)
     .map(element => ({

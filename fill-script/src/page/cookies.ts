@@ -1,4 +1,4 @@
-import { withDomCache } from '../dom/cache';
+import { memoizeRead, withReadCache } from '../dom/cache';
 import { clickElement } from '../dom/events';
 import { getText } from '../dom/text';
 import { queryAll } from '../dom/tree';
@@ -12,15 +12,19 @@ const DIALOG_SELECTOR =
 const FORM_CONTROL_SELECTOR =
   'textarea, input:not([type]), input[type=text], input[type=email], input[type=file], input[required]';
 
-export function findCookieDialogs(): HTMLElement[] {
-  return queryAll(DIALOG_SELECTOR).filter(
+const findCookieDialogsIn = memoizeRead((root: HTMLElement) =>
+  queryAll(DIALOG_SELECTOR, root).filter(
     dialog =>
       !dialog.matches('html, body') &&
       isRendered(dialog) &&
       !queryAll(FORM_CONTROL_SELECTOR, dialog).some(isRendered) &&
       PAGE_PHRASES.cookie.occursIn(normalizeText(getText(dialog))) &&
       findDismissButton([dialog]),
-  );
+  ),
+);
+
+export function findCookieDialogs(): HTMLElement[] {
+  return findCookieDialogsIn(document.documentElement);
 }
 
 /** Prefers declining; accepts only where the dialog offers nothing else. */
@@ -37,7 +41,7 @@ function findDismissButton(dialogs: HTMLElement[]): HTMLElement | undefined {
 }
 
 export function dismissCookieDialog(): boolean {
-  const button = withDomCache(() => findDismissButton(findCookieDialogs()));
+  const button = withReadCache(() => findDismissButton(findCookieDialogs()));
   if (button) {
     clickElement(button);
   }

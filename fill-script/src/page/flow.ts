@@ -18,6 +18,7 @@ import { listBlockingInputs } from './validation';
 
 const BUSY_SELECTOR = '[aria-busy=true]';
 const DEFAULT_TIMEOUT_MS = 10_000;
+const MAXIMUM_INSPECTION_AGE_MS = 200;
 const MAXIMUM_NOTICE_LENGTH = 30;
 /** For how long the page must not change, by how sure it is that it has rendered. */
 const QUIET_PERIODS_MS = {
@@ -115,15 +116,49 @@ function selectQuietPeriod({
   return isComplete ? QUIET_PERIODS_MS.complete : QUIET_PERIODS_MS.recognized;
 }
 
+/** Inspecting is the main cost of waiting, so an unchanged page is read less often. */
+function createInspector() {
+  let inspection: Inspection | undefined;
+  let inspectionTime = 0;
+  let readyState = document.readyState;
+  const observer = new MutationObserver(() => {
+    inspection = undefined;
+  });
+  observer.observe(document, {
+    subtree: true,
+    childList: true,
+    attributes: true,
+    characterData: true,
+  });
+  return {
+    inspect(): Inspection {
+      // Style sheets, frames and shadow roots change without a mutation here.
+      if (
+        !inspection ||
+        readyState !== document.readyState ||
+        performance.now() - inspectionTime > MAXIMUM_INSPECTION_AGE_MS
+      ) {
+        inspection = inspectPage();
+        inspectionTime = performance.now();
+        readyState = document.readyState;
+        observer.takeRecords();
+      }
+      return inspection;
+    },
+    stop: () => observer.disconnect(),
+  };
+}
+
 export async function waitForStablePage({
   timeoutMs = DEFAULT_TIMEOUT_MS,
 } = {}): Promise<PageSnapshot> {
+  const inspector = createInspector();
   const measureStability = createStabilityTimer();
   const stableSnapshot = await waitUntil(() => {
     if (document.readyState === 'loading') {
       return false;
     }
-    const inspection = inspectPage();
+    const inspection = inspector.inspect();
     const { snapshot } = inspection;
     if (pendingPress && !hasReacted(pendingPress, inspection)) {
       return false;
@@ -133,6 +168,7 @@ export async function waitForStablePage({
         selectQuietPeriod(snapshot) && snapshot
     );
   }, timeoutMs);
+  inspector.stop();
   pendingPress = undefined;
   return stableSnapshot ?? inspectPage().snapshot;
 }

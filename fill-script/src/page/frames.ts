@@ -1,9 +1,13 @@
 /** What the page embeds from other origins: captchas and application forms. */
 import { getAttributeText } from '../dom/text';
-import { findClosest, getAncestry, queryAll } from '../dom/tree';
+import {
+  CAPTCHA_FRAME_SELECTOR,
+  findClosest,
+  getAncestry,
+  queryAll,
+} from '../dom/tree';
 import { isTransparent, isVisible } from '../dom/visibility';
 
-const CAPTCHA_FRAME = /captcha|turnstile|challenges\.cloudflare|arkoselabs/i;
 const INVISIBLE_CAPTCHA = /size=invisible|checkbox-invisible/;
 const CAPTCHA_WIDGET_SELECTOR = '.cf-turnstile, .frc-captcha, altcha-widget';
 const CAPTCHA_RESPONSE_SELECTOR =
@@ -30,21 +34,15 @@ function isShown(element: HTMLElement, minimumHeight: number): boolean {
   );
 }
 
-function listCaptchaFrames(): HTMLElement[] {
-  return queryAll('iframe').filter(frame =>
-    CAPTCHA_FRAME.test(describeFrame(frame)),
-  );
-}
-
 /** True for a puzzle that covers the page, as opposed to a checkbox in the form. */
 export function hasBlockingCaptcha(): boolean {
-  return listCaptchaFrames().some(frame =>
+  return queryAll(CAPTCHA_FRAME_SELECTOR).some(frame =>
     isShown(frame, MINIMUM_CHALLENGE_HEIGHT),
   );
 }
 
 export function hasUnsolvedCaptchaWidget(): boolean {
-  const frames = listCaptchaFrames().filter(
+  const frames = queryAll(CAPTCHA_FRAME_SELECTOR).filter(
     frame =>
       !INVISIBLE_CAPTCHA.test(getAttributeText(frame, 'src')) &&
       !findClosest(frame, '.grecaptcha-badge'),

@@ -1,6 +1,6 @@
-import { withDomCache } from '../dom/cache';
+import { withReadCache } from '../dom/cache';
 import { listDocuments } from '../dom/tree';
-import { readValues, serializeField } from '../fill/formFields';
+import { readValues, serializeForm } from '../fill/formFields';
 import { trackUserEdits } from '../fill/provenance';
 import { scanPage } from '../scan/scanPage';
 import type { PageSnapshot, PageState } from '../types';
@@ -76,7 +76,7 @@ function selectAction(state: PageState, formAction: PageAction): PageAction {
 }
 
 export function inspectPage(): Inspection {
-  return withDomCache(() => {
+  return withReadCache(() => {
     listDocuments().forEach(trackUserEdits);
     const scan = scanPage();
     const formAction = findFormAction(scan.fields);
@@ -87,22 +87,22 @@ export function inspectPage(): Inspection {
       errors.length === 0 && isConfirmedInPlace(confirmationMessages, fieldIds)
         ? 'confirmation'
         : detectState(scan, formAction);
-    const fields = state === 'form' ? scan.fields : [];
+    const isForm = state === 'form';
     const action = selectAction(state, formAction);
     return {
       button: action.button,
       snapshot: {
         url: location.href,
         state,
-        fields: fields.map(serializeField),
-        values: readValues(fields),
+        fields: isForm ? serializeForm(scan.fields) : [],
+        values: isForm ? readValues(scan.fields) : {},
         hasVisibleCaptcha:
           state === 'captcha' ||
           scan.hasCaptchaInput ||
           hasUnsolvedCaptchaWidget(),
         embeddedFormUrl: state === 'no_form' ? findEmbeddedFormUrl() : null,
         nextAction: action.type,
-        validationErrors: state === 'form' ? errors : [],
+        validationErrors: isForm ? errors : [],
         asksForEmailedCode: scan.hasCodeInput && hasMessage(PAGE_PHRASES.email),
         confirmationMessages,
       },

@@ -22,6 +22,7 @@ function findVisibleBox(field: ScannedField): HTMLElement {
     text: anchor,
     select: anchor,
     file: anchor,
+    segments: findCommonAncestor(members),
     dropdown: anchor.matches('input') ? findDisplayBox(field) : anchor,
     choices: members.length > 1 ? findCommonAncestor(members) : container,
   };

@@ -1,12 +1,17 @@
-import { cacheDomRead } from '../dom/cache';
+import { memoizeRead } from '../dom/cache';
 import { getTextLines } from '../dom/text';
-import { countWords, normalizeText, splitSentences } from '../text/normalize';
+import {
+  countWords,
+  normalizeText,
+  splitSentences,
+  splitWords,
+} from '../text/normalize';
 import type { PhraseSet } from '../text/phrases';
 import { PAGE_PHRASES } from '../vocabulary';
 
 const MAXIMUM_MESSAGE_WORDS = 35;
 
-const listSentences = cacheDomRead((root: HTMLElement) =>
+const listSentences = memoizeRead((root: HTMLElement) =>
   getTextLines(root)
     .flatMap(splitSentences)
     .filter(text => countWords(text) <= MAXIMUM_MESSAGE_WORDS)
@@ -40,7 +45,9 @@ export function hasMessage(
 export function findStatements(phrases: PhraseSet): string[] {
   return findMessages(phrases).filter(text => {
     const words = normalizeText(text);
-    const claim = words.slice(0, phrases.findEndIndexIn(words));
+    const claim = splitWords(words)
+      .slice(0, phrases.findIn(words)?.end)
+      .join(' ');
     return !PAGE_PHRASES.hypothetical.occursIn(claim) && !text.endsWith('?');
   });
 }

@@ -37,7 +37,11 @@ function findMessageElements(fields: ScannedField[]): HTMLElement[] {
       queryAll('label, legend, input, select, textarea', element).length ===
         0 &&
       normalizeText(getText(element)) &&
-      !fields.some(({ anchor }) => containsElement(element, anchor)),
+      !fields.some(
+        ({ anchor, label }) =>
+          containsElement(element, anchor) ||
+          label.startsWith(getText(element)),
+      ),
   );
   return elements.filter(
     element =>

@@ -1,4 +1,4 @@
-import { cacheDomRead } from '../dom/cache';
+import { memoizeRead } from '../dom/cache';
 import { getAttributeText } from '../dom/text';
 import {
   getAncestry,
@@ -8,7 +8,7 @@ import {
   queryAll,
 } from '../dom/tree';
 import { collapseWhitespace } from '../text/normalize';
-import { findLabelElement, readLabelText } from './labelText';
+import { findColumnHeader, findLabelElement, readLabelText } from './labelText';
 
 const TEXT_BOUNDARY_SELECTOR =
   'input:not([type=hidden], [aria-hidden]), select, textarea, br, [role=radio], [role=checkbox]';
@@ -32,7 +32,7 @@ function readFollowingText(choice: HTMLElement): string {
 }
 
 /** Returns the text of one radio button, checkbox or toggle button. */
-export const getChoiceText = cacheDomRead((choice: HTMLElement) => {
+export const getChoiceText = memoizeRead((choice: HTMLElement) => {
   const label = findLabelElement(choice);
   return (
     readLabelText(choice) ||
@@ -41,6 +41,7 @@ export const getChoiceText = cacheDomRead((choice: HTMLElement) => {
       .map(readLabelText)
       .join(' ') ||
     getAttributeText(choice, 'aria-label') ||
-    readFollowingText(choice)
+    readFollowingText(choice) ||
+    readLabelText(findColumnHeader(choice) ?? choice)
   );
 });

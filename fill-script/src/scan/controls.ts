@@ -6,6 +6,7 @@ import {
 } from '../dom/tree';
 import { isRendered, isVisible } from '../dom/visibility';
 import { findCookieDialogs } from '../page/cookies';
+import { mergePhoneSegments } from '../widgets/segments';
 import { findChoiceControls } from './choiceControls';
 import { isDateInput } from './dateControls';
 import { findFileControls } from './fileControls';
@@ -31,7 +32,10 @@ function isEditableText(element: HTMLElement): boolean {
   if (
     (localName === 'input' && !TEXT_INPUT_TYPES.includes(type)) ||
     element.matches(`:disabled, ${INTERNAL_INPUT_SELECTOR}`) ||
-    (readOnly && !isDateInput(element))
+    // Some sites lift `readonly` on focus, to keep the browser's autofill out.
+    (readOnly &&
+      !isDateInput(element) &&
+      !element.matches('[onfocus*=readonly i]'))
   ) {
     return false;
   }
@@ -63,7 +67,7 @@ export function findControls(): Control[] {
   const cookieDialogs = findCookieDialogs();
   return [
     ...listControls,
-    ...findTextControls(listControls),
+    ...mergePhoneSegments(findTextControls(listControls)),
     ...findChoiceControls(),
     ...findFileControls(),
   ]

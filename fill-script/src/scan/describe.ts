@@ -21,6 +21,7 @@ function getControlType({ widget, element }: Control): ControlType {
       return 'combobox';
     case 'choices':
       return element.matches(CHECKBOX_SELECTOR) ? 'checkbox' : 'radio';
+    case 'segments':
     case 'text':
       if (!hasTag(element, 'input')) {
         return 'textarea';
@@ -79,17 +80,17 @@ export function describeControls(controls: Control[]): DescribedControl[] {
   return controls.map((control, index) => {
     const { element, anchor } = control;
     const ownLabel = labels[index];
-    // A control without visible text of its own shares its neighbor's label.
-    const groupLabel = findGroupLabel(
-      control,
-      layout,
-      node => !ownLabel?.nodes.length || !labelNodes.has(node),
-    );
-    const label = removeRequiredMarker((ownLabel ?? groupLabel)?.rawText ?? '');
     const container = layout.findContainer(anchor);
+    // A control without visible text of its own shares its neighbor's label.
+    const groupLabel = ownLabel?.nodes.length
+      ? findGroupLabel(container, layout, node => !labelNodes.has(node))
+      : findGroupLabel(anchor, layout, () => true);
+    const label = removeRequiredMarker((ownLabel ?? groupLabel)?.rawText ?? '');
+
     const options = listOptions(control);
     const inheritsRequired =
       groupLabel !== undefined &&
+      (!ownLabel || control.widget !== 'dropdown') &&
       !element.matches('[aria-required=false]') &&
       isLabelMarkedRequired(groupLabel);
     return {

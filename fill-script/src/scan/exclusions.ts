@@ -1,5 +1,5 @@
 /** Controls that are on the page but are no question of the application. */
-import { isPlainDocumentLabel } from '../classify/rules';
+import { findDocumentKind, isPlainDocumentLabel } from '../classify/rules';
 import { getButtonText, getIdentifiers, getText } from '../dom/text';
 import {
   findClosest,
@@ -16,24 +16,31 @@ import type { ClassifiedControl, DescribedControl } from './model';
 
 const FORM_SCOPE_SELECTOR =
   'form, dialog, [role=dialog], aside, header, footer';
+const HONEYPOT_SELECTOR =
+  '[class*=honeypot i], [class*=honey-pot], [id*=honey i], [name*=honey i], [name^=hp_], [name$="[hp]"], [name=_gotcha], [name=bot-field]';
 const MODAL_SELECTOR = 'dialog[open], [aria-modal=true]';
 const MAXIMUM_INSTRUCTION_WORDS = 16;
 const MAXIMUM_SIDE_FORM_FIELDS = 6;
 
 export function isHoneypot(control: DescribedControl): boolean {
   const { element, anchor, container, label, widget, required } = control;
-  const isAnnounced = [normalizeText(label), ...getIdentifiers(element)].some(
-    text =>
-      countWords(text) <= MAXIMUM_INSTRUCTION_WORDS &&
-      LABEL_PHRASES.honeypot.occursIn(text),
-  );
+  const wrappers = getAncestryUpTo(anchor, container);
+  const isAnnounced =
+    wrappers.some(wrapper => wrapper.matches(HONEYPOT_SELECTOR)) ||
+    [label, getText(container)]
+      .map(normalizeText)
+      .some(
+        text =>
+          countWords(text) <= MAXIMUM_INSTRUCTION_WORDS &&
+          LABEL_PHRASES.honeypot.occursIn(text),
+      );
   if (isAnnounced && !required) {
     return true;
   }
   if (widget !== 'text' || element.matches('[role=spinbutton]')) {
     return false;
   }
-  const wrappers = getAncestryUpTo(anchor, container);
+
   const isUnreachable =
     element.matches('[tabindex="-1"]') &&
     wrappers.some(wrapper =>
@@ -109,8 +116,14 @@ export function isResumeParser(
   const hasAlternative = controls.some(
     other => other.fieldKind === control.fieldKind && !mentionsParsing(other),
   );
+  const { required, label, element } = control;
+  const ownTexts = [normalizeText(label), ...getIdentifiers(element)];
+  const isNamedAsDocument =
+    getIdentifiers(element).some(findDocumentKind) &&
+    !ownTexts.some(text => LABEL_PHRASES.resumeParser.occursIn(text));
   return (
-    hasAlternative || !(control.required || isPlainDocumentLabel(control.label))
+    hasAlternative ||
+    !(required || isNamedAsDocument || isPlainDocumentLabel(label))
   );
 }
 
@@ -141,6 +154,20 @@ function isUnrelatedForm(
   );
 }
 
+/** True for a control beside the form such as a language switcher. */
+function isPageSetting({
+  fieldKind,
+  required,
+  anchor,
+  label,
+}: ClassifiedControl): boolean {
+  return (
+    fieldKind === 'question' &&
+    !required &&
+    (!label || !findClosest(anchor, 'form, [type=file]'))
+  );
+}
+
 function countKinds(fields: ClassifiedControl[]): number {
   return new Set(fields.map(field => field.fieldKind)).size;
 }
@@ -164,7 +191,9 @@ export function selectApplicationControls(
   const asksForEmail = (fields: ClassifiedControl[]) =>
     fields.some(field => field.fieldKind === 'email');
   const siblingForms = otherForms.filter(
-    fields => !(asksForEmail(fields) && asksForEmail(mainForm)),
+    fields =>
+      !(asksForEmail(fields) && asksForEmail(mainForm)) &&
+      !fields.every(isPageSetting),
   );
   const selected = new Set([mainForm, ...siblingForms].flat());
   const fields = controls.filter(control => selected.has(control));

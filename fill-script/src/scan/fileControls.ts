@@ -11,6 +11,8 @@ import { isRendered, isVisible } from '../dom/visibility';
 import { findLabelElement } from './labelText';
 import type { Control } from './model';
 
+const MAXIMUM_COLLAPSED_DEPTH = 4;
+
 /** True for an input that an upload library keeps away from its button. */
 function isDetached(input: HTMLElement): boolean {
   const popup = findClosest(input, '[role=dialog], [role=menu]');
@@ -23,11 +25,21 @@ function isDetached(input: HTMLElement): boolean {
 
 /** File inputs are usually hidden behind a button, so their surroundings count. */
 function isUploaderShown(input: HTMLElement): boolean {
-  const [, parent, grandparent] = getAncestry(input);
+  const ancestors = getAncestry(input).slice(1);
+  const [parent, grandparent] = ancestors;
   const isBareWrapper = !parent.textContent?.trim();
-  return (
-    Boolean(findLabelElement(input)) ||
+  if (
+    findLabelElement(input) ||
     isRendered(isBareWrapper ? grandparent : parent)
+  ) {
+    return true;
+  }
+  // The uploader can also be collapsed behind an "Attach resume" link.
+  const wrapper = ancestors.slice(0, MAXIMUM_COLLAPSED_DEPTH).find(isRendered);
+  return (
+    wrapper !== undefined &&
+    queryAll('input:not([type=hidden]), select', wrapper).length === 1 &&
+    findDocumentKind(getText(wrapper)) !== undefined
   );
 }
 

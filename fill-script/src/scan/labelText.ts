@@ -1,4 +1,4 @@
-import { cacheDomRead } from '../dom/cache';
+import { memoizeRead } from '../dom/cache';
 import { getTextExcept } from '../dom/text';
 import {
   containsElement,
@@ -9,15 +9,15 @@ import {
   queryAll,
 } from '../dom/tree';
 import { isRendered } from '../dom/visibility';
-import { collapseWhitespace, normalizeText } from '../text/normalize';
+import { collapseWhitespace, LETTER, normalizeText } from '../text/normalize';
 import { LABEL_PHRASES } from '../vocabulary';
 
 const TRANSIENT_TEXT_SELECTOR =
   '[role=alert], [role=status], [role=tooltip], [aria-live], [class*=error i], [class*=invalid-feedback], [class*=counter i]';
 const LABEL_SELECTOR = 'label, legend';
 const ASTERISKS = /[*✱∗＊]/g;
+const WORD_AFTER_ASTERISK = /\* ?\p{L}+/gu;
 const TRAILING_NOTE = /(?:[([]([^()[\]]+)[)\]]|([A-Z][a-z]+))[\s.:]*$/;
-const LETTER = /\p{L}/u;
 
 /** True for messages that come and go. They would make a `fieldId` unstable. */
 export function isTransientText(element: HTMLElement): boolean {
@@ -29,7 +29,7 @@ export function isTransientText(element: HTMLElement): boolean {
   );
 }
 
-export const readLabelText = cacheDomRead((node: Node) =>
+export const readLabelText = memoizeRead((node: Node) =>
   getTextExcept(node, isTransientText),
 );
 
@@ -46,7 +46,11 @@ export function hasRequiredMarker(rawText: string): boolean {
 }
 
 export function removeRequiredMarker(rawText: string): string {
-  const text = rawText.replace(ASTERISKS, ' ');
+  const text = rawText
+    .replace(WORD_AFTER_ASTERISK, marker =>
+      LABEL_PHRASES.required.coversText(normalizeText(marker)) ? ' ' : marker,
+    )
+    .replace(ASTERISKS, ' ');
   return collapseWhitespace(
     endsWithRequiredNote(text) ? text.replace(TRAILING_NOTE, '') : text,
   ).replace(/ ?:$/, '');
@@ -61,7 +65,7 @@ export function isInformative(text: string): boolean {
 }
 
 /** True when `node` shows text that could be a label or a heading. */
-export const isTextBlock = cacheDomRead((node: Node) => {
+export const isTextBlock = memoizeRead((node: Node) => {
   const isExcluded =
     isElement(node) &&
     (node.matches('button, a, textarea, [role=listbox]') ||
@@ -70,7 +74,7 @@ export const isTextBlock = cacheDomRead((node: Node) => {
   return !isExcluded && isInformative(readLabelText(node));
 });
 
-const indexLabelsByTarget = cacheDomRead((root: HTMLElement) => {
+const indexLabelsByTarget = memoizeRead((root: HTMLElement) => {
   const labelsByTarget = new Map<string, HTMLElement[]>();
   for (const label of queryAll('label[for]', root) as HTMLLabelElement[]) {
     const labels = labelsByTarget.get(label.htmlFor) ?? [];
@@ -100,4 +104,22 @@ export function findLabelElement(
     renderedLabels.find(label => label && readLabelText(label)) ??
     renderedLabels[0]
   );
+}
+
+/** Finds the header above `control` in a table with one field or option per column. */
+export function findColumnHeader(
+  control: HTMLElement,
+): HTMLElement | undefined {
+  const cell = control.closest('td');
+  const row = control.closest('tr');
+  if (!cell || !row) {
+    return undefined;
+  }
+  const headerRow = [...(row.closest('table')?.rows ?? [])]
+    .slice(0, row.rowIndex)
+    .filter(candidate => !candidate.querySelector('input, select, textarea'))
+    .pop();
+  return headerRow?.cells.length === row.cells.length
+    ? headerRow.cells[cell.cellIndex]
+    : undefined;
 }

@@ -14,6 +14,7 @@ import {
 import { countWords } from '../text/normalize';
 import { getChoiceText } from './choiceText';
 import {
+  findColumnHeader,
   findLabelElement,
   isInformative,
   isTextBlock,
@@ -27,6 +28,8 @@ export const HEADING_SELECTOR = 'h1, h2, h3, h4, h5, h6, [role=heading]';
 export const GROUP_SELECTOR = 'fieldset, [role=group], [role=radiogroup]';
 const CAPTION_SELECTOR = 'label, legend, th, dt, [class*=label i]';
 const LABEL_PUNCTUATION = /[?:*✱]/;
+// As in "Country: Spain" or "Country, currently Spain".
+const ANNOUNCED_VALUE = /(: |, current)[^?]*$/;
 const MAXIMUM_BLOCK_DISTANCE = 4;
 const MAXIMUM_GROUP_SIZE = 6;
 const MAXIMUM_SHORT_OPTION_WORDS = 3;
@@ -74,7 +77,11 @@ function findNativeLabel({ members, anchor }: Control): Label | undefined {
     .map(ancestor => getPreviousSiblings(ancestor).reverse())
     .find(siblings => siblings.some(isTextBlock));
   const rawText = leadingNodes
-    ? leadingNodes.map(readLabelText).join(' ').trim()
+    ? leadingNodes
+        .filter(node => !(isElement(node) && isTransientText(node)))
+        .map(readLabelText)
+        .join(' ')
+        .trim()
     : getTextExcept(label, child => child === anchor || isTransientText(child));
   return { rawText, nodes: leadingNodes ?? [label] };
 }
@@ -115,22 +122,6 @@ function findInnerText(path: HTMLElement[], layout: ControlLayout) {
   );
 }
 
-/** Finds the header above a control in a table with one field per column. */
-function findColumnHeader(anchor: HTMLElement, layout: ControlLayout) {
-  const cell = findClosest(anchor, 'td') as HTMLTableCellElement | undefined;
-  const row = cell?.parentElement;
-  if (!cell || !row) {
-    return undefined;
-  }
-  const headerRow = [...(cell.closest('table')?.rows ?? [])]
-    .slice(0, (row as HTMLTableRowElement).rowIndex)
-    .reverse()
-    .find(candidate => layout.countControls(candidate) === 0);
-  return headerRow?.cells.length === row.children.length
-    ? headerRow.cells[cell.cellIndex]
-    : undefined;
-}
-
 function findQuestion(control: Control, layout: ControlLayout) {
   const { element, anchor, widget, members } = control;
   const container = layout.findContainer(anchor);
@@ -152,7 +143,14 @@ function findQuestion(control: Control, layout: ControlLayout) {
       createAttributeLabel(element, 'aria-label'),
     () => ownsGroup && findGroupName(group),
     () => createNodeLabel(findInnerText(innerPath, layout)),
-    () => !isChoices && createAttributeLabel(anchor, 'aria-label'),
+    () =>
+      !isChoices && {
+        rawText: getAttributeText(anchor, 'aria-label').replace(
+          ANNOUNCED_VALUE,
+          '',
+        ),
+        nodes: [],
+      },
     () => widget === 'text' && createNodeLabel(findFloatingLabel()),
   );
 }
@@ -170,7 +168,7 @@ function findOuterLabel({ element, anchor }: Control, layout: ControlLayout) {
   const isSectionLegend = caption && matchesSelector(caption, 'legend');
   return findFirstLabel(
     () => !isSectionLegend && createNodeLabel(caption),
-    () => !blocks[0] && createNodeLabel(findColumnHeader(anchor, layout)),
+    () => !blocks[0] && createNodeLabel(findColumnHeader(anchor)),
     () => createAttributeLabel(element, 'placeholder'),
     () => createNodeLabel(blocks[0]),
     () => createAttributeLabel(element, 'title'),
@@ -213,11 +211,11 @@ export function findLabel(
 
 /** Finds the label of a few controls together, such as "Name" or "Start date". */
 export function findGroupLabel(
-  { anchor }: Control,
+  start: HTMLElement,
   layout: ControlLayout,
   isAvailable: (node: Node) => boolean,
 ): Label | undefined {
-  const ancestry = getAncestry(layout.findContainer(anchor));
+  const ancestry = getAncestry(start);
   for (const [index, parent] of ancestry.slice(1).entries()) {
     if (
       layout.countControls(parent) > MAXIMUM_GROUP_SIZE ||

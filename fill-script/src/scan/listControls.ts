@@ -13,7 +13,7 @@ import { listSelectOptions } from '../widgets/select';
 import type { Control } from './model';
 
 const TRIGGER_SELECTOR =
-  '[role=combobox]:not(select), [aria-haspopup=listbox], input[aria-autocomplete=list], input[aria-autocomplete=both]';
+  '[role=combobox]:not(select), [aria-haspopup=listbox], button[aria-haspopup][class*=country i], input[aria-autocomplete=list], input[aria-autocomplete=both]';
 const PROXY_SELECTOR =
   '[role=combobox], [aria-haspopup], [class*=select i], [class*=chosen], [class*=dropdown i]';
 const POPUP_SELECTOR =
@@ -91,7 +91,7 @@ export function findListControls(): Control[] {
   const selects = queryAll('select:enabled') as HTMLSelectElement[];
   const controls = selects.flatMap(select => describeSelect(select) ?? []);
   const triggers = queryAll(
-    `${TRIGGER_SELECTOR}, [role=listbox][aria-expanded], input[placeholder]`,
+    `${TRIGGER_SELECTOR}, [role=listbox][aria-expanded]:not([tabindex="-1"]), input[placeholder]`,
   ).filter(
     element =>
       (!hasTag(element, 'input') ||

@@ -1,9 +1,11 @@
 import type { ControlType, FieldKind } from '../types';
 
-export type WidgetName = 'text' | 'select' | 'dropdown' | 'choices' | 'file';
+export type WidgetName =
+  'text' | 'select' | 'dropdown' | 'choices' | 'file' | 'segments';
 export type DatePart = 'day' | 'month' | 'year';
 export type HistoryType = 'work' | 'education';
-export type SectionType = HistoryType | 'personal' | 'other_person';
+export type SectionType =
+  HistoryType | 'personal' | 'other_person' | 'signature';
 
 /** The elements that make up one field. */
 export interface Control {
@@ -26,8 +28,6 @@ export interface Label {
 export interface Section {
   type: SectionType;
   title: string;
-  /** The heading or group that `title` comes from. */
-  node?: Node;
 }
 
 export interface DescribedControl extends Control {

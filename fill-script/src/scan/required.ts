@@ -83,7 +83,9 @@ export function isRequired(
   return (
     hasRequiredMarker(getAttributeText(element, 'placeholder')) ||
     hasRequiredMarker(getAttributeText(element, 'aria-label')) ||
-    wrappers.some(hasRequiredClass) ||
+    [...wrappers, ...queryAll('label', container).slice(0, 1)].some(
+      hasRequiredClass,
+    ) ||
     (label !== undefined &&
       (isLabelMarkedRequired(label) || hasAdjacentMarker(label, container)))
   );

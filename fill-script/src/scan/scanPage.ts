@@ -1,5 +1,5 @@
 import { classifyControls } from '../classify/classifyControls';
-import { withDomCache } from '../dom/cache';
+import { withReadCache } from '../dom/cache';
 import { getIdentifiers } from '../dom/text';
 import { findCommonAncestor } from '../dom/tree';
 import { countWords } from '../text/normalize';
@@ -70,8 +70,12 @@ function tagElements({
   }
 }
 
+function isBlank(input: HTMLInputElement): boolean {
+  return input.type === 'checkbox' ? !input.checked : !input.value;
+}
+
 export function scanPage(): PageScan {
-  return withDomCache(() => {
+  return withReadCache(() => {
     const described = describeControls(findControls()).filter(
       control => !isHoneypot(control),
     );
@@ -90,7 +94,11 @@ export function scanPage(): PageScan {
     return {
       fields: latestFields,
       hasCodeInput: described.some(isOneTimeCode),
-      hasCaptchaInput: described.some(isCaptchaAnswer),
+      hasCaptchaInput: described.some(
+        control =>
+          isCaptchaAnswer(control) &&
+          isBlank(control.element as HTMLInputElement),
+      ),
     };
   });
 }

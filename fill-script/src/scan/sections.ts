@@ -1,4 +1,4 @@
-import { cacheDomRead } from '../dom/cache';
+import { memoizeRead } from '../dom/cache';
 import { getTextLines } from '../dom/text';
 import {
   getAncestry,
@@ -19,14 +19,16 @@ import type { Section, SectionType } from './model';
 
 const SECTION_TYPES: SectionType[] = [
   'other_person',
+  'signature',
   'education',
   'work',
   'personal',
 ];
 const MAXIMUM_TITLE_WORDS = 25;
+const LOWEST_RANK = 7;
 
 /** Matches the whole title, so that "Education Coordinator" is no section. */
-export const findSectionType = cacheDomRead((title: string) => {
+export const findSectionType = memoizeRead((title: string) => {
   if (countWords(title) > MAXIMUM_TITLE_WORDS) {
     return undefined;
   }
@@ -45,16 +47,23 @@ export const findSectionType = cacheDomRead((title: string) => {
   );
 });
 
-function createSection(node: Node, rawTitle = ''): Section | undefined {
+function createSection(rawTitle = ''): Section | undefined {
   const type = findSectionType(rawTitle);
-  return type && { type, title: removeRequiredMarker(rawTitle), node };
+  return type && { type, title: removeRequiredMarker(rawTitle) };
 }
 
-const findLastHeading = cacheDomRead((block: Node) =>
+const findLastHeading = memoizeRead((block: Node) =>
   isElement(block)
     ? queryAll(`${HEADING_SELECTOR}, legend`, block).filter(isTextBlock).pop()
     : undefined,
 );
+
+function getHeadingRank(heading: HTMLElement | undefined): number {
+  return (
+    Number(heading?.getAttribute('aria-level') ?? heading?.localName[1]) ||
+    LOWEST_RANK
+  );
+}
 
 function readBlockTitle(block: Node): string {
   const titleNode = findLastHeading(block) ?? block;
@@ -69,18 +78,19 @@ export function findSection(
   layout: ControlLayout,
   isFieldLabel: (node: Node) => boolean,
 ): Section | undefined {
-  let hasPassedHeading = false;
+  // The rank of the nearest unrecognized heading. Only a higher one encloses it.
+  let passedRank = Infinity;
   for (const ancestor of getAncestry(anchor)) {
     const groupSection =
       ancestor.matches(GROUP_SELECTOR) &&
       layout.countControls(ancestor) > 1 &&
-      createSection(ancestor, findGroupName(ancestor)?.rawText);
+      createSection(findGroupName(ancestor)?.rawText);
     if (groupSection) {
       return groupSection;
     }
     // Outside the form is the job description, whose headings name no fields.
     const isOutsideForm = layout.holdsAllControls(ancestor);
-    if (isOutsideForm && hasPassedHeading) {
+    if (isOutsideForm && passedRank < Infinity) {
       return undefined;
     }
     for (const block of getPreviousSiblings(ancestor)) {
@@ -97,13 +107,14 @@ export function findSection(
       ) {
         return undefined;
       }
-      const section = createSection(block, readBlockTitle(block));
-      const isHeading = findLastHeading(block) !== undefined;
-      if (section && (isHeading || !isOutsideForm)) {
+      const section = createSection(readBlockTitle(block));
+      const heading = findLastHeading(block);
+      const rank = getHeadingRank(heading);
+      if (section && rank < passedRank && (heading || !isOutsideForm)) {
         return section;
       }
-      if (isHeading) {
-        hasPassedHeading = true;
+      if (heading) {
+        passedRank = Math.min(rank, passedRank);
         break;
       }
     }

@@ -1,4 +1,4 @@
-import { withDomCache } from '../dom/cache';
+import { withReadCache } from '../dom/cache';
 import { clickWithoutSubmitting, dispatchInputAndChange } from '../dom/events';
 import { getAttributeText } from '../dom/text';
 import { hasTag } from '../dom/tree';
@@ -68,7 +68,7 @@ export const choicesWidget: Widget = {
   },
 
   async write(field, values) {
-    const choices = withDomCache(() => findChoices(field, values));
+    const choices = withReadCache(() => findChoices(field, values));
     if (!choices) {
       return 'no_matching_option';
     }

@@ -139,6 +139,10 @@ function selectValue(field: ScannedField, value: string): Promise<FillStatus> {
   });
 }
 
+function hasRemovableChips(field: ScannedField): boolean {
+  return queryAll('[aria-label^=remove i]', findDisplayBox(field)).length > 0;
+}
+
 async function clearSelection(field: ScannedField): Promise<void> {
   for (let count = readDropdown(field).length; count > 0; count--) {
     const [clearButton] = queryAll(
@@ -156,7 +160,8 @@ async function clearSelection(field: ScannedField): Promise<void> {
   }
 }
 
-export function loadDropdownOptions(field: ScannedField): Promise<string[]> {
+/** Many dropdowns reveal only while open whether they take several values. */
+export function loadDropdownOptions(field: ScannedField) {
   return withOpenList(field, async list => {
     const texts = new Set<string>();
     do {
@@ -165,7 +170,10 @@ export function loadDropdownOptions(field: ScannedField): Promise<string[]> {
       texts.size < MAXIMUM_OPTION_COUNT &&
       (await list.scrollToNextPage())
     );
-    return [...texts];
+    return {
+      options: [...texts],
+      multiple: list.queryPopup('[aria-multiselectable=true]').length > 0,
+    };
   });
 }
 
@@ -180,13 +188,15 @@ export const dropdownWidget: Widget = {
     ) {
       return 'filled';
     }
-    if (field.multiple || values.length === 0) {
+    const isMultiple =
+      field.multiple || values.length > 1 || hasRemovableChips(field);
+    if (isMultiple || values.length === 0) {
       await clearSelection(field);
     }
     for (const value of values) {
       const status = await selectValue(field, value);
       if (status !== 'filled') {
-        if (field.multiple) {
+        if (isMultiple) {
           await clearSelection(field);
         }
         return status;

@@ -1,4 +1,4 @@
-import { withDomCache } from '../dom/cache';
+import { withReadCache } from '../dom/cache';
 import { getAttributeText, getText, getTextLines } from '../dom/text';
 import { getAncestry, getReferencedElements, queryAll } from '../dom/tree';
 import { getStyle, isClipped, isRendered } from '../dom/visibility';
@@ -41,7 +41,7 @@ export class OptionList {
 
   constructor(private readonly field: ScannedField) {
     this.unrelatedElements = new Set(
-      withDomCache(() =>
+      withReadCache(() =>
         queryAll(`${OPTION_SELECTORS.join()}, input`).filter(isShown),
       ),
     );
@@ -64,7 +64,7 @@ export class OptionList {
   }
 
   readOptions(): ListOption[] {
-    return withDomCache(() => {
+    return withReadCache(() => {
       const elements =
         OPTION_SELECTORS.map(selector => this.queryPopup(selector)).find(
           matches => matches.length > 0,

@@ -1,0 +1,5 @@
+import { execSync } from 'node:child_process';
+
+export default function buildScript() {
+  execSync('npm run build:fill-script');
+}
