@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { PersistGate } from 'redux-persist/integration/react';
 import { AppProviders } from './src/context/AppProviders';
+import { ErrorBoundary } from './src/navigation/ErrorBoundary';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { restoreSession } from './src/redux/session';
 import { createAppStore } from './src/redux/store';
@@ -14,7 +15,9 @@ export function App({ services }: { services: Services }) {
         persistor={persistor}
         onBeforeLift={() => store.dispatch(restoreSession())}
       >
-        <RootNavigator />
+        <ErrorBoundary>
+          <RootNavigator />
+        </ErrorBoundary>
       </PersistGate>
     </AppProviders>
   );

@@ -30,6 +30,7 @@ const useStyles = createThemedStyles(colors => ({
   banner: {
     marginHorizontal: spacing.lg,
     marginTop: spacing.md,
+    marginBottom: spacing.xs,
     paddingHorizontal: 14,
     paddingVertical: 10,
     borderRadius: radius.button,

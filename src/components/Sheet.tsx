@@ -22,7 +22,10 @@ import Animated, {
   useReducedMotion,
   useSharedValue,
 } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import { createThemedStyles } from '../context/ThemeContext';
 import { radius, spacing } from '../theme';
 import { IconButton } from './Button';
@@ -109,7 +112,9 @@ function SheetOverlay(props: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  const [containerHeight, setContainerHeight] = useState(0);
+  const [containerHeight, setContainerHeight] = useState(
+    useSafeAreaFrame().height,
+  );
   const animatedIndex = useSharedValue(-1);
   const backdropStyle = useAnimatedStyle(() => ({
     opacity: animatedIndex.get() + 1,

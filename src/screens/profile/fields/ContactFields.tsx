@@ -15,7 +15,7 @@ import { ESSENTIAL_CONTACT_FIELDS } from '../completeness';
 const TEXT_FIELDS: (TextInputProps & { name: keyof ContactValues })[] = [
   { name: 'firstName', autoComplete: 'given-name' },
   { name: 'lastName', autoComplete: 'family-name' },
-  { name: 'preferredName', autoComplete: 'nickname' },
+  { name: 'preferredName', textContentType: 'nickname' },
   {
     name: 'email',
     autoComplete: 'email',
