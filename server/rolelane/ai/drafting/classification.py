@@ -6,11 +6,12 @@ from dataclasses import dataclass
 from rolelane.ai.applicant import JobContext
 from rolelane.ai.drafting.grammar.sentences import is_english, replace_number_words, split_sentences
 from rolelane.ai.drafting.request import NoDraftReason
+from rolelane.ai.drafting.terms import build_text_keys, list_topic_keys
 from rolelane.ai.drafting.themes import Theme, load_pattern, load_theme_rules
 from rolelane.ai.drafting.word_lists import get_words, load_drafting_data
 from rolelane.ai.questions import classify_question
 from rolelane.ai.text import normalize_text, remove_accents, tokenize_text
-from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
+from rolelane.ai.vocabulary import find_roles, normalize_company
 
 NAME_TOKEN = "<name>"
 NAME_PATTERN = re.compile(
@@ -113,7 +114,7 @@ def _mask_name(match: re.Match[str]) -> str:
         "function_words", "experience_words", "application_words"
     )
     # One joins the company Figma, but works with the tool.
-    is_skill = not match[1].startswith(("join", "at")) and (find_skills(name) or find_roles(name))
-    if is_common_word or is_skill:
+    is_subject = list_topic_keys(build_text_keys(name)) or find_roles(name)
+    if is_common_word or (is_subject and not match[1].startswith(("join", "at"))):
         return match[0]
     return match[0].removesuffix(name) + NAME_TOKEN

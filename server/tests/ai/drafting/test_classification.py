@@ -74,6 +74,7 @@ def test_question_for_the_user_gets_a_reason_and_no_draft(question, expected_rea
         "Why do you want to work nights?",
         "Why do you want to work in Norway?",
         "Why do you want to work with animals?",
+        "Why do you want to work with AI?",
         "Are you interested in this role?",
         "Which team are you interested in at Halden Freight?",
         "What do you know about Halden Freight?",
