@@ -60,9 +60,9 @@ export class ApiUser {
 
   async saveProfileAndResume() {
     const { name, buffer } = await loadDesignerResume();
-    await this.http.postForm('/resume', {
-      file: new File([new Uint8Array(buffer)], name),
-    });
+    const body = new FormData();
+    body.append('file', new File([new Uint8Array(buffer)], name));
+    await this.http.post('/resume', body);
     await this.http.put('/profile', { ...designerProfile, version: 0 });
   }
 

@@ -1,0 +1,5 @@
+export const cursorPagingOptions = {
+  initialPageParam: null,
+  getNextPageParam: (lastPage: { nextCursor: string | null }) =>
+    lastPage.nextCursor,
+};
