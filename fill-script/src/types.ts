@@ -171,7 +171,7 @@ export type PageEvent =
   | { type: 'page_changed'; snapshot: PageSnapshot }
   /** The user pressed a `submit` or `ambiguous` button. Sent synchronously. */
   | { type: 'submit_pressed'; isAmbiguous: boolean; snapshot: PageSnapshot }
-  /** After `submit_pressed`, the page showed errors or another step. */
+  /** The press raised validation errors, or was ambiguous and only advanced. */
   | { type: 'submit_rejected'; validationErrors: ValidationError[] };
 
 export interface FillScript {

@@ -74,13 +74,11 @@ test('an uploader that replaces its input with the file name stays filled', asyn
 
 test("the user's own file is kept", async ({ employer }) => {
   await employer.openForm(renderInput('Resume', 'type="file"'));
-  await employer.page
-    .locator('input')
-    .setInputFiles({
-      name: 'mine.pdf',
-      mimeType: 'application/pdf',
-      buffer: Buffer.from('%PDF'),
-    });
+  await employer.page.locator('input').setInputFiles({
+    name: 'mine.pdf',
+    mimeType: 'application/pdf',
+    buffer: Buffer.from('%PDF'),
+  });
 
   expect(await employer.attachResume('Resume')).toBe('skipped');
 });

@@ -139,6 +139,20 @@ test.describe('waitForStablePage', () => {
     });
   });
 
+  test('reports no rejection when a sent form flags its emptied fields', async ({
+    employer,
+  }) => {
+    const response = `${CONTACT_FIELDS}<p class="error">Email is required</p><p>Your application has been sent.</p>`;
+    await employer.open(renderSlowStep('Submit', response));
+
+    await employer.call('submitForm');
+    await employer.page.locator('.error').waitFor();
+
+    expect(await employer.call('inspectPage')).toMatchObject({
+      validationErrors: [],
+    });
+  });
+
   test('ties a validation error to its field', async ({ employer }) => {
     const response = `${renderInput('Full name')}<div>${renderInput('Email')}<p class="field-error">Unknown domain</p></div><button>Submit</button>`;
     await employer.open(renderSlowStep('Submit', response));

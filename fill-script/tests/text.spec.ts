@@ -209,3 +209,13 @@ test('waits for the regions of the chosen country', async ({ employer }) => {
 
   expect(await employer.readPayload()).toEqual({ region: 'Ontario' });
 });
+
+test('a form that submits on change is not sent', async ({ employer }) => {
+  await employer.open(
+    `<form onchange="requestSubmit()" onsubmit="document.title = 'sent'; return false">${renderInput('City')}</form>`,
+  );
+
+  await employer.fill({ City: 'Salem' });
+
+  expect(await employer.page.title()).toBe('');
+});

@@ -2,12 +2,17 @@
 import { getAttributeText } from '../dom/text';
 import { containsElement, findClosest, findCommonAncestor } from '../dom/tree';
 import { isCountryName } from '../match/places';
-import type { ClassifiedControl, DescribedControl } from '../scan/model';
+import {
+  hasKind,
+  type ClassifiedControl,
+  type DescribedControl,
+} from '../scan/model';
 import { normalizeText } from '../text/normalize';
 import type { FieldKind } from '../types';
 import { LABEL_PHRASES } from '../vocabulary';
-import { classifyControl, matchLabel } from './classifyControl';
+import { classifyControl } from './classifyControl';
 import { classifyHistory } from './history';
+import { matchLabel } from './matchControl';
 import { PERSONAL_RULES } from './rules';
 
 const PHONE_CLASS = /phone|\btel\b/i;
@@ -17,13 +22,6 @@ type Refinement = (
   control: ClassifiedControl,
   form: ClassifiedControl[],
 ) => FieldKind | undefined;
-
-function hasKind(
-  controls: ClassifiedControl[],
-  ...kinds: FieldKind[]
-): boolean {
-  return controls.some(control => kinds.includes(control.fieldKind));
-}
 
 /** "Nom" beside "Prénom" is the last name; "Nombre" beside "Apellidos" the first. */
 const refineName: Refinement = (control, form) => {

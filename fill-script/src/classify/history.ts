@@ -6,7 +6,7 @@ import { compileVocabulary } from '../text/phrases';
 import type { FieldKind } from '../types';
 import { LABEL_PHRASES, SECTION_PHRASES } from '../vocabulary';
 import historyRules from '../vocabulary/historyRules.json';
-import { listLabelVariants, matchLabel, selectRules } from './classifyControl';
+import { listLabelVariants, matchLabel, selectRules } from './matchControl';
 import { HISTORY_RULES, PERSONAL_RULES } from './rules';
 
 export const HISTORY_TYPES: HistoryType[] = ['work', 'education'];

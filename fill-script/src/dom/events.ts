@@ -7,8 +7,25 @@ const KEY_CODES = {
   ArrowDown: 40,
 };
 
+function cancelEvent(event: Event): void {
+  event.preventDefault();
+  event.stopImmediatePropagation();
+}
+
+function runWithoutSubmitting(
+  element: HTMLElement,
+  dispatch: () => void,
+): void {
+  const root = element.getRootNode();
+  root.addEventListener('submit', cancelEvent, true);
+  dispatch();
+  root.removeEventListener('submit', cancelEvent, true);
+}
+
 export function dispatchChange(element: HTMLElement): void {
-  element.dispatchEvent(new Event('change', EVENT_OPTIONS));
+  runWithoutSubmitting(element, () =>
+    element.dispatchEvent(new Event('change', EVENT_OPTIONS)),
+  );
 }
 
 export function dispatchInputAndChange(element: HTMLElement): void {
@@ -61,17 +78,9 @@ export function clickElement(element: HTMLElement): void {
   element.click();
 }
 
-function cancelEvent(event: Event): void {
-  event.preventDefault();
-  event.stopImmediatePropagation();
-}
-
 /** Clicks part of a widget. A `button` with no `type` would submit its form. */
 export function clickWithoutSubmitting(element: HTMLElement): void {
-  const root = element.getRootNode();
-  root.addEventListener('submit', cancelEvent, true);
-  clickElement(element);
-  root.removeEventListener('submit', cancelEvent, true);
+  runWithoutSubmitting(element, () => clickElement(element));
 }
 
 /** Replaces the text of an input, textarea or editable element. */

@@ -1,4 +1,4 @@
-import { hasTag } from '../dom/tree';
+import { getParent, hasTag } from '../dom/tree';
 import { isRendered } from '../dom/visibility';
 import { waitForPendingTasks, waitUntil } from '../dom/wait';
 import { findOptionIndex } from '../match/matchOption';
@@ -75,6 +75,16 @@ async function writeValues(
   return status;
 }
 
+/** An earlier answer in the same call can hide or disable a field. */
+function isOperable({ widget, anchor, element }: ScannedField): boolean {
+  const visiblePart =
+    widget === 'choices' ? (getParent(anchor) ?? anchor) : anchor;
+  return (
+    !element.matches(':disabled') &&
+    (widget === 'file' || isRendered(visiblePart))
+  );
+}
+
 async function fillField(
   fieldId: string,
   values: string[],
@@ -88,12 +98,8 @@ async function fillField(
   if (intactWrite && areListsEqual(intactWrite, values)) {
     return 'filled';
   }
-  // An earlier answer in the same call can hide or disable a field.
-  if (
-    field.widget !== 'file' &&
-    ((!isRendered(field.container) && !field.options) ||
-      field.element.matches(':disabled'))
-  ) {
+
+  if (!isOperable(field)) {
     return 'skipped';
   }
   if (!overwrite && (values.length === 0 || mustKeepValue(field))) {

@@ -50,8 +50,7 @@ export function pressMainButton(expectedAction: NextAction): boolean {
   return true;
 }
 
-/** True when the page has new validation errors, or has moved to another step. */
-export function hasFormResponded(
+export function hasNewErrors(
   before: PageSnapshot,
   after: PageSnapshot,
 ): boolean {
@@ -61,10 +60,10 @@ export function hasFormResponded(
   const hasNewError = after.validationErrors.some(
     error => !knownErrors.includes(JSON.stringify(error)),
   );
+  // The browser's own validation can stop a press twice with the same message.
   return (
     hasNewError ||
-    listBlockingInputs().length > 0 ||
-    hasNewFields(before, after)
+    (after.validationErrors.length > 0 && listBlockingInputs().length > 0)
   );
 }
 
@@ -82,7 +81,8 @@ function hasReacted(press: Inspection, current: Inspection): boolean {
     (after.state !== before.state && after.state !== 'no_form') ||
     (after.hasVisibleCaptcha && !before.hasVisibleCaptcha) ||
     (after.asksForEmailedCode && !before.asksForEmailedCode) ||
-    hasFormResponded(before, after) ||
+    hasNewErrors(before, after) ||
+    hasNewFields(before, after) ||
     (hasMovedOn && after.fields.length === 0)
   );
 }

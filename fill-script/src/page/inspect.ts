@@ -38,16 +38,22 @@ export function preparePress(
   snapshotBeforeSubmit = maySend ? snapshot : undefined;
 }
 
+/** True when the last submit press brought up one of `messages`. */
+export function hasNewConfirmationMessage(messages: string[]): boolean {
+  return messages.some(
+    message =>
+      snapshotBeforeSubmit?.confirmationMessages.includes(message) === false,
+  );
+}
+
 /** Some forms stay on the page after sending, and add a message beside it. */
 function isConfirmedInPlace(messages: string[], fieldIds: string[]): boolean {
-  const before = snapshotBeforeSubmit;
+  const previousIds =
+    snapshotBeforeSubmit?.fields.map(field => field.fieldId) ?? [];
   return (
-    before !== undefined &&
-    messages.some(message => !before.confirmationMessages.includes(message)) &&
+    hasNewConfirmationMessage(messages) &&
     fieldIds.length > 0 &&
-    fieldIds.every(fieldId =>
-      before.fields.some(field => field.fieldId === fieldId),
-    ) &&
+    fieldIds.every(fieldId => previousIds.includes(fieldId)) &&
     !hasMessage(PAGE_PHRASES.unfinished)
   );
 }
@@ -102,7 +108,11 @@ export function inspectPage(): Inspection {
           hasUnsolvedCaptchaWidget(),
         embeddedFormUrl: state === 'no_form' ? findEmbeddedFormUrl() : null,
         nextAction: action.type,
-        validationErrors: isForm ? errors : [],
+        // A form that resets itself after sending can flag its emptied fields.
+        validationErrors:
+          isForm && !hasNewConfirmationMessage(confirmationMessages)
+            ? errors
+            : [],
         asksForEmailedCode: scan.hasCodeInput && hasMessage(PAGE_PHRASES.email),
         confirmationMessages,
       },

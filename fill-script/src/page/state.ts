@@ -1,7 +1,7 @@
 import { getButtonText } from '../dom/text';
 import { findClosest, queryAll } from '../dom/tree';
 import { isVisible } from '../dom/visibility';
-import type { ScannedField } from '../scan/model';
+import { hasKind, type ScannedField } from '../scan/model';
 import type { PageScan } from '../scan/scanPage';
 import { normalizeText } from '../text/normalize';
 import type { FieldKind, PageState } from '../types';
@@ -21,10 +21,6 @@ const ACCOUNT_KINDS: FieldKind[] = [
   'consent',
   'question',
 ];
-
-function hasKind(fields: ScannedField[], ...kinds: FieldKind[]): boolean {
-  return fields.some(field => kinds.includes(field.fieldKind));
-}
 
 function asksForIdentity(fields: ScannedField[]): boolean {
   return (

@@ -12,8 +12,14 @@ import { isFilling } from '../fill/queue';
 import { getLatestFields } from '../scan/scanPage';
 import type { PageEvent, PageSnapshot } from '../types';
 import { BUTTON_SELECTOR } from './buttons';
-import { hasFormResponded } from './flow';
-import { buildPageSignature, inspectPage, preparePress } from './inspect';
+import { hasNewErrors } from './flow';
+import {
+  buildPageSignature,
+  hasNewConfirmationMessage,
+  hasNewFields,
+  inspectPage,
+  preparePress,
+} from './inspect';
 
 const CHECK_DELAY_MS = 250;
 const EDIT_END_EVENTS = ['change', 'focusout', 'click', 'load'];
@@ -52,6 +58,15 @@ function reportEdits({ includeFocused }: { includeFocused: boolean }): void {
   }
 }
 
+/** New fields after a real submit press prove nothing: they may be a survey. */
+function wasNotSent(before: PageSnapshot, after: PageSnapshot): boolean {
+  const hasOnlyAdvanced =
+    before.nextAction === 'ambiguous' &&
+    hasNewFields(before, after) &&
+    !hasNewConfirmationMessage(after.confirmationMessages);
+  return hasOnlyAdvanced || hasNewErrors(before, after);
+}
+
 function checkPage(): void {
   checkTimer = undefined;
   if (isFilling()) {
@@ -61,11 +76,7 @@ function checkPage(): void {
   observeRoots();
   const { snapshot } = inspectPage();
   reportEdits({ includeFocused: false });
-  if (
-    snapshotAtPress &&
-    snapshot.state === 'form' &&
-    hasFormResponded(snapshotAtPress, snapshot)
-  ) {
+  if (snapshotAtPress && wasNotSent(snapshotAtPress, snapshot)) {
     snapshotAtPress = undefined;
     listener({
       type: 'submit_rejected',

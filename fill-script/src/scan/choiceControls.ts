@@ -13,7 +13,7 @@ import { isConsentStatement } from '../classify/rules';
 import { normalizeText } from '../text/normalize';
 import { OPTION_PHRASES } from '../vocabulary';
 import { getChoiceText } from './choiceText';
-import { GROUP_SELECTOR } from './labels';
+import { GROUP_SELECTOR } from './labelSources';
 import { findLabelElement, isTextBlock, readLabelText } from './labelText';
 import type { Control } from './model';
 

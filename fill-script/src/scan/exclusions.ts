@@ -1,26 +1,24 @@
 /** Controls that are on the page but are no question of the application. */
 import { findDocumentKind, isPlainDocumentLabel } from '../classify/rules';
-import { getButtonText, getIdentifiers, getText } from '../dom/text';
-import {
-  findClosest,
-  getAncestryUpTo,
-  getPreviousSiblings,
-  queryAll,
-} from '../dom/tree';
-import { isRendered, isTransparent } from '../dom/visibility';
+import { getIdentifiers, getText } from '../dom/text';
+import { getAncestryUpTo } from '../dom/tree';
+import { isTransparent } from '../dom/visibility';
 import { countWords, normalizeText } from '../text/normalize';
-import { LABEL_PHRASES, SECTION_PHRASES } from '../vocabulary';
-import { HEADING_SELECTOR } from './labels';
-import { isTextBlock } from './labelText';
+import { LABEL_PHRASES, OPTION_PHRASES } from '../vocabulary';
 import type { ClassifiedControl, DescribedControl } from './model';
 
-const FORM_SCOPE_SELECTOR =
-  'form, dialog, [role=dialog], aside, header, footer';
 const HONEYPOT_SELECTOR =
   '[class*=honeypot i], [class*=honey-pot], [id*=honey i], [name*=honey i], [name^=hp_], [name$="[hp]"], [name=_gotcha], [name=bot-field]';
-const MODAL_SELECTOR = 'dialog[open], [aria-modal=true]';
 const MAXIMUM_INSTRUCTION_WORDS = 16;
-const MAXIMUM_SIDE_FORM_FIELDS = 6;
+
+/** "Leave this blank if you have none" belongs to a real question. */
+function warnsHumans(words: string): boolean {
+  return (
+    LABEL_PHRASES.honeypot.occursIn(words) ||
+    (LABEL_PHRASES.leaveBlank.occursIn(words) &&
+      !OPTION_PHRASES.condition.occursIn(words))
+  );
+}
 
 export function isHoneypot(control: DescribedControl): boolean {
   const { element, anchor, container, label, widget, required } = control;
@@ -31,8 +29,7 @@ export function isHoneypot(control: DescribedControl): boolean {
       .map(normalizeText)
       .some(
         text =>
-          countWords(text) <= MAXIMUM_INSTRUCTION_WORDS &&
-          LABEL_PHRASES.honeypot.occursIn(text),
+          countWords(text) <= MAXIMUM_INSTRUCTION_WORDS && warnsHumans(text),
       );
   if (isAnnounced && !required) {
     return true;
@@ -125,80 +122,4 @@ export function isResumeParser(
     hasAlternative ||
     !(required || isNamedAsDocument || isPlainDocumentLabel(label))
   );
-}
-
-function isUnrelatedForm(
-  scope: HTMLElement,
-  fields: ClassifiedControl[],
-): boolean {
-  if (
-    fields.length > MAXIMUM_SIDE_FORM_FIELDS ||
-    fields.some(field => field.fieldKind === 'resume_file')
-  ) {
-    return false;
-  }
-  const title =
-    queryAll(HEADING_SELECTOR, scope).find(isRendered) ??
-    getPreviousSiblings(scope).find(isTextBlock);
-  const button = queryAll('button, [type=submit]', scope)
-    .filter(isRendered)
-    .pop();
-  const texts = [title && getText(title), button && getButtonText(button)]
-    .map(text => normalizeText(text ?? ''))
-    .filter(text => countWords(text) <= MAXIMUM_INSTRUCTION_WORDS);
-  return (
-    Boolean(findClosest(scope, 'header, footer')) ||
-    [...texts, ...getIdentifiers(scope)].some(text =>
-      SECTION_PHRASES.unrelatedForm.occursIn(text),
-    )
-  );
-}
-
-/** True for a control beside the form such as a language switcher. */
-function isPageSetting({
-  fieldKind,
-  required,
-  anchor,
-  label,
-}: ClassifiedControl): boolean {
-  return (
-    fieldKind === 'question' &&
-    !required &&
-    (!label || !findClosest(anchor, 'form, [type=file]'))
-  );
-}
-
-function countKinds(fields: ClassifiedControl[]): number {
-  return new Set(fields.map(field => field.fieldKind)).size;
-}
-
-/** Drops newsletter, search and contact forms, and whatever a modal form covers. */
-export function selectApplicationControls(
-  controls: ClassifiedControl[],
-): ClassifiedControl[] {
-  const fieldsByScope = new Map<HTMLElement | undefined, ClassifiedControl[]>();
-  for (const control of controls) {
-    const scope =
-      findClosest(control.anchor, 'form') ??
-      findClosest(control.anchor, FORM_SCOPE_SELECTOR);
-    fieldsByScope.set(scope, [...(fieldsByScope.get(scope) ?? []), control]);
-  }
-  const [mainForm = [], ...otherForms] = [...fieldsByScope]
-    .filter(([scope, fields]) => !scope || !isUnrelatedForm(scope, fields))
-    .map(([, fields]) => fields)
-    .sort((first, second) => countKinds(second) - countKinds(first));
-  // One application can span several forms, but asks for the e-mail in only one.
-  const asksForEmail = (fields: ClassifiedControl[]) =>
-    fields.some(field => field.fieldKind === 'email');
-  const siblingForms = otherForms.filter(
-    fields =>
-      !(asksForEmail(fields) && asksForEmail(mainForm)) &&
-      !fields.every(isPageSetting),
-  );
-  const selected = new Set([mainForm, ...siblingForms].flat());
-  const fields = controls.filter(control => selected.has(control));
-  const modalFields = fields.filter(({ anchor }) =>
-    findClosest(anchor, MODAL_SELECTOR),
-  );
-  return modalFields.length > 0 ? modalFields : fields;
 }

@@ -1,12 +1,10 @@
-import { getAttributeText, getTextExcept } from '../dom/text';
+import { getAttributeText } from '../dom/text';
 import {
-  containsElement,
   findClosest,
   getAncestry,
   getAncestryUpTo,
   getNextSiblings,
   getPreviousSiblings,
-  getReferencedElements,
   isElement,
   matchesSelector,
   queryAll,
@@ -14,85 +12,31 @@ import {
 import { countWords } from '../text/normalize';
 import { getChoiceText } from './choiceText';
 import {
+  HEADING_SELECTOR,
+  GROUP_SELECTOR,
+  CAPTION_SELECTOR,
+  createNodeLabel,
+  createAttributeLabel,
+  findFirstLabel,
+  findAriaLabelledBy,
+  findNativeLabel,
+  findGroupName,
+} from './labelSources';
+import {
   findColumnHeader,
   findLabelElement,
-  isInformative,
   isTextBlock,
-  isTransientText,
   readLabelText,
 } from './labelText';
 import type { ControlLayout } from './layout';
 import type { Control, Label } from './model';
 
-export const HEADING_SELECTOR = 'h1, h2, h3, h4, h5, h6, [role=heading]';
-export const GROUP_SELECTOR = 'fieldset, [role=group], [role=radiogroup]';
-const CAPTION_SELECTOR = 'label, legend, th, dt, [class*=label i]';
 const LABEL_PUNCTUATION = /[?:*✱]/;
 // As in "Country: Spain" or "Country, currently Spain".
 const ANNOUNCED_VALUE = /(: |, current)[^?]*$/;
 const MAXIMUM_BLOCK_DISTANCE = 4;
 const MAXIMUM_GROUP_SIZE = 6;
 const MAXIMUM_SHORT_OPTION_WORDS = 3;
-
-function createNodeLabel(node: Node | undefined): Label | undefined {
-  return node && { rawText: readLabelText(node), nodes: [node] };
-}
-
-function createAttributeLabel(element: HTMLElement, attribute: string): Label {
-  return { rawText: getAttributeText(element, attribute), nodes: [] };
-}
-
-/** Returns the result of the first source that names a question. */
-function findFirstLabel(
-  ...sources: (() => Label | undefined | false)[]
-): Label | undefined {
-  for (const readSource of sources) {
-    const label = readSource();
-    if (label && isInformative(label.rawText)) {
-      return label;
-    }
-  }
-  return undefined;
-}
-
-function findAriaLabelledBy(element: HTMLElement): Label {
-  // A dropdown button often lists itself, to announce its current value.
-  const nodes = getReferencedElements(element, 'aria-labelledby').filter(
-    node =>
-      !isTransientText(node) &&
-      (element.matches(GROUP_SELECTOR) || !containsElement(element, node)),
-  );
-  return { rawText: nodes.map(readLabelText).join(' ').trim(), nodes };
-}
-
-function findNativeLabel({ members, anchor }: Control): Label | undefined {
-  const label = members.map(findLabelElement).find(Boolean);
-  if (!label || !containsElement(label, anchor)) {
-    return createNodeLabel(label);
-  }
-  // A wrapping label also holds the current value, hints and suggestions.
-  const leadingNodes = getAncestryUpTo(anchor, label)
-    .slice(0, -1)
-    .reverse()
-    .map(ancestor => getPreviousSiblings(ancestor).reverse())
-    .find(siblings => siblings.some(isTextBlock));
-  const rawText = leadingNodes
-    ? leadingNodes
-        .filter(node => !(isElement(node) && isTransientText(node)))
-        .map(readLabelText)
-        .join(' ')
-        .trim()
-    : getTextExcept(label, child => child === anchor || isTransientText(child));
-  return { rawText, nodes: leadingNodes ?? [label] };
-}
-
-export function findGroupName(group: HTMLElement): Label | undefined {
-  return findFirstLabel(
-    () => findAriaLabelledBy(group),
-    () => createNodeLabel(group.querySelector(':scope > legend') ?? undefined),
-    () => createAttributeLabel(group, 'aria-label'),
-  );
-}
 
 function findMatchingBlock(blocks: Node[], selector: string): Node | undefined {
   return blocks

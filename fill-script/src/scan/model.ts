@@ -53,3 +53,10 @@ export interface ClassifiedControl extends DescribedControl {
 export interface ScannedField extends ClassifiedControl {
   fieldId: string;
 }
+
+export function hasKind(
+  controls: ClassifiedControl[],
+  ...kinds: FieldKind[]
+): boolean {
+  return controls.some(control => kinds.includes(control.fieldKind));
+}

@@ -12,9 +12,9 @@ import {
   isResumeParser,
   isRevealedPassword,
   isSiteSearch,
-  selectApplicationControls,
 } from './exclusions';
 import { assignFieldIds } from './fieldIds';
+import { selectApplicationControls } from './formSelection';
 import type { ClassifiedControl, ScannedField } from './model';
 
 export interface PageScan {

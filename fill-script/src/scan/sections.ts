@@ -12,7 +12,11 @@ import {
   removeParentheticals,
 } from '../text/normalize';
 import { LABEL_PHRASES, SECTION_PHRASES } from '../vocabulary';
-import { findGroupName, GROUP_SELECTOR, HEADING_SELECTOR } from './labels';
+import {
+  findGroupName,
+  GROUP_SELECTOR,
+  HEADING_SELECTOR,
+} from './labelSources';
 import { isTextBlock, readLabelText, removeRequiredMarker } from './labelText';
 import type { ControlLayout } from './layout';
 import type { Section, SectionType } from './model';
