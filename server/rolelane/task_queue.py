@@ -16,6 +16,7 @@ RECOVERY_TASK = "recover_queue"
 APPLICATIONS_QUEUE = "applications"
 MAINTENANCE_QUEUE = "maintenance"
 TIME_LIMIT_MARGIN_SECONDS = 180
+PROCESS_START_TIMEOUT_SECONDS = 60
 
 
 def configure_celery(app: Flask, settings: Settings) -> None:
@@ -47,6 +48,7 @@ def configure_celery(app: Flask, settings: Settings) -> None:
         task_acks_late=True,
         worker_prefetch_multiplier=1,
         worker_cancel_long_running_tasks_on_connection_loss=False,
+        worker_proc_alive_timeout=PROCESS_START_TIMEOUT_SECONDS,
         worker_hijack_root_logger=False,
         beat_scheduler="celery.beat:Scheduler",
         beat_schedule={

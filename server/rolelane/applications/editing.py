@@ -63,7 +63,10 @@ def apply_edit(application: Application, stored: StoredField, edit: FieldEdit) -
     evidence = tuple(edit.evidence or stored.evidence) if is_draft else ()
     if edit.save_answer:
         save_field_answer(application.user_id, stored.field, edit.value, application.job, source)
-    return stored.replace_value(edit.value, source, evidence=evidence, edited=True)
+    # The form's earlier response is dropped, so that the user can insist on a rejected value.
+    return StoredField(stored.field).replace_value(
+        edit.value, source, evidence=evidence, edited=True
+    )
 
 
 def require_valid_value(stored: StoredField, value: FieldValue) -> None:

@@ -27,6 +27,6 @@ def index_open_questions(application: Application) -> None:
 
 
 def _is_open_question(stored: StoredField) -> bool:
-    # A required box that the user declined blocks its application, and is not asked again.
-    is_declined = stored.problem is FieldProblem.MISSING and stored.value is not None
-    return stored.problem is not None and not is_declined and stored.editable
+    """A declined consent or a rejected format is for the user to change in its application."""
+    is_unanswered = stored.problem is FieldProblem.MISSING and stored.value is None
+    return (is_unanswered or stored.problem is FieldProblem.NO_MATCHING_OPTION) and stored.editable

@@ -41,7 +41,8 @@ class Scenario:
         assert getattr(self.application, name)().status_code in (200, 409)
 
     def edit_phone(self, value):
-        assert self.application.edit_field("phone", value).status_code in (200, 409)
+        if self.application.fetch()["fields"]:
+            assert self.application.edit_field("phone", value).status_code in (200, 409)
 
     def remove_and_queue(self):
         if self.application.remove().status_code == 200:

@@ -2,7 +2,6 @@ from dataclasses import replace
 
 import pytest
 
-from rolelane.applications.refresh import REFRESH_CHUNK_SIZE
 from rolelane.autofill.fields import ControlType, FieldKind, FormField
 from tests.support.applications import (
     NOTICE_PERIOD,
@@ -51,14 +50,15 @@ def test_one_answer_moves_every_application_on(applicant_client, worker):
     assert list_states(applicant_client) == ["ready", "ready"]
 
 
-def test_answer_reaches_a_long_queue_in_the_background(applicant_client, worker):
-    for _ in range(REFRESH_CHUNK_SIZE + 1):
+def test_answer_reaches_a_long_queue_in_the_background(applicant_client, worker, monkeypatch):
+    monkeypatch.setattr("rolelane.open_questions.answering.REFRESH_CHUNK_SIZE", 1)
+    for _ in range(3):
         fill_form(applicant_client, worker, NOTICE_PERIOD)
 
     answer_question(applicant_client, list_questions(applicant_client)[0], "Two weeks")
     worker.drain_queue()
 
-    assert applicant_client.get("/applications").json["counts"]["ready"] == REFRESH_CHUNK_SIZE + 1
+    assert list_states(applicant_client) == ["ready"] * 3
 
 
 def test_answer_is_saved_for_later_forms(applicant_client, worker):

@@ -95,3 +95,17 @@ def test_role_removed_from_the_profile_leaves_the_form(
     [submission] = employer_site.list_submissions(application.job.apply_url)
     assert "Northwind Labs" in submission["fields"].values()
     assert "Fieldstone Creative" not in submission["fields"].values()
+
+
+def test_rejected_value_is_sent_after_the_user_corrects_it(
+    fill_posting, chromium_worker, employer_site
+):
+    application = fill_posting("validation")
+    fields = submit_through_worker(chromium_worker, application)["fields"]
+    [rejected_field] = [field for field in fields if field["employerMessage"]]
+
+    application.edit_field(rejected_field["fieldId"], "4155550134")
+    submit_through_worker(chromium_worker, application)
+
+    [submission] = employer_site.list_submissions(application.job.apply_url)
+    assert submission["fields"]["phone"] == "4155550134"
