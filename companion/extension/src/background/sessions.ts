@@ -1,0 +1,47 @@
+import type { Job } from '../../../../src/api/generated';
+import { INITIAL_STATE } from '../../../../src/fillSession/sessionStore';
+import { postRequest } from '../api';
+import { loadTabRecords } from '../storage';
+import { TabSession } from './tabSession';
+
+const MAX_TITLE_LENGTH = 300;
+
+/** The sessions by tab ID, restored each time the service worker starts. */
+export const sessionsPromise = loadTabRecords().then(
+  records =>
+    new Map(
+      records.map(({ tabId, record }) => [
+        tabId,
+        new TabSession(tabId, record),
+      ]),
+    ),
+);
+
+export async function findSession(
+  tabId: number,
+): Promise<TabSession | undefined> {
+  return (await sessionsPromise).get(tabId);
+}
+
+export async function endSession(tabId: number): Promise<void> {
+  const sessions = await sessionsPromise;
+  const session = sessions.get(tabId);
+  sessions.delete(tabId);
+  await session?.driver.closeSession();
+}
+
+export async function startSession(tabId: number): Promise<void> {
+  const { url = '', title = '' } = await chrome.tabs.get(tabId);
+  const job = await postRequest<Job>('/jobs/links', {
+    url,
+    title: title.slice(0, MAX_TITLE_LENGTH),
+  });
+  await endSession(tabId);
+  const session = new TabSession(tabId, {
+    postingUrl: url,
+    state: INITIAL_STATE,
+  });
+  (await sessionsPromise).set(tabId, session);
+  await session.driver.openSession(job.id);
+  await session.followTab();
+}
