@@ -116,7 +116,8 @@ function listsDialCodes({ options = [] }: DescribedControl): boolean {
   return sample.filter(findDialCode).length > sample.length / 2;
 }
 
-function isAboutOtherPerson({
+/** True for somebody else's details, and for a former name or address. */
+function hasOtherSubject({
   section,
   label,
   groupLabel,
@@ -124,6 +125,7 @@ function isAboutOtherPerson({
 }: DescribedControl) {
   return (
     section?.type === 'other_person' ||
+    LABEL_PHRASES.otherSubject.occursIn(normalizeText(groupLabel)) ||
     [normalizeText(`${groupLabel} ${label}`), ...getIdentifiers(element)].some(
       words => LABEL_PHRASES.otherPerson.occursIn(words),
     )
@@ -174,7 +176,7 @@ function selectProfileRules(control: DescribedControl): Rule[] {
     controlType === 'checkbox' ||
     multiple ||
     isYesNoQuestion ||
-    isAboutOtherPerson(control)
+    hasOtherSubject(control)
   ) {
     return [];
   }

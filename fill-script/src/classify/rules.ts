@@ -78,6 +78,13 @@ export function sortByOccurrence(rules: Rule[], words: string): Rule[] {
   );
 }
 
+export function namesProfileField(text: string): boolean {
+  return (
+    matchName([...PERSONAL_RULES, ...LINK_RULES], normalizeText(text)) !==
+    undefined
+  );
+}
+
 export function findDocumentKind(text: string): FieldKind | undefined {
   const words = normalizeText(text);
   const rules = DOCUMENT_RULES.filter(rule => !rule.excludes.occursIn(words));

@@ -89,6 +89,13 @@ export function containsElement(ancestor: Node, element: HTMLElement): boolean {
   return getAncestry(element).includes(ancestor as HTMLElement);
 }
 
+export function selectOutermost(elements: HTMLElement[]): HTMLElement[] {
+  return elements.filter(
+    element =>
+      !elements.some(other => other !== element && other.contains(element)),
+  );
+}
+
 export function findCommonAncestor(elements: HTMLElement[]): HTMLElement {
   const commonAncestor = getAncestry(elements[0]).find(ancestor =>
     elements.every(element => containsElement(ancestor, element)),

@@ -26,7 +26,7 @@ export function isRendered(element: HTMLElement): boolean {
   return isDisplayed(element) && getStyle(element).visibility === 'visible';
 }
 
-export function isTiny(element: HTMLElement): boolean {
+function isTiny(element: HTMLElement): boolean {
   const { width, height } = element.getBoundingClientRect();
   return Math.min(width, height) < MINIMUM_VISIBLE_PIXELS;
 }

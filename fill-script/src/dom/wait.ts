@@ -2,7 +2,7 @@ import { withReadCache } from './cache';
 
 const MAXIMUM_POLL_INTERVAL_MS = 50;
 
-export function waitForDelay(delayMs: number): Promise<void> {
+function waitForDelay(delayMs: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, delayMs));
 }
 

@@ -68,7 +68,7 @@ function listCountryNames(name: string): string[] {
   const names = code
     ? [
         code,
-        ...getDisplayNames().map(names => names.of(code) ?? code),
+        ...getDisplayNames().map(locale => locale.of(code) ?? code),
         ...(ALIASES[code]?.split(', ') ?? []),
       ]
     : [];

@@ -19,10 +19,7 @@ const listSentences = memoizeRead((root: HTMLElement) =>
 );
 
 /** Returns the visible sentences that have one of `phrases` and none of `exclusions`. */
-export function findMessages(
-  phrases: PhraseSet,
-  exclusions?: PhraseSet,
-): string[] {
+function findMessages(phrases: PhraseSet, exclusions?: PhraseSet): string[] {
   return listSentences(document.documentElement)
     .filter(
       ({ words }) => phrases.occursIn(words) && !exclusions?.occursIn(words),

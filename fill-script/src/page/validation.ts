@@ -1,6 +1,11 @@
 import { getEventTarget } from '../dom/events';
 import { getText } from '../dom/text';
-import { containsElement, getReferencedElements, queryAll } from '../dom/tree';
+import {
+  containsElement,
+  getReferencedElements,
+  queryAll,
+  selectOutermost,
+} from '../dom/tree';
 import { isVisible } from '../dom/visibility';
 import type { ScannedField } from '../scan/model';
 import { normalizeText } from '../text/normalize';
@@ -43,10 +48,7 @@ function findMessageElements(fields: ScannedField[]): HTMLElement[] {
           label.startsWith(getText(element)),
       ),
   );
-  return elements.filter(
-    element =>
-      !elements.some(other => other !== element && other.contains(element)),
-  );
+  return selectOutermost(elements);
 }
 
 function findOwner(

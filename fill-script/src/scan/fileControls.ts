@@ -6,6 +6,7 @@ import {
   getParent,
   getReferencedElements,
   queryAll,
+  selectOutermost,
 } from '../dom/tree';
 import { isRendered, isVisible } from '../dom/visibility';
 import { findLabelElement } from './labelText';
@@ -15,9 +16,13 @@ const MAXIMUM_COLLAPSED_DEPTH = 4;
 
 /** True for an input that an upload library keeps away from its button. */
 function isDetached(input: HTMLElement): boolean {
-  const popup = findClosest(input, '[role=dialog], [role=menu]');
-  return popup
-    ? !isRendered(popup)
+  const form = findClosest(input, 'form');
+  const isUploadForm = form && !form.textContent?.trim();
+  const holder = isUploadForm
+    ? form
+    : findClosest(input, '[role=dialog], [role=menu]');
+  return holder
+    ? !isRendered(holder)
     : getParent(input) === input.ownerDocument.body &&
         !isVisible(input) &&
         !findLabelElement(input);
@@ -43,16 +48,26 @@ function isUploaderShown(input: HTMLElement): boolean {
   );
 }
 
+/** Finds buttons and groups that ask for a document but hold no file input. */
 function findUploadButtons(): HTMLElement[] {
-  return queryAll('button[aria-haspopup], .dropzone').filter(button => {
-    const labels = getReferencedElements(button, 'aria-labelledby');
+  const buttons = queryAll(
+    'button[aria-haspopup], .dropzone, legend + *',
+  ).filter(button => {
+    const captions = button.matches('legend + *')
+      ? [button.previousElementSibling as HTMLElement]
+      : [button];
+    const labels = [
+      ...getReferencedElements(button, 'aria-labelledby'),
+      ...captions,
+    ];
     return (
       isVisible(button) &&
       queryAll('input[type=file]', button).length === 0 &&
       (button.matches('.dropzone') ||
-        findDocumentKind([...labels, button].map(getText).join(' ')))
+        findDocumentKind(labels.map(getText).join(' ')))
     );
   });
+  return selectOutermost(buttons);
 }
 
 export function findFileControls(): Control[] {

@@ -7,8 +7,7 @@ import { HEADING_SELECTOR } from './labelSources';
 import { isTextBlock } from './labelText';
 import type { ClassifiedControl } from './model';
 
-const FORM_SCOPE_SELECTOR =
-  'form, dialog, [role=dialog], aside, header, footer';
+const FORM_SCOPE_SELECTOR = 'dialog, [role=dialog], aside, header, footer';
 const MODAL_SELECTOR = 'dialog[open], [aria-modal=true]';
 const MAXIMUM_TITLE_WORDS = 16;
 const MAXIMUM_SIDE_FORM_FIELDS = 6;
@@ -62,6 +61,16 @@ function isPageSetting({
   );
 }
 
+function findScope({ anchor, container, fieldKind }: ClassifiedControl) {
+  // An e-mail input with a button of its own is a sign-up box.
+  const isSignUpBox =
+    fieldKind === 'email' && container.querySelector('button');
+  return (
+    findClosest(anchor, 'form') ??
+    (isSignUpBox ? container : findClosest(anchor, FORM_SCOPE_SELECTOR))
+  );
+}
+
 function countKinds(fields: ClassifiedControl[]): number {
   return new Set(fields.map(field => field.fieldKind)).size;
 }
@@ -72,9 +81,7 @@ export function selectApplicationControls(
 ): ClassifiedControl[] {
   const fieldsByScope = new Map<HTMLElement | undefined, ClassifiedControl[]>();
   for (const control of controls) {
-    const scope =
-      findClosest(control.anchor, 'form') ??
-      findClosest(control.anchor, FORM_SCOPE_SELECTOR);
+    const scope = findScope(control);
     fieldsByScope.set(scope, [...(fieldsByScope.get(scope) ?? []), control]);
   }
   const [mainForm = [], ...otherForms] = [...fieldsByScope]

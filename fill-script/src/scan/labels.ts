@@ -1,3 +1,4 @@
+import { namesProfileField } from '../classify/rules';
 import { getAttributeText } from '../dom/text';
 import {
   findClosest,
@@ -109,12 +110,18 @@ function findOuterLabel({ element, anchor }: Control, layout: ControlLayout) {
         matchesSelector(block, CAPTION_SELECTOR) ||
         (index === 0 && LABEL_PUNCTUATION.test(readLabelText(block).slice(-1))),
     );
+  const placeholder = createAttributeLabel(element, 'placeholder');
+  const precedingText = createNodeLabel(blocks[0]);
+  const isPlaceholderAnExample =
+    precedingText &&
+    namesProfileField(precedingText.rawText) &&
+    !namesProfileField(placeholder.rawText);
   const isSectionLegend = caption && matchesSelector(caption, 'legend');
   return findFirstLabel(
     () => !isSectionLegend && createNodeLabel(caption),
     () => !blocks[0] && createNodeLabel(findColumnHeader(anchor)),
-    () => createAttributeLabel(element, 'placeholder'),
-    () => createNodeLabel(blocks[0]),
+    () => !isPlaceholderAnExample && placeholder,
+    () => precedingText,
     () => createAttributeLabel(element, 'title'),
   );
 }

@@ -1,5 +1,10 @@
 import { getAttributeText, getText, getTextExcept } from '../dom/text';
-import { getAncestryUpTo, hasTag, queryAll } from '../dom/tree';
+import {
+  getAncestryUpTo,
+  hasTag,
+  queryAll,
+  selectOutermost,
+} from '../dom/tree';
 import { isClipped, isRendered } from '../dom/visibility';
 import { isTransientText } from '../scan/labelText';
 import type { ScannedField } from '../scan/model';
@@ -41,10 +46,7 @@ function readOutermost(selector: string, field: ScannedField): string[] {
   const matches = queryAll(selector, findDisplayBox(field)).filter(
     match => isRendered(match) && !match.matches('[class*=placeholder i]'),
   );
-  return matches
-    .filter(
-      match => !matches.some(other => other !== match && other.contains(match)),
-    )
+  return selectOutermost(matches)
     .map(match => readDisplayText(match, field))
     .filter(Boolean);
 }
