@@ -57,6 +57,19 @@ export const applicationsApi = generatedApi
       listOpenQuestions: { providesTags: ['OpenQuestion'] },
       answerOpenQuestion: {
         invalidatesTags: ['Answer', 'Application', 'OpenQuestion'],
+        // The answered question leaves the list at once, so it cannot be saved twice.
+        async onQueryStarted(_answer, { dispatch, queryFulfilled }) {
+          const response = await queryFulfilled.catch(() => null);
+          if (response) {
+            dispatch(
+              generatedApi.util.updateQueryData(
+                'listOpenQuestions',
+                undefined,
+                () => response.data,
+              ),
+            );
+          }
+        },
       },
     },
   })

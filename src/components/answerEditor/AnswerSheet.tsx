@@ -139,7 +139,7 @@ export function AnswerSheet(props: AnswerSessionProps & { jobId?: string }) {
 
   return (
     <Sheet
-      visible={props.visible}
+      visible={session.isOpen}
       accessibilityLabel={t('queue.editor.title')}
       swipeToClose={!session.hasChanges}
       onClose={requestClose}

@@ -62,14 +62,15 @@ export function useAnswerSession({
   onSubmit,
   onClose,
 }: AnswerSessionProps) {
-  const [wasVisible, setWasVisible] = useState(false);
+  const [wasOpen, setWasOpen] = useState(false);
   const [entries, setEntries] = useState<Entry[]>([]);
   const [index, setIndex] = useState(0);
   const [isSubmitting, setIsSubmitting] = useState(false);
 
-  if (visible !== wasVisible) {
-    setWasVisible(visible);
-    if (visible) {
+  const isOpen = visible && (wasOpen || questions.length > 0);
+  if (isOpen !== wasOpen) {
+    setWasOpen(isOpen);
+    if (isOpen) {
       const initialIndex = questions.findIndex(
         question => question.fieldId === initialFieldId,
       );
@@ -117,6 +118,7 @@ export function useAnswerSession({
   }
 
   return {
+    isOpen,
     entry: entries.at(index),
     index,
     questionCount: entries.length,

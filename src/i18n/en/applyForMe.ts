@@ -10,15 +10,15 @@ export const applyForMe = {
     steps: {
       choose: {
         title: 'Say what you want',
-        message: 'Choose roles, levels and places, and untick any job.',
+        message: 'Pick roles and places. Untick any job.',
       },
       send: {
         title: 'We fill and send each form',
-        message: 'From your profile and answers. We ask rather than guess.',
+        message: "When we're not sure, we ask you.",
       },
       verify: {
         title: 'See exactly what went out',
-        message: 'Each application keeps its receipt. Pause at any time.',
+        message: 'Each one has a receipt. Pause any time.',
       },
     },
   },
@@ -63,6 +63,7 @@ export const applyForMe = {
     possiblySent: '{{total}} possibly sent',
     failed: '{{total}} failed',
     inProgress: '{{total}} to go',
+    leftInQueue: '{{total}} in your queue',
     skipped: '{{total}} skipped',
   },
   liveList: 'Going out now',
@@ -86,8 +87,7 @@ export const applyForMe = {
     remoteOptions: { yes: 'Yes', no: 'No', only: 'Remote only' },
     excludedCompanies: 'Never apply to',
     authorization: 'Work authorization',
-    authorizationHint:
-      'We give employers these answers. Check that they are right.',
+    authorizationHint: 'Check this: it is what we tell employers.',
     noAuthorization: 'Add your work authorization',
     noAuthorizationMessage: 'Most forms ask for it, and we never guess.',
     privacyNotices: 'Accept privacy notices',

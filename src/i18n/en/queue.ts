@@ -64,7 +64,7 @@ export const queue = {
   actions: {
     review: 'Review',
     submit: 'Let the app submit',
-    answer: 'Answer',
+    answer: 'Answer now',
     addResume: 'Add your resume',
     openForm: 'Open the form',
     retry: 'Try again',
@@ -213,5 +213,7 @@ export const queue = {
     shownBy: 'Confirmed by {{company}}',
     save: 'Save a copy',
     saved: 'Confirmation saved',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
   },
 } as const;

@@ -25,6 +25,10 @@ export function BatchCard({ batch, quota }: Props) {
   const [isSetupOpen, setIsSetupOpen] = useState(false);
   const remainingQuota = quota.limit - quota.used;
   const isAtLimit = remainingQuota <= 0;
+  // After a renewal or the monthly reset, the batch only waits for Resume.
+  const isPauseResolved =
+    (batch?.pauseReason === 'plan_lapsed' && !isFreePlan) ||
+    (batch?.pauseReason === 'monthly_limit' && !isAtLimit);
 
   function renderActions() {
     if (batch && !batch.finishedAt) {
@@ -61,7 +65,9 @@ export function BatchCard({ batch, quota }: Props) {
     <>
       <Card gap="md">
         {batch ? (
-          <BatchProgress batch={batch} />
+          <BatchProgress
+            batch={isPauseResolved ? { ...batch, pauseReason: 'user' } : batch}
+          />
         ) : (
           <IntroductionHeading monthlyLimit={quota.limit} />
         )}

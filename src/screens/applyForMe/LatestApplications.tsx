@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
-import type { Batch } from '../../api/generated';
+import type { Application, Batch } from '../../api/generated';
 import { Button, RowGroup, SectionHeader } from '../../components';
 import { spacing } from '../../theme';
 import { useApplicationList } from '../queue/useApplicationList';
@@ -13,11 +13,20 @@ import {
 
 const MAX_ROW_COUNT = 10;
 
+/** The newest applications are still queued, and would push those that are going out off the screen. */
+function selectVisibleApplications(applications: Application[]): Application[] {
+  const isQueued = ({ state }: Application) => state === 'queued';
+  return [
+    ...applications.filter(application => !isQueued(application)),
+    ...applications.filter(isQueued).reverse(),
+  ].slice(0, MAX_ROW_COUNT);
+}
+
 export function LatestApplications({ batch }: { batch: Batch }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const list = useApplicationList({ batchId: batch.id });
-  const applications = list.applications.slice(0, MAX_ROW_COUNT);
+  const applications = selectVisibleApplications(list.applications);
   const isRunning = batch.state === 'running';
   return (
     <>

@@ -8,6 +8,7 @@ const OUTCOMES = [
   { name: 'possiblySent', tone: 'warning' },
   { name: 'failed', tone: 'error' },
   { name: 'inProgress', tone: 'primary' },
+  { name: 'leftInQueue', tone: 'primary' },
   { name: 'skipped', tone: 'neutral' },
 ] as const;
 
@@ -20,9 +21,13 @@ export function getBatchStatus({ state, pauseReason, stopped }: Batch) {
 }
 
 /** Returns the outcomes that at least one of the batch's jobs has. */
-export function listOutcomes({ counts }: Batch) {
-  const inProgress = counts.waiting + counts.filling + counts.ready;
-  const totals = { ...counts, inProgress };
+export function listOutcomes({ counts, stopped }: Batch) {
+  const unsentCount = counts.waiting + counts.filling + counts.ready;
+  const totals = {
+    ...counts,
+    inProgress: stopped ? 0 : unsentCount,
+    leftInQueue: stopped ? unsentCount : 0,
+  };
   return OUTCOMES.filter(({ name }) => totals[name] > 0).map(
     ({ name, tone }) => ({
       tone,

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import type { Application } from '../../api/generated';
 import { Button, Row, type ButtonProps } from '../../components';
 import { useIsOffline } from '../../hooks/connection';
@@ -10,9 +11,15 @@ interface Props {
   application: Application;
   onAction: ActionHandler;
   size: ButtonProps['size'];
+  disabled?: boolean;
 }
 
-export function ActionButtons({ application, onAction, size }: Props) {
+export function ActionButtons({
+  application,
+  onAction,
+  size,
+  disabled,
+}: Props) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const [runningAction, setRunningAction] = useState<ApplicationAction>();
@@ -39,11 +46,14 @@ export function ActionButtons({ application, onAction, size }: Props) {
             variant={isPrimary ? 'primary' : 'outline'}
             label={t(`queue.actions.${action}`)}
             loading={action === runningAction}
-            disabled={isOffline}
+            disabled={disabled || isOffline}
             onPress={() => runAction(action)}
+            style={isPrimary && styles.primary}
           />
         );
       })}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ primary: { flexGrow: 2 } });

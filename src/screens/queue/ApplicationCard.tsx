@@ -122,18 +122,18 @@ function ApplicationCardContent({ application, onAction }: Props) {
         navigation.navigate('Application', { applicationId: application.id })
       }
       onRemove={isUnsent(application) ? removeApplication : undefined}
-      buttons={
+      renderButtons={disabled => (
         <ActionButtons
           size="medium"
+          disabled={disabled}
           application={application}
           onAction={onAction}
         />
-      }
+      )}
     >
       <JobHeading
         job={application.job}
         detail={describeProgress(application)}
-        trailing={<Icon name="chevron-right" color="secondaryText" />}
       />
       <StateDetails application={application} />
     </RemovableCard>

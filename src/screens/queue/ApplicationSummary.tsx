@@ -14,7 +14,8 @@ function StateNotice({ application }: { application: Application }) {
   if (removed) {
     return <Notice tone="neutral" message={t('queue.receipt.removed')} />;
   }
-  if (!error || !errorCode) {
+  // Missing values have their own section.
+  if (!error || !errorCode || errorCode === 'missing_values') {
     return null;
   }
   const causes: Partial<Record<typeof errorCode, string>> = t('queue.causes', {
@@ -51,7 +52,7 @@ export function ApplicationSummary({ application, detail }: Props) {
         >
           <JobHeading
             job={job}
-            trailing={<StateBadge application={application} />}
+            badge={<StateBadge application={application} />}
           />
         </Touchable>
         {detail && <Timeline events={detail.timeline} />}

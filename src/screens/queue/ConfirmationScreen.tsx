@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { Image, ScrollView, StyleSheet } from 'react-native';
 import {
   useGetApplicationQuery,
   useGetConfirmationScreenshotQuery,
@@ -11,6 +11,7 @@ import {
   Card,
   ErrorState,
   FooterBar,
+  IconButton,
   Notice,
   Screen,
   ScrollContent,
@@ -22,22 +23,34 @@ import { useSaveDocument } from '../../hooks/useSaveDocument';
 import type { ScreenProps } from '../../navigation/types';
 import { formatDateTime } from '../../utils/dates';
 
-function Screenshot({ file }: { file: FileContent }) {
+function Screenshot({
+  file,
+  isZoomed,
+}: {
+  file: FileContent;
+  isZoomed: boolean;
+}) {
   const { t } = useTranslation();
-  const [aspectRatio, setAspectRatio] = useState(1);
+  const [size, setSize] = useState({ width: 1, height: 1 });
+  const [frameWidth, setFrameWidth] = useState(0);
   const uri = `data:${file.mimeType};base64,${file.contentBase64}`;
   useEffect(() => {
-    Image.getSize(uri, (width, height) => setAspectRatio(width / height));
+    Image.getSize(uri, (width, height) => setSize({ width, height }));
   }, [uri]);
+  const width = isZoomed ? size.width : frameWidth;
   return (
     <Card style={styles.frame}>
-      <Image
-        accessible
-        aria-label={t('queue.confirmation.image')}
-        source={{ uri }}
-        resizeMode="contain"
-        style={[styles.image, { aspectRatio }]}
-      />
+      <ScrollView
+        horizontal
+        onLayout={event => setFrameWidth(event.nativeEvent.layout.width)}
+      >
+        <Image
+          accessible
+          aria-label={t('queue.confirmation.image')}
+          source={{ uri }}
+          style={{ width, height: (width * size.height) / size.width }}
+        />
+      </ScrollView>
     </Card>
   );
 }
@@ -72,9 +85,24 @@ export function ConfirmationScreen({ route }: ScreenProps<'Confirmation'>) {
   const { data: application } = useGetApplicationQuery(applicationId);
   const query = useGetConfirmationScreenshotQuery(applicationId);
   const { data: file, error, refetch } = query;
+  const [isZoomed, setIsZoomed] = useState(false);
+  const zoomButton = file && (
+    <IconButton
+      icon={isZoomed ? 'magnify-minus-outline' : 'magnify-plus-outline'}
+      accessibilityLabel={t(
+        isZoomed ? 'queue.confirmation.zoomOut' : 'queue.confirmation.zoomIn',
+      )}
+      onPress={() => setIsZoomed(!isZoomed)}
+    />
+  );
   return (
     <Screen
-      header={<StackHeader title={t('queue.confirmation.title')} />}
+      header={
+        <StackHeader
+          title={t('queue.confirmation.title')}
+          trailing={zoomButton}
+        />
+      }
       footer={file && <SaveFooter file={file} />}
     >
       <ScrollContent>
@@ -87,7 +115,7 @@ export function ConfirmationScreen({ route }: ScreenProps<'Confirmation'>) {
             message={formatDateTime(application.submittedAt)}
           />
         )}
-        {file && <Screenshot file={file} />}
+        {file && <Screenshot file={file} isZoomed={isZoomed} />}
         {!file && error && <ErrorState error={error} onRetry={refetch} />}
         {!file && !error && (
           <SkeletonGroup>
@@ -101,5 +129,4 @@ export function ConfirmationScreen({ route }: ScreenProps<'Confirmation'>) {
 
 const styles = StyleSheet.create({
   frame: { padding: 0, overflow: 'hidden' },
-  image: { width: '100%' },
 });

@@ -16,6 +16,7 @@ import {
   SectionHeader,
   SkeletonCards,
   TabHeader,
+  showErrorToast,
   useContentPadding,
   useRefreshControl,
 } from '../../components';
@@ -88,7 +89,7 @@ export function QueueScreen() {
   const { runAction, sheets } = useApplicationActions();
   const refreshControl = useRefreshControl(() => {
     dispatch(applicationsApi.util.invalidateTags([COUNTS_TAG, 'OpenQuestion']));
-    return list.reloadList();
+    return list.reloadList().unwrap().catch(showErrorToast);
   });
 
   const rows = useMemo(

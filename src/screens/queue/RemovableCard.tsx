@@ -1,4 +1,9 @@
-import { useRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useRef,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import ReanimatedSwipeable, {
   type SwipeableMethods,
@@ -26,20 +31,28 @@ type Props = PropsWithChildren<{
   onPress: () => void;
   /** Called for a swipe to the left and for the matching accessibility action. */
   onRemove?: () => void;
-  /** Rendered outside the pressable area. */
-  buttons?: ReactNode;
+  /** The buttons are disabled during a swipe, so that it cannot end as a press. */
+  renderButtons?: (disabled: boolean) => ReactNode;
 }>;
 
-export function RemovableCard({ onPress, onRemove, buttons, children }: Props) {
+export function RemovableCard({
+  onPress,
+  onRemove,
+  renderButtons,
+  children,
+}: Props) {
   const { t } = useTranslation();
   const styles = useStyles();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
   return (
     <ReanimatedSwipeable
       ref={swipeableRef}
       enabled={!!onRemove}
       renderRightActions={onRemove && renderRemovePanel}
       containerStyle={styles.container}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+      onSwipeableClose={() => setIsSwiping(false)}
       onSwipeableWillOpen={() => {
         swipeableRef.current?.close();
         onRemove?.();
@@ -51,12 +64,13 @@ export function RemovableCard({ onPress, onRemove, buttons, children }: Props) {
             onRemove && [{ name: 'remove', label: t('common.remove') }]
           }
           onAccessibilityAction={onRemove}
+          disabled={isSwiping}
           onPress={onPress}
           style={styles.content}
         >
           {children}
         </Touchable>
-        {buttons}
+        {renderButtons?.(isSwiping)}
       </Card>
     </ReanimatedSwipeable>
   );

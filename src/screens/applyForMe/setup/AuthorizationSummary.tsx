@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useGetProfileQuery } from '../../../api/profile';
 import { Field, ListRow, Notice, RowGroup } from '../../../components';
 import { getCountryName } from '../../../utils/countries';
-import { joinDetails } from '../../../utils/text';
 
 export function MissingAuthorizationNotice() {
   const { t } = useTranslation();
@@ -42,10 +41,10 @@ export function AuthorizationSummary() {
             key={country}
             icon="passport"
             title={getCountryName(country)}
-            subtitle={joinDetails(
+            subtitle={[
               authorized ? labels.authorized : labels.notAuthorized,
               needsSponsorship ? labels.needsSponsorship : labels.noSponsorship,
-            )}
+            ].join('\n')}
             subtitleLines={0}
             onPress={() => navigation.navigate('WorkAuthorization')}
           />

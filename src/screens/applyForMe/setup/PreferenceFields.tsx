@@ -9,18 +9,11 @@ import {
   SegmentedControl,
   Text,
 } from '../../../components';
+import { LEVELS } from '../../../utils/levels';
 import { toggleItem } from '../../../utils/lists';
 import { AddItemSheet, type ListName } from './AddItemSheet';
 import type { Preferences } from './useBatchSetup';
 
-const LEVELS: Preferences['levels'] = [
-  'intern',
-  'junior',
-  'mid',
-  'senior',
-  'lead',
-  'executive',
-];
 const REMOTE_OPTIONS = ['yes', 'no', 'only'] as const;
 const MAX_ITEM_COUNTS = { roles: 20, locations: 20, excludedCompanies: 200 };
 
