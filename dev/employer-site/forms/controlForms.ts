@@ -117,6 +117,7 @@ const BENCHMARK_FORM = defineForm(
 export const CONTROL_FORMS: Record<string, FormDefinition> = {
   basic: BASIC_FORM,
   benchmark: BENCHMARK_FORM,
+  'no-resume': defineForm(IDENTITY_FIELDS),
   shadow: { ...BASIC_FORM, renderer: 'shadow' },
   react: {
     ...defineForm([

@@ -57,7 +57,14 @@ export const FLOW_FORMS: Record<string, FormDefinition> = {
   ]),
   dialogs: { ...BASIC_FORM, script: 'dialogs' },
   spin: { ...BASIC_FORM, script: 'spin' },
+  'no-keep-alive': { ...BASIC_FORM, submitFault: 'noKeepAlive' },
   'submit-error': { ...BASIC_FORM, submitFault: 'serverError' },
+  'connection-drop': { ...BASIC_FORM, submitFault: 'connectionDrop' },
+  'react-connection-drop': {
+    ...BASIC_FORM,
+    renderer: 'react',
+    submitFault: 'connectionDrop',
+  },
   unconfirmed: { ...BASIC_FORM, submitFault: 'noConfirmation' },
   'misleading-text': {
     ...BASIC_FORM,

@@ -56,7 +56,12 @@ export interface FormDefinition {
   /** A check between the submit press and the application being recorded. */
   verification?: 'captcha' | 'emailedCode';
   /** The response to a submission, which is recorded nevertheless. */
-  submitFault?: 'serverError' | 'noConfirmation' | 'introductionOnly';
+  submitFault?:
+    | 'serverError'
+    | 'connectionDrop'
+    | 'noKeepAlive'
+    | 'noConfirmation'
+    | 'introductionOnly';
   /** The base name of a file in client/scripts that the page loads. */
   script?: string;
 }

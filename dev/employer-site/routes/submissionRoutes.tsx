@@ -47,6 +47,14 @@ function sendSubmitResponse(response: PageResponse): void {
     case 'serverError':
       sendPage(response, <ServerErrorPage />, 500);
       break;
+    case 'connectionDrop':
+      response.destroy();
+      break;
+    case 'noKeepAlive':
+      response
+        .set('Connection', 'close')
+        .redirect(303, posting.buildUrl('/thanks'));
+      break;
     case 'noConfirmation':
       sendPage(response, <CareersHomePage />);
       break;

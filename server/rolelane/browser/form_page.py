@@ -12,7 +12,7 @@ from urllib.parse import urlsplit
 import structlog
 from marshmallow import ValidationError, fields
 from playwright.async_api import Error as PlaywrightError
-from playwright.async_api import FloatRect, Page
+from playwright.async_api import FloatRect, Page, Request
 
 from rolelane.autofill.fields import FieldValue
 from rolelane.browser import fill_script
@@ -21,8 +21,11 @@ from rolelane.browser.fill_script import FillStatus, PageSnapshot
 from rolelane.browser.forms import Attachment, FormOutcome, FormStoppedError
 from rolelane.browser.page_monitor import PageMonitor
 from rolelane.browser.proxy import FilteringProxy
+from rolelane.browser.resend_guard import Endpoint
 
 DEFAULT_PORTS = {"http": 80, "https": 443}
+SAFE_METHODS = {"GET", "HEAD", "OPTIONS"}
+SUBMISSION_RESOURCE_TYPES = {"document", "fetch", "xhr"}
 NAVIGATED_ERROR_TEXT = "Execution context was destroyed"
 STABLE_PAGE_TIMEOUT_MS = 10_000
 ERROR_PAGE_TIMEOUT_MS = 2_000
@@ -143,6 +146,14 @@ class FormPage:
     async def advance_step(self) -> PageSnapshot:
         return await self._press_and_wait("advanceStep")
 
+    async def prevent_resending(self) -> None:
+        self._page.on("request", self._guard_request)
+        try:
+            # Interception delays each request until `_guard_request` has seen it.
+            await self._page.route("**/*", lambda route: route.continue_())
+        except PlaywrightError as error:
+            raise FormStoppedError(FormOutcome.BROWSER_CRASH) from error
+
     async def press_submit(self) -> bool:
         # Only a dialog that the press itself opens is accepted: a later one may offer to resend.
         self._monitor.accepts_confirm_dialog = True
@@ -162,6 +173,16 @@ class FormPage:
     def _use_page(self, page: Page) -> None:
         self._page = page
         self._monitor = PageMonitor(page)
+
+    async def _guard_request(self, request: Request) -> None:
+        if request.method in SAFE_METHODS or request.resource_type not in SUBMISSION_RESOURCE_TYPES:
+            return
+        with (
+            self._proxy.resend_guard.guard_request(_parse_endpoint(request.url)) as guarded_request,
+            suppress(PlaywrightError),
+        ):
+            if await request.response():
+                guarded_request.response_received.set()
 
     async def _read_snapshot(self, *call: object) -> PageSnapshot:
         (snapshot,) = await self._call_script([call], fill_script.SNAPSHOT_RESULTS)
@@ -209,8 +230,11 @@ class FormPage:
             return FormOutcome.BROWSER_CRASH
         if not is_load_failure:
             return FormOutcome.NO_FORM
-        url = urlsplit(self._monitor.requested_url)
-        port = url.port or DEFAULT_PORTS.get(url.scheme)
-        if url.hostname and port and self._proxy.has_refused(url.hostname, port):
+        if self._proxy.has_refused(_parse_endpoint(self._monitor.requested_url)):
             return FormOutcome.BLOCKED_ADDRESS
         return FormOutcome.UNREACHABLE
+
+
+def _parse_endpoint(url: str) -> Endpoint:
+    parts = urlsplit(url)
+    return parts.hostname or "", parts.port or DEFAULT_PORTS.get(parts.scheme, 0)

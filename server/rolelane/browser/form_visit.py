@@ -52,6 +52,7 @@ class FormVisit:
             step = self._fill_steps(self._open_form())
             outcome = FormOutcome.COMPLETE
             if self._record_press:
+                self._runner.run(self._page.prevent_resending())
                 self._record_press()
                 outcome = self._submit_step(step)
         except FormStoppedError as error:

@@ -7,10 +7,12 @@ connects to the very address that it checked, so a second DNS answer cannot chan
 import asyncio
 import socket
 from collections import deque
+from collections.abc import AsyncIterator
 from contextlib import closing, suppress
 from ipaddress import ip_address
 
 from rolelane.browser.address_policy import AddressPolicy
+from rolelane.browser.resend_guard import Connection, Endpoint, ResendGuard
 
 NO_AUTHENTICATION_REPLY = b"\x05\x00"
 # Chromium sends every host as a domain name, IP literals included.
@@ -25,15 +27,16 @@ REMEMBERED_REFUSAL_COUNT = 256
 
 class FilteringProxy:
     def __init__(self, address_policy: AddressPolicy) -> None:
+        self.resend_guard = ResendGuard()
         self._address_policy = address_policy
-        self._refused_endpoints: deque[tuple[str, int]] = deque(maxlen=REMEMBERED_REFUSAL_COUNT)
+        self._refused_endpoints: deque[Endpoint] = deque(maxlen=REMEMBERED_REFUSAL_COUNT)
 
     async def start_server(self) -> asyncio.Server:
         return await asyncio.start_server(self._handle_client, "127.0.0.1", 0)
 
-    def has_refused(self, host: str, port: int) -> bool:
+    def has_refused(self, endpoint: Endpoint) -> bool:
         """Chromium reports a refused and an unreachable endpoint with the same error."""
-        return (host, port) in self._refused_endpoints
+        return endpoint in self._refused_endpoints
 
     async def _handle_client(
         self, reader: asyncio.StreamReader, writer: asyncio.StreamWriter
@@ -42,9 +45,30 @@ class FilteringProxy:
             host, port = await _read_connect_request(reader, writer)
             remote_reader, remote_writer = await self._connect_to_host(host, port)
             writer.write(SUCCESS_REPLY)
+            connection = Connection((host, port))
             await asyncio.gather(
-                _copy_stream(reader, remote_writer), _copy_stream(remote_reader, writer)
+                self._forward_chunks(
+                    connection, self._read_requests(connection, reader), remote_writer
+                ),
+                self._forward_chunks(connection, _read_chunks(remote_reader), writer),
             )
+
+    async def _read_requests(
+        self, connection: Connection, reader: asyncio.StreamReader
+    ) -> AsyncIterator[bytes]:
+        async for chunk in _read_chunks(reader):
+            await self.resend_guard.authorize_write(connection)
+            yield chunk
+
+    async def _forward_chunks(
+        self, connection: Connection, chunks: AsyncIterator[bytes], writer: asyncio.StreamWriter
+    ) -> None:
+        with closing(writer):
+            with suppress(OSError):
+                async for chunk in chunks:
+                    writer.write(chunk)
+                    await writer.drain()
+            self.resend_guard.record_close(connection)
 
     async def _connect_to_host(
         self, host: str, port: int
@@ -78,10 +102,8 @@ async def _read_connect_request(
     return host.decode("ascii"), int.from_bytes(await reader.readexactly(2))
 
 
-async def _copy_stream(reader: asyncio.StreamReader, writer: asyncio.StreamWriter) -> None:
+async def _read_chunks(reader: asyncio.StreamReader) -> AsyncIterator[bytes]:
     byte_count = 0
-    with closing(writer), suppress(OSError):
-        while byte_count < MAX_STREAM_BYTES and (chunk := await reader.read(CHUNK_BYTES)):
-            byte_count += len(chunk)
-            writer.write(chunk)
-            await writer.drain()
+    while byte_count < MAX_STREAM_BYTES and (chunk := await reader.read(CHUNK_BYTES)):
+        byte_count += len(chunk)
+        yield chunk

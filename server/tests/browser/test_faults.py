@@ -2,19 +2,22 @@ import os
 import subprocess
 import sys
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import closing, suppress
+from contextlib import closing
+from signal import SIGKILL
 
 import psutil
 import pytest
 
 from rolelane.browser.service import FormBrowser
 from tests.browser.applicant import build_request
+from tests.browser.processes import (
+    DRIVER_ARGUMENT,
+    MAIN_PROCESS_ARGUMENT,
+    RENDERER_ARGUMENT,
+    signal_processes,
+)
 from tests.support.employer_site import PROJECT_DIRECTORY
 from tests.support.polling import wait_until
-
-MAIN_PROCESS_ARGUMENT = "--no-startup-window"
-RENDERER_ARGUMENT = "--type=renderer"
-DRIVER_ARGUMENT = "run-driver"
 
 WORKER_PROGRAM = """
 import os, sys
@@ -35,10 +38,7 @@ class KillableBrowser(FormBrowser):
     def kill_processes(self, argument):
         """Kill those of this browser's processes whose command line contains `argument`."""
         (driver,) = set(psutil.Process().children()) - self.unrelated_children
-        for process in [driver, *driver.children(recursive=True)]:
-            with suppress(psutil.NoSuchProcess):
-                if argument in " ".join(process.cmdline()):
-                    process.kill()
+        signal_processes([driver, *driver.children(recursive=True)], argument, SIGKILL)
 
 
 @pytest.fixture
