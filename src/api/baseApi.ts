@@ -31,6 +31,11 @@ const sendRequest: BaseQueryFn<ApiRequest, unknown, ApiError> = async (
       signal,
     });
     dispatch(serverReachabilityChanged(true));
+    if (token !== getToken()) {
+      throw new Error(
+        `The session changed during the request to ${config.url}.`,
+      );
+    }
     return { data: response.data };
   } catch (cause) {
     const error = convertToApiError(cause);

@@ -1,6 +1,6 @@
 import { generatedApi } from './generated';
 
-export const planApi = generatedApi.enhanceEndpoints({
+const planApi = generatedApi.enhanceEndpoints({
   endpoints: { getPlan: { providesTags: ['Plan'] } },
 });
 

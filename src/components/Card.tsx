@@ -10,7 +10,7 @@ import {
 } from '../theme';
 import { Touchable } from './Touchable';
 
-export const CARD_PADDING = 14;
+const CARD_PADDING = 14;
 
 interface Props extends ViewProps {
   /** A flat tinted panel. `inset` is the gray panel inside a card or sheet. */

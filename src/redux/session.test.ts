@@ -84,3 +84,17 @@ test('a late 401 for the previous session does not end the new one', async () =>
 
   expect(store.getState().session.token).toBe('new-token');
 });
+
+test('a response that arrives after sign-out is discarded', async () => {
+  const { server, store } = await createTestStore();
+  server.routes['PUT /profile'] = () => {
+    store.dispatch(sessionEnded({ wasRevoked: false }));
+    return PROFILE;
+  };
+
+  const result = await store.dispatch(
+    profileApi.endpoints.updateProfile.initiate({ version: 1 }),
+  );
+
+  expect(result.data).toBeUndefined();
+});

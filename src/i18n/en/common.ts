@@ -1,7 +1,6 @@
 export const common = {
   appName: 'Rolelane',
   add: 'Add',
-  addItem: 'Add {{name}}',
   back: 'Back',
   cancel: 'Cancel',
   clear: 'Clear',
