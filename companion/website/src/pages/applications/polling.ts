@@ -1,0 +1,4 @@
+export const POLLING_OPTIONS = {
+  pollingInterval: 5000,
+  skipPollingIfUnfocused: true,
+};
