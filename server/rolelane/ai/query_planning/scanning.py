@@ -135,7 +135,7 @@ def _continues_negated_qualifier(phrase: Phrase, earlier_phrases: list[Phrase]) 
 
 def _mark_negations(phrases: list[Phrase]) -> list[Phrase]:
     """A negation covers the next phrase and its alternatives: "no nights or weekends"."""
-    marked_phrases = []
+    marked_phrases: list[Phrase] = []
     is_pending = False
     follows_negated = False
     for phrase in phrases:

@@ -17,14 +17,19 @@ CONTEXT_LENGTH = 30
 def find_skills(text: str, tokens: Sequence[str] | None = None) -> list[str]:
     """Return each skill in `text` once, in order. `tokens` is `tokenize_text(text)`, if at hand."""
     tokens = tokenize_text(text) if tokens is None else tokens
-    skills: dict[str, None] = {}
-    for match in load_skill_matcher().find_matches(tokens):
-        if match.value in skills:
-            continue
-        pattern = _load_case_sensitive_patterns().get(" ".join(tokens[match.start : match.end]))
-        if pattern is None or len(tokens) == 1 or _is_used_as_skill(pattern, text):
-            skills[match.value] = None
-    return list(skills)
+    skills_by_spelling = {
+        " ".join(tokens[match.start : match.end]): match.value
+        for match in load_skill_matcher().find_matches(tokens)
+    }
+    patterns = _load_case_sensitive_patterns()
+    skills = (
+        skill
+        for spelling, skill in skills_by_spelling.items()
+        if spelling not in patterns
+        or len(tokens) == 1
+        or _is_used_as_skill(patterns[spelling], text)
+    )
+    return list(dict.fromkeys(skills))
 
 
 @cache
