@@ -16,10 +16,13 @@ import { joinDetails } from '../../utils/text';
 import { StateBadge } from '../queue/StateBadge';
 import type { ApplicationList } from '../queue/useApplicationList';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function formatSentTime(timestamp: string): string {
-  return isToday(timestamp)
+  const text = isToday(timestamp)
     ? formatTime(timestamp)
     : formatDayAndMonth(timestamp);
+  return text.replace(' ', NO_BREAK_SPACE);
 }
 
 function RowContent({ application }: { application: Application }) {

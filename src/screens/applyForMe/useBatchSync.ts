@@ -47,6 +47,9 @@ export function useBatchSync(): void {
   useServerEvent<Batch>('batchChanged', batch => {
     dispatch(batchReceived(batch));
     invalidateTags('Batch');
+    if (batch.pauseReason === 'plan_lapsed') {
+      invalidateTags('Plan');
+    }
   });
   useEffect(() => {
     dispatch(announceBatchEnd());

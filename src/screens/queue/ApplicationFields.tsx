@@ -1,17 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { Application, ApplicationField } from '../../api/generated';
 import { Notice, RowGroup, SectionHeader, Text } from '../../components';
-import { isUnsent } from './applicationRules';
+import { getFieldsTitleKey, isUnsent } from './applicationRules';
 import { FieldRow } from './FieldRow';
-
-function getTitleKey(application: Application) {
-  if (application.state === 'submitted') {
-    return 'queue.receipt.sent';
-  }
-  return application.state === 'failed' || application.possiblySent
-    ? 'queue.receipt.entered'
-    : 'queue.receipt.unsent';
-}
 
 interface Props {
   application: Application;
@@ -51,7 +42,7 @@ export function ApplicationFields({ application, fields, onEdit }: Props) {
         </>
       )}
       <SectionHeader
-        title={t(getTitleKey(application))}
+        title={t(getFieldsTitleKey(application))}
         trailing={
           canEdit && (
             <Text variant="caption" color="secondaryText">

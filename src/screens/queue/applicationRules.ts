@@ -1,4 +1,16 @@
 import type { Application } from '../../api/generated';
+import { i18n } from '../../i18n';
+import type { Tone } from '../../theme/colors';
+
+const STATE_TONES = {
+  queued: 'neutral',
+  filling: 'primary',
+  ready: 'primary',
+  needs_input: 'warning',
+  submitting: 'primary',
+  submitted: 'success',
+  failed: 'error',
+} as const;
 
 export type ApplicationAction =
   | 'review'
@@ -41,4 +53,31 @@ export function listActions(application: Application): ApplicationAction[] {
     default:
       return canRetry ? ['openForm', 'retry'] : ['markSent', 'openForm'];
   }
+}
+
+export function getFieldsTitleKey(application: Application) {
+  if (application.state === 'submitted') {
+    return 'queue.receipt.sent';
+  }
+  return application.state === 'failed' || application.possiblySent
+    ? 'queue.receipt.entered'
+    : 'queue.receipt.unsent';
+}
+
+export function getStateBadge(application: Application): {
+  tone: Tone;
+  label: string;
+} {
+  const { state, errorCode, missingCount, possiblySent } = application;
+  if (possiblySent) {
+    return { tone: 'warning', label: i18n.t('queue.states.possiblySent') };
+  }
+  if (errorCode === 'closed' || errorCode === 'batch_stopped') {
+    return { tone: 'neutral', label: i18n.t(`queue.states.${errorCode}`) };
+  }
+  if (errorCode === 'missing_values') {
+    const label = i18n.t('queue.card.questions', { count: missingCount });
+    return { tone: 'warning', label };
+  }
+  return { tone: STATE_TONES[state], label: i18n.t(`queue.states.${state}`) };
 }

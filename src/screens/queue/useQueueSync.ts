@@ -9,7 +9,7 @@ import {
 } from '../../hooks/usePollingInterval';
 import { useThrottledInvalidation } from '../../hooks/useThrottledInvalidation';
 import { i18n } from '../../i18n';
-import { useAppDispatch, useAppSelector } from '../../redux/hooks';
+import { useAppDispatch } from '../../redux/hooks';
 import { flushOutbox } from '../../redux/outbox';
 import { applicationReceived } from '../../redux/slices/applicationsSlice';
 
