@@ -26,6 +26,10 @@ const SERVERS = [
     command: buildStaticSiteCommand('dev/preview'),
     url: environment.PREVIEW_URL,
   },
+  {
+    command: buildStaticSiteCommand('companion/website'),
+    url: environment.WEBSITE_URL,
+  },
 ];
 
 export default defineConfig({
@@ -39,6 +43,7 @@ export default defineConfig({
   use: {
     baseURL: environment.PREVIEW_URL,
     viewport: { width: 390, height: 844 },
+    contextOptions: { reducedMotion: 'reduce' },
     launchOptions: getLaunchOptions(),
     actionTimeout: 45_000,
     screenshot: 'only-on-failure',

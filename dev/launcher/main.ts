@@ -26,6 +26,7 @@ const PROCESS_COMMANDS = {
   worker: COMMANDS.worker,
   employer: COMMANDS.employerSite,
   preview: 'vite --config dev/preview/vite.config.mts --logLevel warn',
+  website: 'vite --config companion/website/vite.config.mts --logLevel warn',
   metro: `react-native start --host "$DEV_HOST" --port ${PORTS.metro} --no-interactive`,
 };
 

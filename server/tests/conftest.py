@@ -9,6 +9,7 @@ pytest_plugins = [
     "tests.support.ai",
     "tests.support.employer_site",
     "tests.support.worker",
+    "tests.support.populated_account",
 ]
 
 hypothesis_settings.register_profile(
