@@ -15,7 +15,7 @@ MODIFIER_KINDS = (PhraseKind.SECTOR, PhraseKind.SKILL, PhraseKind.UNKNOWN)
 
 @dataclass(frozen=True)
 class Subject:
-    """One requested job, named by `phrases[start:end]`. `optional_words` may be mere description."""
+    """One job, named by `phrases[start:end]`. `optional_words` may be mere description."""
 
     title: str
     start: int
