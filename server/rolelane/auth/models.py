@@ -26,7 +26,7 @@ class User(Entity):
     plan: Mapped[Plan] = mapped_column(default=Plan.FREE)
     premium_until: Mapped[datetime | None]
     ai_apps_used: Mapped[int] = mapped_column(default=0)
-    # Incremented by every change to the profile, resume or saved answers.
+    # Incremented by every change to the profile, resume, saved answers or plan.
     applicant_version: Mapped[int] = mapped_column(default=0)
 
     @property

@@ -13,6 +13,7 @@ from rolelane.billing.models import Subscription, SubscriptionStatus
 from rolelane.config import get_settings
 from rolelane.database import db
 from rolelane.errors import NotFoundError
+from rolelane.profiles.changes import mark_applicant_changed
 
 # Covers a late renewal notification and a payment that the store is still retrying.
 RENEWAL_GRACE_PERIOD = timedelta(days=3)
@@ -65,6 +66,8 @@ def apply_subscription_change(change: SubscriptionChange) -> None:
         db.session.add(subscription)
         user.premium_until = _compute_premium_end(change)
         user.plan = Plan.PREMIUM if user.premium_until > change.occurred_at else Plan.FREE
+        # An upgrade lets waiting applications get the drafts that the free limit withheld.
+        mark_applicant_changed(user.id)
     db.session.commit()
 
 

@@ -14,7 +14,7 @@ applicant_changed = Signal()
 
 
 def mark_applicant_changed(user_id: uuid.UUID) -> None:
-    """Call in the transaction that changes the profile, resume or saved answers of `user_id`."""
+    """Call in the transaction that changes the profile, resume, answers or plan of `user_id`."""
     db.session.execute(
         update(User).where(User.id == user_id).values(applicant_version=User.applicant_version + 1)
     )
