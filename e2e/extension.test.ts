@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { ApiUser } from './support/apiUser';
 import { listSubmissions } from './support/employerSite';
+import { environment } from './support/environment';
 import { test } from './support/extension';
 import { expect } from './support/fixtures';
 
@@ -152,6 +153,23 @@ test('records a submission after the popup closed and the service worker stopped
   await submitForm(extension.tab);
 
   await expectApplication(user, { state: 'submitted', submitMode: 'user' });
+});
+
+test('names a job that is not on the board from its page', async ({
+  extension,
+  user,
+}) => {
+  const url = `${environment.EMPLOYER_SITE_URL}/basic/orchard-mobility/unlisted?title=UX+Designer`;
+  const popup = await extension.autofillPage(url, user);
+  await expect(
+    popup.getByRole('heading', { name: '6 of 6 filled' }),
+  ).toBeVisible();
+
+  await submitForm(extension.tab);
+
+  await expectApplication(user, {
+    job: { title: 'UX Designer', company: 'Orchard Mobility' },
+  });
 });
 
 test('does not fill another posting that the tab moves on to', async ({

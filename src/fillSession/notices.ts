@@ -1,4 +1,4 @@
-import type { FillSessionState } from './types';
+import type { FillSessionState, PageStatus } from './types';
 
 /** How every host presents a page that has no fields to count. The texts are in `apply.notices`. */
 export const NOTICE_STYLES = {
@@ -16,23 +16,21 @@ export const NOTICE_STYLES = {
 
 export type NoticeName = keyof typeof NOTICE_STYLES;
 
-/** True when a press has no result yet and the page is not asking the user for anything. */
-function isAwaitingConfirmation({
-  lastPress,
-  pageStatus,
-}: FillSessionState): boolean {
-  return (
-    lastPress?.isPending === true &&
-    pageStatus !== 'captcha' &&
-    pageStatus !== 'emailedCode'
-  );
-}
+/** These ask the user to act, which matters more than a press that has no result yet. */
+const CHALLENGE_STATUSES: PageStatus[] = [
+  'captcha',
+  'emailedCode',
+  'loginWall',
+];
 
 /** Chooses what a host shows about the page of an active session. */
 export function selectPageView(
   state: FillSessionState,
 ): NoticeName | 'loading' | 'filling' | 'form' | 'error' {
-  if (isAwaitingConfirmation(state)) {
+  if (
+    state.lastPress?.isPending &&
+    !CHALLENGE_STATUSES.includes(state.pageStatus)
+  ) {
     return 'unconfirmed';
   }
   if (state.errorMessage) {

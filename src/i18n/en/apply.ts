@@ -14,8 +14,8 @@ export const apply = {
   editAnswer: 'Edit answer',
   editRefused:
     "We saved this, but the form didn't take it. Enter it on the page.",
-  captchaHint: 'The robot check on the page is yours to pass.',
-  cappedHint: 'Your free AI drafts are used up. Autofill still works.',
+  captchaHint: 'Pass the robot check before you send.',
+  cappedHint: 'No free AI drafts left. Autofill still works.',
   upgrade: 'Upgrade',
   approveOrigin: 'Fill on this site',
   markSent: 'It was sent',
@@ -30,7 +30,7 @@ export const apply = {
     needsApproval: {
       title: 'This form is on another site',
       message:
-        'The job led to {{host}}. We fill it in only if you trust that site with your details.',
+        'The job led to {{host}}. Do you trust that site with your details?',
     },
     loginWall: {
       title: 'Sign in to continue',

@@ -1,11 +1,14 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, Column, FooterBar, Screen } from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { parseHost } from '../../fillSession/origins';
+import { useIsOffline } from '../../hooks/connection';
 import type { ScreenProps } from '../../navigation/types';
 import type { WebViewLocation } from '../../services/webView/types';
+import { spacing } from '../../theme';
 import { ApplyHeader } from './ApplyHeader';
 import { EditAnswerSheet } from './EditAnswerSheet';
 import { PendingPressGuard } from './PendingPressGuard';
@@ -25,6 +28,7 @@ function ApplySession({ jobId }: { jobId: string }) {
   const navigation = useNavigation();
   const { webView } = useServices();
   const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { state, driver, bridge, webViewRef, retryFailure } =
     useFillSession(jobId);
@@ -126,7 +130,11 @@ function ApplySession({ jobId }: { jobId: string }) {
       }
     >
       {hasPage && application && (
-        <Column flex aria-hidden={!!coverContent}>
+        <Column
+          flex
+          aria-hidden={!!coverContent}
+          style={isOffline && styles.belowBanner}
+        >
           <webView.View
             ref={webViewRef}
             url={application.job.applyUrl}
@@ -159,3 +167,5 @@ function ApplySession({ jobId }: { jobId: string }) {
 export function ApplyScreen({ route }: ScreenProps<'Apply'>) {
   return <ApplySession key={route.params.jobId} jobId={route.params.jobId} />;
 }
+
+const styles = StyleSheet.create({ belowBanner: { marginTop: spacing.md } });

@@ -97,7 +97,7 @@ export function FormProgress({
               onPress={onRevealMissing}
             />
           )}
-          {missingFields.length + draftFields.length === 0 && (
+          {missingFields.length + draftFields.length === 0 && !hasCaptcha && (
             <Badge
               tone="success"
               icon="check"

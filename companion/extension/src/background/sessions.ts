@@ -2,9 +2,8 @@ import type { Job } from '../../../../src/api/generated';
 import { INITIAL_STATE } from '../../../../src/fillSession/sessionStore';
 import { postRequest } from '../api';
 import { loadTabRecords } from '../storage';
+import { describeJobLink } from './jobLink';
 import { TabSession } from './tabSession';
-
-const MAX_TITLE_LENGTH = 300;
 
 /** The sessions by tab ID, restored each time the service worker starts. */
 export const sessionsPromise = loadTabRecords().then(
@@ -31,14 +30,11 @@ export async function endSession(tabId: number): Promise<void> {
 }
 
 export async function startSession(tabId: number): Promise<void> {
-  const { url = '', title = '' } = await chrome.tabs.get(tabId);
-  const job = await postRequest<Job>('/jobs/links', {
-    url,
-    title: title.slice(0, MAX_TITLE_LENGTH),
-  });
+  const link = await describeJobLink(tabId);
+  const job = await postRequest<Job>('/jobs/links', link);
   await endSession(tabId);
   const session = new TabSession(tabId, {
-    postingUrl: url,
+    postingUrl: link.url,
     state: INITIAL_STATE,
   });
   (await sessionsPromise).set(tabId, session);

@@ -1,6 +1,6 @@
 /** The texts that only the extension shows. The others come from the app's `i18n`. */
 export const strings = {
-  signInMessage: 'Sign in to fill applications in this browser.',
+  signInMessage: 'Fill applications in this browser from your profile.',
   usePassword: 'Use my password instead',
   noAccount: 'New here? Create your account in the Rolelane app.',
   signOut: 'Sign out',
