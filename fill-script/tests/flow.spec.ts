@@ -59,6 +59,11 @@ const ACTIONS: Record<string, [markup: string, expected: string]> = {
   ],
   '"Review and submit"': [renderStep('Review and submit'), 'ambiguous'],
   '"Review and apply"': [renderStep('Review and apply'), 'ambiguous'],
+  '"Submit" around a nested form': [
+    `<form id="inner">${CONTACT_FIELDS}</form><form id="outer"><button>Submit</button></form>
+    <script>outer.prepend(inner)</script>`,
+    'submit',
+  ],
   'an unknown text': [renderStep('Count me in'), 'ambiguous'],
   '"Apply with LinkedIn"': ['<button>Apply with LinkedIn</button>', 'none'],
 };

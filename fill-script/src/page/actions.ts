@@ -2,6 +2,7 @@
 import {
   containsElement,
   findClosest,
+  getAncestry,
   getDocumentIndex,
   queryAll,
 } from '../dom/tree';
@@ -109,7 +110,10 @@ function findOwnerForm(element: HTMLElement): HTMLElement | undefined {
 }
 
 export function findFormAction(fields: ScannedField[]): PageAction {
-  const forms = fields.map(field => findOwnerForm(field.element));
+  // Scripts can nest one form per section inside the form that has the button.
+  const fieldAncestors = new Set(
+    fields.flatMap(field => getAncestry(field.anchor)),
+  );
   const lastFieldIndex = Math.max(
     ...fields.map(field => getDocumentIndex(field.anchor)),
   );
@@ -117,7 +121,7 @@ export function findFormAction(fields: ScannedField[]): PageAction {
     const form = findOwnerForm(button.element);
     const isForOtherForm =
       form &&
-      !forms.includes(form) &&
+      !fieldAncestors.has(form) &&
       queryAll('input:read-write', form).some(isVisible);
     // "Apply" above the fields only scrolls to them.
     const isShortcut =
