@@ -46,7 +46,8 @@ export function markFields(marks: Record<string, FieldMark>): void {
     }
     Object.assign(box.style, {
       outline: OUTLINES[marks[field.fieldId]],
-      outlineOffset: '2px',
+      // The outline covers an input's own border; a choice group has none.
+      outlineOffset: field.widget === 'choices' ? '2px' : '-1px',
     });
   }
 }
