@@ -4,6 +4,7 @@ import {
   type ApplicationCounts,
   type ApplicationPage,
 } from './generated';
+import { cursorPagingOptions } from './paging';
 
 export type ApplicationGroup = Application['group'];
 
@@ -80,10 +81,7 @@ export const applicationsApi = generatedApi
         ApplicationFilter,
         string | null
       >({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: lastPage => lastPage.nextCursor,
-        },
+        infiniteQueryOptions: cursorPagingOptions,
         async queryFn({ queryArg, pageParam }, _api, _options, sendRequest) {
           const requestedAt = Date.now();
           const { data, error } = await sendRequest({
@@ -113,9 +111,4 @@ export const {
   useLazyGetApplicationFileQuery,
   useListApplicationPagesInfiniteQuery,
   useListOpenQuestionsQuery,
-  useMarkApplicationSentMutation,
-  useRemoveApplicationMutation,
-  useRetryApplicationMutation,
-  useSubmitApplicationMutation,
-  useUpdateApplicationFieldsMutation,
 } = applicationsApi;

@@ -4,6 +4,7 @@ import {
   type BatchPage,
   type BatchPreview,
 } from './generated';
+import { cursorPagingOptions } from './paging';
 
 export const batchesApi = generatedApi
   .enhanceEndpoints({
@@ -21,10 +22,7 @@ export const batchesApi = generatedApi
   .injectEndpoints({
     endpoints: build => ({
       listBatchPages: build.infiniteQuery<BatchPage, void, string | null>({
-        infiniteQueryOptions: {
-          initialPageParam: null,
-          getNextPageParam: lastPage => lastPage.nextCursor,
-        },
+        infiniteQueryOptions: cursorPagingOptions,
         query: ({ pageParam }) => ({
           url: '/batches',
           params: { cursor: pageParam },

@@ -2,8 +2,8 @@ import { ErrorResponse } from '../testing/fakeServer';
 import { buildApplication, buildJobSummary } from '../testing/queueFactories';
 import { createTestStore, launchStore } from '../testing/testStore';
 import { flushOutbox } from './outbox';
+import { startSession } from './session';
 import { outboxEntryAdded, selectOutboxEntries } from './slices/outboxSlice';
-import { sessionEnded, sessionStarted } from './slices/sessionSlice';
 
 const ROUTE = 'POST /applications';
 
@@ -72,13 +72,26 @@ test('a refused entry is reported and removed', async () => {
   expect(selectOutboxEntries(store.getState())).toEqual([]);
 });
 
+test('an entry outlives an expired session', async () => {
+  const { store, server } = await createStoreWithEntry();
+  server.routes[ROUTE] = new ErrorResponse(401, {
+    code: 'unauthorized',
+    message: 'Sign in again.',
+  });
+
+  await store.dispatch(flushOutbox());
+
+  expect(selectOutboxEntries(store.getState())).toHaveLength(1);
+});
+
 test('a change of account during a flush sends none of the remaining entries', async () => {
   const { store, server, expectedBody, listBodies } =
     await createStoreWithEntry();
   store.dispatch(outboxEntryAdded(buildJobSummary({ id: 'job-2' })));
-  server.routes[ROUTE] = () => {
-    store.dispatch(sessionEnded({ wasRevoked: false }));
-    store.dispatch(sessionStarted({ token: 'other-token' }));
+  server.routes[ROUTE] = async () => {
+    await store.dispatch(
+      startSession({ userId: 'other-user', token: 'other-token' }),
+    );
     return buildApplication();
   };
 

@@ -17,6 +17,8 @@ export interface Refusal {
   error: ApiError;
 }
 
+const RETRYABLE_STATUSES = [401, 429];
+
 const { createApplication } = applicationsApi.endpoints;
 
 function isPermanentError(error: unknown): error is ApiError {
@@ -24,14 +26,15 @@ function isPermanentError(error: unknown): error is ApiError {
     isApiError(error) &&
     error.status !== null &&
     error.status < 500 &&
-    error.status !== 429
+    !RETRYABLE_STATUSES.includes(error.status)
   );
 }
 
 function canSendEntry(state: RootState, entry: OutboxEntry): boolean {
-  // Sign-out empties the outbox, so no entry is sent under another account.
+  // The outbox is emptied before another user signs in, so no entry is sent under another account.
   return (
     selectOutboxEntries(state).includes(entry) &&
+    state.session.token !== null &&
     !selectIsOffline(state) &&
     !createApplication.select(entry.requestId)(state).isLoading
   );

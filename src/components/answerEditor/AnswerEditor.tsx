@@ -14,6 +14,7 @@ import {
   applyUserInput,
   createAnswerState,
   hasOptions,
+  hasUserText,
   isLongText,
 } from './answerValues';
 import { EvidenceList } from './EvidenceList';
@@ -127,7 +128,7 @@ export function AnswerEditor({
               label={t(`queue.editor.draftActions.${action}`)}
               disabled={isOffline || draftRequest.isLoading}
               onPress={() =>
-                answer.hasUserText
+                hasUserText(answer)
                   ? setUnconfirmedAction(action)
                   : requestDraft(action)
               }

@@ -88,7 +88,7 @@ test('a new draft does not replace typed text without a confirmation', async () 
   const { server } = await renderSheet([draftedQuestion]);
   await enterText(draftedQuestion.label, 'My own words');
 
-  await pressButton('Another example');
+  await pressButton('Draft with AI');
   await pressButton('Keep mine');
 
   expect(server.getRequests('POST /ai/draft')).toEqual([]);

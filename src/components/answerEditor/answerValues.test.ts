@@ -1,4 +1,10 @@
-import { findAnswerError, formatAnswer, normalizeAnswer } from './answerValues';
+import {
+  applyUserInput,
+  createAnswerState,
+  findAnswerError,
+  formatAnswer,
+  normalizeAnswer,
+} from './answerValues';
 import type { AnswerField } from './types';
 
 const dateField: AnswerField = { label: 'Start date', controlType: 'date' };
@@ -38,4 +44,18 @@ test('a required checkbox must be checked', () => {
 
   expect(findAnswerError(field, 'No')).toMatch(/ticked/);
   expect(findAnswerError(field, 'Yes')).toBeUndefined();
+});
+
+test.each([
+  ['I redesigned the mobile checkout at Northwind.', 'ai_draft'],
+  ['I ran a volunteer design clinic.', 'user'],
+  ['', 'user'],
+])('a draft edited to %j has the source %s', (text, expectedSource) => {
+  const field: AnswerField = { label: 'A project', controlType: 'textarea' };
+  const draft = createAnswerState({
+    value: 'I redesigned mobile checkout at Northwind.',
+    source: 'ai_draft',
+  });
+
+  expect(applyUserInput(field, draft, text).source).toBe(expectedSource);
 });

@@ -11,6 +11,8 @@ export const UNCHECKED = 'No';
 const DATE_PARTS = /^\d{0,4}(-\d{0,2}){0,2}$/;
 const ISO_DATE = /^\d{4}(-\d{2}){0,2}$/;
 const TRAILING_HYPHENS = /-+$/;
+const WORDS = /\S+/g;
+const MIN_SHARED_WORD_RATIO = 0.6;
 
 export function listValues(value: AnswerValue | null | undefined): string[] {
   return [value ?? []].flat().filter(text => text.trim() !== '');
@@ -100,17 +102,29 @@ export function createAnswerState({
     value: value ?? '',
     source: isDraft ? 'ai_draft' : 'user',
     evidence,
-    hasUserText: !isDraft && !isBlank(value),
+    draftText: isDraft ? String(value) : '',
   };
 }
 
-/** A revised draft keeps its mark and evidence. A cleared draft, or another option, does not. */
+export function hasUserText({ value, draftText }: AnswerState): boolean {
+  return !isBlank(value) && value !== draftText;
+}
+
+function isRevisedDraft(text: string, draftText: string): boolean {
+  const words = new Set(text.match(WORDS));
+  const draftWords = new Set(draftText.match(WORDS));
+  const sharedCount = [...words].filter(word => draftWords.has(word)).length;
+  const smallerCount = Math.min(words.size, draftWords.size);
+  return sharedCount > smallerCount * MIN_SHARED_WORD_RATIO;
+}
+
+/** A revised draft keeps its mark and evidence. A rewritten one becomes the user's own answer. */
 export function applyUserInput(
   field: AnswerField,
   answer: AnswerState,
   value: AnswerValue,
 ): AnswerState {
-  return isBlank(value) || hasOptions(field)
-    ? createAnswerState({ value })
-    : { ...answer, value, hasUserText: true };
+  return !hasOptions(field) && isRevisedDraft(String(value), answer.draftText)
+    ? { ...answer, value }
+    : createAnswerState({ value });
 }

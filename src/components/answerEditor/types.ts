@@ -18,11 +18,11 @@ export interface AnswerState {
   value: AnswerValue;
   source: 'user' | 'ai_draft';
   evidence: string[];
-  /** False while `value` is an unmodified draft, which a new draft may replace unasked. */
-  hasUserText: boolean;
+  /** The draft before the user's edits. Empty when `source` is `user`. */
+  draftText: string;
 }
 
-export interface AnswerEdit extends Omit<AnswerState, 'hasUserText'> {
+export interface AnswerEdit extends Omit<AnswerState, 'draftText'> {
   fieldId: string;
   saveAnswer: boolean;
 }
