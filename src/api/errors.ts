@@ -49,3 +49,7 @@ export function isApiError(error: unknown): error is ApiError {
 export function getErrorMessage(error: unknown): string {
   return (isApiError(error) ? error : convertToApiError(error)).message;
 }
+
+export function requiresPremium(error: unknown): boolean {
+  return isApiError(error) && error.status === 402;
+}

@@ -3,26 +3,29 @@ import {
   isRejectedWithValue,
 } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
-import { isApiError } from '../api/errors';
+import { requiresPremium } from '../api/errors';
 import { navigationRef } from '../navigation/navigationRef';
+import { deleteUserData } from './session';
 import { sessionEnded } from './slices/sessionSlice';
-import type { ThunkServices } from './store';
+import type { AppThunk, RootState, ThunkServices } from './store';
 
 export function createAppListeners({
-  encryptedStorage,
   keychain,
   notifications,
   webView,
 }: ThunkServices) {
-  const listeners = createListenerMiddleware();
+  const listeners = createListenerMiddleware<
+    RootState,
+    Parameters<AppThunk>[0]
+  >();
 
   listeners.startListening({
     actionCreator: sessionEnded,
-    effect: async (_action, { dispatch }) => {
+    effect: async ({ payload: { wasRevoked } }, { dispatch }) => {
       dispatch(baseApi.util.resetApiState());
       await Promise.all([
+        !wasRevoked && dispatch(deleteUserData()),
         keychain.deleteSecret('sessionToken'),
-        encryptedStorage.deleteKeyAndItems(),
         notifications.clearNotifications(),
         webView.clearCookies(),
       ]);
@@ -33,11 +36,7 @@ export function createAppListeners({
   listeners.startListening({
     type: `${baseApi.reducerPath}/executeMutation/rejected`,
     effect: (action, { dispatch }) => {
-      if (
-        isRejectedWithValue(action) &&
-        isApiError(action.payload) &&
-        action.payload.status === 402
-      ) {
+      if (isRejectedWithValue(action) && requiresPremium(action.payload)) {
         dispatch(baseApi.util.invalidateTags(['Plan']));
         navigationRef.navigate('Paywall');
       }

@@ -17,7 +17,11 @@ import { onboardingSlice } from './slices/onboardingSlice';
 import { outboxSlice } from './slices/outboxSlice';
 import { preferencesSlice } from './slices/preferencesSlice';
 import { searchSlice } from './slices/searchSlice';
-import { sessionEnded, sessionSlice } from './slices/sessionSlice';
+import {
+  sessionEnded,
+  sessionSlice,
+  userDataDeleted,
+} from './slices/sessionSlice';
 
 const QUERY_CACHE_THROTTLE_MS = 250;
 
@@ -33,14 +37,17 @@ export function createRootReducer(
   plainStorage: Storage,
   encryptedStorage: Storage,
 ) {
-  /** User data is stored encrypted and is reset when the session ends. */
+  /** User data is stored encrypted and is reset by `resetActionType`. */
   function persistUserData<State>(
     { name, reducer }: { name: string; reducer: Reducer<State> },
-    options: Partial<PersistConfig<State>> = {},
+    {
+      resetActionType = sessionEnded.type,
+      ...options
+    }: Partial<PersistConfig<State>> & { resetActionType?: string } = {},
   ) {
     return persistState<State>(
       (state, action) =>
-        reducer(sessionEnded.match(action) ? undefined : state, action),
+        reducer(action.type === resetActionType ? undefined : state, action),
       {
         ...options,
         key: name,
@@ -62,7 +69,10 @@ export function createRootReducer(
     ),
     batches: persistUserData(batchesSlice),
     onboarding: persistUserData(onboardingSlice),
-    outbox: persistUserData(outboxSlice),
+    // After an expired session, these jobs wait for the same user to sign in again.
+    outbox: persistUserData(outboxSlice, {
+      resetActionType: userDataDeleted.type,
+    }),
     search: persistUserData(searchSlice),
     api: persistUserData(
       { name: baseApi.reducerPath, reducer: baseApi.reducer },

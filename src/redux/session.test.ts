@@ -76,7 +76,9 @@ test('a damaged cache is ignored and the session continues', async () => {
 test('a late 401 for the previous session does not end the new one', async () => {
   const { server, store } = await createTestStore();
   server.routes['GET /profile'] = async () => {
-    await store.dispatch(startSession({ token: 'new-token' }));
+    await store.dispatch(
+      startSession({ token: 'new-token', userId: 'user-1' }),
+    );
     return UNAUTHORIZED;
   };
 

@@ -1,9 +1,26 @@
+import type { EncryptedStorage } from './encryptedStorage';
 import {
   sessionEnded,
   sessionStarted,
+  userDataDeleted,
   type NewSession,
 } from './slices/sessionSlice';
 import type { AppThunk } from './store';
+
+const OWNER_ID_KEY = 'ownerId';
+
+/** Returns the ID of the user whose data is stored. It outlives an expired session, but not a sign-out. */
+function readOwnerId(storage: EncryptedStorage): Promise<string | null> {
+  return storage.getItem(OWNER_ID_KEY).catch(() => null);
+}
+
+/** Deletes all stored user data, including requests that were never sent. */
+export function deleteUserData(): AppThunk<Promise<void>> {
+  return (dispatch, _getState, { encryptedStorage }) => {
+    dispatch(userDataDeleted());
+    return encryptedStorage.deleteKeyAndItems();
+  };
+}
 
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { keychain, encryptedStorage }) => {
@@ -13,15 +30,23 @@ export function restoreSession(): AppThunk<Promise<void>> {
       await encryptedStorage.ensureKey();
       dispatch(sessionStarted({ token }));
     } else {
-      // Removes whatever an interrupted sign-out left behind.
-      dispatch(sessionEnded({ wasRevoked: false }));
+      // Repeats the cleanup of the last session, which may have been interrupted.
+      const wasRevoked = (await readOwnerId(encryptedStorage)) !== null;
+      dispatch(sessionEnded({ wasRevoked }));
     }
   };
 }
 
-export function startSession(session: NewSession): AppThunk<Promise<void>> {
+export function startSession({
+  userId,
+  ...session
+}: NewSession & { userId: string }): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { keychain, encryptedStorage }) => {
+    if (userId !== (await readOwnerId(encryptedStorage))) {
+      await dispatch(deleteUserData());
+    }
     await encryptedStorage.ensureKey();
+    await encryptedStorage.setItem(OWNER_ID_KEY, userId);
     await keychain.setSecret('sessionToken', session.token);
     dispatch(sessionStarted(session));
   };

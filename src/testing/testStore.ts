@@ -45,7 +45,9 @@ export async function createTestStore({
   services.network.setOnline(isOnline);
   const { store, persistor } = await launchStore(services);
   if (isSignedIn) {
-    await store.dispatch(startSession({ token: 'test-token' }));
+    await store.dispatch(
+      startSession({ token: 'test-token', userId: 'user-1' }),
+    );
   }
   return { server, services, store, persistor };
 }

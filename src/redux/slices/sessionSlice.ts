@@ -1,4 +1,8 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 export interface SessionState {
   /** A copy in memory of the keychain's token. This slice is never persisted. */
@@ -39,3 +43,5 @@ export const sessionSlice = createSlice({
 
 export const { sessionStarted, sessionEnded, passwordPromptClosed } =
   sessionSlice.actions;
+
+export const userDataDeleted = createAction('session/userDataDeleted');

@@ -18,6 +18,7 @@ export function CodeScreen({ route }: ScreenProps<'Code'>) {
     await dispatch(
       startSession({
         token,
+        userId: user.id,
         needsNewPassword: isPasswordReset || !user.hasPassword,
       }),
     );

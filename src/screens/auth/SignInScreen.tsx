@@ -31,8 +31,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   });
 
   const submitForm = createSubmitHandler(form, async credentials => {
-    const { token } = await signIn(credentials).unwrap();
-    await dispatch(startSession({ token }));
+    const { token, user } = await signIn(credentials).unwrap();
+    await dispatch(startSession({ token, userId: user.id }));
   });
 
   function openCodeRequest(options: { isPasswordReset: boolean }) {

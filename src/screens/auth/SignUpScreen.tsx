@@ -29,8 +29,8 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>) {
   });
 
   const submitForm = createSubmitHandler(form, async credentials => {
-    const { token } = await signUp(credentials).unwrap();
-    await dispatch(startSession({ token }));
+    const { token, user } = await signUp(credentials).unwrap();
+    await dispatch(startSession({ token, userId: user.id }));
   });
 
   return (

@@ -1,10 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import { useDeleteAccountMutation } from '../../api/account';
 import { getErrorMessage } from '../../api/errors';
 import { useGetPlanQuery } from '../../api/plan';
 import { ConfirmSheet, Notice, showToast } from '../../components';
 import { useAppDispatch } from '../../redux/hooks';
+import { deleteUserData } from '../../redux/session';
 import { sessionEnded } from '../../redux/slices/sessionSlice';
+import type { RootState } from '../../redux/store';
 
 export function DeleteAccountSheet(props: {
   visible: boolean;
@@ -12,6 +15,7 @@ export function DeleteAccountSheet(props: {
 }) {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const subscription = useGetPlanQuery().data?.subscription;
   const [deleteAccount, { error, isLoading }] = useDeleteAccountMutation();
 
@@ -20,6 +24,9 @@ export function DeleteAccountSheet(props: {
     if (!result.error) {
       dispatch(sessionEnded({ wasRevoked: false }));
       showToast(t('settings.deleteAccount.done'));
+    } else if (store.getState().session.wasRevoked) {
+      // The deletion can cause another request's 401 before its own response arrives.
+      await dispatch(deleteUserData());
     }
   }
 
