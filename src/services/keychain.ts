@@ -12,10 +12,13 @@ export const nativeKeychain: KeychainService = {
   },
 
   async setSecret(name, value) {
-    await Keychain.setGenericPassword(name, value, {
+    const result = await Keychain.setGenericPassword(name, value, {
       ...buildOptions(name),
       accessible: Keychain.ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
     });
+    if (!result) {
+      throw new Error(`The keychain did not store the secret ${name}.`);
+    }
   },
 
   async deleteSecret(name) {
