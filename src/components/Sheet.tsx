@@ -1,18 +1,10 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { useIsFocused } from '@react-navigation/native';
-import {
-  useEffect,
-  useRef,
-  useState,
-  type PropsWithChildren,
-  type ReactNode,
-} from 'react';
-import { useTranslation } from 'react-i18next';
+import { useEffect, useRef, useState } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -28,81 +20,25 @@ import {
 } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../context/ThemeContext';
 import { radius, spacing } from '../theme';
-import { IconButton } from './Button';
-import { Row } from './Layout';
-import { Text } from './Text';
+import { SheetContent, type SheetContentProps } from './SheetContent';
+import { ToastHost } from './ToastHost';
 
 const ANIMATION = { duration: 220 };
 const HANDLE_HEIGHT = 24;
-const SIDE_PADDING = 20;
 
-type Props = PropsWithChildren<{
+type Props = SheetContentProps & {
   visible: boolean;
-  /** Called for the close button, the backdrop, a swipe down and Android's back button. */
-  onClose: () => void;
-  title?: string;
   /** Names a sheet that has no `title`. */
   accessibilityLabel?: string;
-  /** Stays above the scrolling content. */
-  header?: ReactNode;
-  /** Stays below the scrolling content. */
-  footer?: ReactNode;
-  fullHeight?: boolean;
   /** Must be false while `onClose` may leave the sheet visible. */
   swipeToClose?: boolean;
-}>;
+};
 
 function SheetHandle() {
   const styles = useStyles();
   return (
     <View style={styles.handle}>
       <View style={styles.handleIndicator} />
-    </View>
-  );
-}
-
-function SheetContent({
-  title,
-  onClose,
-  header,
-  footer,
-  fullHeight,
-  maxHeight,
-  children,
-}: Props & { maxHeight: number }) {
-  const { t } = useTranslation();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  return (
-    <View
-      style={[
-        { maxHeight, paddingBottom: insets.bottom },
-        fullHeight && { height: maxHeight },
-      ]}
-    >
-      {!!title && (
-        <Row style={styles.title}>
-          <Text role="heading" variant="heading" flex>
-            {title}
-          </Text>
-          <IconButton
-            icon="close"
-            size={22}
-            color="secondaryText"
-            accessibilityLabel={t('common.close')}
-            onPress={onClose}
-          />
-        </Row>
-      )}
-      {!!header && <View style={styles.header}>{header}</View>}
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.content}
-      >
-        {children}
-      </ScrollView>
-      {!!footer && <View style={styles.footer}>{footer}</View>}
     </View>
   );
 }
@@ -151,6 +87,7 @@ function SheetOverlay(props: Props) {
           style={styles.flex}
         />
       </Animated.View>
+      {visible && <ToastHost />}
       <BottomSheet
         ref={sheetRef}
         accessible={false}
@@ -234,25 +171,5 @@ const useStyles = createThemedStyles(colors => ({
     height: 4,
     borderRadius: radius.pill,
     backgroundColor: colors.border,
-  },
-  title: {
-    paddingLeft: SIDE_PADDING,
-    paddingRight: spacing.sm,
-    paddingBottom: spacing.xs,
-  },
-  header: {
-    gap: spacing.sm,
-    paddingHorizontal: SIDE_PADDING,
-    paddingBottom: spacing.md,
-  },
-  content: {
-    gap: spacing.md,
-    paddingHorizontal: SIDE_PADDING,
-    paddingBottom: spacing.md,
-  },
-  footer: {
-    gap: spacing.sm,
-    paddingHorizontal: SIDE_PADDING,
-    paddingVertical: spacing.sm,
   },
 }));

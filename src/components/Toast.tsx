@@ -1,13 +1,13 @@
 import { AccessibilityInfo } from 'react-native';
-import { Notifier } from 'react-native-notifier';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { getErrorMessage, isApiError } from '../api/errors';
+import { getErrorMessage, requiresPremium } from '../api/errors';
 import { createThemedStyles } from '../context/ThemeContext';
 import { radius, shadows, spacing } from '../theme';
 import { IconTile } from './Avatar';
 import { Button } from './Button';
 import { Row } from './Layout';
 import { Text } from './Text';
+import { hideToast, showInTopHost } from './ToastHost';
 
 const DURATION_MS = 3000;
 const EXTENDED_DURATION_MS = 6000;
@@ -46,7 +46,7 @@ function Toast({
           variant="text"
           label={action.label}
           onPress={() => {
-            Notifier.hideNotification();
+            hideToast();
             action.onPress();
           }}
         />
@@ -57,21 +57,21 @@ function Toast({
 
 export function showToast(message: string, options: ToastOptions = {}): void {
   AccessibilityInfo.announceForAccessibility(message);
-  Notifier.showNotification({
+  showInTopHost({
     title: message,
     Component: Toast,
     componentProps: options,
+    // A toast without an action must not block the header's buttons beneath it.
+    containerStyle: { pointerEvents: options.action ? 'auto' : 'none' },
     duration:
       options.action || options.tone === 'error'
         ? EXTENDED_DURATION_MS
         : DURATION_MS,
-    // A toast without an action must not block the header's buttons beneath it.
-    containerStyle: { pointerEvents: options.action ? 'auto' : 'none' },
   });
 }
 
 export function showErrorToast(error: unknown): void {
-  const hasOpenedPaywall = isApiError(error) && error.status === 402;
+  const hasOpenedPaywall = requiresPremium(error);
   if (!hasOpenedPaywall) {
     showToast(getErrorMessage(error), { tone: 'error' });
   }
