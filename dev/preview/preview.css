@@ -46,6 +46,16 @@ textarea {
   outline: none;
 }
 
+/* A multiline TextInput grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}
+
+/* Otherwise a browser scrolls a sheet's container to reveal a field that has autofocus. */
+[role='dialog'] div:has(> [style*='translateY']) {
+  overflow: clip;
+}
+
 @media (min-width: 600px) {
   html {
     display: grid;

@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Circle } from 'react-native-svg';
 import { useTheme } from '../context/ThemeContext';
 import {
@@ -10,6 +11,9 @@ import {
 
 const WIDTH = 220;
 const HEIGHT = 168;
+// On a short screen, the full size would push an empty state's button out of view.
+const SHORT_SCREEN_HEIGHT = 740;
+const COMPACT_WIDTH = 140;
 
 const SCENES = {
   jobs: (
@@ -70,13 +74,9 @@ const SCENES = {
 
 export type IllustrationName = keyof typeof SCENES;
 
-export function Illustration({
-  name,
-  width = WIDTH,
-}: {
-  name: IllustrationName;
-  width?: number;
-}) {
+export function Illustration({ name }: { name: IllustrationName }) {
+  const isShortScreen = useSafeAreaFrame().height < SHORT_SCREEN_HEIGHT;
+  const width = isShortScreen ? COMPACT_WIDTH : WIDTH;
   const { colors } = useTheme();
   return (
     <View aria-hidden>

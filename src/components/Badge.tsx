@@ -25,7 +25,6 @@ export function Badge({ label, tone = 'neutral', icon, trailingIcon }: Props) {
         variant="caption"
         weight="medium"
         color={foreground}
-        numberOfLines={1}
         style={styles.label}
       >
         {label}
@@ -42,7 +41,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingHorizontal: 9,
     paddingVertical: 3,
-    borderRadius: radius.pill,
+    borderRadius: radius.card,
   },
   label: { flexShrink: 1 },
 });

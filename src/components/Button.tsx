@@ -70,6 +70,7 @@ export function Button({
             styles[size],
             { backgroundColor: colors[disabled ? 'inset' : background] },
           ],
+          flex && styles.flexContent,
           variant === 'outline' && [
             styles.outline,
             { borderColor: disabled ? colors.inset : colors.link },
@@ -153,6 +154,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
   },
   small: { minHeight: 36, paddingHorizontal: spacing.md },
+  flexContent: { paddingHorizontal: spacing.sm },
   outline: { borderWidth: 1 },
   label: { flexShrink: 1 },
   icon: { alignItems: 'center' },

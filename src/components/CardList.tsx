@@ -1,5 +1,10 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getErrorMessage } from '../api/errors';
@@ -25,6 +30,7 @@ interface Props<Item> {
   renderItem: ListRenderItem<Item>;
   header?: ReactElement;
   emptyState: ReactElement;
+  skeleton?: ReactElement;
 }
 
 function Separator() {
@@ -56,9 +62,12 @@ export function CardList<Item extends { id: string }>({
   renderItem,
   header,
   emptyState,
+  skeleton = <SkeletonCards />,
 }: Props<Item>) {
   const contentPadding = useContentPadding();
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useScrollToTop(listRef);
   const hasFailed = !!query.error && !query.isFetching;
 
   if (!items?.length) {
@@ -69,12 +78,13 @@ export function CardList<Item extends { id: string }>({
         {!items && hasFailed && (
           <ErrorState error={query.error} onRetry={query.refetch} />
         )}
-        {!items && !hasFailed && <SkeletonCards />}
+        {!items && !hasFailed && skeleton}
       </ScrollContent>
     );
   }
   return (
     <FlashList
+      ref={listRef}
       data={items}
       renderItem={renderItem}
       keyExtractor={item => item.id}

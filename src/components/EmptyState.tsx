@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../api/errors';
@@ -15,7 +16,13 @@ interface Props {
   action?: ButtonProps;
 }
 
-export function EmptyState({ illustration, title, message, action }: Props) {
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  children,
+}: PropsWithChildren<Props>) {
   return (
     <Column gap="sm" align="center" justify="center" style={styles.container}>
       <Illustration name={illustration} />
@@ -28,6 +35,7 @@ export function EmptyState({ illustration, title, message, action }: Props) {
         </Text>
       )}
       {action && <Button {...action} style={styles.action} />}
+      {children}
     </Column>
   );
 }
@@ -54,6 +62,6 @@ export function ErrorState({
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, padding: spacing.lg },
+  container: { flexGrow: 1, padding: spacing.sm },
   action: { minWidth: 140, marginTop: spacing.sm },
 });

@@ -38,6 +38,7 @@ type Props = PropsWithChildren<{
   visible: boolean;
   title: string;
   hasChanges: boolean;
+  isSubmitting?: boolean;
   onSubmit: () => void;
   onClose: () => void;
   onRemove?: () => void;
@@ -48,6 +49,7 @@ export function FormSheet({
   visible,
   title,
   hasChanges,
+  isSubmitting,
   onSubmit,
   onClose,
   onRemove,
@@ -83,7 +85,12 @@ export function FormSheet({
                 onPress={onRemove}
               />
             )}
-            <Button flex label={t('common.done')} onPress={onSubmit} />
+            <Button
+              flex
+              label={t('common.done')}
+              loading={isSubmitting}
+              onPress={onSubmit}
+            />
           </Row>
         )
       }

@@ -7,7 +7,7 @@ import { createThemedStyles } from '../context/ThemeContext';
 import { MIN_TOUCH_TARGET, radius, spacing } from '../theme';
 import { IconButton } from './Button';
 import { Column, Row } from './Layout';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from './Text';
 
 type HeaderPanelProps = PropsWithChildren<{ style?: StyleProp<ViewStyle> }>;
 
@@ -27,6 +27,21 @@ export function HeaderPanel({ style, children }: HeaderPanelProps) {
   );
 }
 
+export function TabTitle({ title }: { title: string }) {
+  const styles = useStyles();
+  return (
+    <Text
+      role="heading"
+      variant="title"
+      color="onPrimary"
+      maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+      style={styles.tabTitle}
+    >
+      {title}
+    </Text>
+  );
+}
+
 export function TabHeader({
   title,
   trailing,
@@ -36,10 +51,8 @@ export function TabHeader({
   const styles = useStyles();
   return (
     <HeaderPanel style={style}>
-      <Row wrap justify="space-between" style={styles.tabTitle}>
-        <Text role="heading" variant="title" color="onPrimary">
-          {title}
-        </Text>
+      <Row wrap style={styles.tabTitleBar}>
+        <TabTitle title={title} />
         {trailing}
       </Row>
       {children}
@@ -78,7 +91,7 @@ export function StackHeader({
       />
       <Column flex>
         {!!title && (
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text role="heading" variant="heading" numberOfLines={2}>
             {title}
           </Text>
         )}
@@ -114,7 +127,8 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomRightRadius: radius.header,
     backgroundColor: colors.header,
   },
-  tabTitle: {
+  tabTitle: { flexGrow: 1, flexShrink: 1 },
+  tabTitleBar: {
     minHeight: MIN_TOUCH_TARGET,
     alignContent: 'center',
     marginBottom: -6,

@@ -40,18 +40,20 @@ export function Notice({
       onPress={onPress}
       {...(isAlert && { role: 'alert', 'aria-live': 'polite' })}
     >
-      <Row gap="md" align={onPress ? 'center' : 'flex-start'}>
-        <Icon name={icon} color={foreground} />
-        <Column flex>
-          {!!title && (
-            <Text variant="label" color={foreground}>
+      <Column gap="xs">
+        <Row align={onPress ? 'center' : 'flex-start'}>
+          <Icon name={icon} color={foreground} />
+          {title ? (
+            <Text variant="label" color={foreground} flex>
               {title}
             </Text>
+          ) : (
+            <Text flex>{message}</Text>
           )}
-          {!!message && <Text>{message}</Text>}
-        </Column>
-        {onPress && <Icon name="chevron-right" color={foreground} />}
-      </Row>
+          {onPress && <Icon name="chevron-right" color={foreground} />}
+        </Row>
+        {!!title && !!message && <Text>{message}</Text>}
+      </Column>
       {children}
     </Card>
   );

@@ -63,12 +63,16 @@ function SkeletonRow() {
   );
 }
 
-export function SkeletonCards({ count = 4 }: { count?: number }) {
+/** `children` replaces the avatar and two lines at the top of each card. */
+export function SkeletonCards({
+  count = 4,
+  children = <SkeletonRow />,
+}: PropsWithChildren<{ count?: number }>) {
   return (
     <SkeletonGroup>
       {Array.from({ length: count }, (_, index) => (
         <Card key={index} gap="md">
-          <SkeletonRow />
+          {children}
           <Row>
             <Skeleton width={64} height={22} />
             <Skeleton width={52} height={22} />

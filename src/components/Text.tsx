@@ -9,6 +9,8 @@ import {
 } from '../theme';
 
 export const MAX_FONT_SCALE = 2;
+/** For a label in a row that can neither wrap nor scroll. */
+export const MAX_COMPACT_FONT_SCALE = 1.15;
 
 interface Props extends TextProps {
   variant?: TextVariant;

@@ -32,6 +32,7 @@ export function TextField({
   onBlur,
   ...inputProps
 }: TextFieldProps) {
+  const { t } = useTranslation();
   const styles = useInputStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
@@ -83,7 +84,9 @@ export function TextField({
             align="right"
             style={styles.counter}
           >
-            {maxLength ? `${value.length} / ${maxLength}` : value.length}
+            {maxLength
+              ? `${value.length} / ${maxLength}`
+              : t('common.characterCount', { count: value.length })}
           </Text>
         )}
       </View>

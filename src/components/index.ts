@@ -2,6 +2,7 @@ export * from './Avatar';
 export * from './Badge';
 export * from './Button';
 export * from './Card';
+export * from './CardList';
 export * from './Chip';
 export * from './ChipList';
 export * from './ConfirmSheet';

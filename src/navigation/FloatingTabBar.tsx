@@ -1,11 +1,18 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { Icon, Text, Touchable, type IconName } from '../components';
+import {
+  Icon,
+  MAX_COMPACT_FONT_SCALE,
+  Text,
+  Touchable,
+  type IconName,
+} from '../components';
 import { createThemedStyles } from '../context/ThemeContext';
 import { useQueueBadgeCount } from '../screens/queue/useQueueBadgeCount';
 import { MIN_TOUCH_TARGET, radius, shadows, spacing } from '../theme';
 import { TAB_BAR_HEIGHT, getTabBarOffset } from './tabBarLayout';
+import { TabBarScrim } from './TabBarScrim';
 import type { TabParamList } from './types';
 
 type TabName = keyof TabParamList;
@@ -80,7 +87,7 @@ function TabButton({ name, isSelected, badgeCount, onPress }: TabButtonProps) {
         weight={isSelected ? 'semibold' : 'medium'}
         color={color}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.15}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {label}
       </Text>
@@ -107,21 +114,22 @@ export function FloatingTabBar({
     }
   }
 
+  const bottom = getTabBarOffset(insets.bottom);
   return (
-    <View
-      role="tablist"
-      style={[styles.bar, { bottom: getTabBarOffset(insets.bottom) }]}
-    >
-      {state.routes.map((route, index) => (
-        <TabButton
-          key={route.key}
-          name={route.name as TabName}
-          isSelected={index === state.index}
-          badgeCount={route.name === 'Queue' ? queueBadgeCount : 0}
-          onPress={() => selectTab(route)}
-        />
-      ))}
-    </View>
+    <>
+      <TabBarScrim height={TAB_BAR_HEIGHT + bottom} />
+      <View role="tablist" style={[styles.bar, { bottom }]}>
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            name={route.name as TabName}
+            isSelected={index === state.index}
+            badgeCount={route.name === 'Queue' ? queueBadgeCount : 0}
+            onPress={() => selectTab(route)}
+          />
+        ))}
+      </View>
+    </>
   );
 }
 

@@ -6,7 +6,7 @@ export const answers = {
   emptyMessage:
     'What you answer on a form is kept here and filled in the next time it is asked.',
   noResultsTitle: 'No answer matches',
-  noResultsMessage: 'Try other words, or save an answer to this question.',
+  noResultsMessage: 'Try other words, or add it as a new answer.',
   sources: { user: 'Your answer', ai_draft: 'AI draft' },
   scopes: {
     global: 'Any form',
@@ -19,13 +19,14 @@ export const answers = {
     editTitle: 'Edit answer',
     question: 'Question',
     questionPlaceholder: 'What is your notice period?',
-    questionHint: 'It is also used when a form words this differently.',
+    questionHint: 'We also recognize it when a form uses other words.',
     questionRequired: 'Enter the question.',
     answer: 'Your answer',
     answerRequired: 'Enter your answer.',
     save: 'Save answer',
     saved: 'Answer saved',
     conflictTitle: 'Updated on another device',
+    newerAnswer: 'Newer answer',
     conflictMessage:
       'Your edit is still here. Save again to replace the newer answer.',
   },

@@ -3,6 +3,8 @@ export const common = {
   add: 'Add',
   back: 'Back',
   cancel: 'Cancel',
+  characterCount_one: '{{count}} character',
+  characterCount_other: '{{count}} characters',
   clear: 'Clear',
   close: 'Close',
   continue: 'Continue',
@@ -47,6 +49,7 @@ export const common = {
     title: 'Offline',
     message: 'Showing what was saved.',
     required: 'Reconnect to continue.',
+    editing: 'Reconnect to save changes.',
   },
   discard: {
     title: 'Discard your changes?',

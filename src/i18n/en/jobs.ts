@@ -24,6 +24,13 @@ export const jobs = {
     emptyMessage: 'Found a job somewhere else? We can fill in that form too.',
     emptyBoard: 'No jobs are listed yet',
   },
+  aiLimit: {
+    title: 'AI Mode now needs Premium',
+    message:
+      "You've used your free AI applications. Keyword search stays free.",
+    openPaywall: 'See Premium',
+    searchByKeyword: 'Search by keyword',
+  },
   filters: {
     title: 'Filters',
     level: 'Level',
@@ -41,6 +48,7 @@ export const jobs = {
     find: 'Find matches',
     count_one: '{{count}} new match',
     count_other: '{{count}} new matches',
+    searching: 'Finding matches…',
     basis: 'Based on your profile and resume',
     introTitle: 'Jobs that fit your experience',
     introMessage:
@@ -66,9 +74,10 @@ export const jobs = {
   link: {
     open: 'Paste a job link',
     openShort: 'Paste a link',
-    message: 'Add a job from any careers site. It stays private to you.',
+    message:
+      'Found a job elsewhere? Add it here to fill in its form. It stays private to you.',
     url: 'Link to the job',
-    urlPlaceholder: 'careers.example.com/jobs/123',
+    urlPlaceholder: 'https://',
     jobTitle: 'Job title',
     company: 'Company',
     companyHint: 'Drafts use the title and company.',

@@ -4,7 +4,6 @@ export const profile = {
   synced: 'Synced {{time}}',
   notAdded: 'Not added yet',
   saved: 'Profile saved',
-  offlineEditing: 'Reconnect to save changes.',
   conflict: {
     title: 'Updated on another device',
     message:

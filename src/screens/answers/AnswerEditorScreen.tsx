@@ -12,6 +12,7 @@ import {
 import { isApiError } from '../../api/errors';
 import {
   Button,
+  Card,
   ConfirmSheet,
   FooterBar,
   FormError,
@@ -54,7 +55,7 @@ function DeleteButton({
     <>
       <IconButton
         icon="trash-can-outline"
-        color="error"
+        color="secondaryText"
         accessibilityLabel={t('answers.deletion.action')}
         disabled={isOffline}
         onPress={() => setIsConfirming(true)}
@@ -134,7 +135,7 @@ export function AnswerEditorScreen({
 
   return (
     <Screen
-      offlineMessage={t('common.offline.required')}
+      offlineMessage={t('common.offline.editing')}
       header={
         <StackHeader
           title={t(
@@ -170,9 +171,12 @@ export function AnswerEditorScreen({
             title={t('answers.editor.conflictTitle')}
             message={t('answers.editor.conflictMessage')}
           >
-            <Text selectable weight="medium">
-              {latestAnswer?.answer}
-            </Text>
+            <Card gap="none">
+              <Text variant="caption" color="secondaryText">
+                {t('answers.editor.newerAnswer')}
+              </Text>
+              <Text selectable>{latestAnswer?.answer}</Text>
+            </Card>
           </Notice>
         )}
         {initialAnswer && <AnswerBadges answer={initialAnswer} />}

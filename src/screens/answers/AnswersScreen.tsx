@@ -1,18 +1,23 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useSearchAnswersInfiniteQuery } from '../../api/answers';
 import type { Answer } from '../../api/generated';
 import {
   Card,
+  CardList,
   EmptyState,
+  Icon,
   IconButton,
+  Row,
   Screen,
   SearchField,
+  Skeleton,
+  SkeletonCards,
   TabHeader,
   Text,
 } from '../../components';
-import { CardList } from '../../components/CardList';
 import { useIsOffline } from '../../hooks/connection';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { AnswerBadges } from './AnswerBadges';
@@ -25,9 +30,12 @@ function AnswerCard({ answer }: { answer: Answer }) {
         navigation.navigate('AnswerEditor', { answerId: answer.id })
       }
     >
-      <Text variant="label" numberOfLines={3}>
-        {answer.questionText}
-      </Text>
+      <Row align="flex-start">
+        <Text variant="label" numberOfLines={3} flex>
+          {answer.questionText}
+        </Text>
+        <Icon name="pencil-outline" color="link" />
+      </Row>
       <Text color="secondaryText" numberOfLines={3}>
         {answer.answer}
       </Text>
@@ -66,6 +74,7 @@ export function AnswersScreen() {
               color="onPrimary"
               accessibilityLabel={t('answers.add')}
               onPress={() => addAnswer()}
+              style={styles.addButton}
             />
           }
         >
@@ -84,6 +93,12 @@ export function AnswersScreen() {
         query={query}
         items={data?.pages.flatMap(page => page.items)}
         renderItem={renderAnswer}
+        skeleton={
+          <SkeletonCards>
+            <Skeleton width="70%" height={14} />
+            <Skeleton width="90%" />
+          </SkeletonCards>
+        }
         emptyState={
           <EmptyState
             illustration="answers"
@@ -104,3 +119,5 @@ export function AnswersScreen() {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ addButton: { marginRight: -10 } });

@@ -13,11 +13,13 @@ import {
   showErrorToast,
   showToast,
 } from '../../components';
+import { useIsOffline } from '../../hooks/connection';
 import { CodeForm } from './CodeForm';
 
 /** Renders nothing once the address is verified. */
 export function EmailVerificationOffer() {
   const { t } = useTranslation();
+  const isOffline = useIsOffline();
   const { data: account } = useGetAccountQuery();
   const [requestCode, codeRequest] = useRequestCodeMutation();
   const [verifyEmail] = useVerifyEmailMutation();
@@ -51,6 +53,7 @@ export function EmailVerificationOffer() {
         size="medium"
         label={t('auth.verification.send')}
         loading={codeRequest.isLoading}
+        disabled={isOffline}
         onPress={sendCode}
       />
       <Sheet

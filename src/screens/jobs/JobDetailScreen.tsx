@@ -80,9 +80,10 @@ function ApplicationLink({ job }: { job: Job }) {
   return (
     <RowGroup>
       <ListRow
-        icon="lightning-bolt-outline"
+        icon={status.badge.icon}
+        tone={status.badge.tone}
         title={t('jobs.detail.viewApplication')}
-        trailing={<Badge {...status.badge} />}
+        subtitle={status.badge.label}
         onPress={() => navigation.navigate('Application', { applicationId })}
       />
     </RowGroup>
@@ -132,7 +133,7 @@ function JobActions({ job }: { job: Job }) {
   }
   return (
     <FooterBar>
-      <Row>
+      <Row wrap>
         <Button
           flex
           variant="outline"

@@ -4,13 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useAddJobLinkMutation } from '../../api/jobs';
-import {
-  FormError,
-  FormSheet,
-  FormTextField,
-  Spinner,
-  Text,
-} from '../../components';
+import { FormError, FormSheet, FormTextField, Text } from '../../components';
 import { jobs } from '../../i18n/en/jobs';
 import { createSubmitHandler } from '../../utils/forms';
 
@@ -52,6 +46,7 @@ export function JobLinkSheet({
       visible={visible}
       title={t('jobs.link.open')}
       hasChanges={formState.isDirty}
+      isSubmitting={formState.isSubmitting}
       onSubmit={submitForm}
       onClose={closeSheet}
     >
@@ -88,7 +83,6 @@ export function JobLinkSheet({
         onSubmitEditing={submitForm}
       />
       <FormError control={control} />
-      {formState.isSubmitting && <Spinner />}
     </FormSheet>
   );
 }

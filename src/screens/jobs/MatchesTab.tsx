@@ -8,6 +8,7 @@ import {
 } from '../../api/jobs';
 import {
   Button,
+  CardList,
   Column,
   EmptyState,
   Row,
@@ -15,7 +16,6 @@ import {
   Text,
   type ButtonProps,
 } from '../../components';
-import { CardList } from '../../components/CardList';
 import { useIsOffline } from '../../hooks/connection';
 import { spacing } from '../../theme';
 import { JobCard } from './JobCard';
@@ -25,24 +25,24 @@ function renderMatch({ item }: { item: Match }) {
 }
 
 function MatchesHeader({
-  count,
+  title,
   action,
 }: {
-  count: number;
+  title: string;
   action: ButtonProps;
 }) {
   const { t } = useTranslation();
   return (
-    <Row style={styles.header}>
-      <Column flex>
+    <Row wrap style={styles.header}>
+      <Column style={styles.summary}>
         <Text role="heading" variant="heading">
-          {t('jobs.matches.count', { count })}
+          {title}
         </Text>
         <Text variant="caption" color="secondaryText">
           {t('jobs.matches.basis')}
         </Text>
       </Column>
-      <Button size="medium" {...action} />
+      <Button flex size="medium" style={styles.action} {...action} />
     </Row>
   );
 }
@@ -66,14 +66,18 @@ export function MatchesTab() {
         .catch(showErrorToast),
   };
 
+  const title = matchRequest.isLoading
+    ? t('jobs.matches.searching')
+    : t('jobs.matches.count', { count: matches?.length ?? 0 });
+
   return (
     <CardList
       query={query}
       items={matchRequest.isLoading ? undefined : matches}
       renderItem={renderMatch}
       header={
-        run?.createdAt ? (
-          <MatchesHeader count={run.items.length} action={findAction} />
+        matchRequest.isLoading || matches?.length ? (
+          <MatchesHeader title={title} action={findAction} />
         ) : undefined
       }
       emptyState={
@@ -87,15 +91,15 @@ export function MatchesTab() {
               variant: 'tinted',
               onPress: () => navigation.navigate('Tabs', { screen: 'Profile' }),
             }}
-          />
+          >
+            <Button variant="text" {...findAction} />
+          </EmptyState>
         ) : (
           <EmptyState
             illustration="matches"
             title={t('jobs.matches.introTitle')}
             message={t('jobs.matches.introMessage')}
-            action={
-              run?.createdAt ? undefined : { ...findAction, icon: 'creation' }
-            }
+            action={{ ...findAction, icon: 'creation' }}
           />
         )
       }
@@ -103,4 +107,9 @@ export function MatchesTab() {
   );
 }
 
-const styles = StyleSheet.create({ header: { paddingBottom: spacing.md } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.md },
+  // The button grows only when it wraps to a line of its own.
+  summary: { flexGrow: 100, flexShrink: 1 },
+  action: { minWidth: 118 },
+});

@@ -172,7 +172,7 @@ export function ResultsHeader({
 }
 
 const styles = StyleSheet.create({
-  header: { marginTop: -spacing.sm },
+  header: { marginTop: -spacing.sm, paddingVertical: 2 },
   scroller: {
     flexGrow: 0,
     marginTop: spacing.sm,

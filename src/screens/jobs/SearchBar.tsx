@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useGetPlanQuery } from '../../api/plan';
-import { Icon, Row, SearchField, Text, Touchable } from '../../components';
+import {
+  Icon,
+  MAX_COMPACT_FONT_SCALE,
+  Row,
+  SearchField,
+  Text,
+  Touchable,
+} from '../../components';
 import { createThemedStyles } from '../../context/ThemeContext';
 import { useIsOffline } from '../../hooks/connection';
 import { MIN_TOUCH_TARGET, radius, spacing } from '../../theme';
@@ -40,7 +47,12 @@ function AiModeSwitch({ form }: { form: SearchForm }) {
           size={14}
           color={color}
         />
-        <Text variant="caption" weight="semibold" color={color}>
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={color}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        >
           {t('jobs.search.aiMode')}
         </Text>
       </Row>

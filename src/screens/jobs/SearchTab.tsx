@@ -1,12 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { requiresPremium } from '../../api/errors';
 import type { Job } from '../../api/generated';
 import { useSearchJobsInfiniteQuery, type JobSearch } from '../../api/jobs';
-import { EmptyState, ScrollContent, SkeletonCards } from '../../components';
-import { CardList } from '../../components/CardList';
+import { useGetPlanQuery } from '../../api/plan';
+import {
+  CardList,
+  EmptyState,
+  ScrollContent,
+  SkeletonCards,
+} from '../../components';
 import { useIsOffline } from '../../hooks/connection';
 import { useAppSelector } from '../../redux/hooks';
 import type { SearchState } from '../../redux/slices/searchSlice';
+import { AiLimitState } from './AiLimitState';
 import { FiltersSheet } from './FiltersSheet';
 import { JobCard } from './JobCard';
 import { JobLinkSheet } from './JobLinkSheet';
@@ -37,7 +44,9 @@ export function SearchTab({ form }: { form: SearchForm }) {
   const search = useAppSelector(state => state.search);
   const [openSheet, setOpenSheet] = useState<'filters' | 'link'>();
   const jobSearch = buildJobSearch(search);
-  const query = useSearchJobsInfiniteQuery(jobSearch);
+  const { data: plan } = useGetPlanQuery();
+  const isAtAiLimit = 'queries' in jobSearch && plan?.hasAiAccess === false;
+  const query = useSearchJobsInfiniteQuery(jobSearch, { skip: isAtAiLimit });
   const pages = query.currentData?.pages;
   const closeSheet = () => setOpenSheet(undefined);
 
@@ -45,6 +54,13 @@ export function SearchTab({ form }: { form: SearchForm }) {
     return (
       <ScrollContent>
         <SkeletonCards />
+      </ScrollContent>
+    );
+  }
+  if (isAtAiLimit || (query.isError && requiresPremium(query.error))) {
+    return (
+      <ScrollContent>
+        <AiLimitState form={form} />
       </ScrollContent>
     );
   }

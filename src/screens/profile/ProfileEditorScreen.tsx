@@ -88,7 +88,7 @@ function ProfileEditor({
   return (
     <Screen
       header={<StackHeader title={t(`profile.sections.${section}`)} />}
-      offlineMessage={t('profile.offlineEditing')}
+      offlineMessage={t('common.offline.editing')}
       footer={
         <FooterBar>
           {hasConflict ? (

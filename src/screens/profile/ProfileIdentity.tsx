@@ -47,11 +47,11 @@ export function ProfileIdentity({
         )}
       </Column>
       <Column flex>
-        <Text variant="heading" color="onPrimary" numberOfLines={1}>
+        <Text variant="heading" color="onPrimary" numberOfLines={2}>
           {name || t('profile.unnamed')}
         </Text>
         {!!headline && (
-          <Text color="onPrimary" numberOfLines={1}>
+          <Text color="onPrimary" numberOfLines={2}>
             {headline}
           </Text>
         )}

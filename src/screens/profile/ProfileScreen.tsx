@@ -9,7 +9,7 @@ import {
   HeroScreen,
   IconButton,
   SkeletonRows,
-  Text,
+  TabTitle,
 } from '../../components';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { ProfileIdentity } from './ProfileIdentity';
@@ -51,9 +51,7 @@ export function ProfileScreen() {
     <HeroScreen
       titleBar={
         <>
-          <Text role="heading" variant="title" color="onPrimary" flex>
-            {t('profile.title')}
-          </Text>
+          <TabTitle title={t('profile.title')} />
           <IconButton
             icon="cog-outline"
             color="onPrimary"

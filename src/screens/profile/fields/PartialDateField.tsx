@@ -5,6 +5,7 @@ import {
   type FieldValues,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import {
   Column,
   Field,
@@ -40,7 +41,7 @@ export function PartialDateField<Values extends FieldValues>({
   return (
     <Field label={label} hint={hint} error={fieldState.error?.message}>
       <Row>
-        <Column flex>
+        <Column style={styles.month}>
           <OptionPicker
             hideLabel
             label={t('profile.dates.monthOf', { label })}
@@ -74,3 +75,5 @@ export function PartialDateField<Values extends FieldValues>({
     </Field>
   );
 }
+
+const styles = StyleSheet.create({ month: { flex: 1.5 } });
