@@ -1,0 +1,76 @@
+import { launchAutofill, pressSubmit } from '../../../e2e/support/applyScreen';
+import { recordUsage } from '../../../e2e/support/usage';
+import { ErrorResponse, PASSTHROUGH, PENDING, SERVER_ERROR } from '../apiStubs';
+import {
+  captureScene,
+  defineFlows,
+  goOffline,
+  pressClose,
+  pressControl,
+  stubApi,
+  type Step,
+} from '../steps';
+
+function openForm(formType: string): Step {
+  return ({ page, user }) => launchAutofill(page, user, formType);
+}
+
+const exhaustAiAllowance: Step = ({ user }) =>
+  recordUsage(user, { aiApplicationCount: 15 });
+const submitForm: Step = ({ page }) => pressSubmit(page);
+
+defineFlows('apply', {
+  'form with a draft': [
+    stubApi({ 'POST /fill-sessions': PENDING }),
+    openForm('open-question'),
+    captureScene('loading', /^Close$/),
+    stubApi({ 'POST /fill-sessions': SERVER_ERROR }),
+    captureScene('error', 'Try again'),
+    stubApi({ 'POST /fill-sessions': PASSTHROUGH }),
+    captureScene('filled', '1 AI draft'),
+    pressControl('1 AI draft'),
+    captureScene('draft', 'Use this answer'),
+    pressClose,
+    submitForm,
+    captureScene('submitted', 'Application sent'),
+  ],
+  'form with questions': [
+    openForm('screening'),
+    captureScene('needs-input', '2 need you'),
+    goOffline,
+    captureScene('offline', 'Offline'),
+  ],
+  'capped plan': [
+    exhaustAiAllowance,
+    openForm('open-question'),
+    captureScene('capped', 'drafts are used up'),
+  ],
+  'form on another site': [
+    openForm('embedded'),
+    captureScene('other-site', 'This form is on another site'),
+  ],
+  'login wall': [
+    openForm('login'),
+    captureScene('login-wall', 'Sign in to continue'),
+  ],
+  'no confirmation': [
+    openForm('misleading-text'),
+    submitForm,
+    captureScene('unconfirmed', 'No confirmation yet'),
+    pressClose,
+    captureScene('confirm-close', 'Close without a confirmation?'),
+    pressControl('Close the form'),
+    pressControl(/^Autofill$/),
+    captureScene('possibly-sent', 'This may have been sent'),
+    pressClose,
+    stubApi({
+      'POST /fill-sessions': new ErrorResponse(
+        409,
+        'job_closed',
+        'This job is closed.',
+      ),
+    }),
+    pressControl(/^Autofill$/),
+    captureScene('job-closed', 'This job has closed'),
+  ],
+});
