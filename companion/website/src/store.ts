@@ -38,6 +38,8 @@ export const store = configureStore({
       thunk: { extraArgument: { httpClient } },
       // The resume upload carries a file and a function.
       serializableCheck: false,
+      // Immer already freezes the state.
+      immutableCheck: false,
     })
       .prepend(listeners.middleware)
       .concat(baseApi.middleware),

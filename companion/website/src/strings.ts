@@ -8,14 +8,15 @@ export const strings = {
   signOutMessage:
     "Your data is removed from this browser. What you've saved stays in your account; unsaved edits are lost.",
   codeRequired: 'Enter the six digits from the e-mail.',
+  signUpHint: 'New here? Signing in with a code creates your account.',
   backToSignIn: 'Back to sign in',
   profile: {
     sections: 'Profile sections',
     unsaved: 'Unsaved changes',
   },
   resume: {
-    drop: 'Drop your resume here',
-    dropReplacement: 'Drop a newer version here',
+    replaceTitle: 'Have a newer version?',
+    dropHint: 'or drop it here',
     review:
       'Your new resume is saved. Tick a section to replace it with what we read.',
     uploaded: (date: string) => `Uploaded ${date}`,
@@ -24,7 +25,7 @@ export const strings = {
   download: 'Download',
   applications: {
     title: 'Applications',
-    introduction: 'See where each one stands, and exactly what was sent.',
+    introduction: 'Where each one stands, and what was sent.',
     emptyTitle: 'No applications yet',
     emptyMessage:
       'Apply to a job in the Rolelane app or with the browser extension, and it appears here.',

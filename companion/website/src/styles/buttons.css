@@ -78,6 +78,15 @@ button {
   margin-right: auto;
 }
 
+@media (width < 600px) {
+  dialog .actions-label {
+    width: 100%;
+  }
+  dialog .actions .button {
+    flex-grow: 1;
+  }
+}
+
 @keyframes spin {
   to {
     rotate: 1turn;

@@ -1,4 +1,4 @@
-input:where(:not([type='checkbox'], [type='radio'])),
+input:where(:not([type='checkbox'], [type='radio'], [hidden])),
 select,
 textarea {
   display: block;

@@ -131,8 +131,8 @@ dialog {
   border-radius: var(--radius-tabBar);
   background: var(--color-card);
   box-shadow:
-    0 18px 0 -8px var(--color-linkTint),
-    0 34px 0 -16px var(--color-inset);
+    0 13px 0 -5px var(--color-linkTint),
+    0 25px 0 -10px var(--color-inset);
 }
 .placeholder-lines {
   display: grid;

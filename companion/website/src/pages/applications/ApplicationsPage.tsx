@@ -5,6 +5,7 @@ import {
   type ApplicationGroup,
 } from '../../../../../src/api/applications';
 import type { Application } from '../../../../../src/api/generated';
+import { getStateBadge } from '../../../../../src/screens/queue/applicationRules';
 import { APPLICATION_GROUPS } from '../../../../../src/utils/applicationOrder';
 import { formatRelativeTime } from '../../../../../src/utils/dates';
 import { joinDetails } from '../../../../../src/utils/text';
@@ -15,7 +16,6 @@ import { NextPageButton } from '../../components/NextPageButton';
 import { Page } from '../../components/Page';
 import { EmptyState, QueryContent } from '../../components/QueryContent';
 import { strings, t } from '../../strings';
-import { getStateBadge } from './labels';
 import { POLLING_OPTIONS } from './polling';
 
 function ApplicationRow({ application }: { application: Application }) {

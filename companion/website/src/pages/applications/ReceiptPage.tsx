@@ -14,6 +14,8 @@ import type {
   TimelineEvent,
 } from '../../../../../src/api/generated';
 import {
+  getFieldsTitleKey,
+  getStateBadge,
   isUnsent,
   listActions,
 } from '../../../../../src/screens/queue/applicationRules';
@@ -27,7 +29,6 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/Page';
 import { QueryContent } from '../../components/QueryContent';
 import { strings, t } from '../../strings';
-import { getFieldsTitleKey, getStateBadge } from './labels';
 import { POLLING_OPTIONS } from './polling';
 import { ReceiptField } from './ReceiptField';
 

@@ -9,7 +9,7 @@ import { Button } from '../../components/Button';
 import { Form, FormError, SubmitButton } from '../../components/Form';
 import { Notice } from '../../components/Notice';
 import { useSession } from '../../store';
-import { t } from '../../strings';
+import { strings, t } from '../../strings';
 import { AuthLayout } from './AuthLayout';
 import { CodeSignIn } from './CodeSignIn';
 import { EmailField, PasswordField } from './fields';
@@ -69,6 +69,7 @@ export function SignInPage() {
       <Button variant="outline" onClick={() => setMethod('code')}>
         {t('auth.signIn.useCode')}
       </Button>
+      <small>{strings.signUpHint}</small>
     </AuthLayout>
   );
 }

@@ -15,7 +15,12 @@
     margin: auto;
     padding: var(--spacing-xl);
   }
+  main > small {
+    text-align: center;
+  }
   hgroup {
+    display: grid;
+    gap: var(--spacing-xs);
     margin-bottom: var(--spacing-sm);
   }
 
@@ -45,7 +50,7 @@
 }
 .auth-picture {
   border-radius: var(--radius-tabBar);
-  box-shadow: 0 26px 0 -14px var(--color-headerHighlight);
+  box-shadow: 0 18px 0 -8px var(--color-headerHighlight);
   margin-bottom: var(--spacing-md);
 }
 

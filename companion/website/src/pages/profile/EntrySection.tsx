@@ -4,7 +4,7 @@ import {
   mdiPlus,
   mdiTrashCanOutline,
 } from '@mdi/js';
-import { useState, type ComponentType } from 'react';
+import { use, useState, type ComponentType } from 'react';
 import { useController } from 'react-hook-form';
 import { Badge } from '../../components/Badge';
 import { Button, IconButton } from '../../components/Button';
@@ -12,6 +12,7 @@ import type { DialogProps } from '../../components/Dialog';
 import { IconTile } from '../../components/Icon';
 import { t } from '../../strings';
 import { Section, SECTION_ICONS, type SectionName } from './Section';
+import { EntryEditingContext } from './useProfileForm';
 
 export interface EntryDialogProps<Entry> extends DialogProps {
   /** Undefined for a new entry. */
@@ -42,6 +43,12 @@ export function EntrySection<Entry>({
   const { field } = useController({ name: fieldName });
   const entries: Entry[] = field.value;
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
+  const setIsEditingEntry = use(EntryEditingContext);
+
+  function selectEntry(index: number | null) {
+    setEditedIndex(index);
+    setIsEditingEntry(index !== null);
+  }
 
   return (
     <Section
@@ -50,7 +57,7 @@ export function EntrySection<Entry>({
         <Button
           variant="tinted"
           icon={mdiPlus}
-          onClick={() => setEditedIndex(entries.length)}
+          onClick={() => selectEntry(entries.length)}
         >
           {labels.add}
         </Button>
@@ -72,7 +79,7 @@ export function EntrySection<Entry>({
                   <IconButton
                     icon={mdiPencilOutline}
                     label={t('common.editItem', { name: title })}
-                    onClick={() => setEditedIndex(index)}
+                    onClick={() => selectEntry(index)}
                   />
                   <IconButton
                     icon={mdiTrashCanOutline}
@@ -82,9 +89,14 @@ export function EntrySection<Entry>({
                 </div>
               </div>
               {description && (
-                <p className="secondary multiline entry-detail">
-                  {description}
-                </p>
+                <ul className="secondary entry-detail achievements">
+                  {description
+                    .split('\n')
+                    .filter(Boolean)
+                    .map((line, lineIndex) => (
+                      <li key={lineIndex}>{line}</li>
+                    ))}
+                </ul>
               )}
               {gaps.length > 0 && (
                 <p className="badges entry-detail">
@@ -105,10 +117,10 @@ export function EntrySection<Entry>({
         <EntryDialog
           title={editedIndex < entries.length ? labels.edit : labels.add}
           entry={entries[editedIndex]}
-          onClose={() => setEditedIndex(null)}
+          onClose={() => selectEntry(null)}
           onSubmit={entry => {
             field.onChange(entries.toSpliced(editedIndex, 1, entry));
-            setEditedIndex(null);
+            selectEntry(null);
           }}
         />
       )}

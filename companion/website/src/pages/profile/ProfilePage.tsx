@@ -22,12 +22,12 @@ import {
 import { ProfileSidebar } from './ProfileSidebar';
 import { Section } from './Section';
 import { SkillsSection } from './SkillsSection';
-import { useProfileForm } from './useProfileForm';
+import { EntryEditingContext, useProfileForm } from './useProfileForm';
 
 const FORM_ID = 'profile-form';
 
 function ProfileEditor({ profile }: { profile: Profile }) {
-  const { form, hasConflict, saveEdits, discardEdits } =
+  const { form, hasConflict, setIsEditingEntry, saveEdits, discardEdits } =
     useProfileForm(profile);
   return (
     <FormProvider {...form}>
@@ -40,11 +40,13 @@ function ProfileEditor({ profile }: { profile: Profile }) {
               <ContactFields />
             </Form>
           </Section>
-          <WorkHistorySection />
-          <EducationSection />
-          <WorkAuthorizationSection />
-          <SkillsSection />
-          <LinksSection />
+          <EntryEditingContext value={setIsEditingEntry}>
+            <WorkHistorySection />
+            <EducationSection />
+            <WorkAuthorizationSection />
+            <SkillsSection />
+            <LinksSection />
+          </EntryEditingContext>
           {form.formState.isDirty && (
             <div className="card stack save-bar">
               {hasConflict && (

@@ -45,10 +45,11 @@ export function SkillsSection() {
   const [isAdding, setIsAdding] = useState(false);
 
   function addSkills(newSkills: string[]) {
-    const skillsByKey = new Map(
-      [...skills, ...newSkills].map(skill => [skill.toLowerCase(), skill]),
+    const allSkills = [...skills, ...newSkills];
+    const keys = allSkills.map(skill => skill.toLowerCase());
+    onChange(
+      allSkills.filter((_, index) => keys.indexOf(keys[index]) === index),
     );
-    onChange([...skillsByKey.values()]);
     setIsAdding(false);
   }
 

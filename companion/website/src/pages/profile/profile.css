@@ -42,6 +42,10 @@
     }
   }
 }
+.achievements {
+  margin-left: var(--spacing-lg);
+  list-style: disc;
+}
 .empty-section {
   padding: var(--spacing-lg);
   border-radius: var(--radius-card);

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState } from 'react';
+import { createContext, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { isApiError } from '../../../../../src/api/errors';
 import type { Profile } from '../../../../../src/api/generated';
@@ -19,12 +19,18 @@ import { useToast } from '../../components/Toast';
 import { useUnsavedChanges } from '../../components/UnsavedChangesGuard';
 import { t } from '../../strings';
 
+/** Reports an open entry dialog, whose index must stay valid until it closes. */
+export const EntryEditingContext = createContext<(isEditing: boolean) => void>(
+  () => {},
+);
+
 export function useProfileForm(latestProfile: Profile) {
   const showToast = useToast();
   const [loadProfile] = profileApi.useLazyGetProfileQuery();
   const [updateProfile] = useUpdateProfileMutation();
   const [baseProfile, setBaseProfile] = useState(latestProfile);
   const [hasConflict, setHasConflict] = useState(false);
+  const [isEditingEntry, setIsEditingEntry] = useState(false);
   const baseValues = getProfileValues(baseProfile);
   const form = useForm<ProfileValues>({
     values: baseValues,
@@ -34,7 +40,11 @@ export function useProfileForm(latestProfile: Profile) {
   useUnsavedChanges(isDirty);
 
   // An edited form keeps its version, so that the server can detect a conflict.
-  if (!isDirty && latestProfile.version > baseProfile.version) {
+  if (
+    !isDirty &&
+    !isEditingEntry &&
+    latestProfile.version > baseProfile.version
+  ) {
     setBaseProfile(latestProfile);
     setHasConflict(false);
   }
@@ -65,6 +75,7 @@ export function useProfileForm(latestProfile: Profile) {
   return {
     form,
     hasConflict,
+    setIsEditingEntry,
     saveEdits,
     discardEdits: () => resetForm(baseProfile),
   };

@@ -86,13 +86,14 @@ export function ResumeUploader({ hasResume }: { hasResume: boolean }) {
           <EmptyState
             icon={mdiFileUploadOutline}
             title={
-              hasResume ? strings.resume.dropReplacement : strings.resume.drop
+              hasResume ? strings.resume.replaceTitle : t('resume.emptyTitle')
             }
             message={t('resume.emptyMessage')}
           >
             <Button onClick={() => inputRef.current?.click()}>
               {t(hasResume ? 'resume.replace' : 'resume.choose')}
             </Button>
+            <small>{strings.resume.dropHint}</small>
           </EmptyState>
         )}
       </div>

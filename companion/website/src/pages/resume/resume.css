@@ -17,6 +17,11 @@
     border: 1px dashed var(--color-controlOutline);
     box-shadow: none;
   }
+  @media (pointer: coarse) {
+    small {
+      display: none;
+    }
+  }
   &[data-active='true'] > .card {
     border-color: var(--color-link);
     background: var(--color-linkTint);
