@@ -20,7 +20,7 @@ SCREENING_QUESTIONS = (
     ("What are your salary expectations?", ControlType.TEXT, ()),
     ("Are you willing to relocate?", ControlType.RADIO, YES_NO_OPTIONS),
     ("Are you at least 18 years old?", ControlType.RADIO, YES_NO_OPTIONS),
-    ("Are you willing to undergo a background check?", ControlType.RADIO, YES_NO_OPTIONS),
+    ("Are you open to a background check?", ControlType.RADIO, YES_NO_OPTIONS),
     ("Do you have a valid driver's license?", ControlType.RADIO, YES_NO_OPTIONS),
     ("How did you hear about us?", ControlType.TEXT, ()),
 )

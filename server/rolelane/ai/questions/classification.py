@@ -21,6 +21,7 @@ from rolelane.ai.questions.vocabulary import (
     Topic,
     detect_language,
     find_groups,
+    load_slot_terms,
     load_topics,
     merge_groups,
     split_words,
@@ -82,13 +83,24 @@ def _match_label(parts: LabelParts, employer: str | None) -> TopicMatch:
     prompt_match = _match_topic(parts.prompts, load_topics(), employer)
     if not parts.remarks:
         return prompt_match
-    sentences = parts.prompts + parts.remarks
-    label_match = _match_topic(sentences, load_topics(), employer)
-    if prompt_match.topic is NO_TOPIC or label_match.groups["human_test"]:
+    topic = prompt_match.topic
+    label_match = _match_topic(parts.prompts + parts.remarks, load_topics(), employer)
+    depends_on_remarks = topic is NO_TOPIC or prompt_match.groups["reference_word"]
+    if depends_on_remarks or label_match.groups["human_test"]:
         return label_match
-    if prompt_match.topic.ignores_remarks and not prompt_match.qualifiers:
-        return prompt_match
-    return _match_topic(sentences, [prompt_match.topic], employer)
+    # A qualifier other than a unit may refer to a remark.
+    is_plain = load_slot_terms().issuperset(prompt_match.qualifiers)
+    remarks = _list_significant_remarks(parts, topic) if is_plain else parts.remarks
+    return _match_topic(parts.prompts + remarks, [topic], employer)
+
+
+def _list_significant_remarks(parts: LabelParts, topic: Topic) -> list[str]:
+    def is_significant(remark: str) -> bool:
+        is_ignored = topic.ignores_remarks or (topic.ignores_preamble and remark in parts.preamble)
+        groups = _find_label_groups(remark, split_words(remark), None)
+        return not is_ignored or bool(merge_groups(groups, topic.remark_conditions))
+
+    return list(filter(is_significant, parts.remarks))
 
 
 def _match_topic(sentences: list[str], topics: Sequence[Topic], employer: str | None) -> TopicMatch:
@@ -101,6 +113,7 @@ def _match_topic(sentences: list[str], topics: Sequence[Topic], employer: str | 
     topic_indexes = merge_groups(groups, [*pattern, *topic.ignored_groups, "request"])
     stop_words = detect_language(tokens).stop_words
     content_indexes = {index for index, token in enumerate(tokens) if token not in stop_words}
+    content_indexes |= groups["reference_word"]
     kept_indexes = merge_groups(groups, topic.kept_groups) | compound_indexes
     return TopicMatch(topic, tokens, groups, content_indexes - (topic_indexes - kept_indexes))
 
@@ -113,6 +126,7 @@ def _find_label_groups(text: str, tokens: list[str], employer: str | None) -> Gr
         groups["employer"] |= find_employer_indexes(tokens, employer)
     names = find_unknown_employers(text)
     groups["employer_name"] = {index for index, token in enumerate(tokens) if token in names}
+    groups["number"] = {index for index, token in enumerate(tokens) if token[0].isdigit()}
     return groups
 
 

@@ -19,6 +19,8 @@ SECRET_VALUE_PATTERNS = (
     PAYMENT_CARD_PATTERN,
     STATED_PASSWORD_PATTERN,
 )
+# Three digits anywhere, a word of letters and digits, or a bank identifier code.
+POSSIBLE_NUMBER_PATTERN = re.compile(r"\d\D*\d\D*\d|[A-Za-z]\d|^[A-Z]{8}([A-Z]{3})?$")
 YES_OR_NO_PATTERN = re.compile(r"yes|no|ja|nein|oui|non|s[ií]|sim|não|n/a", re.IGNORECASE)
 # "Have you worked with credit cards?" names a secret and does not ask for one.
 WORK_QUESTION_GROUPS = ("experience", "story", "worked", "why", "interest")
@@ -31,5 +33,8 @@ def is_secret(label: str, value: str = "") -> bool:
     if YES_OR_NO_PATTERN.fullmatch(value) or URL_PATTERN.fullmatch(value):
         return False
     groups = find_groups(split_words(label))
-    is_about_work = merge_groups(groups, WORK_QUESTION_GROUPS)
-    return bool(groups["secret"] - groups["compound"]) and not is_about_work
+    if merge_groups(groups, WORK_QUESTION_GROUPS):
+        return False
+    may_be_number = not value or POSSIBLE_NUMBER_PATTERN.search(value)
+    secret_groups = ["password", "secret_number"] if may_be_number else ["password"]
+    return bool(merge_groups(groups, secret_groups) - groups["compound"])

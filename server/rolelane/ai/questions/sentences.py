@@ -2,17 +2,26 @@
 
 import re
 from dataclasses import dataclass
+from itertools import takewhile
 
 from rolelane.ai.questions.question import AnswerType
+from rolelane.ai.questions.spelling import correct_spelling
 from rolelane.ai.questions.vocabulary import detect_language, split_words
 
-# Spells out whatever tokenization would drop or confuse with a common word.
-SUBSTITUTIONS = (
+# Initialisms that would read as stop words in lower case.
+INITIALISM_SUBSTITUTIONS = (
     (re.compile(r"\bUSA?\b"), "United States"),
     (re.compile(r"\bu\.s\b(\.a\b)?\.?", re.IGNORECASE), "United States"),
-    (re.compile(r"\b(the|a|in) usa?\b", re.IGNORECASE), r"\1 United States"),
+    (re.compile(r"\b(the|a|in|years of) usa?\b", re.IGNORECASE), r"\1 United States"),
     (re.compile(r"\bu\.?k\b(?:(?<=\.k)\.)?", re.IGNORECASE), "United Kingdom"),
-    (re.compile(r"\bIT\b"), "information technology"),
+    (re.compile(r"\bIT\b|\bit(?= experience)"), "information technology"),
+    (re.compile(r"\b([a-z]) ?& ?([a-z])\b", re.IGNORECASE), r"\1and\2"),
+)
+# Whatever else tokenization would drop.
+NOTATION_SUBSTITUTIONS = (
+    (re.compile(r"\b(class|category|series|cdl|klasse)[ -]([a-z])\b", re.IGNORECASE), r"\1 type\2"),
+    (re.compile(r"\ba\+", re.IGNORECASE), "aplus"),
+    (re.compile(r"(?<=\d) ?(lbs?|pounds)\b", re.IGNORECASE), " lb"),
     (re.compile(r"\b(e\.g|i\.e|z\. ?b|p\. ?e[jx])\b\.?", re.IGNORECASE), "eg"),
     (re.compile(r"(?<=\w)\((s|es|ies|e|a)\)", re.IGNORECASE), ""),
     (re.compile(r"(?<=\d) ?[+*×] ?(?=\d)"), " arithmetic operator "),
@@ -26,6 +35,8 @@ SYMBOL_WORDS = str.maketrans(
 URL_PATTERN = re.compile(r"(https?://|www\.)\S+")
 EXAMPLE_PATTERN = re.compile(r"\((?:eg|ex|for example|such as)\b[^()]*\)", re.IGNORECASE)
 SENTENCE_BOUNDARY_PATTERN = re.compile(r"(?<=\?)|(?<=[\w)]{3}[.!])(?<!etc\.)\s|[\n|]")
+# "We are curious: how did you find us?" is a statement and a question.
+INTRODUCTION_PATTERN = re.compile(r"\b(\w+ \w+ \w+): (?=how|wh)", re.IGNORECASE)
 CLAUSE_BOUNDARY_PATTERN = re.compile(r"[,:;¿(]| [-–—] ")
 
 
@@ -35,19 +46,29 @@ class LabelParts:
     prompts: list[str]
     # Statements and examples.
     remarks: list[str]
+    # The remarks that precede the first prompt.
+    preamble: list[str]
 
 
 def split_label(label: str) -> LabelParts:
-    text = expand_abbreviations(label)
+    text = INTRODUCTION_PATTERN.sub("\\1\n", expand_abbreviations(correct_spelling(label)))
     pieces = SENTENCE_BOUNDARY_PATTERN.split(EXAMPLE_PATTERN.sub(" ", text))
     sentences = [piece.strip() for piece in pieces if any(map(str.isalnum, piece))]
     prompts = [sentence for sentence in sentences if _is_prompt(sentence)] or sentences[:1]
     remarks = [sentence for sentence in sentences if sentence not in prompts]
-    return LabelParts(prompts, remarks + EXAMPLE_PATTERN.findall(text))
+    preamble = list(takewhile(lambda sentence: sentence not in prompts, sentences))
+    return LabelParts(prompts, remarks + EXAMPLE_PATTERN.findall(text), preamble)
+
+
+def expand_initialisms(text: str) -> str:
+    for pattern, replacement in INITIALISM_SUBSTITUTIONS:
+        text = pattern.sub(replacement, text)
+    return text
 
 
 def expand_abbreviations(text: str) -> str:
-    for pattern, replacement in SUBSTITUTIONS:
+    text = expand_initialisms(text)
+    for pattern, replacement in NOTATION_SUBSTITUTIONS:
         text = pattern.sub(replacement, text)
     return text.translate(SYMBOL_WORDS)
 

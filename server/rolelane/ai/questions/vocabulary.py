@@ -37,6 +37,8 @@ class Topic:
     default_answer_type: AnswerType = AnswerType.VALUE
     ignores_answer_type: bool = False
     ignores_remarks: bool = False
+    ignores_preamble: bool = False
+    remark_conditions: frozenset[str] = frozenset()
 
 
 def split_words(text: str) -> list[str]:
@@ -103,6 +105,8 @@ def load_topics() -> list[Topic]:
             default_answer_type=AnswerType(entry.get("default_answer_type", AnswerType.VALUE)),
             ignores_answer_type=entry.get("ignores_answer_type", False),
             ignores_remarks=entry.get("ignores_remarks", False),
+            ignores_preamble=entry.get("ignores_preamble", False),
+            remark_conditions=frozenset(entry.get("remark_conditions", "").split()),
         )
         for name, entry in _read_data_file("topics").items()
     ]

@@ -152,8 +152,9 @@ def test_topics_use_only_defined_word_groups():
     for topic in load_topics():
         used_groups.update(*topic.patterns)
         used_groups.update(topic.ignored_groups, topic.kept_groups, topic.excluded_groups)
+        used_groups.update(topic.remark_conditions)
 
-    assert used_groups - load_group_names("en") == {"employer_name"}
+    assert used_groups - load_group_names("en") == {"employer_name", "number"}
 
 
 @pytest.mark.parametrize("language_code", LANGUAGE_CODES)

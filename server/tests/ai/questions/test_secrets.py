@@ -24,6 +24,19 @@ def test_a_label_that_asks_for_a_secret(label):
 
 
 @pytest.mark.parametrize(
+    ("label", "value"),
+    [
+        ("Create a password", "Available on request"),
+        ("Passport number", "It ends in 4 8 2"),
+        ("Share code", "WXY ZA7 BCD"),
+        ("SWIFT code", "ABCDDEFF"),
+    ],
+)
+def test_a_value_that_can_be_the_requested_secret(label, value):
+    assert is_secret(label, value)
+
+
+@pytest.mark.parametrize(
     "value",
     [
         "My number is 000-12-3456",
@@ -47,6 +60,8 @@ def test_a_value_that_is_a_secret_under_any_label(value):
         ("Portfolio link, with its password if it has one", "https://maya.example.com"),
         ("What is your phone number?", "415-555-0134"),
         ("Postal code", "94607"),
+        ("Social Security number", "Available on request"),
+        ("Bank account", "I can send it within 2 days"),
     ],
 )
 def test_an_ordinary_answer_is_no_secret(label, value):
