@@ -14,7 +14,12 @@ from rolelane.ai.drafting.grammar.sentences import is_english, lower_common_word
 from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
 from rolelane.ai.drafting.resume_sections import lower_opening_word, read_section
 from rolelane.ai.drafting.subjects import parse_phrase
-from rolelane.ai.drafting.terms import build_text_keys, build_title_keys, is_single_word_key
+from rolelane.ai.drafting.terms import (
+    build_text_keys,
+    build_title_keys,
+    find_content_stems,
+    is_single_word_key,
+)
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.resume_parser.headings import SectionKind
 from rolelane.ai.text import tokenize_text
@@ -42,6 +47,10 @@ class Achievement:
     @cached_property
     def keys_with_title(self) -> frozenset[str]:
         return self.keys | build_title_keys(self.role.title) if self.role else self.keys
+
+    @cached_property
+    def content_stems(self) -> set[str]:
+        return find_content_stems(self.line)
 
     @cached_property
     def skills(self) -> list[str]:
@@ -93,10 +102,9 @@ class Career:
 
     @cached_property
     def projects(self) -> list[Achievement]:
-        lines = read_section(self.applicant.resume_text, SectionKind.PROJECTS)[
-            :MAX_ACHIEVEMENT_COUNT
-        ]
-        return list(filter(None, map(_read_project_line, list_sentences("\n".join(lines)))))
+        lines = read_section(self.applicant.resume_text, SectionKind.PROJECTS)
+        sentences = list_sentences("\n".join(lines[:MAX_ACHIEVEMENT_COUNT]))
+        return list(filter(None, map(_read_project_line, sentences)))
 
     @cached_property
     def summary_sentences(self) -> list[str]:

@@ -9,7 +9,10 @@ from rolelane.ai.drafting.request import NoDraftReason
 from rolelane.ai.drafting.terms import build_text_keys, list_topic_keys
 from rolelane.ai.drafting.themes import Theme, load_pattern, load_theme_rules
 from rolelane.ai.drafting.word_lists import get_words, load_drafting_data
+from rolelane.ai.places import parse_locations
 from rolelane.ai.questions import classify_question
+from rolelane.ai.questions.sentences import expand_initialisms
+from rolelane.ai.questions.spelling import correct_spelling
 from rolelane.ai.text import normalize_text, remove_accents, tokenize_text
 from rolelane.ai.vocabulary import find_roles, normalize_company
 
@@ -45,6 +48,7 @@ class Intent:
 
 
 def classify_intent(question_text: str, company: str = "") -> Intent | NoDraftReason:
+    question_text = correct_spelling(question_text)
     text = normalize_text(question_text)
     question = classify_question(question_text, company or None)
     if question.user_only and question.topic:
@@ -75,7 +79,6 @@ def _get_topic_reason(topic: str) -> NoDraftReason:
 
 def _match_theme(question_text: str, company: str) -> Intent | None:
     text_without_company = _mask_company(remove_accents(question_text), company)
-    masked_text = NAME_PATTERN.sub(_mask_name, text_without_company)
     sentences = split_sentences(text_without_company)
     masked_sentences = [
         _normalize_sentence(NAME_PATTERN.sub(_mask_name, text)) for text in sentences
@@ -89,17 +92,18 @@ def _match_theme(question_text: str, company: str) -> Intent | None:
     if not matches:
         return None
     theme, sentence = matches[0]
+    has_name = any(NAME_TOKEN in text for text in masked_sentences)
     return Intent(
         theme=theme,
         sentence=_normalize_sentence(sentence),
         text=_normalize_sentence(text_without_company),
         all_themes=frozenset(theme for theme, _ in matches),
-        names_other_company=NAME_TOKEN in masked_text and NAME_TOKEN not in text_without_company,
+        names_other_company=has_name and NAME_TOKEN not in text_without_company,
     )
 
 
 def _normalize_sentence(sentence: str) -> str:
-    return replace_number_words(normalize_text(sentence))
+    return replace_number_words(normalize_text(expand_initialisms(sentence)))
 
 
 def _mask_company(text: str, company: str) -> str:
@@ -114,7 +118,8 @@ def _mask_name(match: re.Match[str]) -> str:
         "function_words", "experience_words", "application_words"
     )
     # One joins the company Figma, but works with the tool.
-    is_subject = list_topic_keys(build_text_keys(name)) or find_roles(name)
+    is_place = any(place.country for place in parse_locations(name))
+    is_subject = is_place or list_topic_keys(build_text_keys(name)) or find_roles(name)
     if is_common_word or (is_subject and not match[1].startswith(("join", "at"))):
         return match[0]
     return match[0].removesuffix(name) + NAME_TOKEN

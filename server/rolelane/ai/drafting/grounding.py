@@ -62,16 +62,19 @@ def find_grounding_fault(
 
 
 def _remove_job_references(text: str, posting: Posting) -> str:
-    """Remove the job's names and its quoted mission, which claim nothing of the applicant."""
+    """Remove the job's names and citations, which claim nothing of the applicant."""
     job = posting.job
     titles = filter(None, (job.title, shorten_title(job.title)))
     references = [
         posting.mission and f"mission to {posting.mission}",
+        *(requirement.opportunity for requirement in posting.requirements),
+        *(citation for item in posting.requirements for citation in item.citations),
         *(f"{title} {noun}" for title in titles for noun in ("role", "position")),
         job.company,
         shorten_organization(job.company),
     ]
-    for reference in filter(None, references):
+    cited_references = [reference for reference in references if reference and reference in text]
+    for reference in sorted(cited_references, key=len, reverse=True):
         text = re.sub(rf"(?<!\w){re.escape(reference)}(?!\w)", "it", text)
     return SALUTATION_PATTERN.sub("", text).replace("I'm", "I am")
 

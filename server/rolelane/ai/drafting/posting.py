@@ -7,9 +7,8 @@ from itertools import product
 
 from rolelane.ai.applicant import JobContext, WorkEntry
 from rolelane.ai.drafting.career import list_sentences
-from rolelane.ai.drafting.terms import list_stems
-from rolelane.ai.drafting.word_lists import get_words
-from rolelane.ai.text import tokenize_text
+from rolelane.ai.drafting.requirements import Requirement, parse_requirements
+from rolelane.ai.drafting.terms import find_content_stems
 from rolelane.ai.vocabulary import find_roles, find_skills
 from rolelane.ai.vocabulary.roles import list_narrower_roles, load_roles
 
@@ -21,6 +20,8 @@ UNQUOTABLE_PATTERN = re.compile(
     re.IGNORECASE,
 )
 NAMED_VACANCY_PATTERN = re.compile(r"\b(?:the|our|this) ((?:\S+ ){1,6}?)(?:role|position)\b")
+# A feed that strips HTML can join list items: "Count stock.Train staff".
+LOST_LINE_BREAK_PATTERN = re.compile(r"(?<=[a-z]{2}\.)(?=[A-Z][a-z])| ?• ")
 QUOTATION_WORD_COUNTS = range(4, 19)
 MAX_DESCRIPTION_LENGTH = 12_000
 
@@ -42,9 +43,20 @@ class Posting:
         return find_content_stems(self.text)
 
     @cached_property
+    def sentences(self) -> list[str]:
+        """A feed can truncate a description, so a last sentence with no full stop is left out."""
+        description = self.job.description[:MAX_DESCRIPTION_LENGTH]
+        sentences = list_sentences(LOST_LINE_BREAK_PATTERN.sub("\n", description))
+        return sentences if description.rstrip().endswith((".", "!")) else sentences[:-1]
+
+    @cached_property
+    def requirements(self) -> list[Requirement]:
+        return [item for sentence in self.sentences for item in parse_requirements(sentence)]
+
+    @cached_property
     def mission(self) -> str | None:
         """The words after "Our mission is to"."""
-        for match in filter(None, map(MISSION_PATTERN.search, list_sentences(self.text))):
+        for match in filter(None, map(MISSION_PATTERN.search, self.sentences)):
             if _is_quotable(match[1]):
                 return match[1]
         return None
@@ -67,14 +79,6 @@ class Posting:
             _is_close_role(held, offered) or _is_close_role(offered, held)
             for held, offered in pairs
         )
-
-
-def find_content_stems(text: str) -> set[str]:
-    ignored_words = get_words(
-        "function_words", "prepositions", "determiners", "experience_words", "generic_words"
-    )
-    tokens = {token for token in tokenize_text(text) if token.isalpha()} - ignored_words
-    return set(list_stems(" ".join(tokens)))
 
 
 def _is_quotable(text: str) -> bool:

@@ -3,12 +3,14 @@
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from functools import cached_property
+from typing import TypeVar
 
 from rolelane.ai.drafting.career import Achievement, Career
 from rolelane.ai.drafting.classification import Intent
 from rolelane.ai.drafting.names import format_organization, shorten_title
-from rolelane.ai.drafting.posting import Posting, find_content_stems
+from rolelane.ai.drafting.posting import Posting
 from rolelane.ai.drafting.subjects import Subject, parse_subject
+from rolelane.ai.drafting.terms import find_content_stems
 from rolelane.ai.drafting.themes import Theme
 from rolelane.ai.drafting.word_lists import get_words
 
@@ -17,6 +19,7 @@ IGNORED_LISTS_BY_THEME: dict[Theme, tuple[str, ...]] = {
     Theme.HAS_EXPERIENCE: (),
     Theme.EXPERIENCE: ("generic_words",),
     Theme.EXAMPLE: ("generic_words",),
+    Theme.STRENGTHS: ("generic_words", "project_words", "strength_words"),
     Theme.SIDE_PROJECT: ("generic_words", "project_words", "side_project_words"),
 }
 SHARED_SKILL_SCORE = 1.5
@@ -29,6 +32,8 @@ MINOR_PART_SCORE = -1.5
 EARLIER_ROLE_SCORE = -1.0
 # A reworded sentence still shares most of its words with its source.
 MIN_REPEATED_WORD_RATIO = 0.8
+
+Item = TypeVar("Item")
 
 
 @dataclass(frozen=True)
@@ -46,14 +51,18 @@ class DraftContext:
     @cached_property
     def company(self) -> str:
         """The employer's name, or "" if the question calls the employer something else."""
-        return (
-            "" if self.intent.names_other_company else format_organization(self.posting.job.company)
-        )
+        if self.intent.names_other_company:
+            return ""
+        return format_organization(self.posting.job.company)
 
     @cached_property
     def role_phrase(self) -> str:
         title = shorten_title(self.posting.job.title)
         return f"the {title} role" if title else "this role"
+
+    @cached_property
+    def vacancy_phrase(self) -> str:
+        return f"{self.role_phrase} at {self.company}" if self.company else self.role_phrase
 
     @cached_property
     def shared_skills(self) -> list[str]:
@@ -72,11 +81,15 @@ def rank_achievements(
     context: DraftContext, achievements: Iterable[Achievement]
 ) -> list[Achievement]:
     """Order `achievements` best first. Those in the form's other drafts count only if all are."""
-    ranked = sorted(achievements, key=lambda item: -_score_achievement(context, item))
+    ranked = sorted(achievements, key=lambda item: -score_achievement(context, item))
     other_stems = [find_content_stems(text) for text in context.other_drafts]
     ranked = [item for item in ranked if not _is_repeated(item, other_stems)] or ranked
-    start = context.variant % len(ranked) if ranked else 0
-    return ranked[start:] + ranked[:start]
+    return rotate_items(ranked, context.variant)
+
+
+def rotate_items(items: list[Item], offset: int) -> list[Item]:
+    start = offset % len(items) if items else 0
+    return items[start:] + items[:start]
 
 
 def rank_skills(
@@ -93,8 +106,8 @@ def rank_skills(
     return sorted(names, key=build_sort_key, reverse=True)
 
 
-def _score_achievement(context: DraftContext, achievement: Achievement) -> float:
-    stems = find_content_stems(achievement.line)
+def score_achievement(context: DraftContext, achievement: Achievement) -> float:
+    stems = achievement.content_stems
     shared_skill_count = sum(map(achievement.shows_skill, context.shared_skills))
     roles = context.career.roles
     is_owner = achievement.has_verb_in("creation_verbs", "change_verbs", "leadership_verbs")
@@ -112,5 +125,5 @@ def _score_achievement(context: DraftContext, achievement: Achievement) -> float
 
 
 def _is_repeated(achievement: Achievement, other_stems: list[set[str]]) -> bool:
-    stems = find_content_stems(achievement.line)
+    stems = achievement.content_stems
     return any(len(stems & other) >= MIN_REPEATED_WORD_RATIO * len(stems) for other in other_stems)

@@ -5,7 +5,7 @@ from functools import cache, lru_cache
 
 from rolelane.ai.data_files import split_list
 from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
-from rolelane.ai.drafting.word_lists import load_drafting_data
+from rolelane.ai.drafting.word_lists import get_words, load_drafting_data
 from rolelane.ai.text import STEM_CACHE_SIZE, singularize_word, stem_word, tokenize_text
 from rolelane.ai.vocabulary import find_roles, find_skills, roles
 from rolelane.ai.vocabulary.skills import load_skill_matcher
@@ -42,6 +42,14 @@ def list_topic_keys(keys: Iterable[str]) -> list[str]:
 
 def list_stems(text: str) -> list[str]:
     return [_stem_token(token) for token in tokenize_text(text)]
+
+
+def find_content_stems(text: str) -> set[str]:
+    ignored_words = get_words(
+        "function_words", "prepositions", "determiners", "experience_words", "generic_words"
+    )
+    tokens = {token for token in tokenize_text(text) if token.isalpha()} - ignored_words
+    return set(list_stems(" ".join(tokens)))
 
 
 @lru_cache(maxsize=STEM_CACHE_SIZE)
@@ -102,9 +110,8 @@ def _look_up_phrase(tokens: list[str]) -> Term | None:
     if skill := load_skill_matcher().get_value(tokens):
         keys.add(f"skill:{skill}")
     words = roles.tokenize_title(" ".join(tokens))
-    role = roles.load_title_matcher().get_value(words) or roles.load_field_matcher().get_value(
-        words
-    )
+    title_role = roles.load_title_matcher().get_value(words)
+    role = title_role or roles.load_field_matcher().get_value(words)
     if role and not find_skills(", ".join(tokens).title()):
         keys.update(f"role:{name}" for name in (role, *roles.list_narrower_roles(role)))
         # One word, such as "design" or "sales", names an occupation only in a job title.

@@ -46,10 +46,10 @@ def test_each_worked_month_counts_once(work_items, expected_months):
     [
         ("How many years have you used Python?", "6"),
         ("years of experience with react", "3"),
-        ("How many years have you used Rust or Kubernetes?", "3"),
+        ("How many years have you used Rust or React?", "3"),
         ("How many years have you worked in software development?", "6"),
         ("Overall years of work experience", "6"),
-        ("How long have you worked with Kubernetes?", "3 years"),
+        ("How long have you worked with React?", "3 years"),
     ],
 )
 def test_years_come_from_the_roles_that_show_the_subject(question, expected_text):
@@ -59,6 +59,37 @@ def test_years_come_from_the_roles_that_show_the_subject(question, expected_text
 @pytest.mark.parametrize("subject", ["Rust", "React Native", "Terraform", "Python in robotics"])
 def test_years_without_a_dated_role_are_left_to_the_user(subject):
     assert request_draft(f"How many years have you used {subject}?") is NoDraftReason.NO_EVIDENCE
+
+
+@pytest.mark.parametrize(
+    "line",
+    [
+        "Attended a two-day Docker workshop",
+        "Migrated 12 services to Docker",
+        "Introduced Docker to the team",
+        "Rebuilt the Docker images in 2026",
+        "Wrote shell scripts and some Docker",
+        "Built a Docker plugin at a hackathon",
+    ],
+)
+def test_skill_used_for_part_of_a_role_gives_no_years(line):
+    applicant = build_applicant_with_lines(line)
+
+    assert request_draft("Years of Docker experience", applicant) is NoDraftReason.NO_EVIDENCE
+
+
+def test_skill_of_a_migrated_system_counts_for_the_whole_role():
+    applicant = build_applicant_with_lines("Moved the Java services to Docker")
+
+    assert request_draft("Years of Java experience", applicant).text == "3"
+
+
+def test_training_is_no_experience():
+    applicant = build_applicant_with_lines("Attended a two-day Docker workshop")
+
+    result = request_draft("Do you have experience with Docker?", applicant, options=YES_NO)
+
+    assert result is NoDraftReason.NO_EVIDENCE
 
 
 def test_one_ordinary_word_in_a_line_gives_no_years():
@@ -95,7 +126,7 @@ def test_duration_maps_to_the_option_that_contains_it(month_count, options, expe
     "question",
     [
         "Do you have at least five years of Python experience?",
-        "3+ years of experience with Kubernetes",
+        "3+ years of experience with React",
         "Do you have experience with Terraform?",
         "Do you hold a bachelor's degree or higher?",
         "Do you have a degree in mathematics or computer science?",
@@ -109,7 +140,7 @@ def test_proven_fact_is_answered_yes(question):
     "question",
     [
         "Do you have at least 7 years of Python experience?",
-        "Do you have more than 3 years of Kubernetes experience?",
+        "Do you have more than 3 years of React experience?",
         "Do you have less than 2 years of Python experience?",
         "Do you have experience with Rust?",
         "Do you have experience with Python and Rust?",
@@ -133,6 +164,7 @@ def test_qualified_yes_is_not_chosen():
     ("degree", "end", "expected_option"),
     [
         ("M.Sc.", "2022", "Master's degree"),
+        ("M.Ed.", "2022", "Master's degree"),
         ("MBA", "2022", "MBA"),
         ("MSc", "2027", "Bachelor's degree"),
     ],

@@ -38,8 +38,7 @@ def test_why_company_relates_shared_skills_to_the_job():
         "I'd like to join Halden Freight because the Backend Engineer role builds directly on "
         "my experience with Python and Kubernetes. In my current role at Tidewater Labs, I rebuilt "
         "the invoice service in Python, cutting errors by 40%. Earlier, at Bramble Books, I "
-        "automated stock reports with Python, saving 6 hours a week. "
-        "I'd like to put that experience to work for you."
+        "automated stock reports with Python, saving 6 hours a week."
     )
 
 
@@ -81,6 +80,10 @@ def test_mission_is_quoted_from_the_posting():
     assert request_draft("Why us?", job=job).text.endswith(
         "your mission to make freight run on time."
     )
+
+
+def test_question_about_an_unstated_mission_gets_no_draft():
+    assert request_draft("What excites you about our mission?") is NoDraftReason.NO_EVIDENCE
 
 
 @pytest.mark.parametrize("company", ["Orchard Mobility", "Docker"])
@@ -182,6 +185,26 @@ def test_unfinished_degree_is_not_claimed():
     assert request_draft("Describe your academic background", applicant).text == (
         "I am studying for a BSc in Computer Science at the University of Larkfield."
     )
+
+
+def test_abandoned_degree_is_not_described_as_ongoing():
+    applicant = build_applicant(education=(replace(DEGREE, degree="BSc (incomplete)"),))
+
+    assert (
+        request_draft("Describe your academic background", applicant) is NoDraftReason.NO_EVIDENCE
+    )
+
+
+def test_only_programming_languages_answer_a_question_about_them():
+    applicant = build_applicant(skills=("Python", "Kubernetes", "Go", "Spanish"))
+
+    draft = request_draft("Which programming languages do you use?", applicant)
+
+    assert draft.text.startswith("I have experience with Python and Go.")
+
+
+def test_fit_within_a_tight_limit_keeps_its_example():
+    assert "invoice service" in request_draft("Why should we pick you? (25 words)").text
 
 
 def test_resume_in_another_language_gets_no_prose():

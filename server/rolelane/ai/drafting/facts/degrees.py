@@ -7,7 +7,7 @@ from functools import cache
 
 from rolelane.ai.applicant import EducationEntry
 from rolelane.ai.drafting.career import Career
-from rolelane.ai.drafting.facts.options import choose_yes_option
+from rolelane.ai.drafting.facts.options import answer_yes
 from rolelane.ai.drafting.request import Draft, NoDraftReason
 from rolelane.ai.drafting.subjects import parse_subject
 from rolelane.ai.drafting.terms import build_text_keys
@@ -16,14 +16,20 @@ from rolelane.ai.experience import has_date_passed
 from rolelane.ai.text import PhraseMatcher, tokenize_text
 
 OR_HIGHER_PATTERN = re.compile(r"or (higher|above)|at least|minimum")
+# The degree is somebody else's, or not yet earned.
+OTHER_DEGREE_PATTERN = re.compile(
+    r"\b(parent|mother|father|guardian|spouse|household|plan|intend|expect|pursu|enrol|taught)"
+)
 UNFINISHED_PATTERN = re.compile(
     r"incomplete|unfinished|candidate|coursework|in progress|\bsome\b|\bnot?\b", re.IGNORECASE
 )
 
 
 def answer_highest_degree(
-    career: Career, _question: str, options: Sequence[str]
+    career: Career, question: str, options: Sequence[str]
 ) -> Draft | NoDraftReason:
+    if OTHER_DEGREE_PATTERN.search(question):
+        return NoDraftReason.PERSONAL_FACT
     degrees = _list_completed_degrees(career)
     if not degrees:
         return NoDraftReason.NO_EVIDENCE
@@ -46,10 +52,7 @@ def answer_has_degree(
         keys = build_text_keys(f"{entry.degree.replace('.', '')}, {entry.field}")
         is_asked_level = level in levels if levels else "degree" in question and level > 0
         if is_asked_level and field.is_covered_by(keys):
-            text = choose_yes_option(options)
-            return (
-                Draft(text, (cite_education(entry),)) if text else NoDraftReason.NO_MATCHING_OPTION
-            )
+            return answer_yes([cite_education(entry)], options)
     return NoDraftReason.NO_EVIDENCE
 
 

@@ -5,6 +5,7 @@ import re
 from collections.abc import Sequence
 
 from rolelane.ai.drafting.grammar.sentences import replace_number_words
+from rolelane.ai.drafting.request import Draft, NoDraftReason
 from rolelane.ai.experience import MONTHS_PER_YEAR
 from rolelane.ai.text import tokenize_text
 
@@ -14,9 +15,14 @@ EXCLUSIVE_LOWER_BOUND_PATTERN = re.compile(r"more than|greater than|over \d|abov
 LOWER_BOUND_PATTERN = re.compile(r"\+|or more|at least|and (above|over|up)|plus")
 
 
-def choose_yes_option(options: Sequence[str]) -> str | None:
-    """Return the plain "Yes". An option such as "Yes, daily" claims more than was computed."""
-    return next((option for option in options or ["Yes"] if tokenize_text(option) == ["yes"]), None)
+def answer_yes(evidence: Sequence[str], options: Sequence[str]) -> Draft | NoDraftReason:
+    """Choose the plain "Yes". An option such as "Yes, daily" claims more than `evidence` shows."""
+    if not evidence:
+        return NoDraftReason.NO_EVIDENCE
+    for option in options or ["Yes"]:
+        if tokenize_text(option) == ["yes"]:
+            return Draft(option, tuple(evidence))
+    return NoDraftReason.NO_MATCHING_OPTION
 
 
 def choose_duration_option(month_count: int, options: Sequence[str]) -> str | None:

@@ -1,12 +1,13 @@
 """Answers about having experience and its length. None of them is ever "No" or "0"."""
 
 import re
-from collections.abc import Sequence
+from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
 from rolelane.ai.applicant import WorkEntry
 from rolelane.ai.drafting.career import Career, list_sentences
-from rolelane.ai.drafting.facts.options import choose_duration_option, choose_yes_option
+from rolelane.ai.drafting.facts.options import answer_yes, choose_duration_option
+from rolelane.ai.drafting.facts.usage import remove_partial_use, remove_training
 from rolelane.ai.drafting.grammar.sentences import replace_number_words
 from rolelane.ai.drafting.names import cite_role
 from rolelane.ai.drafting.request import Draft, NoDraftReason
@@ -20,8 +21,12 @@ YEAR_COUNT_PATTERN = re.compile(
 )
 WORKPLACE_PATTERN = re.compile(r"professional|commercial|work experience|industry|\brole\b")
 EXCLUSIVE_MINIMUM_PATTERN = re.compile(r"(more than|over) \d")
+# A subject has no numbers, so "Python 2" would read as any Python.
+VERSION_PATTERN = re.compile(r"[a-z] \d+(\.\d+)?(\?| experience|$)")
 # Without a subject of its own, such a question refers to one that is stated elsewhere.
-REFERENCE_PATTERN = re.compile(r"\b(with|in(?! total| years)|this|as|industry|(?!work)\w+ing)\b")
+REFERENCE_PATTERN = re.compile(
+    r"\b(with|in(?! total| years)|this|as|industry|development|(?!work)\w+ing)\b"
+)
 
 
 @dataclass(frozen=True)
@@ -49,11 +54,10 @@ def answer_minimum_years(
     year_counts = [float(count) for count in YEAR_COUNT_PATTERN.findall(question)]
     if len(year_counts) != 1:
         return NoDraftReason.UNRECOGNIZED
-    minimum_months = year_counts[0] * MONTHS_PER_YEAR + bool(
-        EXCLUSIVE_MINIMUM_PATTERN.search(question)
-    )
+    is_exclusive = bool(EXCLUSIVE_MINIMUM_PATTERN.search(question))
+    minimum_months = year_counts[0] * MONTHS_PER_YEAR + is_exclusive
     experience = _measure_experience(career, YEAR_COUNT_PATTERN.sub("", question))
-    return _answer_yes(
+    return answer_yes(
         experience.evidence if experience.month_count >= minimum_months else (), options
     )
 
@@ -64,14 +68,18 @@ def answer_has_experience(
     subject = _parse_fact_subject(question)
     if not subject.requirements:
         return NoDraftReason.UNRECOGNIZED
-    evidence = [line for role in career.roles for line in _cite_role_lines(career, role, subject)]
+    evidence = [
+        line
+        for role in career.roles
+        for line in _cite_role_lines(career, role, subject, remove_training)
+    ]
     # A listed skill shows experience, but not that it was gained in a job.
     if not evidence and not WORKPLACE_PATTERN.search(question):
         skills = career.applicant.skills
         evidence = [
             f"Skills: {name}" for name in skills if subject.is_covered_by(build_text_keys(name))
         ]
-    return _answer_yes(evidence, options)
+    return answer_yes(evidence, options)
 
 
 def cite_duration(month_count: int) -> str:
@@ -86,13 +94,6 @@ def _format_count(count: int, unit: str) -> str:
     return f"{count} {unit}" if count == 1 else f"{count} {unit}s"
 
 
-def _answer_yes(evidence: Sequence[str], options: Sequence[str]) -> Draft | NoDraftReason:
-    if not evidence:
-        return NoDraftReason.NO_EVIDENCE
-    option = choose_yes_option(options)
-    return Draft(option, tuple(evidence)) if option else NoDraftReason.NO_MATCHING_OPTION
-
-
 def _parse_fact_subject(question: str) -> Subject:
     return parse_subject(question, get_words("function_words", "experience_words"))
 
@@ -100,10 +101,13 @@ def _parse_fact_subject(question: str) -> Subject:
 def _measure_experience(career: Career, question: str) -> Experience:
     """Add up the roles that show the subject, unless the resume's summary states more."""
     subject = _parse_fact_subject(question)
-    if not subject.requirements and REFERENCE_PATTERN.search(question):
+    is_subject_elsewhere = not subject.requirements and REFERENCE_PATTERN.search(question)
+    if is_subject_elsewhere or VERSION_PATTERN.search(question):
         return Experience(0, ())
     citations = {
-        role: lines for role in career.roles if (lines := _cite_role_lines(career, role, subject))
+        role: lines
+        for role in career.roles
+        if (lines := _cite_role_lines(career, role, subject, remove_partial_use))
     }
     month_count = count_experience_months(citations, career.today)
     evidence = (
@@ -114,8 +118,10 @@ def _measure_experience(career: Career, question: str) -> Experience:
     return max(candidates, key=lambda experience: experience.month_count)
 
 
-def _cite_role_lines(career: Career, role: WorkEntry, subject: Subject) -> list[str]:
-    """Return the evidence that `role` involved `subject`, or [] if there is none."""
+def _cite_role_lines(
+    career: Career, role: WorkEntry, subject: Subject, filter_line: Callable[[str], str]
+) -> list[str]:
+    """Return the evidence that `role` involved `subject`, in the text that `filter_line` keeps."""
     title_keys = build_title_keys(role.title)
     if subject.is_covered_by(title_keys):
         return [cite_role(role)]
@@ -123,7 +129,7 @@ def _cite_role_lines(career: Career, role: WorkEntry, subject: Subject) -> list[
         # One ordinary word is too weak: "built marketing pages" is no experience in marketing.
         keys = {
             key
-            for key in build_text_keys(line)
+            for key in build_text_keys(filter_line(line))
             if not is_single_word_key(key) or key in career.listed_skill_keys
         }
         if subject.is_covered_by(title_keys | keys):

@@ -10,6 +10,7 @@ from rolelane.ai.drafting.grammar.coordination import (
     lower_opening_verbs,
 )
 from rolelane.ai.drafting.grammar.nouns import is_activity_noun, is_person_noun
+from rolelane.ai.drafting.grammar.results import punctuate_result
 from rolelane.ai.drafting.grammar.sentences import is_english, lower_first_letter
 from rolelane.ai.drafting.grammar.verbs import Verb, VerbForm, find_verb, has_form
 from rolelane.ai.drafting.word_lists import get_words
@@ -109,13 +110,14 @@ def _convert_action(words: list[str], is_current: bool) -> Clause | None:
     adverb = ""
     if words[0].endswith("ly") and not find_verb(words[0]) and len(words) > 2:
         adverb, words = f"{words[0].lower()} ", words[1:]
-    verb = _find_opening_verb(words)
+    verb = find_opening_verb(words)
     # "Monthly reports" is no adverb and verb.
     if verb is None or (adverb and verb.is_ambiguous and verb.form is not VerbForm.PAST):
         return None
     words = lower_opening_verbs(words)
     if verb.form is VerbForm.PAST:
-        return Clause("I", adverb + restore_articles(join_past_clauses(words)), verb.base)
+        predicate = punctuate_result(restore_articles(join_past_clauses(words)))
+        return Clause("I", adverb + predicate, verb.base)
     if conjugated_words := conjugate_verbs(words, verb.form, to_past=not is_current):
         return Clause("I", adverb + restore_articles(conjugated_words), verb.base, not is_current)
     if verb.form is VerbForm.THIRD_PERSON:
@@ -127,7 +129,7 @@ def _convert_action(words: list[str], is_current: bool) -> Clause | None:
     return Clause("it", f"was my job to {predicate}")
 
 
-def _find_opening_verb(words: list[str]) -> Verb | None:
+def find_opening_verb(words: list[str]) -> Verb | None:
     first_word, second_word = words[0].lower().rstrip(","), words[1]
     has_object = (
         second_word in get_words("determiners", "quantity_words") or not second_word[0].isalpha()
@@ -186,6 +188,8 @@ def _is_title(words: list[str]) -> bool:
 
 def _is_activity_name(words: list[str]) -> bool:
     if len(words) > MAX_ACTIVITY_NAME_WORDS or not all(word.islower() for word in words[1:]):
+        return False
+    if any(word.endswith(",") for word in words) and "and" not in words:
         return False
     is_common_word = words[0].lower() in get_words("activity_modifiers") or find_verb(words[0])
     return bool(is_common_word) and is_activity_noun(words[-1])

@@ -1,5 +1,6 @@
 """Answers about who the applicant is."""
 
+import re
 from dataclasses import replace
 
 from rolelane.ai.applicant import WorkEntry
@@ -7,6 +8,7 @@ from rolelane.ai.drafting.career import Achievement, Career
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.names import cite_role, format_position
 from rolelane.ai.drafting.selection import DraftContext, rank_achievements, rank_skills
+from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
 from rolelane.ai.drafting.writing.statements import (
     describe_education,
@@ -15,7 +17,9 @@ from rolelane.ai.drafting.writing.statements import (
     list_examples,
     name_skills,
 )
+from rolelane.ai.text import tokenize_text
 
+OTHER_TOOL_PATTERN = re.compile(r"framework|tool|technolog|stack|librar")
 MAX_LISTED_SKILL_COUNT = 5
 
 
@@ -46,16 +50,23 @@ def outline_current_role(context: DraftContext) -> list[Part]:
     achievements = [item for item in career.achievements if item.role == career.roles[0]]
     if not achievements:
         return []
-    ranked = rank_achievements(context, achievements)
+    ranked = sorted(
+        rank_achievements(context, achievements), key=lambda item: item.is_accomplishment
+    )
     examples = list_examples(ranked, Priority.HIGH, Priority.NORMAL, Priority.NORMAL)
     return [describe_position(career.roles[0]), *examples]
 
 
 def outline_education(context: DraftContext) -> list[Part]:
-    return list(describe_education(context.career))
+    return [
+        replace(degree, text=degree.text.replace("I hold", "I also hold")) if index else degree
+        for index, degree in enumerate(describe_education(context.career))
+    ]
 
 
 def outline_strengths(context: DraftContext) -> list[Part]:
+    if context.subject.requirements:
+        return []
     names = _choose_skills(context, list(context.career.skill_names))
     return _outline_skills(
         context, "My core skills are", names, _list_demonstrations(context, names)
@@ -66,9 +77,11 @@ def outline_tools(context: DraftContext) -> list[Part]:
     if context.subject.requirements:
         return []
     tools = [name for name in context.career.skill_names if _is_tool(context.career, name)]
+    if _asks_only_for_languages(context.intent.sentence):
+        tools = [name for name in tools if name.lower() in get_words("programming_languages")]
     names = _choose_skills(context, tools)
     return _outline_skills(
-        context, "I mainly work with", names, _list_demonstrations(context, names)
+        context, "I have experience with", names, _list_demonstrations(context, names)
     )
 
 
@@ -102,7 +115,12 @@ def _choose_skills(context: DraftContext, names: list[str]) -> list[str]:
 
 
 def _is_tool(career: Career, name: str) -> bool:
-    return not career.skill_names[name].split()[-1].islower()
+    is_name = not career.skill_names[name].split()[-1].islower()
+    return is_name and get_words("non_tool_names").isdisjoint(tokenize_text(name))
+
+
+def _asks_only_for_languages(sentence: str) -> bool:
+    return "language" in sentence and not OTHER_TOOL_PATTERN.search(sentence)
 
 
 def _list_demonstrations(context: DraftContext, names: list[str]) -> list[Achievement]:

@@ -4,7 +4,6 @@ import re
 from collections.abc import Callable
 
 from rolelane.ai.drafting.career import Achievement
-from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.names import format_position, format_workplace
 from rolelane.ai.drafting.selection import DraftContext, rank_achievements
 from rolelane.ai.drafting.subjects import Subject
@@ -12,7 +11,6 @@ from rolelane.ai.drafting.terms import build_text_keys, build_title_keys, list_t
 from rolelane.ai.drafting.themes import Theme
 from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
 from rolelane.ai.drafting.writing.statements import (
-    choose_wording,
     describe_experience,
     list_examples,
     name_skills,
@@ -47,10 +45,11 @@ def outline_proudest_work(context: DraftContext) -> list[Part]:
 
 def outline_something_built(context: DraftContext) -> list[Part]:
     """A change to something that existed is a project, but not something built."""
+    sentence = context.intent.sentence
     projects = _select_achievements(
         context, lambda item: item.is_project and item.has_verb_in("creation_verbs")
     )
-    if not projects and "project" in context.intent.sentence:
+    if "project" in sentence and (not projects or RECENT_PATTERN.search(sentence)):
         projects = _select_achievements(context, lambda item: item.is_project)
     return _outline_one_example(context, projects)
 
@@ -106,15 +105,9 @@ def outline_additional_information(context: DraftContext) -> list[Part]:
         return []
     first, *others = achievements
     workplace = format_workplace(first.role) if first.role else ""
-    closing = choose_wording(
-        context,
-        "I'd be glad to go into more detail when we talk",
-        "I'm happy to share more about this work",
-    )
     return [
         Example(first, lead_in=f"I'd like to highlight my work {workplace}, where"),
         *list_examples(others),
-        Statement(closing, priority=Priority.NORMAL),
     ]
 
 
@@ -143,16 +136,11 @@ def _outline_one_example(
         lead_in = f"{opening} my work {format_position(first.role)}, where"
     related = [item for item in others if _is_related(item, first)][:1]
     unrelated = [item for item in others if item not in related]
-    parts: list[Part] = [
+    return [
         Example(first, lead_in=lead_in),
         *list_examples(related, Priority.NORMAL),
         *sorted(list_examples(unrelated), key=lambda example: example.role != first.role),
     ]
-    is_relevant = any(map(first.shows_skill, context.shared_skills))
-    if is_relevant and context.company and not context.other_drafts:
-        closing = finish_sentence(f"I'd like to bring that experience to {context.company}")
-        parts.append(Statement(closing, priority=Priority.NORMAL))
-    return parts
 
 
 def _is_related(achievement: Achievement, other: Achievement) -> bool:

@@ -34,12 +34,16 @@ class Statement:
 
 @dataclass(frozen=True)
 class Example:
-    """An achievement. Without `lead_in`, its wording depends on the part before it."""
+    """An achievement. Without `lead_in`, its wording depends on the part before it.
+
+    `preface` is a sentence that precedes it and makes no sense without it.
+    """
 
     achievement: Achievement
     priority: Priority = Priority.REQUIRED
     paragraph: int = 0
     lead_in: str = ""
+    preface: str = ""
 
     @property
     def role(self) -> WorkEntry | None:
@@ -82,11 +86,23 @@ def _write_part(part: Part, earlier_parts: Sequence[Part]) -> str:
     clause = part.achievement.clause
     if part.lead_in:
         return finish_sentence(f"{part.lead_in} {clause.text}")
+    if part.preface:
+        return f"{part.preface} {_write_prefaced_example(part, earlier_parts)}"
     same_role_count = _count_preceding_examples(part, earlier_parts)
     if not same_role_count:
         return finish_sentence(f"{_choose_transition(part, earlier_parts)}, {clause.text}")
     continuations = (clause.additive_text, f"in addition, {clause.text}", clause.text)
     return finish_sentence(continuations[(same_role_count - 1) % len(continuations)])
+
+
+def _write_prefaced_example(example: Example, earlier_parts: Sequence[Part]) -> str:
+    """After a sentence about the vacancy, "in that role" would refer to the wrong job."""
+    clause, role = example.achievement.clause, example.role
+    if role is None or _count_preceding_examples(example, earlier_parts):
+        return finish_sentence(clause.text)
+    is_named = role.current and any(part.role == role for part in earlier_parts)
+    transition = "in my current job" if is_named else format_workplace(role)
+    return finish_sentence(f"{transition}, {clause.text}")
 
 
 def _count_preceding_examples(example: Example, earlier_parts: Sequence[Part]) -> int:
@@ -115,7 +131,7 @@ def _choose_transition(example: Example, earlier_parts: Sequence[Part]) -> str:
         return format_workplace(role)
     previous_role = named_roles[-1]
     is_same_employer = role.company == previous_role.company and role.title
-    place = f"as {format_title(role.title)}" if is_same_employer else format_workplace(role)
+    workplace = f"as {format_title(role.title)}" if is_same_employer else format_workplace(role)
     if role.end and previous_role.start and role.end <= previous_role.start:
-        return f"{'earlier' if len(named_roles) % 2 else 'before that'}, {place}"
-    return place
+        return f"{'earlier' if len(named_roles) % 2 else 'before that'}, {workplace}"
+    return workplace

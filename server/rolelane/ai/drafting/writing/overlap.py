@@ -63,5 +63,8 @@ def _name_common_occupation(roles: Sequence[WorkEntry]) -> str:
     titles = [GRADE_PATTERN.sub("", shorten_title(role.title)).split() for role in roles]
     columns = zip(*map(reversed, titles), strict=False)
     words = [column[0] for column in takewhile(lambda column: len(set(column)) == 1, columns)]
+    # "Grade" or "Line" is left over from "5th Grade Teacher" and "2nd Line Technician".
+    if any(word[0].isdigit() for title in titles for word in title):
+        words = words[:1]
     is_occupation = words and is_person_noun(words[0].lower())
     return lower_common_words(" ".join(reversed(words))) if is_occupation else ""

@@ -1,5 +1,6 @@
 """The sentences and runs of examples that several themes share."""
 
+import zlib
 from collections.abc import Sequence
 from dataclasses import dataclass
 
@@ -16,9 +17,9 @@ from rolelane.ai.drafting.grammar.sentences import (
 )
 from rolelane.ai.drafting.names import cite_role, format_organization, format_position
 from rolelane.ai.drafting.resume_sections import convert_self_description
-from rolelane.ai.drafting.selection import DraftContext
+from rolelane.ai.drafting.selection import DraftContext, rotate_items
 from rolelane.ai.drafting.writing.outline import Example, Priority, Statement
-from rolelane.ai.experience import MONTHS_PER_YEAR, count_experience_months
+from rolelane.ai.experience import MONTHS_PER_YEAR, count_experience_months, has_date_passed
 
 MAX_EXAMPLE_COUNT = 6
 MIN_STATED_YEARS = 3
@@ -34,20 +35,21 @@ class Phrase:
 
 
 def choose_wording(context: DraftContext, *wordings: str) -> str:
-    """Return a sentence that the form's other drafts lack, starting from the variant's own."""
+    """Return a sentence that the form's other drafts lack.
+
+    The first choice depends on the applicant, so one employer reads different wordings.
+    """
     sentences = [finish_sentence(wording) for wording in wordings]
-    start = context.variant % len(sentences)
+    offset = zlib.crc32(context.career.applicant.last_name.encode()) + context.variant
     other_text = " ".join(context.other_drafts)
-    return min(sentences[start:] + sentences[:start], key=other_text.count)
+    return min(rotate_items(sentences, offset), key=other_text.count)
 
 
-def list_examples(
-    achievements: Sequence[Achievement], *priorities: Priority, paragraph: int = 0
-) -> list[Example]:
+def list_examples(achievements: Sequence[Achievement], *priorities: Priority) -> list[Example]:
     """Give `priorities` to the first achievements, and put all in the order of the resume."""
     padded_priorities = [*priorities, *[Priority.EXTRA] * MAX_EXAMPLE_COUNT]
     examples = [
-        Example(achievement, priority, paragraph)
+        Example(achievement, priority)
         for achievement, priority in zip(
             achievements[:MAX_EXAMPLE_COUNT], padded_priorities, strict=False
         )
@@ -114,16 +116,20 @@ def describe_education(career: Career) -> list[Statement]:
         Statement(_describe_degree(career, entry), (cite_education(entry),))
         for entry in entries
         if find_degree_level(entry.degree)
-        and entry.end
+        and (is_completed(entry, career.today) or _is_in_progress(career, entry))
         and is_english(f"{entry.degree} {entry.field}")
     ]
+
+
+def _is_in_progress(career: Career, entry: EducationEntry) -> bool:
+    return entry.end is not None and not has_date_passed(entry.end, career.today)
 
 
 def _describe_degree(career: Career, entry: EducationEntry) -> str:
     bare_name = entry.degree.lower().removesuffix(" degree").rstrip("'’s")
     degree = f"{bare_name}'s degree" if bare_name in BARE_DEGREE_NAMES else entry.degree
     verb, preposition = (
-        ("have", "from") if is_completed(entry, career.today) else ("am studying for", "at")
+        ("hold", "from") if is_completed(entry, career.today) else ("am studying for", "at")
     )
     words = [f"I {verb} {add_indefinite_article(degree)}"]
     if entry.field and entry.field not in degree:
