@@ -15,7 +15,7 @@ export function NextPageButton({ query }: { query: InfiniteQuery }) {
         loading={query.isFetchingNextPage}
         onClick={() => query.fetchNextPage()}
       >
-        {t('queue.showMore')}
+        {t('common.showMore')}
       </Button>
     )
   );
