@@ -11,6 +11,7 @@ from rolelane.ai.levels import (
     find_title_level,
     get_level_for_years,
     get_role_level,
+    is_team_manager,
 )
 from rolelane.ai.places import Place, find_countries, parse_locations
 
@@ -37,6 +38,7 @@ RESIDENCE_PATTERN = re.compile(
 )
 REMOTE_AREA_PATTERN = re.compile(r"\bremote\b([^;|)]+)", re.IGNORECASE)
 ONLY_COUNTRY_PATTERN = re.compile(r"[Rr]emote\b([^\n;]{2,30}) only\b")
+US_EMPLOYMENT_PATTERN = re.compile(r"401 ?\(?[kK]\b|\bW-?2\b|E-Verify|protected veteran")
 
 BOILERPLATE_HEADING_PATTERN = re.compile(r"benefit|perks|we offer|compensation|about us|diversity")
 BOILERPLATE_PHRASES = ("equal opportunit", "equal employment", "accommodation", "401", "paid time")
@@ -95,11 +97,12 @@ def derive_level(
     """Use the strongest evidence. A feed's own wording is weak: boards fill it in by default."""
     if stated_level in tuple(Level):
         return Level(stated_level)
-    if title_level := find_title_level(title):
+    title_level = find_title_level(title)
+    if title_level in (None, Level.SENIOR) and roles and is_team_manager(title, roles[0]):
+        return Level.LEAD
+    if title_level:
         return title_level
     role_level = get_role_level(roles[0]) if roles else None
-    if role_level is Level.LEAD or (role_level and "manager" in title.lower()):
-        return Level.LEAD
     source_level = find_source_level(stated_level)
     if required_years is None:
         return role_level or source_level
@@ -125,11 +128,13 @@ def derive_work_location(
     ]
     places = [Place(country=country) for country in find_countries(" and ".join(limits))]
     is_worldwide = not places and WORLDWIDE_PATTERN.search(location) is not None
+    if not places and not is_worldwide and US_EMPLOYMENT_PATTERN.search(description):
+        places = [Place(country="US")]
     return WorkLocation(places, remote=True, worldwide=is_worldwide)
 
 
 def _find_remote_regions(title: str, location: str, places: list[Place]) -> list[Place]:
-    """Return the places of "Remote in Ohio" or "Remote - TX"; none if a country is named."""
+    """Return the places of "Remote in Ohio" or of "Ohio" alone; none if a country is named."""
     countries = {place.country for place in places}
     named_places = [
         place
@@ -137,6 +142,7 @@ def _find_remote_regions(title: str, location: str, places: list[Place]) -> list
         for place in parse_locations(text)
         if place.country and (not countries or place.country in countries)
     ]
+    named_places = named_places or [place for place in places if not place.city]
     return named_places if all(place.region for place in named_places) else []
 
 

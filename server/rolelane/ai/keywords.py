@@ -14,36 +14,23 @@ from rolelane.ai.vocabulary.roles import (
 )
 from rolelane.ai.vocabulary.sectors import load_sector_matcher
 from rolelane.ai.vocabulary.skills import find_skills, load_skill_matcher
+from rolelane.ai.vocabulary.work_terms import load_work_term_matcher
 
 EXCLUSION_PATTERN = re.compile(r'(?<!\S)-(?:"([^"]*)"|(\w\S*))')
 STOP_WORDS = frozenset(
-    {
-        "a",
-        "an",
-        "and",
-        "as",
-        "at",
-        "for",
-        "in",
-        "job",
-        "jobs",
-        "of",
-        "on",
-        "or",
-        "the",
-        "to",
-        "with",
-    }
+    {"a", "an", "and", "as", "at", "for", "in", "of", "on", "or", "the", "to", "with"}
+    | {"job", "jobs"}
 )
 MAX_WORD_COUNT = 20
 
 
 @dataclass(frozen=True)
 class Term:
-    """One word, the words of one skill, or the name of an employer."""
+    """One word, the words of one skill or work term, or the name of an employer."""
 
     words: tuple[str, ...]
     skill: str | None = None
+    work_term: str | None = None
     is_employer: bool = False
 
     @property
@@ -111,8 +98,15 @@ def _find_specialties(role_words: list[str], role: str) -> list[Term]:
 def _split_terms(words: list[str]) -> list[Term]:
     skills = load_skill_matcher().find_matches(words)
     skill_indexes = {index for skill in skills for index in range(skill.start, skill.end)}
-    other_words = [word for index, word in enumerate(words) if index not in skill_indexes]
+    work_terms = [
+        match
+        for match in load_work_term_matcher("words").find_matches(words)
+        if match.start not in skill_indexes
+    ]
+    used_indexes = skill_indexes.union(*(range(match.start, match.end) for match in work_terms))
+    other_words = [word for index, word in enumerate(words) if index not in used_indexes]
     return [
-        *(Term(tuple(words[skill.start : skill.end]), skill.value) for skill in skills),
+        *(Term(tuple(words[item.start : item.end]), skill=item.value) for item in skills),
+        *(Term(tuple(words[item.start : item.end]), work_term=item.value) for item in work_terms),
         *(Term((word,)) for word in other_words if word not in STOP_WORDS),
     ]

@@ -52,6 +52,14 @@ def get_role_level(role: str) -> Level | None:
     return _load_levels("role_levels").get(role)
 
 
+def is_team_manager(title: str, role: str) -> bool:
+    """Return whether a `title` with `role` manages people."""
+    role_level = get_role_level(role)
+    managed_roles = split_list(load_data_file(DATA_FILE)["titles"]["managed_roles"])
+    is_managed_role = role_level is Level.JUNIOR or role in managed_roles
+    return role_level is Level.LEAD or (is_managed_role and "manager" in tokenize_title(title))
+
+
 def get_level_for_years(year_count: float) -> Level:
     if year_count >= MIN_SENIOR_YEARS:
         return Level.SENIOR

@@ -20,6 +20,8 @@ from rolelane.ai.places.keys import (
 from rolelane.ai.text import stem_text, tokenize_text
 from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
 from rolelane.ai.vocabulary.roles import find_named_roles, split_title, tokenize_title
+from rolelane.ai.vocabulary.specialties import find_title_specialties
+from rolelane.ai.vocabulary.work_terms import find_work_terms
 from rolelane.jobs import lexemes
 from rolelane.jobs.lexemes import LexemeKind, format_lexeme, format_lexemes
 from rolelane.jobs.posting_keys import build_posting_key
@@ -32,6 +34,7 @@ def build_job_values(posting: Posting) -> dict[str, Any]:
     title, description = posting.title, posting.description
     work_text, boilerplate = split_boilerplate(description)
     work_words = tokenize_text(work_text)
+    all_words = [*work_words, *tokenize_text(boilerplate)]
     roles = find_roles(title)
     required_years = find_required_years(description)
     level = derive_level(title, roles, posting.level, required_years)
@@ -41,15 +44,19 @@ def build_job_values(posting: Posting) -> dict[str, Any]:
     company_skills = find_skills(posting.company)
     mentioned_skills = [*find_skills(title), *find_skills(work_text, work_words)]
     skills = [skill for skill in dict.fromkeys(mentioned_skills) if skill not in company_skills]
-    title_lexemes = _build_title_lexemes(posting, level, location)
-    search_lexemes = [
-        *title_lexemes,
-        *map(lexemes.format_stem_lexeme, {*work_words, *tokenize_text(boilerplate)}),
-        *format_lexemes(LexemeKind.SKILL, skills),
+    title_lexemes = [
+        *_build_heading_lexemes(posting, level, location),
+        *_build_role_lexemes(title),
         *format_lexemes(LexemeKind.PLACE, place_keys),
         format_lexeme(LexemeKind.LEVEL, level) if level else lexemes.UNKNOWN_LEVEL,
         lexemes.REMOTE if location.remote else lexemes.NOT_REMOTE,
         lexemes.ANY_JOB,
+    ]
+    search_lexemes = [
+        *title_lexemes,
+        *map(lexemes.format_stem_lexeme, set(all_words)),
+        *format_lexemes(LexemeKind.SKILL, skills),
+        *format_lexemes(LexemeKind.WORK_TERM, find_work_terms(title, all_words)),
     ]
     return {
         **vars(posting),
@@ -77,7 +84,7 @@ def _build_place_keys(location: WorkLocation) -> list[str]:
     return keys if any(place.country for place in location.places) else [*keys, UNKNOWN_PLACE_KEY]
 
 
-def _build_title_lexemes(
+def _build_heading_lexemes(
     posting: Posting, level: Level | None, location: WorkLocation
 ) -> list[str]:
     title_words = tokenize_title(posting.title)
@@ -86,13 +93,19 @@ def _build_title_lexemes(
         heading += [place.city, place.region, get_country_name(place.country)]
     if location.remote:
         heading.append("remote")
-    is_named = bool(find_named_roles(posting.title))
-    role_kind = LexemeKind.NAMED_ROLE if is_named else LexemeKind.INFERRED_ROLE
     return [
         *format_lexemes(LexemeKind.TITLE_WORD, title_words),
         *format_lexemes(LexemeKind.HEADING_STEM, set(stem_text(" ".join(heading)))),
-        *format_lexemes(LexemeKind.SKILL, find_skills(posting.title)),
-        *format_lexemes(role_kind, find_roles(posting.title)),
+    ]
+
+
+def _build_role_lexemes(title: str) -> list[str]:
+    named_roles = format_lexemes(LexemeKind.NAMED_ROLE, find_named_roles(title))
+    inferred_roles = format_lexemes(LexemeKind.INFERRED_ROLE, find_roles(title))
+    specialties = format_lexemes(LexemeKind.SPECIALTY, find_title_specialties(title))
+    return [
+        *(named_roles or [*inferred_roles, lexemes.NO_NAMED_ROLE]),
+        *(specialties or [lexemes.NO_SPECIALTY]),
     ]
 
 

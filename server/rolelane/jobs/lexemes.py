@@ -23,6 +23,8 @@ class LexemeKind(StrEnum):
     NAMED_ROLE = "r:"
     INFERRED_ROLE = "i:"
     SKILL = "s:"
+    SPECIALTY = "k:"
+    WORK_TERM = "w:"
     LEVEL = "l:"
     PLACE = "p:"
     FLAG = "f:"
@@ -43,11 +45,11 @@ def format_stem_lexeme(word: str) -> str:
 
 
 def join_all(*queries: str) -> str:
-    return f"({' & '.join(queries)})" if queries else ANY_JOB
+    return f"({' & '.join(dict.fromkeys(queries))})" if queries else ANY_JOB
 
 
 def join_any(*queries: str) -> str:
-    return f"({' | '.join(queries)})" if queries else NO_JOB
+    return f"({' | '.join(dict.fromkeys(queries))})" if queries else NO_JOB
 
 
 def negate_query(query: str) -> str:
@@ -59,4 +61,6 @@ ANY_JOB = format_lexeme(LexemeKind.FLAG, "job")
 NO_JOB = format_lexeme(LexemeKind.FLAG, "none")
 REMOTE = format_lexeme(LexemeKind.FLAG, "remote")
 NOT_REMOTE = format_lexeme(LexemeKind.FLAG, "onsite")
+NO_NAMED_ROLE = format_lexeme(LexemeKind.FLAG, "unnamed")
+NO_SPECIALTY = format_lexeme(LexemeKind.FLAG, "general")
 UNKNOWN_LEVEL = format_lexeme(LexemeKind.LEVEL, "unknown")

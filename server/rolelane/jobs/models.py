@@ -47,6 +47,7 @@ class Job(Entity):
     countries: Mapped[list[str]] = mapped_column(ARRAY(Text))
     place_keys: Mapped[list[str]] = mapped_column(ARRAY(Text))
     required_years: Mapped[int | None]
+    # The lexemes of `search_vector` for the title, company, location and level.
     title_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
     search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
 

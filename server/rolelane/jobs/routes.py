@@ -4,7 +4,6 @@ from typing import Any
 
 from rolelane.ai.places.suggestions import complete_place_name
 from rolelane.ai.query_planning import SearchQuery
-from rolelane.ai.ranking import list_work_countries
 from rolelane.ai.vocabulary.roles import complete_role_name
 from rolelane.auth.tokens import get_current_user
 from rolelane.blueprint import Blueprint
@@ -26,8 +25,8 @@ blueprint = Blueprint("jobs", __name__)
 def list_jobs(q: str, cursor: str | None, **filters: Any) -> dict[str, object]:
     """Search the open jobs. `-word` in `q` excludes. Without `q`, the newest come first."""
     user_id = get_current_user().id
-    countries = list_work_countries(load_applicant(user_id))
-    return build_listing_page(user_id, search_jobs([SearchQuery(q, **filters)], countries, cursor))
+    result = search_jobs([SearchQuery(q, **filters)], load_applicant(user_id), cursor)
+    return build_listing_page(user_id, result)
 
 
 @blueprint.get("/jobs/<uuid:job_id>")

@@ -2,23 +2,34 @@
 
 import uuid
 from collections.abc import Sequence
+from contextlib import nullcontext
 from dataclasses import dataclass
 
-from sqlalchemy import ColumnElement, case, func, literal, select
+from sqlalchemy import ColumnElement, func, select
 
-from rolelane.ai.keywords import Keywords, parse_keywords
-from rolelane.ai.places import Place, parse_locations
+from rolelane.ai.applicant import Applicant
+from rolelane.ai.keywords import EXCLUSION_PATTERN, parse_keywords
+from rolelane.ai.places import parse_locations_near
 from rolelane.ai.query_planning import SearchQuery
+from rolelane.ai.ranking.applicant_facts import ApplicantFacts, derive_applicant_facts
 from rolelane.ai.text import tokenize_text
-from rolelane.ai.vocabulary.roles import load_roles
-from rolelane.database import db
+from rolelane.database import db, get_current_time
 from rolelane.jobs import text_queries
 from rolelane.jobs.lexemes import NOT_REMOTE, join_all, join_any
 from rolelane.jobs.models import Job
-from rolelane.jobs.text_search import IS_LISTED, force_bitmap_scans, match_listed_jobs, match_title
+from rolelane.jobs.relevance import Criterion, build_score, list_criteria
+from rolelane.jobs.text_search import (
+    IS_LISTED,
+    force_bitmap_scans,
+    match_listed_jobs,
+    match_title,
+    match_vector,
+)
 from rolelane.pagination import Page, fetch_page
 
 MAX_TOTAL_COUNT = 1000
+NEWEST_SCAN_COUNT = 2000
+NEWEST_MATCH_COUNT = 100
 RECENCY_KEYS = (Job.posted_at, Job.id)
 
 
@@ -31,96 +42,102 @@ class SearchResult:
 
 
 def search_jobs(
-    queries: Sequence[SearchQuery], home_places: Sequence[Place], cursor: str | None
+    queries: Sequence[SearchQuery], applicant: Applicant, cursor: str | None
 ) -> SearchResult:
-    """`home_places` decide which remote jobs a query without a location finds."""
-    if list(queries) == [SearchQuery("")]:
-        page = fetch_page(select(Job.id).where(IS_LISTED), RECENCY_KEYS, cursor)
-        return SearchResult(page, _count_jobs(IS_LISTED))
-    keyword_sets = [parse_keywords(query.keywords) for query in queries]
-    text_query = join_any(
-        *(
-            join_all(
-                text_queries.build_keywords_query(keywords), *_build_filters(query, home_places)
-            )
-            for query, keywords in zip(queries, keyword_sets, strict=True)
-        )
-    )
-    with force_bitmap_scans():
-        page = _fetch_ranked_page(text_query, keyword_sets, cursor)
-        return SearchResult(page, _count_jobs(match_listed_jobs(text_query)))
+    facts = derive_applicant_facts(applicant, get_current_time().date())
+    text_query = join_any(*(_build_text_query(query, facts) for query in queries))
+    # Where most jobs match, a sequential scan reaches the maximum count before the index does.
+    with nullcontext() if any(map(_matches_most_jobs, queries)) else force_bitmap_scans():
+        match_count = _count_jobs(text_query)
+    is_large = match_count > MAX_TOTAL_COUNT
+    if any(query.keywords.strip() for query in queries):
+        page = _fetch_ranked_page(text_query, list_criteria(queries, facts), cursor, is_large)
+    else:
+        page = _fetch_newest_page(text_query, cursor, is_large)
+    return SearchResult(page, match_count)
 
 
-def _build_filters(query: SearchQuery, home_places: Sequence[Place]) -> list[str]:
+def _build_text_query(query: SearchQuery, facts: ApplicantFacts) -> str:
     filters = [text_queries.build_levels_query([query.level])] if query.level else []
     location = query.location or ""
-    places = parse_locations(location)
+    places = parse_locations_near(location, facts.home)
     if query.remote or "remote" in tokenize_text(location):
-        filters.append(text_queries.build_remote_query(places or home_places))
+        filters.append(text_queries.build_remote_query(places or facts.countries))
     elif places:
         filters.append(text_queries.build_commute_query(places))
     if query.remote is False:
         filters.append(NOT_REMOTE)
-    return filters
+    return join_all(text_queries.build_keywords_query(parse_keywords(query.keywords)), *filters)
 
 
-def _count_jobs(condition: ColumnElement[bool]) -> int:
-    rows = select(Job.id).where(condition).limit(MAX_TOTAL_COUNT + 1).subquery()
+def _matches_most_jobs(query: SearchQuery) -> bool:
+    has_keywords = bool(EXCLUSION_PATTERN.sub("", query.keywords).strip())
+    return not (has_keywords or query.level or query.location or query.remote)
+
+
+def _count_jobs(text_query: str) -> int:
+    rows = select(Job.id).where(match_listed_jobs(text_query)).limit(MAX_TOTAL_COUNT + 1).subquery()
     return db.session.execute(select(func.count()).select_from(rows)).scalar_one()
 
 
+def _fetch_newest_page(filter_query: str, cursor: str | None, is_large: bool) -> Page[uuid.UUID]:
+    """If the result `is_large`, a scan of the date index fills the page sooner than a sort."""
+    if is_large:
+        job_ids = select(Job.id).where(IS_LISTED, match_title(filter_query))
+        return fetch_page(job_ids, RECENCY_KEYS, cursor)
+    with force_bitmap_scans():
+        return fetch_page(
+            select(Job.id).where(match_listed_jobs(filter_query)), RECENCY_KEYS, cursor
+        )
+
+
 def _fetch_ranked_page(
-    text_query: str, keyword_sets: Sequence[Keywords], cursor: str | None
+    text_query: str, criteria: Sequence[Criterion], cursor: str | None, is_large: bool
 ) -> Page[uuid.UUID]:
-    job_ids = select(Job.id)
-    if not any(keywords.roles or keywords.terms for keywords in keyword_sets):
-        return fetch_page(job_ids.where(match_listed_jobs(text_query)), RECENCY_KEYS, cursor)
-    strong_query = join_any(*map(_build_strong_query, keyword_sets))
-    sort_keys = (_build_score(strong_query, keyword_sets), *RECENCY_KEYS)
-    # Strong matches sort first. While they fill the page, the many weak ones need no sorting.
-    strong_ids = job_ids.where(match_listed_jobs(join_all(text_query, strong_query)))
-    page = fetch_page(strong_ids, sort_keys, cursor)
-    if page.next_cursor:
-        return page
-    return fetch_page(job_ids.where(match_listed_jobs(text_query)), sort_keys, cursor)
+    """While the leading part of a large result fills the page, the rest is not scored."""
+    leading_parts = _list_leading_parts(text_query, criteria) if is_large else []
+    sort_keys = (build_score(criteria), *RECENCY_KEYS)
+    with force_bitmap_scans():
+        for condition in (*leading_parts, match_listed_jobs(text_query)):
+            page = fetch_page(select(Job.id).where(condition), sort_keys, cursor)
+            if page.next_cursor:
+                break
+    return page
 
 
-def _build_strong_query(keywords: Keywords) -> str:
-    """Match the jobs whose title names the role or, without a role, has every term."""
-    if keywords.roles:
-        return text_queries.build_named_roles_query(keywords.roles)
-    return _build_heading_terms_query(keywords)
+def _list_leading_parts(
+    text_query: str, criteria: Sequence[Criterion]
+) -> list[ColumnElement[bool]]:
+    """Return conditions that each select a prefix of the sorted result, the shortest first."""
+    queries = [criterion.text_query for criterion in criteria]
+    common_criteria = [criterion for criterion in criteria if not criterion.may_be_rare]
+    is_newest = Job.id.in_(_list_newest_ids(text_query, common_criteria))
+    meets_all = match_listed_jobs(join_all(text_query, *queries))
+    rare_index = next((index for index, item in enumerate(criteria) if item.may_be_rare), None)
+    if rare_index is None:
+        return [is_newest, meets_all]
+    meets_rare = match_listed_jobs(join_all(text_query, *queries[: rare_index + 1]))
+    return [is_newest & match_title(queries[rare_index]), meets_all, meets_rare | is_newest]
 
 
-def _build_heading_terms_query(keywords: Keywords) -> str:
-    return join_all(*map(text_queries.build_heading_query, keywords.terms))
-
-
-def _build_score(strong_query: str, keyword_sets: Sequence[Keywords]) -> ColumnElement[int]:
-    """Each criterion outweighs all the later ones together."""
-    with_terms = [keywords for keywords in keyword_sets if keywords.terms]
-    with_roles = [keywords for keywords in keyword_sets if keywords.roles]
-    criteria = [match_title(strong_query)]
-    if 0 < len(with_terms) < len(keyword_sets):
-        narrow_query = join_any(*map(text_queries.build_keywords_query, with_terms))
-        narrow_ids = select(Job.id).where(match_listed_jobs(narrow_query)).correlate(None)
-        criteria.append(Job.id.in_(narrow_ids))
-    if len(with_roles) > 1:
-        main_roles = _list_main_roles(with_roles)
-        criteria.append(match_title(text_queries.build_roles_query(main_roles)))
-    if with_terms:
-        criteria.append(match_title(join_any(*map(_build_heading_terms_query, with_terms))))
-    if with_roles:
-        titles = {keywords.role_words for keywords in with_roles}
-        criteria.append(match_title(join_any(*map(text_queries.build_title_words_query, titles))))
-    points = (case((item, 2**index), else_=0) for index, item in enumerate(reversed(criteria)))
-    return sum(points, start=literal(0))
-
-
-def _list_main_roles(keyword_sets: Sequence[Keywords]) -> list[str]:
-    """Return the searched roles, without those that are related to an earlier search's role."""
-    main_roles: list[str] = []
-    for keywords in keyword_sets:
-        related_roles = {name for role in main_roles for name in load_roles()[role].related}
-        main_roles += [role for role in keywords.roles if role not in related_roles]
-    return main_roles
+def _list_newest_ids(text_query: str, criteria: Sequence[Criterion]) -> Sequence[uuid.UUID]:
+    """Return the newest matches that meet `criteria`, reading at most `NEWEST_SCAN_COUNT` jobs."""
+    title_query = join_all(*(item.text_query for item in criteria if not item.reads_description))
+    full_query = join_all(
+        text_query, *(item.text_query for item in criteria if item.reads_description)
+    )
+    newest_jobs = (
+        select(Job.id, Job.posted_at, Job.title_vector, Job.search_vector)
+        .where(IS_LISTED)
+        .order_by(Job.posted_at.desc(), Job.id.desc())
+        .limit(NEWEST_SCAN_COUNT)
+    )
+    columns = newest_jobs.subquery().c
+    query = (
+        select(columns.id)
+        .where(match_vector(columns.title_vector, title_query))
+        .where(match_vector(columns.search_vector, full_query))
+        .order_by(columns.posted_at.desc(), columns.id.desc())
+        .limit(NEWEST_MATCH_COUNT)
+    )
+    return db.session.scalars(query).all()

@@ -5,11 +5,24 @@ from collections.abc import Iterable, Sequence
 from rolelane.ai.keywords import STOP_WORDS, Keywords, Term
 from rolelane.ai.levels import Level
 from rolelane.ai.places import Place
-from rolelane.ai.places.keys import UNKNOWN_PLACE_KEY, build_commute_keys, build_remote_keys
+from rolelane.ai.places.keys import (
+    REGION_LIMIT_KEY,
+    UNKNOWN_PLACE_KEY,
+    build_commute_keys,
+    build_region_key,
+    build_remote_keys,
+)
 from rolelane.ai.text import stem_word
-from rolelane.ai.vocabulary.roles import list_narrower_roles, normalize_title_word
+from rolelane.ai.vocabulary.roles import (
+    list_narrower_roles,
+    list_roles_by_title_end,
+    normalize_title_word,
+)
 from rolelane.jobs.lexemes import (
+    NO_NAMED_ROLE,
+    NO_SPECIALTY,
     REMOTE,
+    UNKNOWN_LEVEL,
     LexemeKind,
     format_lexeme,
     format_lexemes,
@@ -20,6 +33,7 @@ from rolelane.jobs.lexemes import (
 )
 
 UNKNOWN_PLACE = format_lexeme(LexemeKind.PLACE, UNKNOWN_PLACE_KEY)
+REGION_LIMIT = format_lexeme(LexemeKind.PLACE, REGION_LIMIT_KEY)
 MIN_PREFIX_LENGTH = 3
 # Whoever excludes one of these words also excludes the levels beyond it.
 EXCLUDED_LEVELS = {
@@ -64,6 +78,8 @@ def build_heading_query(term: Term) -> str:
 
 def build_term_query(term: Term) -> str:
     """Match `term` anywhere. An employer, or a noun like "manager", needs the heading."""
+    if term.work_term:
+        return format_lexeme(LexemeKind.WORK_TERM, term.work_term)
     queries = [build_heading_query(term)]
     if term.skill:
         queries.append(format_lexeme(LexemeKind.SKILL, term.skill))
@@ -79,16 +95,41 @@ def build_levels_query(levels: Iterable[Level]) -> str:
     return join_any(*format_lexemes(LexemeKind.LEVEL, levels))
 
 
+def build_possible_levels_query(levels: Iterable[Level]) -> str:
+    return join_any(build_levels_query(levels), UNKNOWN_LEVEL)
+
+
+def build_specialties_query(specialties: Iterable[str]) -> str:
+    """Match the jobs whose title has no specialty, or one of `specialties`."""
+    return join_any(NO_SPECIALTY, *format_lexemes(LexemeKind.SPECIALTY, sorted(specialties)))
+
+
+def build_place_keys_query(place_keys: Iterable[str]) -> str:
+    return join_any(*format_lexemes(LexemeKind.PLACE, sorted(place_keys)))
+
+
 def build_commute_query(places: Iterable[Place]) -> str:
-    return join_any(*format_lexemes(LexemeKind.PLACE, build_commute_keys(places)))
+    return build_place_keys_query(build_commute_keys(places))
 
 
 def build_remote_query(places: Sequence[Place]) -> str:
     """Match the remote jobs that are not limited to countries outside `places`."""
     if not places:
         return REMOTE
-    scopes = format_lexemes(LexemeKind.PLACE, build_remote_keys(places))
-    return join_all(REMOTE, join_any(*scopes, UNKNOWN_PLACE))
+    scope_query = build_place_keys_query(build_remote_keys(places))
+    return join_all(REMOTE, join_any(scope_query, UNKNOWN_PLACE))
+
+
+def build_open_regions_query(places: Iterable[Place]) -> str:
+    """Match the jobs that are not limited to regions outside `places`."""
+    region_keys = [build_region_key(place) for place in places if place.region]
+    return join_any(negate_query(REGION_LIMIT), build_place_keys_query(region_keys))
+
+
+def build_reachable_query(home: Place | None, commute_keys: Iterable[str]) -> str:
+    """Match the jobs that need no move within a country."""
+    remote_query = join_all(REMOTE, build_open_regions_query([home] if home else []))
+    return join_any(remote_query, build_place_keys_query(commute_keys))
 
 
 def _add_narrower_roles(roles: Iterable[str]) -> list[str]:
@@ -96,15 +137,27 @@ def _add_narrower_roles(roles: Iterable[str]) -> list[str]:
 
 
 def _build_role_or_title_query(keywords: Keywords) -> str:
-    return join_any(build_roles_query(keywords.roles), build_title_words_query(keywords.role_words))
+    """The words of "product manager" do not match "Product Marketing Manager", another role."""
+    title_query = build_title_words_query(keywords.role_words)
+    if len(keywords.roles) == 1:
+        similar_roles = list_roles_by_title_end(keywords.role_words)
+        other_roles = [role for role in similar_roles if role not in keywords.roles]
+        role_lexemes = format_lexemes(LexemeKind.NAMED_ROLE, other_roles)
+        title_query = join_all(title_query, join_any(NO_NAMED_ROLE, *role_lexemes))
+    return join_any(build_roles_query(keywords.roles), title_query)
 
 
 def _build_exclusion_query(exclusion: Keywords) -> str:
-    """A passing mention in the description excludes nothing, unless it is a skill."""
-    queries = [_build_role_or_title_query(exclusion)] if exclusion.roles else []
+    """A passing mention in the description excludes nothing, except for a skill or work term."""
+    queries = []
+    if exclusion.roles:
+        title_query = build_title_words_query(exclusion.role_words)
+        queries.append(join_any(build_roles_query(exclusion.roles), title_query))
     for term in exclusion.terms:
         if levels := EXCLUDED_LEVELS.get(term.words[0]):
             queries.append(join_any(build_levels_query(levels), build_heading_query(term)))
+        elif term.skill or term.work_term:
+            queries.append(build_term_query(term))
         else:
-            queries.append(build_term_query(term) if term.skill else build_heading_query(term))
+            queries.append(build_heading_query(term))
     return negate_query(join_all(*queries))

@@ -1,33 +1,31 @@
 """The jobs that an Apply For Me batch may apply to. Every preference is a hard filter."""
 
+import re
 import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum
 
-from sqlalchemy import ColumnElement, case, false, func, or_, select
+from sqlalchemy import ColumnElement, String, case, false, func, literal, or_, select
 from sqlalchemy.dialects.postgresql import distinct_on
 
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.keywords import Keywords, parse_keywords
 from rolelane.ai.levels import Level
-from rolelane.ai.places import Place, parse_locations
-from rolelane.ai.places.keys import (
-    REGION_LIMIT_KEY,
-    UNKNOWN_PLACE_KEY,
-    build_exact_key,
-    build_region_key,
-)
+from rolelane.ai.places import Place, parse_locations_near
+from rolelane.ai.places.keys import build_exact_key
 from rolelane.ai.ranking.applicant_facts import (
+    ApplicantFacts,
     derive_applicant_facts,
     find_home,
     list_work_countries,
 )
 from rolelane.ai.ranking.scoring import score_candidate
 from rolelane.ai.vocabulary import normalize_company
+from rolelane.ai.vocabulary.specialties import find_title_specialties
 from rolelane.database import db, get_current_time
 from rolelane.jobs import text_queries
-from rolelane.jobs.lexemes import ANY_JOB, NOT_REMOTE, UNKNOWN_LEVEL, join_all, join_any
+from rolelane.jobs.lexemes import ANY_JOB, NO_JOB, NO_NAMED_ROLE, NOT_REMOTE, join_all, join_any
 from rolelane.jobs.models import Job
 from rolelane.jobs.text_search import force_bitmap_scans, match_listed_jobs, match_title
 from rolelane.matches.preselection import (
@@ -58,7 +56,7 @@ class BatchCriteria:
 
 @dataclass(frozen=True)
 class BatchCandidate:
-    """`note` names the preference that could not be checked. Such a job is not `selected`."""
+    """`note` says why the fit is uncertain. Such a job is not `selected`."""
 
     job: Job
     selected: bool
@@ -76,8 +74,9 @@ def find_batch_candidates(
 ) -> BatchCandidates:
     """Return one job per company and title: the selected ones first, then by fit."""
     facts = derive_applicant_facts(applicant, get_current_time().date())
-    note = _build_note(criteria, facts.home).label("note")
-    is_in_named_place = Job.place_keys.overlap(list(map(build_exact_key, _list_places(criteria))))
+    note = _build_note(criteria, facts).label("note")
+    places = _list_places(criteria, facts.home)
+    is_in_named_place = Job.place_keys.overlap([build_exact_key(place) for place in places])
     distinct_jobs = (
         select(Job.id, Job.posted_at, note, count_shared_skills(facts.skill_companies).label("fit"))
         .where(
@@ -114,7 +113,7 @@ def match_criteria(applicant: Applicant, criteria: BatchCriteria) -> ColumnEleme
     """Select the open jobs that contradict no preference, whether applied to or not."""
     text_query = join_all(
         join_any(*(_build_role_query(parse_keywords(role)) for role in criteria.roles)),
-        join_any(text_queries.build_levels_query(criteria.levels or Level), UNKNOWN_LEVEL),
+        text_queries.build_possible_levels_query(criteria.levels or Level),
         _build_location_query(applicant, criteria),
     )
     return match_listed_jobs(text_query) & ~match_companies(criteria.excluded_companies)
@@ -124,15 +123,15 @@ def match_companies(names: Sequence[str]) -> ColumnElement[bool]:
     return or_(false(), *map(_match_company, names))
 
 
-def _list_places(criteria: BatchCriteria) -> list[Place]:
-    return [place for location in criteria.locations for place in parse_locations(location)]
+def _list_places(criteria: BatchCriteria, home: Place | None) -> list[Place]:
+    return [place for text in criteria.locations for place in parse_locations_near(text, home)]
 
 
 def _build_location_query(applicant: Applicant, criteria: BatchCriteria) -> str:
-    area = _list_places(criteria) if criteria.locations else list_work_countries(applicant)
+    home = find_home(applicant)
+    area = _list_places(criteria, home) if criteria.locations else list_work_countries(applicant)
     queries = []
     if criteria.remote != RemotePreference.NO:
-        home = find_home(applicant)
         queries.append(text_queries.build_remote_query([*area, home] if home else area))
     if criteria.remote != RemotePreference.ONLY:
         is_unlimited = not criteria.locations and not area
@@ -150,27 +149,53 @@ def _build_role_query(role: Keywords) -> str:
     return join_all(text_queries.build_roles_query(role.roles), *term_queries)
 
 
-def _build_note(criteria: BatchCriteria, home: Place | None) -> ColumnElement[str | None]:
-    exact_role_queries = [
-        text_queries.build_named_roles_query(role.roles) if role.roles else _build_role_query(role)
-        for role in map(parse_keywords, criteria.roles)
+def _build_certain_role_query(role: Keywords, facts: ApplicantFacts) -> str:
+    """Match the titles that state all of `role` themselves."""
+    title_terms = [term for term in role.terms if not term.work_term]
+    queries = [text_queries.build_title_words_query(term.words) for term in title_terms]
+    if role.roles:
+        queries.append(text_queries.build_named_roles_query(role.roles))
+    elif len(role.terms) == 1:
+        # One word, such as "Owner" or "Manager", is in the titles of unrelated roles too.
+        own_roles_query = text_queries.build_named_roles_query(facts.role_weights)
+        unlisted_query = NO_JOB if role.terms[0].is_head_noun else NO_NAMED_ROLE
+        queries.append(join_any(own_roles_query, unlisted_query))
+    return join_all(*queries) if queries else NO_JOB
+
+
+def _build_note(criteria: BatchCriteria, facts: ApplicantFacts) -> ColumnElement[str | None]:
+    places = [*_list_places(criteria, facts.home), *filter(None, [facts.home])]
+    is_for_other_region = ~match_title(text_queries.build_open_regions_query(places))
+    has_unknown_place = match_title(text_queries.UNKNOWN_PLACE)
+    role_queries = [
+        _build_certain_role_query(parse_keywords(role), facts) for role in criteria.roles
     ]
-    has_unknown_place = Job.place_keys.contains([UNKNOWN_PLACE_KEY])
-    region_keys = [build_region_key(place) for place in (*_list_places(criteria), home) if place]
-    is_for_other_region = Job.place_keys.contains([REGION_LIMIT_KEY])
-    is_for_other_region &= ~Job.place_keys.overlap(region_keys)
+    specialties = facts.specialties.union(*map(find_title_specialties, criteria.roles))
+    has_specialty = match_title(text_queries.build_specialties_query(specialties))
     return case(
+        (literal(not places and not facts.countries), "You haven't said where you want to work"),
         (is_for_other_region, "Remote, but may require living in another region"),
         (has_unknown_place & Job.remote, "Doesn't say which countries it hires in"),
         (has_unknown_place, "Location not stated"),
         (Job.level.is_(None), "Level not stated"),
-        (~match_title(join_any(*exact_role_queries)), "Similar to your roles, but not the same"),
+        (
+            Job.level.not_in(criteria.levels or facts.acceptable_levels),
+            "Far from your current level",
+        ),
+        (~match_title(join_any(*role_queries)), "Similar to your roles, but not the same"),
+        (~has_specialty, "Needs a specialty that isn't in your profile"),
     )
 
 
 def _match_company(name: str) -> ColumnElement[bool]:
-    """Match a longer or shorter form too: "Acme" and "Acme Health" exclude each other."""
+    """Match other forms too: "Acme Health" matches "Acme", "AcmeHealth" and "My Acme Health"."""
     words = normalize_company(name).split()
     leading_forms = [" ".join(words[:count]) for count in range(1, len(words) + 1)]
-    longer_form = Job.company_key.startswith(" ".join(words) + " ", autoescape=True)
-    return Job.company_key.in_(leading_forms) | longer_form
+    compact_name = "".join(words)
+    compact_key = func.replace(Job.company_key, " ", "", type_=String)
+    # The name as whole words, however it is spaced. The substring test before it is faster.
+    pattern = f"(^| ){' ?'.join(map(re.escape, compact_name))}( |$)"
+    has_name = compact_key.contains(compact_name, autoescape=True) & Job.company_key.regexp_match(
+        pattern
+    )
+    return Job.company_key.in_(leading_forms) | has_name

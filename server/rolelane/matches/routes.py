@@ -5,7 +5,6 @@ from http import HTTPStatus
 from typing import Any
 
 from rolelane.ai.query_planning import SearchQuery
-from rolelane.ai.ranking import list_work_countries
 from rolelane.auth.tokens import get_current_user
 from rolelane.billing.entitlements import require_ai_access
 from rolelane.blueprint import Blueprint
@@ -45,8 +44,8 @@ def search_by_queries(queries: list[dict[str, Any]], cursor: str | None) -> dict
     """Run several searches as one list, in which each job appears once."""
     user = get_current_user()
     require_ai_access(user)
-    countries = list_work_countries(load_applicant(user.id))
-    result = search_jobs([SearchQuery(**query) for query in queries], countries, cursor)
+    applicant = load_applicant(user.id)
+    result = search_jobs([SearchQuery(**query) for query in queries], applicant, cursor)
     page = build_listing_page(user.id, result)
     service.record_ai_search_page(user.id, result.page.items)
     return page

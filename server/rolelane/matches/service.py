@@ -4,7 +4,7 @@ import uuid
 from collections.abc import Sequence
 from datetime import timedelta
 
-from sqlalchemy import delete, exists, or_, select
+from sqlalchemy import delete, exists, select
 
 from rolelane.ai.ranking import Candidate, rank_matches
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts, derive_applicant_facts
@@ -12,7 +12,7 @@ from rolelane.ai.text import tokenize_text
 from rolelane.collaborators import get_collaborators
 from rolelane.database import db, get_current_time
 from rolelane.jobs import text_queries
-from rolelane.jobs.lexemes import UNKNOWN_LEVEL, join_all, join_any
+from rolelane.jobs.lexemes import join_all, join_any
 from rolelane.jobs.models import Job
 from rolelane.jobs.text_search import force_bitmap_scans, match_listed_jobs, match_title
 from rolelane.matches.models import AiSearchPage, MatchRun
@@ -90,6 +90,7 @@ def _load_candidates(
     user_id: uuid.UUID, facts: ApplicantFacts, shown_job_ids: Sequence[uuid.UUID]
 ) -> list[Candidate]:
     own_roles = [evidence.role for evidence in facts.role_evidence]
+    reachable_query = text_queries.build_reachable_query(facts.home, facts.long_commute_keys)
     query = (
         select(Job)
         .where(
@@ -98,7 +99,7 @@ def _load_candidates(
             exclude_copies(shown_job_ids),
         )
         .order_by(
-            or_(Job.remote, Job.place_keys.overlap(sorted(facts.commute_keys))).desc(),
+            match_title(reachable_query).desc(),
             match_title(text_queries.build_named_roles_query(own_roles)).desc(),
             count_shared_skills(facts.skill_companies).desc(),
             Job.posted_at.desc(),
@@ -112,11 +113,12 @@ def _load_candidates(
 def _build_text_query(facts: ApplicantFacts) -> str:
     titles = [tokenize_text(title) for title in facts.unlisted_titles]
     role_query = text_queries.build_roles_query(list(facts.role_weights))
-    queries = [
+    return join_all(
         join_any(role_query, *map(text_queries.build_title_words_query, titles)),
-        join_any(text_queries.build_levels_query(facts.acceptable_levels), UNKNOWN_LEVEL),
-    ]
-    if facts.countries:
-        remote_query = text_queries.build_remote_query(facts.countries)
-        queries.append(join_any(text_queries.build_commute_query(facts.countries), remote_query))
-    return join_all(*queries)
+        text_queries.build_possible_levels_query(facts.acceptable_levels),
+        text_queries.build_specialties_query(facts.specialties),
+        join_any(
+            text_queries.build_commute_query(facts.countries),
+            text_queries.build_remote_query(facts.countries),
+        ),
+    )

@@ -56,6 +56,8 @@ def test_find_required_years(description, expected):
         ("Accountant", "Entry level", 6, "senior"),
         ("Accountant", "Entry level", None, "junior"),
         ("Store Manager", "", 2, "lead"),
+        ("Senior Engineering Manager", "", None, "lead"),
+        ("Payroll Manager", "", 3, "lead"),
         ("Cashier", "", None, "junior"),
         ("Accountant", "", None, None),
     ],
@@ -82,6 +84,12 @@ def test_description_limits_the_scope_of_a_remote_job():
     location = derive_work_location("Editor", "Remote", "You must be based in Canada.", True)
 
     assert location.places == [Place(country="CA")]
+
+
+def test_us_benefits_limit_a_remote_job_that_names_no_country():
+    location = derive_work_location("Editor", "Remote", "We match your 401(k).", True)
+
+    assert location.places == [Place(country="US")]
 
 
 def test_benefits_are_separated_from_the_work():

@@ -19,6 +19,10 @@ SENTENCE_WORDS = [
     "head",
     "NYC",
     "Go",
+    "nights",
+    "want",
+    "company",
+    "ok",
 ]
 
 
@@ -55,6 +59,8 @@ def test_filler_words_are_dropped():
             "dentist in Austin or remote",
             ["Dentist · Austin, TX", "Dentist · United States · Remote"],
         ),
+        ("plumber, nights or weekends", ["Night plumber", "Weekend plumber"]),
+        ("plumber at Halden or Tidewater", ["Plumber at Halden", "Plumber at Tidewater"]),
         ("programmer with Go or Rust", ["Programmer with Go", "Programmer with Rust"]),
     ],
 )
@@ -76,6 +82,8 @@ def test_each_alternative_keeps_its_own_level_and_location():
         ("nurse, no nights or weekends", SearchQuery("nurse -night -weekend")),
         ("paralegal but I don't want remote", SearchQuery("paralegal", remote=False)),
         ("anything but sales", SearchQuery("-sales")),
+        ("any job except sales, retail or HR", SearchQuery("-sales -retail -hr")),
+        ("no nights, paralegal", SearchQuery("paralegal -night")),
         ("paralegal, no experience", SearchQuery("paralegal", level="junior")),
     ],
 )
@@ -129,6 +137,24 @@ def test_title_outside_the_vocabulary_is_searched_by_its_words():
 
 def test_current_occupation_is_not_searched():
     assert plan_labels("I'm a teacher and want to become a paralegal") == ["Paralegal"]
+
+
+@pytest.mark.parametrize(
+    "sentence",
+    [
+        "cook looking for paralegal work",
+        "paralegal for a software company",
+        "paralegal to the CEO",
+        "paralegal, weekends are fine",
+        "I don't mind travel, paralegal",
+    ],
+)
+def test_words_around_the_requested_job_are_not_searched(sentence):
+    assert plan_labels(sentence) == ["Paralegal"]
+
+
+def test_field_of_study_alone_gives_its_first_roles():
+    assert plan_labels("jobs for an accounting major") == ["Accountant", "Auditor"]
 
 
 def test_sentence_without_a_job_or_place_uses_the_profile():

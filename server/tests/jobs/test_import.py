@@ -26,6 +26,21 @@ def test_import_derives_the_facts_of_a_posting(import_feed):
     assert (job.remote, job.countries) == (True, ["US"])
 
 
+@pytest.mark.parametrize(
+    ("title", "expected"),
+    [
+        ("<b>Night</b><br>Baker", "Night Baker"),
+        ("&lt;em&gt;Baker&lt;/em&gt;", "Baker"),
+        ("\x1b[31mBa\u200bker\x07\u202e", "Baker"),
+        ("Baker <Nights>", "Baker <Nights>"),
+    ],
+)
+def test_title_loses_its_tags_and_control_codes(import_feed, list_jobs, title, expected):
+    import_feed("feed.jsonl", format_lines({**BAKER, "title": title}))
+
+    assert [job["title"] for job in list_jobs()] == [expected]
+
+
 def test_importing_twice_changes_nothing(import_feed, list_jobs):
     import_feed("feed.jsonl", format_lines(BAKER, COOK))
     jobs_before = list_jobs()

@@ -3,6 +3,7 @@ from datetime import timedelta
 import pytest
 
 from rolelane.database import get_current_time
+from rolelane.jobs import search
 from tests.support.jobs import create_job
 from tests.support.users import save_profile
 
@@ -53,6 +54,29 @@ def test_role_does_not_match_a_mention_in_the_description(client):
     create_job(title="Cook", description="Cook lunch for every product designer.")
 
     assert search_titles(client, q="product designer") == []
+
+
+def test_role_does_not_match_another_role_with_its_words(client):
+    create_jobs("Product Manager", "Product Marketing Manager")
+
+    assert search_titles(client, q="product manager") == ["Product Manager"]
+
+
+def test_work_term_needs_the_title_or_a_statement(client):
+    create_job(title="Part-Time Cook")
+    create_job(title="Line Cook", description="This is a part-time position.")
+    create_job(title="Prep Cook", description="Be part of the team, and on time.")
+
+    assert search_titles(client, q="part time cook") == ["Part-Time Cook", "Line Cook"]
+
+
+def test_without_a_location_nearer_jobs_come_first(client):
+    save_profile(client)
+    locations = ["Berkeley, CA", "Boston, MA", "Berlin, Germany"]
+    for location in locations:
+        create_job(title="Cook", location=location)
+
+    assert search_values(client, "location", q="cook") == locations
 
 
 def test_title_match_outranks_a_newer_description_match(client):
@@ -152,6 +176,17 @@ def test_cursor_visits_each_job_once(client, keywords):
     assert sorted(found_ids) == sorted(str(job.id) for job in jobs)
     assert first_page["totalCount"] == 35
     assert second_page["nextCursor"] is None
+
+
+@pytest.mark.parametrize("keywords", ["", "cook", "grill", "grill cook"])
+def test_large_result_has_the_order_of_a_small_one(client, monkeypatch, keywords):
+    for title in ["Grill Cook"] * 3 + ["Cook"] * 34 + ["Cook Intern"] * 3:
+        create_job(title=title, description="Run the grill.")
+    expected_ids = search_values(client, "id", q=keywords)
+
+    monkeypatch.setattr(search, "MAX_TOTAL_COUNT", 1)
+
+    assert search_values(client, "id", q=keywords) == expected_ids
 
 
 def test_job_shows_only_the_users_own_application(client, other_client):

@@ -28,6 +28,10 @@ def find_jobs(user, **arguments):
     return [candidate.job for candidate in find_candidates(user, **arguments).items]
 
 
+def find_selected_titles(user, **arguments):
+    return [item.job.title for item in find_candidates(user, **arguments).items if item.selected]
+
+
 def test_job_within_the_preferences_is_selected(user):
     job = create_mid_level_job()
 
@@ -60,6 +64,7 @@ def test_job_outside_the_preferences_is_left_out(user, overrides):
         ({"location": ""}, "Location not stated"),
         ({"location": "Remote"}, "Doesn't say which countries it hires in"),
         ({"location": "Remote in Ohio"}, "Remote, but may require living in another region"),
+        ({"location": "Ohio", "remote": True}, "Remote, but may require living in another region"),
     ],
 )
 def test_job_with_an_underivable_fact_starts_unticked(user, overrides, note):
@@ -70,12 +75,57 @@ def test_job_with_an_underivable_fact_starts_unticked(user, overrides, note):
     assert (candidate.selected, candidate.note) == (False, note)
 
 
-def test_job_whose_role_is_only_inferred_starts_unticked(user):
-    create_mid_level_job(title="Warehouse Security Liaison")
+@pytest.mark.parametrize(
+    ("role", "title"),
+    [
+        ("Warehouse associate", "Warehouse Security Liaison"),
+        ("Product manager", "Product Launch Manager"),
+        ("Owner", "Product Owner"),
+        ("Manager", "Aquarium Manager"),
+        ("Oncology nurse", "School Nurse"),
+        ("Software engineer", "COBOL Programmer"),
+    ],
+)
+def test_job_whose_role_is_uncertain_starts_unticked(user, role, title):
+    create_mid_level_job(title=title, description="Refers patients to oncology.")
 
-    (candidate,) = find_candidates(user, roles=["Warehouse associate"]).items
+    (candidate,) = find_candidates(user, roles=[role]).items
 
     assert not candidate.selected
+
+
+def test_specialty_that_a_preferred_role_names_starts_ticked(user):
+    create_mid_level_job(title="Java Developer")
+
+    assert find_selected_titles(user, roles=["Java developer"]) == ["Java Developer"]
+
+
+def test_role_of_one_word_ticks_only_the_applicants_line_of_work(user):
+    create_mid_level_job(title="Product Designer")
+    create_mid_level_job(title="Interior Designer")
+
+    assert find_selected_titles(user, roles=["Designer"]) == ["Product Designer"]
+
+
+def test_without_preferred_levels_a_distant_level_starts_unticked(user):
+    create_job(title="Junior Product Designer")
+    create_job(title="Principal Product Designer")
+
+    assert find_selected_titles(user, levels=[]) == ["Junior Product Designer"]
+
+
+def test_without_any_location_nothing_starts_ticked(user):
+    create_mid_level_job()
+
+    assert find_selected_titles(user, applicant=Applicant(), locations=[]) == []
+
+
+def test_ambiguous_city_is_the_one_in_the_applicants_region(user):
+    job = create_mid_level_job(company="East", location="Portland, ME")
+    create_mid_level_job(company="West", location="Portland, OR")
+    applicant = Applicant(city="Bangor", region="Maine", country="US")
+
+    assert find_jobs(user, applicant=applicant, locations=["Portland"]) == [job]
 
 
 @pytest.mark.parametrize(
@@ -115,12 +165,21 @@ def test_without_a_role_nothing_matches(user, roles):
     assert find_jobs(user, roles=roles) == []
 
 
-@pytest.mark.parametrize("name", ["halden freight, inc.", "Halden", "Halden Freight Europe"])
+@pytest.mark.parametrize(
+    "name",
+    ["halden freight, inc.", "Halden", "Halden Freight Europe", "HaldenFreight", "halden.com"],
+)
 def test_excluded_company_is_left_out(user, name):
     create_mid_level_job(company="Halden Freight")
     other_job = create_mid_level_job(company="Haldenberg")
 
     assert find_jobs(user, excluded_companies=[name]) == [other_job]
+
+
+def test_brand_of_an_excluded_company_is_left_out(user):
+    create_mid_level_job(company="Parcels by Halden")
+
+    assert find_jobs(user, excluded_companies=["Halden"]) == []
 
 
 def test_only_the_copy_in_the_preferred_city_is_taken(user):

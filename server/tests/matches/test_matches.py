@@ -40,11 +40,44 @@ def test_own_role_outranks_a_related_one_and_unrelated_roles_are_left_out(client
     assert find_values(client, "title") == ["Product Designer", "UX Designer"]
 
 
-def test_nearby_job_outranks_a_distant_one_and_other_countries_are_left_out(client):
-    for location in ("San Francisco, CA", "Boston, MA", "Berlin, Germany", "Remote, Canada only"):
+@pytest.mark.parametrize("location", ["Berlin, Germany", "Remote, Canada only"])
+def test_job_in_another_country_is_left_out(client, location):
+    create_job(location=location)
+
+    assert find_matches(client) == []
+
+
+def test_distant_job_does_not_pad_the_nearby_ones(client):
+    for location in ("San Francisco, CA", "Los Angeles, CA", "Boston, MA"):
         create_job(location=location, company=location)
 
-    assert find_values(client, "location") == ["San Francisco, CA", "Boston, MA"]
+    assert find_values(client, "location") == ["San Francisco, CA"]
+
+
+def test_without_a_nearby_job_a_distant_one_is_offered_as_such(client):
+    create_job(location="Boston, MA")
+
+    assert find_matches(client)[0]["reason"].startswith("Outside your area. ")
+
+
+def test_without_a_country_only_remote_jobs_are_offered(client):
+    save_profile(client, city="", region="", country="", workAuth=[])
+    create_job(company="Office")
+    create_job(company="Home", location="Remote")
+
+    assert find_values(client, "company") == ["Home"]
+
+
+@pytest.mark.parametrize(
+    ("own_title", "other_title"),
+    [("Python Developer", "Java Developer"), ("Math Teacher", "French Teacher")],
+)
+def test_another_specialty_of_the_role_is_left_out(client, own_title, other_title):
+    save_profile(client, workItems=[{**FOUR_YEAR_WORK_ITEM, "title": own_title}])
+    create_job(title=own_title)
+    create_job(title=other_title)
+
+    assert find_values(client, "title") == [own_title]
 
 
 def test_own_level_outranks_the_next_one_and_distant_levels_are_left_out(client):

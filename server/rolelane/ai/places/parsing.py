@@ -27,6 +27,7 @@ MAX_PART_COUNT = 12
 MAX_WORD_COUNT = 8
 MAX_CODE_LENGTH = 3
 MAJOR_CITY_POPULATION = 400_000
+MIN_NAMESAKE_POPULATION = 100_000
 # Alone, these codes mean Germany and India rather than Delaware and Indiana.
 COUNTRY_FIRST_CODES = ("DE", "IN")
 CITY_STATES = ("berlin", "bremen", "delhi", "hamburg")
@@ -46,6 +47,21 @@ def parse_locations(text: str) -> list[Place]:
     locations = LOCATION_SEPARATOR_PATTERN.split(join_initials(text))
     places = list(dict.fromkeys(place for item in locations for place in _parse_location(item)))
     return [place for place in places if place.country] or places
+
+
+def parse_locations_near(text: str, home: Place | None) -> list[Place]:
+    """Like `parse_locations`, but "Portland" alone means the one in Maine for a `home` there."""
+    places = parse_locations(text)
+    if home is None or len(places) != 1 or not places[0].city:
+        return places
+    namesakes = [
+        city
+        for city in load_cities().get(build_name_key(text), ())
+        if city.country == home.country and city.city == places[0].city
+    ]
+    regional_cities = [city for city in namesakes if home.region and city.region == home.region]
+    large_cities = [city for city in namesakes if city.population >= MIN_NAMESAKE_POPULATION]
+    return (regional_cities or large_cities or places)[:1]
 
 
 def find_named_places(name: str, scope: Place | None = None) -> list[Place]:

@@ -4,15 +4,13 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from rolelane.ai.applicant import Applicant
-from rolelane.ai.places import get_country_name, parse_locations
+from rolelane.ai.places import Place, get_country_name, parse_locations, parse_locations_near
 from rolelane.ai.places.gazetteer import format_place
-from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
+from rolelane.ai.query_planning.phrases import Phrase, PhraseKind, is_tolerated
 from rolelane.ai.query_planning.subjects import Subject
 from rolelane.ai.ranking import find_home
 
 LOCATION_KINDS = (PhraseKind.PLACE, PhraseKind.NEARBY, PhraseKind.REMOTE, PhraseKind.ON_SITE)
-# After "remote", these make it one option among others: "in Leeds, remote is fine too".
-OPTIONAL_WORDS = frozenset({"ok", "okay", "fine", "too"})
 
 
 class LocationOption(NamedTuple):
@@ -53,10 +51,9 @@ def _has_location(phrases: Sequence[Phrase]) -> bool:
 
 def _list_locations(phrases: Sequence[Phrase], applicant: Applicant) -> list[str]:
     affirmed = [phrase for phrase in phrases if not phrase.negated]
-    locations = [phrase.value for phrase in affirmed if phrase.kind is PhraseKind.PLACE]
-    if any(phrase.kind is PhraseKind.NEARBY for phrase in affirmed) and (
-        home := find_home(applicant)
-    ):
+    home = find_home(applicant)
+    locations = [_resolve_place(item, home) for item in affirmed if item.kind is PhraseKind.PLACE]
+    if home and any(phrase.kind is PhraseKind.NEARBY for phrase in affirmed):
         locations.append(format_place(home))
     # In "Texas, USA", the country only qualifies the state.
     return [
@@ -64,6 +61,11 @@ def _list_locations(phrases: Sequence[Phrase], applicant: Applicant) -> list[str
         for location in dict.fromkeys(locations)
         if not any(other.endswith(f", {location}") for other in locations)
     ]
+
+
+def _resolve_place(phrase: Phrase, home: Place | None) -> str:
+    places = parse_locations_near(phrase.text, home)
+    return phrase.value if places == parse_locations(phrase.text) else format_place(places[0])
 
 
 def _find_remote_filter(phrases: Sequence[Phrase]) -> bool | None:
@@ -88,6 +90,6 @@ def _is_remote_an_alternative(phrases: Sequence[Phrase]) -> bool:
         joining = [item for item in joining if item.kind is not PhraseKind.BOUNDARY]
         if joining and joining[0].kind is PhraseKind.ALTERNATIVE and joining[0].text != "and":
             return True
-        if OPTIONAL_WORDS & {item.text for item in phrases[remote_index : remote_index + 4]}:
+        if is_tolerated(phrases, remote_index):
             return True
     return False

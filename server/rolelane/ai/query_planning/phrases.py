@@ -1,5 +1,6 @@
 """The phrases that a search sentence can contain."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from functools import cache
@@ -9,6 +10,7 @@ from rolelane.ai.text import PhraseMatcher
 from rolelane.ai.vocabulary.roles import load_head_nouns, load_roles, tokenize_title
 from rolelane.ai.vocabulary.sectors import load_sectors
 from rolelane.ai.vocabulary.skills import load_skill_spellings
+from rolelane.ai.vocabulary.work_terms import load_work_term_phrases
 
 DATA_FILE = "query_planning/phrases.toml"
 
@@ -20,6 +22,7 @@ class PhraseKind(StrEnum):
     SECTOR = auto()
     SKILL = auto()
     QUALIFIER = auto()
+    WORK_TERM = auto()
     EMPLOYER = auto()
     UNKNOWN = auto()
     LEVEL = auto()
@@ -34,6 +37,9 @@ class PhraseKind(StrEnum):
     PLACE_MARKER = auto()
     EMPLOYER_MARKER = auto()
     BACKGROUND_MARKER = auto()
+    GOAL_MARKER = auto()
+    TOLERANCE = auto()
+    ORGANIZATION = auto()
     EDUCATION = auto()
     ARTICLE = auto()
     FILLER = auto()
@@ -41,12 +47,22 @@ class PhraseKind(StrEnum):
 
 @dataclass(frozen=True)
 class Phrase:
-    """`value` is the canonical name of the role, skill, level or place that `text` means."""
+    """`value` is the canonical name of the role, skill, work term, level or place in `text`."""
 
     kind: PhraseKind
     text: str
     value: str = ""
     negated: bool = False
+
+
+def is_tolerated(phrases: Sequence[Phrase], index: int) -> bool:
+    """True for "nights" in "nights are fine" and "I don't mind nights": accepted, not required."""
+    sides = (reversed(phrases[:index]), phrases[index + 1 :])
+    neighbor_kinds = (
+        next((phrase.kind for phrase in side if phrase.kind is not PhraseKind.FILLER), None)
+        for side in sides
+    )
+    return PhraseKind.TOLERANCE in neighbor_kinds
 
 
 @cache
@@ -57,6 +73,7 @@ def load_phrases() -> dict[str, Phrase]:
     phrases = [
         *(Phrase(PhraseKind.HEAD_NOUN, noun) for noun in sorted(load_head_nouns())),
         *(Phrase(PhraseKind.SKILL, *entry) for entry in load_skill_spellings().items()),
+        *(Phrase(PhraseKind.WORK_TERM, *item) for item in load_work_term_phrases("words").items()),
         *(Phrase(PhraseKind.SECTOR, text) for text in load_sectors()),
         *(
             Phrase(PhraseKind.ROLE, _format_title(title, role.name), role.name)

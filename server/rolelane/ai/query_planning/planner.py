@@ -2,14 +2,14 @@
 
 from collections.abc import Sequence
 from dataclasses import replace
-from itertools import chain, product, zip_longest
+from itertools import chain, groupby, product, zip_longest
 
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.data_files import load_data_file
 from rolelane.ai.keywords import parse_keywords
 from rolelane.ai.levels import Level, find_title_level, get_role_level
 from rolelane.ai.query_planning.locations import find_location_options
-from rolelane.ai.query_planning.phrases import DATA_FILE, Phrase, PhraseKind
+from rolelane.ai.query_planning.phrases import DATA_FILE, Phrase, PhraseKind, is_tolerated
 from rolelane.ai.query_planning.scanning import scan_sentence
 from rolelane.ai.query_planning.search_query import SearchQuery
 from rolelane.ai.query_planning.subjects import Subject, find_subjects, remove_background
@@ -27,7 +27,8 @@ MAX_TERM_COUNT = 3
 MAX_KEYWORDS_LENGTH = 500
 MAX_ABBREVIATION_LENGTH = 4
 ANY_JOB_PHRASES = ("any", "anything", "anything but", "whatever", "job")
-CANONICAL_KINDS = (PhraseKind.LEVEL, PhraseKind.PLACE)
+ANY_JOB_KINDS = (PhraseKind.QUALIFIER, PhraseKind.WORK_TERM, PhraseKind.EMPLOYER)
+CANONICAL_KINDS = (PhraseKind.LEVEL, PhraseKind.PLACE, PhraseKind.WORK_TERM)
 LOCATION_MODE_KINDS = (PhraseKind.REMOTE, PhraseKind.ON_SITE, PhraseKind.NEARBY)
 
 
@@ -39,24 +40,32 @@ def plan_queries(text: str, applicant: Applicant) -> list[SearchQuery]:
         phrase
         for index, phrase in enumerate(phrases)
         if not phrase.negated and not any(item.start <= index < item.end for item in subjects)
+        if not is_tolerated(phrases, index)
     ]
     qualifiers = _select_texts(free_phrases, PhraseKind.QUALIFIER, PhraseKind.SECTOR)
+    qualifiers = [text.removeprefix("with ") for text in qualifiers]
     exclusions = _list_exclusions(phrases)
     stated_groups, broader_queries, related_queries = [], [], []
     for subject in subjects:
         title = _expand_abbreviation(subject.title)
         optional_words = [*qualifiers, *subject.optional_words][:MAX_TERM_COUNT]
-        related_roles = _list_related_roles(title) if len(subjects) == 1 else []
+        if load_title_matcher().get_value(tokenize_title(" ".join([*optional_words, title]))):
+            # "Project manager in construction" names another role than "project manager".
+            title, optional_words = " ".join([*optional_words, title]), []
+        related_roles = (
+            _list_related_roles(title) if len(subjects) == 1 and not optional_words else []
+        )
         stated_queries = []
-        for level, (location, remote), terms in product(
+        for level, (location, remote), terms, work_term in product(
             _find_levels(phrases, subject, subjects),
             find_location_options(phrases, subject, subjects, applicant),
             _list_term_options(free_phrases),
+            _list_work_term_options(free_phrases),
         ):
             query = SearchQuery(" ".join([*terms, *exclusions]), level, location, remote)
-            stated_queries.append(_prepend_words(query, *optional_words, title))
-            broader_queries += [_prepend_words(query, title)] if title else []
-            related_queries += [_prepend_words(query, role) for role in related_roles]
+            stated_queries.append(_prepend_words(query, work_term, *optional_words, title))
+            broader_queries += [_prepend_words(query, work_term, title)] if title else []
+            related_queries += [_prepend_words(query, work_term, role) for role in related_roles]
         stated_groups.append(stated_queries)
     # Subjects take turns, so that the limit drops no subject.
     queries = chain(*zip_longest(*stated_groups), broader_queries, related_queries)
@@ -64,7 +73,8 @@ def plan_queries(text: str, applicant: Applicant) -> list[SearchQuery]:
 
 
 def _prepend_words(query: SearchQuery, *words: str) -> SearchQuery:
-    keywords = " ".join(filter(None, [*words, query.keywords]))
+    first_word, *other_words = [word for word in words if word] or [""]
+    keywords = " ".join([first_word, *map(str.lower, other_words), query.keywords]).strip()
     return replace(query, keywords=keywords[:MAX_KEYWORDS_LENGTH])
 
 
@@ -75,8 +85,7 @@ def _select_texts(phrases: Sequence[Phrase], *kinds: PhraseKind) -> list[str]:
 def _choose_default_subjects(phrases: Sequence[Phrase], applicant: Applicant) -> list[Subject]:
     """A sentence that names no job means the applicant's own roles, unless it asks for any."""
     asks_for_any = any(
-        phrase.text in ANY_JOB_PHRASES or phrase.kind in (PhraseKind.QUALIFIER, PhraseKind.EMPLOYER)
-        for phrase in phrases
+        phrase.text in ANY_JOB_PHRASES or phrase.kind in ANY_JOB_KINDS for phrase in phrases
     )
     asks_for_own = bool(_select_texts(phrases, PhraseKind.OWN_ROLE))
     roles = suggest_roles(applicant) if asks_for_own or not asks_for_any else []
@@ -85,13 +94,30 @@ def _choose_default_subjects(phrases: Sequence[Phrase], applicant: Applicant) ->
 
 def _list_term_options(free_phrases: Sequence[Phrase]) -> list[list[str]]:
     """Return alternative lists of required words: "with Go or Rust" gives two."""
-    employer = [word.capitalize() for word in _select_texts(free_phrases, PhraseKind.EMPLOYER)]
-    employer = ["at", *employer] if employer else []
-    skills = _select_texts(free_phrases, PhraseKind.SKILL)[:MAX_TERM_COUNT]
-    texts = [phrase.text for phrase in free_phrases]
-    if skills and "or" in texts[texts.index(skills[0]) : texts.index(skills[-1])]:
-        return [["with", skill, *employer] for skill in skills]
-    return [["with", " and ".join(skills), *employer] if skills else employer]
+    skill_options = [
+        ["with", " and ".join(phrase.text for phrase in skills)] if skills else []
+        for skills in _group_alternatives(free_phrases, PhraseKind.SKILL)
+    ]
+    employer_options = [
+        ["at", *(phrase.text.capitalize() for phrase in group)]
+        for kind, group in groupby(free_phrases, key=lambda phrase: phrase.kind)
+        if kind is PhraseKind.EMPLOYER
+    ]
+    pairs = product(skill_options, employer_options[:MAX_QUERY_COUNT] or [[]])
+    return [[*skills, *employer] for skills, employer in pairs]
+
+
+def _list_work_term_options(free_phrases: Sequence[Phrase]) -> list[str]:
+    groups = _group_alternatives(free_phrases, PhraseKind.WORK_TERM)
+    return [" ".join(phrase.value for phrase in group) for group in groups]
+
+
+def _group_alternatives(phrases: Sequence[Phrase], kind: PhraseKind) -> list[list[Phrase]]:
+    """Return the phrases of `kind` as one group or, if "or" is between them, as one group each."""
+    selected = list(dict.fromkeys(item for item in phrases if item.kind is kind))[:MAX_TERM_COUNT]
+    between = phrases[phrases.index(selected[0]) : phrases.index(selected[-1])] if selected else []
+    has_alternatives = any(phrase.text == "or" for phrase in between)
+    return [[phrase] for phrase in selected] if has_alternatives else [selected]
 
 
 def _list_exclusions(phrases: Sequence[Phrase]) -> list[str]:
@@ -134,6 +160,7 @@ def _expand_abbreviation(title: str) -> str:
 
 
 def _list_related_roles(title: str) -> list[str]:
+    """Return the peers of a plain role: each is among the other's closest related roles."""
     keywords = parse_keywords(title)
     if (
         not keywords.roles
@@ -146,7 +173,8 @@ def _list_related_roles(title: str) -> list[str]:
     return [
         name
         for name in role.related[:MAX_RELATED_ROLE_COUNT]
-        if load_roles()[name].family == role.family
+        if role.name in load_roles()[name].related[:MAX_RELATED_ROLE_COUNT]
+        and load_roles()[name].family == role.family
         and load_roles()[name].parent != role.name
         and (get_role_level(name) is Level.LEAD) == (get_role_level(role.name) is Level.LEAD)
     ]

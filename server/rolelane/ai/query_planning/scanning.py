@@ -8,6 +8,7 @@ from rolelane.ai.levels import find_title_level
 from rolelane.ai.places.countries import join_initials, load_country_names
 from rolelane.ai.places.gazetteer import Place, build_name_key, format_place
 from rolelane.ai.places.parsing import find_area_places, find_named_places, parse_locations
+from rolelane.ai.query_planning.negation import mark_negations
 from rolelane.ai.query_planning.phrases import DATA_FILE, Phrase, PhraseKind, load_phrase_matcher
 from rolelane.ai.query_planning.spelling import correct_word
 from rolelane.ai.text import tokenize_text
@@ -15,15 +16,12 @@ from rolelane.ai.vocabulary.roles import normalize_title_word
 
 CLAUSE_SEPARATOR_PATTERN = re.compile(r"[,;:!?()]|\.(?:\s|$)|\s[-–—]\s")
 US_PATTERN = re.compile(r"\bUS\b|\b(?i:the us|the states|us(?= only| based)|(?<=remote )us)\b")
-IT_PATTERN = re.compile(r"(?<=\bin )IT\b|^IT$")
+IT_PATTERN = re.compile(r"(?:(?<=\bno )|(?<=\bnot )|(?<=\bbut ))IT\b(?! [a-z])|(?<=\bin )IT\b|^IT$")
 COMMA = ","
 MAX_WORD_COUNT = 80
 MAX_PHRASE_LENGTH = 6
 MAX_CODE_LENGTH = 3
 MIN_UNMARKED_CITY_POPULATION = 150_000
-# A negation passes over these to reach what it negates.
-TRANSPARENT_KINDS = (PhraseKind.FILLER, PhraseKind.ARTICLE, PhraseKind.EDUCATION)
-MARKER_KINDS = (PhraseKind.PLACE_MARKER, PhraseKind.EMPLOYER_MARKER)
 
 
 def scan_sentence(sentence: str) -> list[Phrase]:
@@ -38,7 +36,7 @@ def scan_sentence(sentence: str) -> list[Phrase]:
             phrase = replace(phrase, text=typed_words[index])
         phrases.append(phrase)
         index += length
-    return _mark_negations(phrases)
+    return mark_negations(phrases)
 
 
 def _split_words(sentence: str) -> list[str]:
@@ -56,6 +54,8 @@ def _split_words(sentence: str) -> list[str]:
 def _get_preceding_kind(phrases: list[Phrase]) -> PhraseKind | None:
     """In "in Leeds or the Bay Area", both places count as following "in"."""
     if phrases and phrases[-1].kind in (PhraseKind.EMPLOYER_MARKER, PhraseKind.EMPLOYER):
+        return PhraseKind.EMPLOYER_MARKER
+    if len(phrases) > 1 and phrases[-2].kind is PhraseKind.EMPLOYER and phrases[-1].text == "or":
         return PhraseKind.EMPLOYER_MARKER
     skipped_kinds = (PhraseKind.ARTICLE, PhraseKind.ALTERNATIVE, PhraseKind.PLACE)
     kinds = [phrase.kind for phrase in phrases if phrase.kind not in skipped_kinds]
@@ -123,31 +123,3 @@ def _is_unmistakable(name: str, place: Place) -> bool:
         is_own_name = len(name) <= MAX_CODE_LENGTH or build_name_key(place.city)[:3] == name[:3]
         return is_own_name and place.population >= MIN_UNMARKED_CITY_POPULATION
     return len(name) > MAX_CODE_LENGTH or place.country == "US" or name in load_country_names()
-
-
-def _continues_negated_qualifier(phrase: Phrase, earlier_phrases: list[Phrase]) -> bool:
-    """True for "contracts" in "no travel contracts"."""
-    return any(
-        previous.negated and previous.kind is phrase.kind is PhraseKind.QUALIFIER
-        for previous in earlier_phrases[-1:]
-    )
-
-
-def _mark_negations(phrases: list[Phrase]) -> list[Phrase]:
-    """A negation covers the next phrase and its alternatives: "no nights or weekends"."""
-    marked_phrases: list[Phrase] = []
-    is_pending = False
-    follows_negated = False
-    for phrase in phrases:
-        if phrase.kind is PhraseKind.NEGATION:
-            is_pending = True
-        elif phrase.kind is PhraseKind.ALTERNATIVE:
-            is_pending = is_pending or (follows_negated and phrase.text in ("or", "nor"))
-        elif phrase.kind is PhraseKind.BOUNDARY:
-            is_pending = follows_negated = False
-        elif phrase.kind not in (*TRANSPARENT_KINDS, *MARKER_KINDS):
-            is_negated = is_pending or _continues_negated_qualifier(phrase, marked_phrases)
-            phrase = replace(phrase, negated=is_negated)
-            follows_negated, is_pending = is_negated, False
-        marked_phrases.append(phrase)
-    return marked_phrases

@@ -35,10 +35,11 @@ def correct_word(word: str) -> str:
 
 
 def _is_likely_typo(word: str, candidate: str) -> bool:
-    """A short word with one other letter, as "book" is to "cook", is usually another word."""
+    """A word with other letters, as "outdoor" has beside "outlook", is usually another word."""
+    other_letter_count = (Counter(word) - Counter(candidate)).total()
     if len(word) < MIN_LENGTH_FOR_SUBSTITUTION:
-        return not Counter(word) - Counter(candidate)
-    return abs(len(word) - len(candidate)) <= 1
+        return other_letter_count == 0
+    return other_letter_count <= 1 and abs(len(word) - len(candidate)) <= 1
 
 
 @cache

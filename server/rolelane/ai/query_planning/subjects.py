@@ -8,9 +8,12 @@ from rolelane.ai.data_files import split_list
 from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
 from rolelane.ai.vocabulary.roles import find_named_roles, load_title_matcher, tokenize_title
 from rolelane.ai.vocabulary.skills import find_skills
+from rolelane.ai.vocabulary.studies import find_study_roles
 
 NOUN_KINDS = (PhraseKind.ROLE, PhraseKind.BROAD_TITLE, PhraseKind.HEAD_NOUN)
 MODIFIER_KINDS = (PhraseKind.SECTOR, PhraseKind.SKILL, PhraseKind.UNKNOWN)
+# Between two titles, these make the second one the object of the first.
+OBJECT_MARKERS = ("to", "for", "hiring", "with", "under")
 
 
 @dataclass(frozen=True)
@@ -26,7 +29,7 @@ class Subject:
 def remove_background(phrases: Sequence[Phrase]) -> list[Phrase]:
     """Drop the "teacher" of "I'm a teacher" and the "law" of "law degree", if a job remains."""
     spans = _find_noun_spans(phrases)
-    background_spans = [span for span in spans if _is_background(phrases, span)]
+    background_spans = [span for span in spans if _is_background(phrases, span, spans)]
     if background_spans == spans:
         return list(phrases)
     background_indexes = {index for span in background_spans for index in span}
@@ -35,10 +38,11 @@ def remove_background(phrases: Sequence[Phrase]) -> list[Phrase]:
 
 def find_subjects(phrases: Sequence[Phrase]) -> list[Subject]:
     """Prefer titles, then sectors, then skills, then words outside every vocabulary."""
-    spans = _find_noun_spans(phrases)
+    all_spans = _find_noun_spans(phrases)
+    spans = [span for span in all_spans if not _is_context(phrases, span, all_spans)] or all_spans
 
     def select_spans(*kinds: PhraseKind) -> list[range]:
-        return [span for span in spans if any(phrases[i].kind in kinds for i in span)]
+        return [span for span in spans if _has_kind(phrases, span, *kinds)]
 
     main_spans = (
         select_spans(*NOUN_KINDS)
@@ -70,10 +74,45 @@ def _find_noun_spans(phrases: Sequence[Phrase]) -> list[range]:
     return [range(group[0], group[-1] + 1) for group in groups]
 
 
-def _is_background(phrases: Sequence[Phrase], span: range) -> bool:
-    kinds = [None, *(phrase.kind for phrase in phrases), None]
-    preceding_kind, following_kind = kinds[span.start], kinds[span.stop + 1]
-    return preceding_kind is PhraseKind.BACKGROUND_MARKER or following_kind is PhraseKind.EDUCATION
+def _get_kind(phrases: Sequence[Phrase], index: int) -> PhraseKind | None:
+    return phrases[index].kind if 0 <= index < len(phrases) else None
+
+
+def _has_kind(phrases: Sequence[Phrase], span: range, *kinds: PhraseKind) -> bool:
+    return any(phrases[index].kind in kinds for index in span)
+
+
+def _is_background(phrases: Sequence[Phrase], span: range, spans: Sequence[range]) -> bool:
+    gaps_to_later_titles = [
+        range(span.stop, other.start)
+        for other in spans
+        if other.start > span.start
+        and _has_kind(phrases, other, PhraseKind.ROLE, PhraseKind.BROAD_TITLE)
+        and _get_kind(phrases, other.stop) is not PhraseKind.ORGANIZATION
+        and phrases[other.start - 1].text != "with"
+    ]
+    precedes_goal = any(
+        _has_kind(phrases, gap, PhraseKind.GOAL_MARKER)
+        and not _has_kind(phrases, gap, PhraseKind.ALTERNATIVE)
+        for gap in gaps_to_later_titles
+    )
+    return (
+        precedes_goal
+        or _get_kind(phrases, span.start - 1) is PhraseKind.BACKGROUND_MARKER
+        or _get_kind(phrases, span.stop) is PhraseKind.EDUCATION
+    )
+
+
+def _is_context(phrases: Sequence[Phrase], span: range, spans: Sequence[range]) -> bool:
+    """True for "software" in "software company", and for "CEO" in "assistant to a CEO"."""
+    if _get_kind(phrases, span.stop) is PhraseKind.ORGANIZATION:
+        return True
+    titles = [other for other in spans if _has_kind(phrases, other, *NOUN_KINDS)]
+    title_ends = [title.stop for title in titles if title.stop < span.start]
+    gap = range(max(title_ends, default=span.start), span.start)
+    has_marker = any(phrases[index].text in OBJECT_MARKERS for index in gap)
+    is_same_clause = not _has_kind(phrases, gap, PhraseKind.ALTERNATIVE, PhraseKind.BOUNDARY)
+    return has_marker and is_same_clause
 
 
 def _are_alternatives(phrases: Sequence[Phrase], first: range, second: range) -> bool:
@@ -105,6 +144,9 @@ def _share_head_noun(phrases: Sequence[Phrase], span: range, neighbors: list[ran
 
 def _build_subjects(phrases: Sequence[Phrase], span: range) -> list[Subject]:
     last_phrase = phrases[span[-1]]
+    is_field_of_study = _get_kind(phrases, span.stop) is PhraseKind.EDUCATION
+    if is_field_of_study and (study_roles := find_study_roles(_join_text(phrases, span))):
+        return [Subject(role, span.start, span.stop) for role in study_roles]
     if len(span) == 1 and last_phrase.kind is PhraseKind.BROAD_TITLE:
         return [Subject(role, span.start, span.stop) for role in split_list(last_phrase.value)]
     role_indexes = [index for index in span if phrases[index].kind is PhraseKind.ROLE]

@@ -1,6 +1,6 @@
 """Matching of jobs to an applicant."""
 
-from rolelane.ai.ranking.applicant_facts import find_home, list_work_countries
+from rolelane.ai.ranking.applicant_facts import find_home
 from rolelane.ai.ranking.applicant_roles import suggest_roles
 from rolelane.ai.ranking.candidates import Candidate, RankedMatch
 from rolelane.ai.ranking.ranker import rank_matches
@@ -9,7 +9,6 @@ __all__ = [
     "Candidate",
     "RankedMatch",
     "find_home",
-    "list_work_countries",
     "rank_matches",
     "suggest_roles",
 ]

@@ -5,13 +5,8 @@ from datetime import date
 
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.experience import MONTHS_PER_YEAR, count_experience_months
-from rolelane.ai.levels import (
-    LEVEL_RANKS,
-    Level,
-    find_title_level,
-    get_level_for_years,
-    get_role_level,
-)
+from rolelane.ai.job_facts import derive_level
+from rolelane.ai.levels import LEVEL_RANKS, MIN_SENIOR_YEARS, Level, get_level_for_years
 from rolelane.ai.places import Place, find_country_code, get_country_name, parse_locations
 from rolelane.ai.places.keys import build_commute_keys
 from rolelane.ai.ranking.applicant_roles import (
@@ -23,6 +18,7 @@ from rolelane.ai.ranking.applicant_roles import (
 )
 from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
 from rolelane.ai.vocabulary.roles import load_roles
+from rolelane.ai.vocabulary.specialties import find_specialties
 
 LONG_COMMUTE_RADIUS_KM = 80
 
@@ -33,6 +29,8 @@ class ApplicantFacts:
     role_weights: dict[str, float]
     # The latest company at which each skill was used; "" if no work item names the skill.
     skill_companies: dict[str, str]
+    # Skill names and specialty words, to compare with those of a job title.
+    specialties: frozenset[str]
     # Completed years in the current line of work.
     year_count: int
     level: Level
@@ -69,10 +67,12 @@ def derive_applicant_facts(applicant: Applicant, today: date) -> ApplicantFacts:
     home = find_home(applicant)
     home_cities = [home] if home and home.city else []
     current_companies = [item.company for item in applicant.work_items if item.current]
+    skill_companies = _find_skill_companies(applicant)
     return ApplicantFacts(
         role_evidence=evidence,
         role_weights=weigh_roles(evidence),
-        skill_companies=_find_skill_companies(applicant),
+        skill_companies=skill_companies,
+        specialties=find_specialties(_join_history_text(applicant), skill_companies),
         year_count=year_count,
         level=_derive_level(evidence[0], year_count) if evidence else Level.JUNIOR,
         home=home,
@@ -100,16 +100,27 @@ def list_work_countries(applicant: Applicant) -> list[Place]:
 
 
 def _derive_level(evidence: RoleEvidence, year_count: int) -> Level:
-    title_level = find_title_level(evidence.work_item.title) if evidence.work_item else None
     if not evidence.work_item and not evidence.field_of_study:
         return Level.MID
-    return title_level or get_role_level(evidence.role) or get_level_for_years(year_count)
+    title = evidence.work_item.title if evidence.work_item else ""
+    title_level = derive_level(title, [evidence.role], stated_level="", required_years=None)
+    # "Engineer II" is a grade of one employer, and says less than many years do.
+    if title_level is Level.MID and year_count >= MIN_SENIOR_YEARS:
+        return Level.SENIOR
+    return title_level or get_level_for_years(year_count)
+
+
+def _join_history_text(applicant: Applicant) -> str:
+    work_texts = [f"{item.title} {item.summary}" for item in applicant.work_items]
+    fields_of_study = [entry.field for entry in applicant.education]
+    return " ".join([*work_texts, *fields_of_study, *applicant.skills, applicant.resume_text])
 
 
 def _find_skill_companies(applicant: Applicant) -> dict[str, str]:
     companies: dict[str, str] = {}
     sources = [
         *((item.summary, item.company) for item in sort_work_items(applicant)),
+        *((item.title, item.company) for item in applicant.work_items),
         *((skill, "") for skill in applicant.skills),
         (applicant.resume_text, ""),
     ]

@@ -8,25 +8,31 @@ from rolelane.ai.applicant import Applicant
 from rolelane.ai.ranking.applicant_facts import derive_applicant_facts
 from rolelane.ai.ranking.candidates import Candidate, RankedMatch
 from rolelane.ai.ranking.reasons import list_reasons
-from rolelane.ai.ranking.scoring import is_suitable, score_candidate
+from rolelane.ai.ranking.scoring import is_suitable, requires_moving, score_candidate
 
 # A reason is not repeated within this many rows while the job has another one.
 REASON_REPEAT_DISTANCE = 2
+MOVING_PREFIX = "Outside your area. "
 
 
 def rank_matches(
     applicant: Applicant, candidates: Sequence[Candidate], today: date
 ) -> list[RankedMatch]:
-    """Return the suitable `candidates`, best first, and one for each company and title."""
+    """Return the suitable `candidates`, best first, and one for each company and title.
+
+    Jobs that require moving are returned only if there are no others.
+    """
     facts = derive_applicant_facts(applicant, today)
     suitable = [candidate for candidate in candidates if is_suitable(facts, candidate)]
-    suitable.sort(key=lambda candidate: -score_candidate(facts, candidate))
+    reachable = [candidate for candidate in suitable if not requires_moving(facts, candidate)]
+    ranked = sorted(reachable or suitable, key=lambda candidate: -score_candidate(facts, candidate))
+    prefix = "" if reachable else MOVING_PREFIX
     matches: dict[tuple[str, str], RankedMatch] = {}
     recent_reasons: deque[str] = deque(maxlen=REASON_REPEAT_DISTANCE)
-    for candidate in suitable:
+    for candidate in ranked:
         key = (candidate.company_key, candidate.title_key)
         if key not in matches:
             reason = min(list_reasons(facts, candidate), key=recent_reasons.count)
             recent_reasons.append(reason)
-            matches[key] = RankedMatch(candidate.job_id, reason)
+            matches[key] = RankedMatch(candidate.job_id, prefix + reason)
     return list(matches.values())

@@ -11,8 +11,8 @@ from rolelane.ai.places.keys import (
 )
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.candidates import Candidate
-from rolelane.ai.vocabulary import find_skills
 from rolelane.ai.vocabulary.roles import find_named_roles, tokenize_title
+from rolelane.ai.vocabulary.specialties import find_title_specialties
 
 ROLE_WEIGHT = 5.0
 LOCATION_WEIGHT = 3.5
@@ -21,6 +21,8 @@ SKILL_WEIGHT = 2.5
 TITLE_WEIGHT = 1.0
 
 INFERRED_ROLE_FACTOR = 0.6
+# Admits an inferred role only if it is the applicant's own, and not merely a related one.
+MIN_ROLE_SCORE = 0.55
 LONG_COMMUTE_SCORE = 0.7
 UNKNOWN_REMOTE_SCOPE_SCORE = 0.6
 SAME_REGION_SCORE = 0.4
@@ -30,7 +32,6 @@ ADJACENT_LEVEL_SCORE = 0.5
 MISSING_YEAR_PENALTY = 0.25
 # This many shared skills give half of the skill score.
 HALF_SCORE_SKILL_COUNT = 2
-MISSING_TITLE_SKILL_PENALTY = 0.4
 
 
 def score_candidate(facts: ApplicantFacts, candidate: Candidate) -> float:
@@ -44,12 +45,22 @@ def score_candidate(facts: ApplicantFacts, candidate: Candidate) -> float:
 
 
 def is_suitable(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    specialties = find_title_specialties(candidate.title)
     return (
-        _score_role(facts, candidate) > 0
+        _score_role(facts, candidate) >= MIN_ROLE_SCORE
+        and (not specialties or not specialties.isdisjoint(facts.specialties))
         and _score_location(facts, candidate) > 0
         and candidate.level in (None, *facts.acceptable_levels)
         and candidate.company_key not in facts.current_company_keys
     )
+
+
+def requires_moving(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    """False if the applicant's city and region are unknown."""
+    has_address = bool(facts.home and (facts.home.city or facts.home.region))
+    has_coordinates = bool(facts.home and facts.home.coordinates)
+    max_score = SAME_REGION_SCORE if has_coordinates else RELOCATION_SCORE
+    return has_address and _score_location(facts, candidate) <= max_score
 
 
 def has_title_words(title: str, own_title: str) -> bool:
@@ -74,7 +85,9 @@ def _score_title(facts: ApplicantFacts, candidate: Candidate) -> float:
 def _score_location(facts: ApplicantFacts, candidate: Candidate) -> float:
     """Return 0 for a job, remote or not, in a country that the applicant has no tie to."""
     keys = set(candidate.place_keys)
-    if not facts.countries or keys & facts.commute_keys:
+    if not facts.countries:
+        return float(candidate.remote)
+    if keys & facts.commute_keys:
         return 1.0
     if UNKNOWN_PLACE_KEY in keys:
         names_town = len(keys) > 1
@@ -98,9 +111,5 @@ def _score_level(facts: ApplicantFacts, candidate: Candidate) -> float:
 
 
 def _score_skills(facts: ApplicantFacts, candidate: Candidate) -> float:
-    """A skill in the title, as in "Java Developer", is one that the job cannot do without."""
     shared_count = sum(skill in facts.skill_companies for skill in candidate.skills)
-    score = shared_count / (shared_count + HALF_SCORE_SKILL_COUNT)
-    title_skills = set(find_skills(candidate.title)) - set(find_skills(", ".join(candidate.roles)))
-    lacks_title_skill = title_skills and title_skills.isdisjoint(facts.skill_companies)
-    return score - MISSING_TITLE_SKILL_PENALTY if lacks_title_skill else score
+    return shared_count / (shared_count + HALF_SCORE_SKILL_COUNT)

@@ -14,6 +14,8 @@ SEGMENT_SEPARATOR_PATTERN = re.compile(
     r"[,;:|()\[\]–—]|\s-|-\s|\s/\s|\s(?:to the|for|at|with)\s", re.I
 )
 VICE_PRESIDENT_PATTERN = re.compile(r"\bvice[ -]president\b", re.IGNORECASE)
+TITLE_CACHE_SIZE = 20_000
+MAX_TITLE_WORD_COUNT = 5
 
 
 @dataclass(frozen=True)
@@ -91,9 +93,29 @@ def list_narrower_roles(name: str) -> tuple[str, ...]:
 
 def find_roles(title: str) -> list[str]:
     """Return the roles that `title` names, the main one first; none outside the vocabulary."""
-    if named_roles := find_named_roles(title):
-        return list(named_roles)
-    return load_field_matcher().find_values(title)[:1]
+    return list(_read_title_roles(title)) or load_field_matcher().find_values(title)[:1]
+
+
+@lru_cache(maxsize=TITLE_CACHE_SIZE)
+def find_named_roles(title: str) -> tuple[str, ...]:
+    """Like `find_roles`, but empty if the role is only inferred.
+
+    It is inferred from a field ("Marketing Intern"), or from words that are not adjacent
+    ("Medical Physics Assistant"). An inverted title ("Manager, Accounting") names its role.
+    """
+    roles = _read_title_roles(title)
+    segments = [tokenize_title(segment) for segment in split_title(title)]
+    phrases = [*segments, *_list_inverted_titles(segments)]
+    spelled_roles = {role for words in phrases for role in _list_spelled_roles(words)}
+    return roles if roles and {roles[0], load_roles()[roles[0]].parent} & spelled_roles else ()
+
+
+@lru_cache(maxsize=TITLE_CACHE_SIZE)
+def list_roles_by_title_end(words: tuple[str, ...]) -> list[str]:
+    """For ("teacher",), return "Teacher" and "Preschool teacher", but not "Teaching assistant"."""
+    ending = [normalize_title_word(word) for word in words]
+    titles = _load_title_tokens()
+    return sorted({role for role, tokens in titles if tokens[-len(ending) :] == ending})
 
 
 def complete_role_name(prefix: str, limit: int) -> list[str]:
@@ -118,9 +140,30 @@ def _expand_titles(patterns: str) -> Iterator[str]:
             yield " ".join(words)
 
 
-@lru_cache(maxsize=20_000)
-def find_named_roles(title: str) -> tuple[str, ...]:
-    """Like `find_roles`, without the weaker inference from a field such as "marketing"."""
+@cache
+def _load_title_tokens() -> list[tuple[str, list[str]]]:
+    roles = load_roles().values()
+    return [(role.name, tokenize_title(title)) for role in roles for title in role.titles]
+
+
+def _list_inverted_titles(segments: list[list[str]]) -> Iterator[list[str]]:
+    """Yield "sales director" for "Director, Sales" and for "Director of Sales and Service"."""
+    words = [word for segment in segments for word in (*segment, ",")]
+    head_nouns = [word for word in words if word in load_head_nouns()][:1]
+    for is_separator, group in itertools.groupby(words, key=lambda word: word in (",", "and")):
+        if not is_separator:
+            yield [*group, *head_nouns]
+
+
+def _list_spelled_roles(words: list[str]) -> Iterator[str]:
+    """Yield the role of every title in `words`, overlapping titles included."""
+    for start in range(len(words)):
+        matches = load_title_matcher().find_matches(words[start : start + MAX_TITLE_WORD_COUNT])
+        yield from (match.value for match in matches)
+
+
+@lru_cache(maxsize=TITLE_CACHE_SIZE)
+def _read_title_roles(title: str) -> tuple[str, ...]:
     segments = [tokenize_title(segment) for segment in split_title(title)]
     for segment in segments:
         if roles := _find_segment_roles(segment, segments):

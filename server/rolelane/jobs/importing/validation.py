@@ -1,6 +1,7 @@
 """Validates one record of the JSON Lines format, to which every other format is converted."""
 
 import html
+import re
 from collections.abc import Mapping
 from datetime import datetime
 
@@ -11,6 +12,16 @@ from rolelane.jobs.posting_keys import MAX_URL_LENGTH, is_web_url
 from rolelane.jobs.postings import MAX_COMPANY_LENGTH, MAX_TITLE_LENGTH, Posting
 from rolelane.schemas import UNSTORABLE_CHARACTER_PATTERN
 
+# Tags are listed by name, so that the text of "Cook <Nights>" stays.
+BLOCK_TAG_PATTERN = re.compile(r"</?(br|p|div|li|ul|h[1-6])(\s[^<>]*)?/?>", re.IGNORECASE)
+INLINE_TAG_PATTERN = re.compile(
+    r"</?(a|b|i|u|em|strong|span|font|mark|small|su[bp]|img|script|style)(\s[^<>]*)?/?>",
+    re.IGNORECASE,
+)
+# Terminal escape sequences, and control, zero-width and direction characters other than whitespace.
+CONTROL_CODE_PATTERN = re.compile(
+    r"\x1b\[[0-9;]*[A-Za-z]|[\x01-\x08\x0e-\x1b\x7f-\x84\x86-\x9f\u200b\u202a-\u202e\u2066-\u2069\ufeff]"
+)
 MAX_DESCRIPTION_LENGTH = 200_000
 MAX_VALUE_LENGTH = 2000
 MIN_POSTING_YEAR = 1990
@@ -51,7 +62,8 @@ def _read_text(values: Mapping[str, object], name: str, max_length: int) -> str:
     value = values.get(name)
     if isinstance(value, dict | list):
         raise InvalidRecordError(f"{name} must be text, not a JSON array or object")
-    text = "" if value is None else UNSTORABLE_CHARACTER_PATTERN.sub("", str(value)).strip()
+    text = "" if value is None else UNSTORABLE_CHARACTER_PATTERN.sub("", str(value))
+    text = CONTROL_CODE_PATTERN.sub("", text).strip()
     if len(text) > max_length:
         raise InvalidRecordError(f"{name} has {len(text)} characters; the limit is {max_length}")
     return "" if text.lower() in MISSING_VALUES else text
@@ -59,7 +71,9 @@ def _read_text(values: Mapping[str, object], name: str, max_length: int) -> str:
 
 def _read_line(values: Mapping[str, object], name: str, max_length: int = MAX_VALUE_LENGTH) -> str:
     text = _read_text(values, name, max_length)
-    return " ".join((html.unescape(text) if ";" in text else text).split())
+    # Without a semicolon, "&copy" in "Print&copy" is no character reference.
+    text = CONTROL_CODE_PATTERN.sub("", html.unescape(text)) if ";" in text else text
+    return " ".join(INLINE_TAG_PATTERN.sub("", BLOCK_TAG_PATTERN.sub(" ", text)).split())
 
 
 def _read_remote(values: Mapping[str, object]) -> bool:

@@ -1,0 +1,62 @@
+"""Finds the phrases of a search sentence that a negation covers."""
+
+from collections.abc import Sequence
+from dataclasses import replace
+from itertools import takewhile
+
+from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
+
+# A negation passes over these to reach what it negates.
+TRANSPARENT_KINDS = (
+    PhraseKind.FILLER,
+    PhraseKind.ARTICLE,
+    PhraseKind.EDUCATION,
+    PhraseKind.GOAL_MARKER,
+    PhraseKind.TOLERANCE,
+    PhraseKind.ORGANIZATION,
+    PhraseKind.PLACE_MARKER,
+    PhraseKind.EMPLOYER_MARKER,
+)
+JOB_KINDS = (PhraseKind.ROLE, PhraseKind.BROAD_TITLE, PhraseKind.SECTOR)
+TRAIT_KINDS = (PhraseKind.QUALIFIER, PhraseKind.WORK_TERM)
+
+
+def mark_negations(phrases: Sequence[Phrase]) -> list[Phrase]:
+    """A negation covers the next phrase and the rest of its list: "no sales, retail or HR"."""
+    marked_phrases: list[Phrase] = []
+    is_pending = False
+    last_negated: Phrase | None = None
+    for index, phrase in enumerate(phrases):
+        if phrase.kind is PhraseKind.NEGATION:
+            is_pending = True
+        elif phrase.kind is PhraseKind.ALTERNATIVE:
+            is_pending = is_pending or (last_negated is not None and phrase.text in ("or", "nor"))
+        elif phrase.kind is PhraseKind.BOUNDARY:
+            is_pending = last_negated is not None and _continues_list(last_negated, phrases[index:])
+            last_negated = None
+        elif phrase.kind not in TRANSPARENT_KINDS:
+            is_negated = is_pending or _continues_trait(phrase, marked_phrases)
+            phrase = replace(phrase, negated=is_negated)
+            last_negated, is_pending = phrase if is_negated else None, False
+        marked_phrases.append(phrase)
+    return marked_phrases
+
+
+def _continues_list(item: Phrase, later_phrases: Sequence[Phrase]) -> bool:
+    """True if `later_phrases` are more items of the kind of `item`, with "or" before the last."""
+    item_kinds = next(
+        (kinds for kinds in (JOB_KINDS, TRAIT_KINDS) if item.kind in kinds), (item.kind,)
+    )
+    rest = list(
+        takewhile(
+            lambda phrase: phrase.kind in item_kinds or phrase.text in (",", "or"), later_phrases
+        )
+    )
+    return any(phrase.text == "or" for phrase in rest[2:])
+
+
+def _continues_trait(phrase: Phrase, earlier_phrases: Sequence[Phrase]) -> bool:
+    """True for "contracts" in "no travel contracts"."""
+    return phrase.kind in TRAIT_KINDS and any(
+        previous.negated and previous.kind in TRAIT_KINDS for previous in earlier_phrases[-1:]
+    )
