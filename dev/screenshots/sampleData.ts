@@ -23,6 +23,12 @@ const PROJECT_DRAFT =
 
 export const CAPPED_PLAN = buildPlan({ aiAppsUsed: 15, hasAiAccess: false });
 
+export const CLOSED_JOB = {
+  ...buildJobSummary({ closed: true }),
+  source: 'careers.halden.example',
+  description: '## About the role\nDesign the tools that our dispatchers use.',
+};
+
 export function buildPremiumPlan(
   status: 'active' | 'past_due' | 'canceled' = 'active',
 ) {

@@ -5,26 +5,17 @@ import {
   type ListRenderItem,
 } from '@shopify/flash-list';
 import { useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../api/errors';
-import { useIsOffline } from '../hooks/connection';
+import { loadNextPage, type PagedQuery } from '../api/paging';
 import { spacing } from '../theme';
 import { ErrorState } from './EmptyState';
-import { Notice } from './Notice';
+import { NextPageButton } from './NextPageButton';
 import { ScrollContent, useContentPadding, useRefreshControl } from './Screen';
-import { SkeletonCards, Spinner } from './Skeleton';
-
-interface ListQuery {
-  error?: unknown;
-  isFetching: boolean;
-  refetch: () => unknown;
-  hasNextPage?: boolean;
-  fetchNextPage?: () => unknown;
-}
+import { SkeletonCards } from './Skeleton';
+import { showErrorToast } from './Toast';
 
 interface Props<Item> {
-  query: ListQuery;
+  query: PagedQuery;
   /** Undefined until the first page has loaded. */
   items: Item[] | undefined;
   renderItem: ListRenderItem<Item>;
@@ -33,26 +24,8 @@ interface Props<Item> {
   skeleton?: ReactElement;
 }
 
-function Separator() {
+export function CardSeparator() {
   return <View style={styles.separator} />;
-}
-
-function ListFooter({ query }: { query: ListQuery }) {
-  const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  return (
-    <View style={styles.separator}>
-      {query.isFetching && query.hasNextPage && <Spinner />}
-      {!query.isFetching && !!query.error && !isOffline && (
-        <Notice
-          tone="error"
-          title={t('common.retry')}
-          message={getErrorMessage(query.error)}
-          onPress={() => query.refetch()}
-        />
-      )}
-    </View>
-  );
 }
 
 /** A paged list of cards with its loading, error and empty states, and pull to refresh. */
@@ -65,7 +38,9 @@ export function CardList<Item extends { id: string }>({
   skeleton = <SkeletonCards />,
 }: Props<Item>) {
   const contentPadding = useContentPadding();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(() =>
+    query.refetch().unwrap().catch(showErrorToast),
+  );
   const listRef = useRef<FlashListRef<Item>>(null);
   useScrollToTop(listRef);
   const hasFailed = !!query.error && !query.isFetching;
@@ -89,14 +64,14 @@ export function CardList<Item extends { id: string }>({
       renderItem={renderItem}
       keyExtractor={item => item.id}
       ListHeaderComponent={header}
-      ListFooterComponent={<ListFooter query={query} />}
-      ItemSeparatorComponent={Separator}
+      ListFooterComponent={<NextPageButton query={query} />}
+      ItemSeparatorComponent={CardSeparator}
       contentContainerStyle={contentPadding}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      onEndReached={() => query.hasNextPage && query.fetchNextPage?.()}
+      onEndReached={() => loadNextPage(query)}
     />
   );
 }

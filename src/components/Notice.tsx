@@ -41,7 +41,7 @@ export function Notice({
       {...(isAlert && { role: 'alert', 'aria-live': 'polite' })}
     >
       <Column gap="xs">
-        <Row align={onPress ? 'center' : 'flex-start'}>
+        <Row align={title ? 'center' : 'flex-start'}>
           <Icon name={icon} color={foreground} />
           {title ? (
             <Text variant="label" color={foreground} flex>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../context/ThemeContext';
 import { MIN_TOUCH_TARGET, radius, spacing } from '../theme';
 import type { Option } from './OptionList';
-import { Text } from './Text';
+import { MAX_COMPACT_FONT_SCALE, MAX_FONT_SCALE, Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface Props<Value> {
@@ -23,6 +23,8 @@ export function SegmentedControl<Value>({
 }: Props<Value>) {
   const styles = useStyles();
   const isHeader = variant === 'header';
+  const maxFontScale =
+    options.length > 2 ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
   const unselectedColor = isHeader ? 'onPrimary' : 'secondaryText';
   return (
     <View
@@ -48,6 +50,7 @@ export function SegmentedControl<Value>({
                 variant="label"
                 color={isSelected ? 'onSelectedSegment' : unselectedColor}
                 align="center"
+                maxFontSizeMultiplier={maxFontScale}
               >
                 {option.label}
               </Text>
@@ -73,7 +76,7 @@ const useStyles = createThemedStyles(colors => ({
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderRadius: radius.pill,
   },
   selected: { backgroundColor: colors.selectedSegment },

@@ -22,7 +22,7 @@ const BADGES: Record<QueueState, { tone: Tone; icon: IconName }> = {
   waiting: { tone: 'neutral', icon: 'clock-outline' },
   queued: { tone: 'success', icon: 'check' },
   filling: { tone: 'success', icon: 'check' },
-  ready: { tone: 'primary', icon: 'lightning-bolt' },
+  ready: { tone: 'primary', icon: 'file-check-outline' },
   needs_input: { tone: 'warning', icon: 'alert-circle-outline' },
   submitting: { tone: 'primary', icon: 'send' },
   submitted: { tone: 'success', icon: 'check-all' },

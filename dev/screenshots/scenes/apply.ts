@@ -5,11 +5,18 @@ import {
   captureScene,
   defineFlows,
   goOffline,
+  lengthenText,
   pressClose,
   pressControl,
   stubApi,
   type Step,
 } from '../steps';
+
+const CONFLICTS = [
+  { code: 'job_closed', title: 'This job has closed' },
+  { code: 'already_submitted', title: "You've already applied" },
+  { code: 'being_submitted', title: 'This one is being sent' },
+];
 
 function openForm(formType: string): Step {
   return ({ page, user }) => launchAutofill(page, user, formType);
@@ -53,6 +60,25 @@ defineFlows('apply', {
     openForm('login'),
     captureScene('login-wall', 'Sign in to continue'),
   ],
+  'closed posting': [
+    openForm('closed'),
+    captureScene('closed-page', 'This job has closed'),
+  ],
+  captcha: [
+    openForm('submit-captcha'),
+    submitForm,
+    captureScene('captcha', "Show that you're human"),
+  ],
+  'e-mailed code': [
+    openForm('emailed-code'),
+    submitForm,
+    captureScene('emailed-code', 'The employer sent you a code'),
+  ],
+  'long text': [
+    lengthenText,
+    openForm('captcha'),
+    captureScene('long-text', 'The robot check'),
+  ],
   'no confirmation': [
     openForm('misleading-text'),
     submitForm,
@@ -62,15 +88,11 @@ defineFlows('apply', {
     pressControl('Close the form'),
     pressControl(/^Autofill$/),
     captureScene('possibly-sent', 'This may have been sent'),
-    pressClose,
-    stubApi({
-      'POST /fill-sessions': new ErrorResponse(
-        409,
-        'job_closed',
-        'This job is closed.',
-      ),
-    }),
-    pressControl(/^Autofill$/),
-    captureScene('job-closed', 'This job has closed'),
+    ...CONFLICTS.flatMap(({ code, title }) => [
+      pressClose,
+      stubApi({ 'POST /fill-sessions': new ErrorResponse(409, code, title) }),
+      pressControl(/^Autofill$/),
+      captureScene(code.replace('_', '-'), title),
+    ]),
   ],
 });

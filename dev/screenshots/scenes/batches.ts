@@ -97,6 +97,14 @@ defineFlows('batches', {
     captureScene('plan-lapsed', 'Your Premium plan has ended'),
     stubBatch({ version: 5, state: 'done', sent: 42 }),
     captureScene('finished', 'Batch finished'),
+    stubApi({
+      'GET /applications': PENDING,
+      [`GET /batches/${PAST_BATCH.id}`]: PAST_BATCH,
+    }),
+    pressControl('46 sent'),
+    captureScene('detail-loading', /^Started /),
+    stubApi({ 'GET /applications': SERVER_ERROR }),
+    captureScene('detail-error', "That didn't load"),
   ],
   'long text': [
     stubBatch(),

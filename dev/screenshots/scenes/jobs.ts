@@ -1,5 +1,5 @@
 import { ErrorResponse, PASSTHROUGH, PENDING, SERVER_ERROR } from '../apiStubs';
-import { CAPPED_PLAN } from '../sampleData';
+import { CAPPED_PLAN, CLOSED_JOB } from '../sampleData';
 import {
   captureScene,
   defineFlows,
@@ -87,6 +87,8 @@ defineFlows('jobs', {
     captureScene('detail-error', "That didn't load"),
     stubApi({ 'GET /jobs/:id': PASSTHROUGH }),
     captureScene('detail-private', 'Only you can see'),
+    stubApi({ 'GET /jobs/:id': CLOSED_JOB }),
+    captureScene('detail-closed', 'This job is closed'),
   ],
   matches: [
     stubApi({ 'GET /matches/latest': SERVER_ERROR }),

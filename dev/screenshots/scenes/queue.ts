@@ -69,7 +69,7 @@ defineFlows('queue', {
     pressControl('Send again'),
     captureScene('confirm-resend', 'They may already have it'),
     pressClose,
-    pressControl('I sent this myself'),
+    pressControl('It was sent'),
     captureScene('confirm-mark-sent', 'Mark as submitted?'),
     pressClose,
     pressControl('answers unblock'),
@@ -114,6 +114,8 @@ defineFlows('queue', {
     captureScene('answer-date', 'In 2 weeks'),
     pressControl('Next question'),
     captureScene('answer-choice', 'Up to 25%'),
+    goOffline,
+    captureScene('answer-offline', "You're offline"),
   ],
   'submitted application': [
     queueJob,
@@ -135,5 +137,9 @@ defineFlows('queue', {
     captureScene('confirmation-error', "That didn't load"),
     stubApi({ 'GET /applications/:id/confirmation': PASSTHROUGH }),
     captureScene('confirmation', 'Screenshot of'),
+    goBack,
+    goBack,
+    pressControl('Failed', 'checkbox'),
+    captureScene('group-empty', 'Nothing has failed'),
   ],
 });

@@ -9,7 +9,7 @@ import { DiscardPrompt } from '../FormSheet';
 import { Row } from '../Layout';
 import { Sheet } from '../Sheet';
 import { SwitchRow } from '../SwitchRow';
-import { Text } from '../Text';
+import { MAX_COMPACT_FONT_SCALE, Text } from '../Text';
 import { AnswerEditor } from './AnswerEditor';
 import { isBlank } from './answerValues';
 import type { AnswerState, Question } from './types';
@@ -43,7 +43,7 @@ interface PagerProps {
 function QuestionPager({ index, count, onChange }: PagerProps) {
   const { t } = useTranslation();
   return (
-    <Row gap="none">
+    <Row gap="none" style={styles.pager}>
       <IconButton
         icon="chevron-left"
         size={20}
@@ -51,7 +51,12 @@ function QuestionPager({ index, count, onChange }: PagerProps) {
         disabled={index === 0}
         onPress={() => onChange(index - 1)}
       />
-      <Text variant="caption" color="secondaryText" style={styles.position}>
+      <Text
+        variant="caption"
+        color="secondaryText"
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+        style={styles.position}
+      >
         {t('queue.editor.position', { position: index + 1, total: count })}
       </Text>
       <IconButton
@@ -170,5 +175,6 @@ export function AnswerSheet(props: AnswerSessionProps & { jobId?: string }) {
 const styles = StyleSheet.create({
   // The negative margins cancel the empty part of the icon buttons' touch targets.
   header: { marginRight: -spacing.md, marginBottom: -spacing.sm },
+  pager: { marginLeft: -spacing.sm },
   position: { marginHorizontal: -spacing.md, pointerEvents: 'none' },
 });

@@ -91,7 +91,7 @@ export function DateControl({ value, onChange }: Props) {
 }
 
 const styles = StyleSheet.create({
-  day: { flex: 7 },
-  month: { flex: 16 },
-  year: { flex: 8.5 },
+  day: { flex: 1, minWidth: 66 },
+  month: { flex: 2.3 },
+  year: { flex: 1.2, minWidth: 76 },
 });

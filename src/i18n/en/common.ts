@@ -19,6 +19,7 @@ export const common = {
   removeItem: 'Remove {{name}}',
   retry: 'Try again',
   save: 'Save',
+  showMore: 'Show more',
   undo: 'Undo',
   yes: 'Yes',
   showPassword: 'Show password',

@@ -11,7 +11,6 @@ export const queue = {
   },
   counter: '{{label}}: {{total}}',
   showAll: 'Show all',
-  showMore: 'Show more',
   empty: {
     title: 'Queue a job from any listing.',
     message: 'We fill in the form while you keep browsing.',
@@ -70,6 +69,7 @@ export const queue = {
     retry: 'Try again',
     resend: 'Send again',
     markSent: 'I sent this myself',
+    confirmSent: 'It was sent',
     remove: 'Remove',
   },
   confirmations: {
@@ -160,7 +160,7 @@ export const queue = {
     saved_one: 'Saved and added to {{count}} application',
     saved_other: 'Saved and added to {{count}} applications',
     doneTitle: 'All answered',
-    doneMessage: 'No application is waiting for an answer from you.',
+    doneMessage: 'No application is waiting on you.',
   },
   receipt: {
     title: 'Application',

@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import { useListBatchPagesInfiniteQuery } from '../../api/batches';
 import {
   Badge,
-  Button,
   ErrorState,
   HeroScreen,
+  NextPageButton,
   Row,
   SkeletonCards,
   SkeletonRows,
-  Text,
+  TabTitle,
 } from '../../components';
 import { useRefetchOnFocus } from '../../hooks/useRefetchOnFocus';
 import { useAppSelector } from '../../redux/hooks';
@@ -23,9 +23,7 @@ function TitleBar() {
   const { t } = useTranslation();
   return (
     <Row flex style={styles.titleBar}>
-      <Text role="heading" variant="title" color="onPrimary" flex>
-        {t('applyForMe.title')}
-      </Text>
+      <TabTitle title={t('applyForMe.title')} />
       <Badge tone="header" icon="crown" label={t('applyForMe.premium')} />
     </Row>
   );
@@ -55,14 +53,7 @@ export function ApplyForMeScreen() {
         <OpenQuestionsNotice />
         <LatestApplications batch={batch} />
         <PastBatches batches={batches.filter(({ id }) => id !== batch.id)} />
-        {query.hasNextPage && (
-          <Button
-            variant="text"
-            label={t('queue.showMore')}
-            loading={query.isFetchingNextPage}
-            onPress={query.fetchNextPage}
-          />
-        )}
+        <NextPageButton query={query} />
       </>
     );
   }

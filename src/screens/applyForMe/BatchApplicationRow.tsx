@@ -58,7 +58,7 @@ export function BatchListPlaceholder({ list }: { list: ApplicationList }) {
     return <Notice tone="neutral" message={t('applyForMe.noApplications')} />;
   }
   return list.error ? (
-    <ErrorState error={list.error} onRetry={list.reloadList} />
+    <ErrorState error={list.error} onRetry={list.refetch} />
   ) : (
     <SkeletonRows count={3} />
   );

@@ -1,26 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useGetBatchQuery } from '../../api/batches';
 import type { Application, Batch } from '../../api/generated';
 import {
   Card,
+  CardList,
   Column,
+  Notice,
   Screen,
   SectionHeader,
   StackHeader,
-  useContentPadding,
-  useRefreshControl,
 } from '../../components';
 import { usePollingInterval } from '../../hooks/usePollingInterval';
 import type { ScreenProps } from '../../navigation/types';
 import { spacing } from '../../theme';
 import { formatDateTime } from '../../utils/dates';
-import { NextPageButton } from '../queue/NextPageButton';
 import { useApplicationList } from '../queue/useApplicationList';
-import {
-  BatchApplicationRow,
-  BatchListPlaceholder,
-} from './BatchApplicationRow';
+import { BatchApplicationRow } from './BatchApplicationRow';
 import { BatchProgress } from './BatchProgress';
 
 function BatchHeader({ batch }: { batch: Batch }) {
@@ -46,26 +42,21 @@ function renderRow({ item }: { item: Application }) {
 
 export function BatchScreen({ route }: ScreenProps<'Batch'>) {
   const { t } = useTranslation();
-  const padding = useContentPadding();
   const { batchId } = route.params;
-  const { data: batch, refetch } = useGetBatchQuery(batchId, {
+  const { data: batch } = useGetBatchQuery(batchId, {
     pollingInterval: usePollingInterval(),
   });
   const list = useApplicationList({ batchId });
-  const refreshControl = useRefreshControl(() =>
-    Promise.all([refetch(), list.reloadList()]),
-  );
   return (
     <Screen header={<StackHeader title={t('applyForMe.batchTitle')} />}>
-      <FlatList
-        data={list.applications}
+      <CardList
+        query={list}
+        items={list.isLoaded ? list.applications : undefined}
         renderItem={renderRow}
-        ListHeaderComponent={batch && <BatchHeader batch={batch} />}
-        ListEmptyComponent={<BatchListPlaceholder list={list} />}
-        ListFooterComponent={<NextPageButton list={list} />}
-        onEndReached={list.loadNextPage}
-        refreshControl={refreshControl}
-        contentContainerStyle={padding}
+        header={batch && <BatchHeader batch={batch} />}
+        emptyState={
+          <Notice tone="neutral" message={t('applyForMe.noApplications')} />
+        }
       />
     </Screen>
   );
@@ -73,5 +64,5 @@ export function BatchScreen({ route }: ScreenProps<'Batch'>) {
 
 const styles = StyleSheet.create({
   header: { marginBottom: spacing.md },
-  row: { marginBottom: spacing.sm, paddingVertical: 2 },
+  row: { paddingVertical: 2 },
 });

@@ -20,9 +20,9 @@ import {
   type Filters,
 } from '../../redux/slices/searchSlice';
 import { LEVELS } from '../../utils/levels';
+import { ChipScroller } from './ChipScroller';
 
 const MAX_LOCATION_LENGTH = 200;
-const MAX_SUGGESTION_COUNT = 4;
 
 interface FilterProps {
   filters: Filters;
@@ -36,7 +36,7 @@ function LocationFilter({ filters, onChange }: FilterProps) {
   const suggestions =
     text && data && !data.items.includes(text) ? data.items : [];
   return (
-    <Column gap="xs">
+    <Column>
       <SearchField
         hideLabel={false}
         icon="map-marker-outline"
@@ -48,15 +48,15 @@ function LocationFilter({ filters, onChange }: FilterProps) {
         value={text}
         onChangeText={location => onChange({ location })}
       />
-      <ChipList>
-        {suggestions.slice(0, MAX_SUGGESTION_COUNT).map(location => (
+      <ChipScroller>
+        {suggestions.map(location => (
           <Chip
             key={location}
             label={location}
             onPress={() => onChange({ location })}
           />
         ))}
-      </ChipList>
+      </ChipScroller>
     </Column>
   );
 }

@@ -6,9 +6,8 @@ import {
   Badge,
   Button,
   Card,
-  Column,
-  CompanyAvatar,
   Icon,
+  JobHeading,
   Row,
   Text,
   Touchable,
@@ -50,17 +49,7 @@ export function JobCard({ job, reason }: { job: Job; reason?: string }) {
         onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
         style={styles.summary}
       >
-        <Row gap="md">
-          <CompanyAvatar name={job.company} />
-          <Column flex>
-            <Text variant="subheading" numberOfLines={2}>
-              {job.title}
-            </Text>
-            <Text variant="caption" color="secondaryText" numberOfLines={2}>
-              {joinDetails(job.company, job.location)}
-            </Text>
-          </Column>
-        </Row>
+        <JobHeading job={job} detail={job.location} />
         {!!reason && (
           <Row gap="xs" align="flex-start">
             <Icon name="creation" size={15} color="ai" />

@@ -38,7 +38,7 @@ function shareJob({ title, company, applyUrl }: Job) {
   );
 }
 
-function JobHeading({ job }: { job: Job }) {
+function JobOverview({ job }: { job: Job }) {
   const { t } = useTranslation();
   const date = formatDate(job.postedAt);
   return (
@@ -100,7 +100,7 @@ function JobContent({
   const { t } = useTranslation();
   return (
     <>
-      <JobHeading job={job} />
+      <JobOverview job={job} />
       <ApplicationLink job={job} />
       {job.closed && (
         <Notice

@@ -1,6 +1,5 @@
-import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { JobPage } from '../../api/generated';
 import { Button, Chip, Column, Row, SectionHeader } from '../../components';
 import { useIsOffline } from '../../hooks/connection';
@@ -15,6 +14,7 @@ import {
   type SearchState,
 } from '../../redux/slices/searchSlice';
 import { spacing } from '../../theme';
+import { ChipScroller } from './ChipScroller';
 
 export function hasCriteria({ text, filters }: SearchState): boolean {
   return !!text || Object.values(filters).some(value => value !== null);
@@ -39,21 +39,6 @@ function formatResultCount(page: JobPage, queryCount: number): string {
   return queryCount > 1
     ? i18n.t('jobs.search.mergedCount', { jobs, count: queryCount })
     : jobs;
-}
-
-function ChipScroller({ children }: PropsWithChildren) {
-  return (
-    <ScrollView
-      horizontal
-      nestedScrollEnabled
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroller}
-      contentContainerStyle={styles.chips}
-    >
-      {children}
-    </ScrollView>
-  );
 }
 
 function CriteriaChips() {
@@ -173,10 +158,4 @@ export function ResultsHeader({
 
 const styles = StyleSheet.create({
   header: { marginTop: -spacing.sm, paddingVertical: 2 },
-  scroller: {
-    flexGrow: 0,
-    marginTop: spacing.sm,
-    marginHorizontal: -spacing.lg,
-  },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
 });

@@ -38,13 +38,17 @@ export function ActionButtons({
     <Row wrap>
       {actions.map(action => {
         const isPrimary = action === actions.at(-1) && action !== 'remove';
+        const labelName =
+          action === 'markSent' && application.possiblySent
+            ? 'confirmSent'
+            : action;
         return (
           <Button
             key={action}
             flex
             size={size}
             variant={isPrimary ? 'primary' : 'outline'}
-            label={t(`queue.actions.${action}`)}
+            label={t(`queue.actions.${labelName}`)}
             loading={action === runningAction}
             disabled={disabled || isOffline}
             onPress={() => runAction(action)}

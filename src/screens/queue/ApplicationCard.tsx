@@ -2,12 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Application } from '../../api/generated';
-import { Badge, Icon, ProgressBar, Row, Spinner, Text } from '../../components';
+import {
+  Badge,
+  Icon,
+  JobHeading,
+  ProgressBar,
+  Row,
+  Spinner,
+  Text,
+} from '../../components';
 import { i18n } from '../../i18n';
 import { formatDateTime } from '../../utils/dates';
 import { ActionButtons } from './ActionButtons';
 import { isUnsent } from './applicationRules';
-import { JobHeading } from './JobHeading';
 import { RemovableCard } from './RemovableCard';
 import type { ActionHandler } from './useApplicationActions';
 
@@ -132,6 +139,7 @@ function ApplicationCardContent({ application, onAction }: Props) {
       )}
     >
       <JobHeading
+        showsChevron
         job={application.job}
         detail={describeProgress(application)}
       />

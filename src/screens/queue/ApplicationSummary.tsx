@@ -2,9 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { Application, ApplicationDetail } from '../../api/generated';
-import { Card, ListRow, Notice, Touchable } from '../../components';
+import { Card, JobHeading, ListRow, Notice, Touchable } from '../../components';
 import { spacing } from '../../theme';
-import { JobHeading } from './JobHeading';
 import { StateBadge } from './StateBadge';
 import { Timeline } from './Timeline';
 

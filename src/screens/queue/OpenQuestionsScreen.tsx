@@ -61,7 +61,7 @@ function QuestionList({ list }: { list: OpenQuestionList }) {
       {list.items.length > visibleCount && (
         <Button
           variant="text"
-          label={t('queue.showMore')}
+          label={t('common.showMore')}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}

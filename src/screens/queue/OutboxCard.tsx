@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Badge, Row, showToast } from '../../components';
+import { Badge, JobHeading, Row, showToast } from '../../components';
 import { useIsOffline } from '../../hooks/connection';
 import { useAppDispatch } from '../../redux/hooks';
 import {
@@ -8,7 +8,6 @@ import {
   outboxEntryRemoved,
   type OutboxEntry,
 } from '../../redux/slices/outboxSlice';
-import { JobHeading } from './JobHeading';
 import { RemovableCard } from './RemovableCard';
 
 export function OutboxCard({ entry }: { entry: OutboxEntry }) {
@@ -33,7 +32,7 @@ export function OutboxCard({ entry }: { entry: OutboxEntry }) {
       onPress={() => navigation.navigate('JobDetail', { jobId: job.id })}
       onRemove={removeEntry}
     >
-      <JobHeading job={job} />
+      <JobHeading showsChevron job={job} />
       <Row>
         <Badge
           icon="clock-outline"

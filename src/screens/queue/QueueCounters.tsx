@@ -2,13 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { ApplicationGroup } from '../../api/applications';
 import type { ApplicationCounts } from '../../api/generated';
-import { Card, Text, Touchable } from '../../components';
+import {
+  Card,
+  MAX_COMPACT_FONT_SCALE,
+  Text,
+  Touchable,
+} from '../../components';
 import { useTheme } from '../../context/ThemeContext';
 import { MIN_TOUCH_TARGET, radius, spacing, tones } from '../../theme';
 import { APPLICATION_GROUPS } from '../../utils/applicationOrder';
 
 const THOUSAND = 1000;
-const MAX_FONT_SCALE = 1.15;
 
 const COUNTERS = {
   filling: { countName: 'filling', tone: 'primary' },
@@ -49,7 +53,7 @@ function Counter({
       aria-label={t('queue.counter', { label, total: count })}
       aria-checked={isSelected}
       onPress={() => onSelect(isSelected ? undefined : group)}
-      style={styles.counter}
+      style={[styles.counter, label.includes(' ') && styles.wrappingCounter]}
     >
       <View
         style={[
@@ -61,7 +65,7 @@ function Counter({
           variant="subheading"
           weight="bold"
           color={isSelected ? background : foreground}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
           {counts && abbreviateCount(count)}
         </Text>
@@ -71,7 +75,7 @@ function Counter({
         weight={isSelected ? 'medium' : 'regular'}
         color={isSelected ? foreground : 'secondaryText'}
         align="center"
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
       >
         {label}
       </Text>
@@ -97,11 +101,12 @@ const styles = StyleSheet.create({
   },
   counter: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: MIN_TOUCH_TARGET,
+    paddingHorizontal: spacing.xs,
     alignItems: 'center',
     gap: spacing.xs,
   },
+  wrappingCounter: { flexShrink: 1 },
   circle: {
     minWidth: 40,
     height: 40,

@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import { useCallback, useMemo, useState } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type FlatList } from 'react-native';
 import Animated, { LinearTransition } from 'react-native-reanimated';
 import {
   COUNTS_TAG,
@@ -9,9 +9,12 @@ import {
   useGetApplicationCountsQuery,
   type ApplicationGroup,
 } from '../../api/applications';
+import { loadNextPage } from '../../api/paging';
 import {
+  CardSeparator,
   EmptyState,
   ErrorState,
+  NextPageButton,
   Screen,
   SectionHeader,
   SkeletonCards,
@@ -24,7 +27,6 @@ import { useAppDispatch, useAppSelector } from '../../redux/hooks';
 import { selectOutboxEntries } from '../../redux/slices/outboxSlice';
 import { spacing } from '../../theme';
 import { ApplicationCard } from './ApplicationCard';
-import { NextPageButton } from './NextPageButton';
 import { OpenQuestionsNotice } from './OpenQuestionsNotice';
 import { OutboxCard } from './OutboxCard';
 import { QueueCounters } from './QueueCounters';
@@ -43,7 +45,7 @@ function QueuePlaceholder({ list, group, onShowAll }: PlaceholderProps) {
   const navigation = useNavigation();
   if (!list.isLoaded || list.hasNextPage) {
     return list.error ? (
-      <ErrorState error={list.error} onRetry={list.reloadList} />
+      <ErrorState error={list.error} onRetry={list.refetch} />
     ) : (
       <SkeletonCards />
     );
@@ -74,14 +76,12 @@ function QueuePlaceholder({ list, group, onShowAll }: PlaceholderProps) {
   );
 }
 
-function RowSeparator() {
-  return <View style={styles.separator} />;
-}
-
 export function QueueScreen() {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const padding = useContentPadding();
+  const listRef = useRef<FlatList<QueueRow>>(null);
+  useScrollToTop(listRef);
   const [group, setGroup] = useState<ApplicationGroup>();
   const list = useApplicationList({ group });
   const { data: counts, isLoading } = useGetApplicationCountsQuery();
@@ -89,7 +89,7 @@ export function QueueScreen() {
   const { runAction, sheets } = useApplicationActions();
   const refreshControl = useRefreshControl(() => {
     dispatch(applicationsApi.util.invalidateTags([COUNTS_TAG, 'OpenQuestion']));
-    return list.reloadList().unwrap().catch(showErrorToast);
+    return list.refetch().unwrap().catch(showErrorToast);
   });
 
   const rows = useMemo(
@@ -134,10 +134,11 @@ export function QueueScreen() {
     >
       <Animated.FlatList
         key={group}
+        ref={listRef}
         data={rows}
         renderItem={renderRow}
         itemLayoutAnimation={LinearTransition}
-        ItemSeparatorComponent={RowSeparator}
+        ItemSeparatorComponent={CardSeparator}
         ListHeaderComponent={<OpenQuestionsNotice style={styles.notice} />}
         ListEmptyComponent={
           <QueuePlaceholder
@@ -146,8 +147,8 @@ export function QueueScreen() {
             onShowAll={() => setGroup(undefined)}
           />
         }
-        ListFooterComponent={<NextPageButton list={list} />}
-        onEndReached={list.loadNextPage}
+        ListFooterComponent={<NextPageButton query={list} />}
+        onEndReached={() => loadNextPage(list)}
         refreshControl={refreshControl}
         contentContainerStyle={[styles.content, padding]}
       />
@@ -159,5 +160,4 @@ export function QueueScreen() {
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
   notice: { marginBottom: spacing.md },
-  separator: { height: spacing.md },
 });

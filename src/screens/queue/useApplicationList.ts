@@ -33,12 +33,8 @@ export function useApplicationList({ group, batchId }: ApplicationFilter) {
     isFetching: query.isFetching,
     error: query.isFetching ? undefined : query.error,
     hasNextPage: query.hasNextPage,
-    loadNextPage() {
-      if (query.hasNextPage && !query.isFetching) {
-        query.fetchNextPage();
-      }
-    },
-    reloadList: () => query.refetch({ refetchCachedPages: false }),
+    fetchNextPage: query.fetchNextPage,
+    refetch: () => query.refetch({ refetchCachedPages: false }),
   };
 }
 

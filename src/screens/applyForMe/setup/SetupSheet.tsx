@@ -4,13 +4,10 @@ import { StyleSheet } from 'react-native';
 import { getErrorMessage } from '../../../api/errors';
 import {
   Button,
-  Column,
-  Divider,
   ErrorState,
   Notice,
   Row,
   Sheet,
-  SkeletonRows,
   Spinner,
   SwitchRow,
   Text,
@@ -23,6 +20,7 @@ import {
 } from './AuthorizationSummary';
 import { CandidatesSheet } from './CandidatesSheet';
 import { PreferenceFields } from './PreferenceFields';
+import { PreferencesSkeleton } from './PreferencesSkeleton';
 import { ScreeningQuestions } from './ScreeningQuestions';
 import { useBatchSetup } from './useBatchSetup';
 import type { Candidates } from './useCandidates';
@@ -97,12 +95,10 @@ export function SetupSheet({ visible, remainingQuota, onClose }: Props) {
 
   const footer = prefs && (
     <>
-      <Column style={styles.count}>
-        <Divider />
-        <Row style={styles.countRow}>
-          <JobCount candidates={candidates} />
-        </Row>
-      </Column>
+      <Row style={styles.countRow}>
+        <JobCount candidates={candidates} />
+      </Row>
+
       {candidates.selectedCount > remainingQuota && (
         <Text variant="caption" color="warning">
           {t('applyForMe.setup.nearLimit', { remaining: remainingQuota })}
@@ -155,13 +151,11 @@ export function SetupSheet({ visible, remainingQuota, onClose }: Props) {
       {!prefs && prefsQuery.error && (
         <ErrorState error={prefsQuery.error} onRetry={prefsQuery.refetch} />
       )}
-      {!prefs && !prefsQuery.error && <SkeletonRows count={6} />}
+      {!prefs && !prefsQuery.error && <PreferencesSkeleton />}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  // The divider marks the edge of the scrolling content.
-  count: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
-  countRow: { minHeight: MIN_TOUCH_TARGET, marginTop: spacing.xs },
+  countRow: { minHeight: MIN_TOUCH_TARGET, marginVertical: -spacing.xs },
 });

@@ -1,22 +1,26 @@
 import type { ReactNode } from 'react';
-import type { JobSummary } from '../../api/generated';
-import { Column, CompanyAvatar, Icon, Row, Text } from '../../components';
-import { joinDetails } from '../../utils/text';
+import type { JobSummary } from '../api/generated';
+import { joinDetails } from '../utils/text';
+import { CompanyAvatar } from './Avatar';
+import { Icon } from './Icon';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
 
 interface Props {
   job: Pick<JobSummary, 'title' | 'company'>;
   /** Follows the company's name. */
   detail?: string;
-  /** Replaces the chevron. It is below the title, which keeps the full width on a small phone. */
+  /** Sits below the title, which keeps the full width on a small phone. */
   badge?: ReactNode;
+  showsChevron?: boolean;
 }
 
-export function JobHeading({ job, detail, badge }: Props) {
+export function JobHeading({ job, detail, badge, showsChevron }: Props) {
   return (
     <Row gap="md">
       <CompanyAvatar name={job.company} />
       <Column flex gap={badge ? 'xs' : 'none'}>
-        <Text variant="subheading" numberOfLines={3}>
+        <Text variant="subheading" numberOfLines={2}>
           {job.title}
         </Text>
         <Row wrap gap="xs" justify="space-between">
@@ -26,7 +30,7 @@ export function JobHeading({ job, detail, badge }: Props) {
           {badge}
         </Row>
       </Column>
-      {!badge && <Icon name="chevron-right" color="secondaryText" />}
+      {showsChevron && <Icon name="chevron-right" color="secondaryText" />}
     </Row>
   );
 }
