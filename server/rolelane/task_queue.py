@@ -35,6 +35,8 @@ def configure_celery(app: Flask, settings: Settings) -> None:
             "socket_connect_timeout": REDIS_TIMEOUT_SECONDS,
             "socket_timeout": REDIS_TIMEOUT_SECONDS,
             "max_retries": 0,
+            # An emulated acknowledgement crashes the worker if Redis disconnected during the task.
+            "ack_emulation": False,
         },
         broker_connection_max_retries=None,
         # A request must not wait for Redis: RECOVERY_TASK replaces every lost task.
