@@ -7,6 +7,7 @@ from dataclasses import dataclass
 from sqlalchemy import select
 
 from rolelane.ai.applicant import Applicant
+from rolelane.ai.drafting.facts.degrees import find_highest_degree
 from rolelane.ai.questions.authorization import answer_authorization_question
 from rolelane.answers.lookup import find_answers
 from rolelane.answers.models import AnswerSource
@@ -19,7 +20,7 @@ from rolelane.autofill.fields import (
     ValueSource,
 )
 from rolelane.autofill.profile_values import build_entry_values, build_profile_values
-from rolelane.database import db
+from rolelane.database import db, get_current_time
 from rolelane.jobs.models import Job
 from rolelane.profiles.service import load_applicant
 from rolelane.resumes.models import Resume
@@ -63,6 +64,13 @@ class ValueResolver:
             options = field.options if len(field.options) > 1 else ()
             countries = job.countries if job else []
             return answer_authorization_question(field.label, options, self.applicant, countries)
+        if field.field_kind == FieldKind.CITY and field.control_type == ControlType.COMBOBOX:
+            # The fill script needs the region and country to choose among cities of one name.
+            return self.profile_values[FieldKind.LOCATION]
+        if field.field_kind == FieldKind.EDUCATION_DEGREE and field.entry_index is None:
+            # Outside a row of the education section, the field asks for the highest degree.
+            degree = find_highest_degree(self.applicant.education, get_current_time().date())
+            return degree.entry.degree if degree else None
         if field.field_kind in self.profile_values:
             return self.profile_values[field.field_kind]
         return build_entry_values(self.applicant, field.entry_index or 0).get(field.field_kind)

@@ -62,6 +62,23 @@ def test_a_row_gets_the_entry_at_its_index(client, entry_index, expected):
     assert value == expected
 
 
+def test_a_city_typeahead_gets_the_whole_location(client):
+    value = resolve_value(client, "City", fieldKind="city", controlType="combobox")
+
+    assert value == "Oakland, California, United States"
+
+
+@pytest.mark.parametrize(("later_degree", "expected"), [("MSc", "MSc"), ("Magister", None)])
+def test_a_degree_outside_a_row_is_the_highest_one(client, later_degree, expected):
+    education = [
+        {"school": "Lakeside University", "degree": "BA", "end": "2020"},
+        {"school": "Lakeside University", "degree": later_degree, "end": "2022"},
+    ]
+    save_profile(client, education=education)
+
+    assert resolve_value(client, "Highest degree", fieldKind="education_degree") == expected
+
+
 @pytest.mark.parametrize(("kind", "expected"), [("resume_file", "maya.pdf"), ("question", None)])
 def test_only_a_resume_field_gets_the_resume(client, kind, expected):
     upload_resume(client, file_name="maya.pdf")

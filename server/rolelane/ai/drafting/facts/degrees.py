@@ -4,6 +4,7 @@ import re
 from collections.abc import Sequence
 from datetime import date
 from functools import cache
+from typing import NamedTuple
 
 from rolelane.ai.applicant import EducationEntry
 from rolelane.ai.drafting.career import Career
@@ -25,17 +26,20 @@ UNFINISHED_PATTERN = re.compile(
 )
 
 
+class Degree(NamedTuple):
+    level: int
+    entry: EducationEntry
+
+
 def answer_highest_degree(
     career: Career, question: str, options: Sequence[str]
 ) -> Draft | NoDraftReason:
     if OTHER_DEGREE_PATTERN.search(question):
         return NoDraftReason.PERSONAL_FACT
-    degrees = _list_completed_degrees(career)
-    if not degrees:
+    degree = find_highest_degree(career.applicant.education, career.today)
+    if degree is None:
         return NoDraftReason.NO_EVIDENCE
-    level, entry = max(degrees, key=lambda degree: degree[0])
-    if any(_may_outrank(other, entry, level) for other in career.applicant.education):
-        return NoDraftReason.NO_EVIDENCE
+    level, entry = degree
     text = _choose_degree_option(entry, level, options) if options else _get_level_name(level)
     return Draft(text, (cite_education(entry),)) if text else NoDraftReason.NO_MATCHING_OPTION
 
@@ -48,12 +52,21 @@ def answer_has_degree(
     if levels and OR_HIGHER_PATTERN.search(question):
         levels.update(range(min(levels), len(load_drafting_data("degrees")["levels"])))
     field = parse_subject(question, get_words("function_words", "degree_words"))
-    for level, entry in _list_completed_degrees(career):
+    for level, entry in _list_completed_degrees(career.applicant.education, career.today):
         keys = build_text_keys(f"{entry.degree.replace('.', '')}, {entry.field}")
         is_asked_level = level in levels if levels else "degree" in question and level > 0
         if is_asked_level and field.is_covered_by(keys):
             return answer_yes([cite_education(entry)], options)
     return NoDraftReason.NO_EVIDENCE
+
+
+def find_highest_degree(education: Sequence[EducationEntry], today: date) -> Degree | None:
+    """Return the highest completed degree, or None if another entry may outrank it."""
+    degrees = _list_completed_degrees(education, today)
+    highest = max(degrees, key=lambda degree: degree.level, default=None)
+    if highest and any(_may_outrank(entry, highest) for entry in education):
+        return None
+    return highest
 
 
 def find_degree_level(text: str) -> int | None:
@@ -70,21 +83,20 @@ def cite_education(entry: EducationEntry) -> str:
     return ", ".join(filter(None, (entry.degree, entry.field, entry.school, (entry.end or "")[:4])))
 
 
-def _list_completed_degrees(career: Career) -> list[tuple[int, EducationEntry]]:
+def _list_completed_degrees(education: Sequence[EducationEntry], today: date) -> list[Degree]:
     return [
-        (level, entry)
-        for entry in career.applicant.education
-        if is_completed(entry, career.today)
-        and (level := find_degree_level(entry.degree)) is not None
+        Degree(level, entry)
+        for entry in education
+        if is_completed(entry, today) and (level := find_degree_level(entry.degree)) is not None
     ]
 
 
-def _may_outrank(other: EducationEntry, highest: EducationEntry, highest_level: int) -> bool:
+def _may_outrank(other: EducationEntry, highest: Degree) -> bool:
     """Return whether `other` is a later degree of unknown level, or a higher one with no date."""
     level = find_degree_level(other.degree)
     if level is None:
-        return not other.end or other.end > (highest.end or "")
-    return level > highest_level and not other.end
+        return not other.end or other.end > (highest.entry.end or "")
+    return level > highest.level and not other.end
 
 
 def _choose_degree_option(entry: EducationEntry, level: int, options: Sequence[str]) -> str | None:
