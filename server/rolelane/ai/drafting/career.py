@@ -8,6 +8,7 @@ from functools import cached_property
 from itertools import islice
 
 from rolelane.ai.applicant import Applicant, WorkEntry
+from rolelane.ai.drafting.facts.usage import remove_training
 from rolelane.ai.drafting.grammar.clauses import Clause, convert_line, remove_bullet
 from rolelane.ai.drafting.grammar.nouns import is_activity_noun
 from rolelane.ai.drafting.grammar.sentences import is_english, lower_common_words, split_sentences
@@ -149,6 +150,10 @@ class Career:
     def is_in_english(self) -> bool:
         text = " ".join(f"{role.title} {role.summary}" for role in self.roles)
         return bool(self.achievements) or is_english(text)
+
+    def has_only_studied(self, skill_name: str) -> bool:
+        lines = [item.line for item in self.achievements if item.shows_skill(skill_name)]
+        return bool(lines) and not any(map(remove_training, lines))
 
 
 def list_sentences(text: str) -> list[str]:

@@ -21,6 +21,7 @@ SOLE_HOLDER_PATTERN = re.compile(r"C[A-Z]O\b|Chief |President|Head of|[SE]?VP\b|
 INSTITUTION_PATTERN = re.compile(
     r"(University|College|Institute|School|Department|Ministry|City|Town|County|State|Office) of "
 )
+SITE_CODE_PATTERN = re.compile(r"[A-Z]{4,}( [A-Z]+)+")
 MAX_TITLE_WORDS = 6
 
 
@@ -39,6 +40,7 @@ def shorten_title(title: str) -> str:
         words = WORK_ARRANGEMENT_PATTERN.sub("", part.strip()).split()
         if len(words) <= MAX_TITLE_WORDS and any(is_person_noun(word.lower()) for word in words):
             is_upper_case = part.isupper()
+            words = words if is_upper_case else _remove_site_code(words)
             return " ".join(
                 word.title() if is_upper_case and len(word) > 3 else word for word in words
             )
@@ -72,6 +74,15 @@ def cite_role(role: WorkEntry) -> str:
     end = "present" if role.current else (role.end or "")[:4]
     years = "–".join(dict.fromkeys(filter(None, ((role.start or "")[:4], end))))
     return ", ".join(filter(None, (role.title, role.company, years)))
+
+
+def _remove_site_code(words: list[str]) -> list[str]:
+    """Remove the end of "Art Teacher OAKHILL ES", but not of "Clerk II" or "Director of IT"."""
+    for index, word in enumerate(words[:-1]):
+        suffix = " ".join(words[index + 1 :])
+        if is_person_noun(word.lower()) and SITE_CODE_PATTERN.fullmatch(suffix):
+            return words[: index + 1]
+    return words
 
 
 def _has_employer(role: WorkEntry) -> bool:

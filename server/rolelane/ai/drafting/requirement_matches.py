@@ -20,7 +20,7 @@ NAME_PATTERN = re.compile(r"\S*[A-Z]\S*")
 SHARED_TOPIC_SCORE = 2
 MIN_SIMILARITY = 2
 # Otherwise a long duty would match any line by chance.
-MIN_SIMILARITY_PER_WORD = 0.4
+MIN_SIMILARITY_PER_WORD = 0.45
 DUTY_SCORE = 1.5
 ACHIEVEMENT_WEIGHT = 0.7
 
@@ -70,14 +70,15 @@ def _list_candidates(
     scores = {item: ACHIEVEMENT_WEIGHT * score_achievement(context, item) for item in achievements}
     candidates = []
     for requirement in _list_citable_requirements(context):
-        stems = find_content_stems(requirement.text) - common_stems
+        stems = find_content_stems(requirement.text)
         topic_keys = set(list_topic_keys(build_text_keys(requirement.text)))
         names = _find_name_stems(requirement)
         for achievement in achievements:
             if names and names.isdisjoint(achievement.content_stems):
                 continue
             shares_topic = not topic_keys.isdisjoint(achievement.keys)
-            similarity = len(stems & achievement.content_stems) + SHARED_TOPIC_SCORE * shares_topic
+            shared_stems = (stems & achievement.content_stems) - common_stems
+            similarity = len(shared_stems) + SHARED_TOPIC_SCORE * shares_topic
             if similarity >= max(MIN_SIMILARITY, MIN_SIMILARITY_PER_WORD * len(stems)):
                 score = similarity + DUTY_SCORE * requirement.is_duty + scores[achievement]
                 candidates.append(RequirementMatch(requirement, achievement, score))

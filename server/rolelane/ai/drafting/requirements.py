@@ -13,15 +13,16 @@ from rolelane.ai.drafting.word_lists import get_words
 LABEL_PATTERN = re.compile(r"^[^:.]{3,45}: ")
 DUTY_PREFIX_PATTERN = re.compile(
     r"^(?:(?:In|As) .{3,50}? )?[Yy]ou(?: will|['’]ll) (?:also )?(?:be responsible for |be )?"
+    r"|^(?:Responsible for|Ability to) "
 )
-EXPERIENCE_PATTERN = re.compile(r"^(?:\S+ ){0,5}?([Ee]xperience (?:with|in|[a-z]+ing) .+)")
+EXPERIENCE_PATTERN = re.compile(r"^(?:\S+ ){0,5}?([Ee]xperience (?:with|in|[a-z]+ing) \D+)$")
 # A sentence is still complete without the detail that one of these introduces.
 DETAIL_PATTERN = re.compile(
     r"(,? (including|such as|like|e\.g|ideally|preferably|especially|while|so that|as needed)\b"
-    r"|,? (is|are|would be|a plus|preferred|required|as well as)\b|, (from|with|which)\b"
-    r"| ?[(;:—–]| - ).*"
+    r"|,? (is|are|would be|a plus|preferred|required|as well as)\b|, (from|with|which|ensuring)\b"
+    r"| in (compliance|accordance|line) with| ?[(;:—–]| - ).*"
 )
-PURPOSE_PATTERN = re.compile(r" (?:in order )?to (\w+) .*|, (\w+ing) (?!and|or)\w.*")
+PURPOSE_PATTERN = re.compile(r",? (?:in order )?to (\w+) .*")
 # A citation with one of these would need more rewording.
 UNQUOTABLE_PATTERN = re.compile(
     r"\b(we|us|you|your|this|these|those|them|it|etc|other|above|both|will|must|enjoy)\b"
@@ -96,8 +97,8 @@ def _split_duty_list(text: str) -> list[str]:
 
 def _remove_purpose(duty: str) -> str:
     match = PURPOSE_PATTERN.search(duty)
-    verb = find_verb(match[1] or match[2]) if match else None
-    return duty[: match.start()].rstrip(",") if match and verb and not verb.is_ambiguous else duty
+    verb = find_verb(match[1]) if match else None
+    return duty[: match.start()] if match and verb and not verb.is_ambiguous else duty
 
 
 def _is_quotable(text: str) -> bool:

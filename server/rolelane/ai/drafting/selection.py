@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from functools import cached_property
 from typing import TypeVar
 
+from rolelane.ai.applicant import WorkEntry
 from rolelane.ai.drafting.career import Achievement, Career
 from rolelane.ai.drafting.classification import Intent
 from rolelane.ai.drafting.names import format_organization, shorten_title
@@ -29,6 +30,7 @@ MEASURED_RESULT_SCORE = 2.0
 QUANTITY_SCORE = 1.0
 OWNERSHIP_SCORE = 1.0
 MINOR_PART_SCORE = -1.5
+SAME_OCCUPATION_SCORE = 1.5
 EARLIER_ROLE_SCORE = -1.0
 # A reworded sentence still shares most of its words with its source.
 MIN_REPEATED_WORD_RATIO = 0.8
@@ -65,9 +67,15 @@ class DraftContext:
         return f"{self.role_phrase} at {self.company}" if self.company else self.role_phrase
 
     @cached_property
+    def similar_roles(self) -> list[WorkEntry]:
+        """The applicant's roles in the job's occupation."""
+        return list(filter(self.posting.is_same_occupation, self.career.roles))
+
+    @cached_property
     def shared_skills(self) -> list[str]:
         """The applicant's skills that the posting mentions."""
-        return [name for name in self.career.skill_names if self.posting.mentions_skill(name)]
+        names = filter(self.posting.mentions_skill, self.career.skill_names)
+        return [name for name in names if not self.career.has_only_studied(name)]
 
 
 def parse_open_subject(intent: Intent) -> Subject:
@@ -120,6 +128,7 @@ def score_achievement(context: DraftContext, achievement: Achievement) -> float:
         + QUANTITY_SCORE * achievement.has_quantity
         + OWNERSHIP_SCORE * is_owner
         + MINOR_PART_SCORE * is_minor
+        + SAME_OCCUPATION_SCORE * (achievement.role in context.similar_roles)
         + EARLIER_ROLE_SCORE * (roles.index(achievement.role) if achievement.role else len(roles))
     )
 

@@ -9,7 +9,7 @@ from dataclasses import dataclass
 from functools import lru_cache
 
 from rolelane.ai.drafting.grammar.nouns import is_activity_noun, is_person_noun
-from rolelane.ai.drafting.grammar.verbs import VerbForm, has_form
+from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb
 from rolelane.ai.drafting.terms import Term, parse_terms
 from rolelane.ai.text import tokenize_text
 
@@ -66,10 +66,15 @@ def _split_alternatives(segment: str, ignored_words: frozenset[str]) -> list[lis
         return []
     words = [[token for token in part if token not in ignored_words] for part in parts]
     verb, noun = words[0][0], words[-1][-1]
-    shares_verb = len(words[0]) > 1 and has_form(verb, VerbForm.PAST, VerbForm.GERUND)
+    shares_verb = len(words[0]) > 1 and _is_certain_verb(verb)
     shares_noun = len(words[-1]) > 1 and (is_activity_noun(noun) or is_person_noun(noun))
     prefix, suffix = [verb] if shares_verb else [], [noun] if shares_noun else []
     return [
         [*prefix, *part_words, *suffix] if len(part_words) == 1 else part
         for part, part_words in zip(parts, words, strict=True)
     ]
+
+
+def _is_certain_verb(word: str) -> bool:
+    verb = find_verb(word)
+    return bool(verb and (verb.form in (VerbForm.PAST, VerbForm.GERUND) or not verb.is_ambiguous))

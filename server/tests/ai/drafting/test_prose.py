@@ -59,6 +59,18 @@ def test_empty_profile_gets_no_draft(question):
     assert isinstance(request_draft(question, Applicant()), NoDraftReason)
 
 
+def test_skill_from_a_course_is_not_offered_as_experience():
+    applicant = build_applicant_with_lines("Built 3 Python tools", "Attended a Kubernetes course")
+
+    assert "Kubernetes" not in request_draft("Why us? (1 sentence)", applicant).text
+
+
+def test_site_code_is_left_out_of_the_job_title():
+    job = replace(JOB, title="Backend Engineer DOCKSIDE HQ")
+
+    assert "the Backend Engineer role" in request_draft("Why us?", job=job).text
+
+
 def test_evidence_follows_the_job():
     job = JobContext("Frontend Engineer", "Quill", "Build our React storefront for readers.")
 
@@ -123,6 +135,7 @@ def test_experience_answer_uses_only_lines_about_the_subject():
         ("customer service", "Built a service for each customer"),
         ("leading projects", "Cut lead time on 4 projects"),
         ("prompt engineering", "Sent prompt replies"),
+        ("having to learn a tool or system", "Built a billing system"),
         ("Python in banking", "Wrote Python scripts"),
     ],
 )

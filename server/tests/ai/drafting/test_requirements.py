@@ -4,7 +4,7 @@ import pytest
 
 from rolelane.ai.drafting.grounding import GroundingFault, find_grounding_fault
 from rolelane.ai.drafting.posting import Posting
-from rolelane.ai.drafting.request import Draft
+from rolelane.ai.drafting.request import Draft, NoDraftReason
 from tests.support.drafting import ENGINEER, JOB, request_draft
 
 INVOICE_DUTY = "Reduce errors in our invoice pipeline."
@@ -31,6 +31,7 @@ def build_job(*sentences):
             ["train new bakers", "inspect each delivery"],
         ),
         ("5+ years of experience with deck ovens is a plus.", ["experience with deck ovens"]),
+        ("Responsible for training new bakers, ensuring safety.", ["train new bakers"]),
         ("Join a friendly team.", []),
         ("Help us choose what you bake.", []),
         ("Build Your Future Here.", []),
@@ -78,3 +79,7 @@ def test_duty_restated_as_the_applicants_own_work_is_rejected():
     draft = Draft("I maintain 40 freight services.", ("Mentored 3 junior engineers",))
 
     assert find_grounding_fault(draft, ENGINEER, posting) is GroundingFault.NUMBER
+
+
+def test_question_about_a_part_of_the_job_needs_a_matching_duty():
+    assert request_draft("Which part of this job excites you?") is NoDraftReason.NO_EVIDENCE

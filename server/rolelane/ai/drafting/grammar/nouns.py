@@ -28,6 +28,8 @@ def read_noun_phrase(words: list[str]) -> list[str]:
             return words[:index] if index > 1 or has_form(next_word, VerbForm.PAST) else []
         if word in boundary_words or word.startswith("(") or _opens_participle_phrase(words, index):
             return words[:index]
+        if index and word.isdigit() and words[index - 1] in get_words("count_nouns"):
+            return words[:index]
         if word.endswith(",") and not starts_clause:
             return []
         if not next_word or word.endswith((",", ";", ":")):

@@ -18,6 +18,7 @@ from rolelane.ai.drafting.writing.statements import (
 
 AI_KEY = "concept:ai"
 AI_TOOLS_KEY = "concept:ai_tools"
+MIN_PROJECT_WORD_COUNT = 5
 WHY_PATTERN = re.compile(r"\bwhy\W*$")
 RECENT_PATTERN = re.compile(r"\b(recent|recently|latest|last)\b")
 PROJECT_PATTERN = re.compile(r"\b(project|built|shipped|created)\b")
@@ -51,7 +52,8 @@ def outline_something_built(context: DraftContext) -> list[Part]:
     )
     if "project" in sentence and (not projects or RECENT_PATTERN.search(sentence)):
         projects = _select_achievements(context, lambda item: item.is_project)
-    return _outline_one_example(context, projects)
+    described = [item for item in projects if len(item.line.split()) >= MIN_PROJECT_WORD_COUNT]
+    return _outline_one_example(context, described)
 
 
 def outline_solved_problem(context: DraftContext) -> list[Part]:

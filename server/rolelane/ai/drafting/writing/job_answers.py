@@ -21,6 +21,7 @@ from rolelane.ai.drafting.writing.statements import (
 )
 
 MISSION_QUESTION_PATTERN = re.compile(r"\b(about|to|in|by) (our|\S+'s) mission\W*$")
+DUTY_QUESTION_PATTERN = re.compile(r"\b(which|what) (parts?|responsibilit\w+|dut(y|ies))\b")
 ANSWER_PRIORITIES = (Priority.HIGH, Priority.NORMAL)
 LETTER_PRIORITIES = (Priority.HIGH, Priority.NORMAL, Priority.NORMAL)
 MAX_CITED_REQUIREMENT_COUNT = 2
@@ -147,6 +148,8 @@ def _outline_interest(
         matches.sort(key=lambda match: match is not duty)
         first, *others = _list_job_examples(context, matches, ANSWER_PRIORITIES)
         return [Statement(choose_wording(context, *reasons)), replace(first, preface=""), *others]
+    if DUTY_QUESTION_PATTERN.search(context.intent.sentence):
+        return []
 
     examples = _list_job_examples(context, matches, ANSWER_PRIORITIES)
     if overlap := find_overlap(context, _list_default_achievements(examples)):
@@ -221,6 +224,6 @@ def _is_relevant(context: DraftContext, achievement: Achievement) -> bool:
     return (
         role == context.career.achievements[0].role
         or achievement.has_measured_result
-        or (role is not None and context.posting.is_same_occupation(role))
+        or role in context.similar_roles
         or any(map(achievement.shows_skill, context.shared_skills))
     )

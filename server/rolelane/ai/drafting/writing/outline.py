@@ -127,11 +127,19 @@ def _choose_transition(example: Example, earlier_parts: Sequence[Part]) -> str:
         return "in the same role" if follows_example else "in that role"
     if not named_roles and role.current and format_workplace(role).startswith("at "):
         return f"in my current role {format_workplace(role)}"
+    previous_part = earlier_parts[-1]
+    if isinstance(previous_part, Example) and _is_earlier_role(previous_part.role, role):
+        adverb = "more recently" if example.achievement.clause.is_past else "now"
+        return f"{adverb}, {format_workplace(role)}"
     if not named_roles or role in named_roles:
         return format_workplace(role)
     previous_role = named_roles[-1]
     is_same_employer = role.company == previous_role.company and role.title
     workplace = f"as {format_title(role.title)}" if is_same_employer else format_workplace(role)
-    if role.end and previous_role.start and role.end <= previous_role.start:
+    if _is_earlier_role(role, previous_role):
         return f"{'earlier' if len(named_roles) % 2 else 'before that'}, {workplace}"
     return workplace
+
+
+def _is_earlier_role(role: WorkEntry | None, other: WorkEntry) -> bool:
+    return bool(role and role.end and other.start and role.end <= other.start)

@@ -21,7 +21,8 @@ MAX_NAMED_SKILL_COUNT = 3
 def find_overlap(context: DraftContext, examples: Sequence[Achievement]) -> Phrase | None:
     """Return "my experience with Go" or "…as a nurse", whichever the other drafts lack."""
     overlaps = [find_shared_skills(context, examples), _find_shared_role(context)]
-    if examples and not _shows_any_skill(examples, context.shared_skills):
+    is_unsupported = examples and not _shows_any_skill(examples, context.shared_skills)
+    if is_unsupported or len(context.shared_skills) < 2:
         overlaps.reverse()
     other_text = " ".join(context.other_drafts)
     return min(filter(None, overlaps), key=lambda overlap: overlap.text in other_text, default=None)
@@ -30,10 +31,9 @@ def find_overlap(context: DraftContext, examples: Sequence[Achievement]) -> Phra
 def find_shared_skills(context: DraftContext, examples: Sequence[Achievement]) -> Phrase | None:
     names = rank_skills(context, context.shared_skills, examples)[:MAX_NAMED_SKILL_COUNT]
     is_shown = _shows_any_skill(examples, names)
-    is_same_occupation = any(map(context.posting.is_same_occupation, context.career.roles))
     is_in_title = not set(names).isdisjoint(find_skills(context.posting.job.title))
     # One shared skill alone can be a coincidence of wording.
-    if len(names) < 2 and not (is_in_title or (is_shown and is_same_occupation)):
+    if len(names) < 2 and not (is_in_title or (is_shown and context.similar_roles)):
         return None
     skills = name_skills(context.career, names)
     preposition = "in" if is_in_title and skills.text.islower() else "with"
@@ -45,7 +45,7 @@ def _shows_any_skill(examples: Sequence[Achievement], names: Sequence[str]) -> b
 
 
 def _find_shared_role(context: DraftContext) -> Phrase | None:
-    roles = list(filter(context.posting.is_same_occupation, context.career.roles))
+    roles = context.similar_roles
     if not roles:
         return None
     occupation = _name_common_occupation(roles)
