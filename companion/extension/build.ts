@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { version } from '../../package.json';
 import { parseOrigin } from '../../src/fillSession/origins';
 import manifest from './manifest.json';
-import { buildThemeCss } from './themeCss';
+import { buildThemeCss } from '../themeCss';
 
 const { outdir: outputDirectory } = parseArgs({
   options: {

@@ -2,7 +2,7 @@ import { StrictMode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { Provider } from 'react-redux';
 import { RouterProvider } from 'react-router/dom';
-import { buildThemeCss } from '../../extension/themeCss';
+import { buildThemeCss } from '../../themeCss';
 import { ToastProvider } from './components/Toast';
 import { router } from './router';
 import { store } from './store';

@@ -5,7 +5,7 @@ import {
   shadows,
   spacing,
   typography,
-} from '../../src/theme';
+} from '../src/theme';
 
 function declareVariables<Value>(
   prefix: string,
