@@ -35,7 +35,11 @@ CHROMIUM_ARGUMENTS = [
     # The proxy carries TCP only, and UDP would bypass it.
     "--disable-quic",
     "--webrtc-ip-handling-policy=disable_non_proxied_udp",
-    "--js-flags=--max-old-space-size=512",
+    # A visit ends before optimized code repays its compilation.
+    "--js-flags=--max-old-space-size=512 --disable-optimizing-compilers",
+    # Headless Chromium still draws each context's window, with its animations.
+    "--animation-duration-scale=0",
+    "--force-prefers-reduced-motion",
 ]
 # The worker's other variables hold secrets, and Chromium runs untrusted pages.
 INHERITED_VARIABLES = ("PATH", "HOME", "LANG", "TZ", "TMPDIR", "LD_LIBRARY_PATH")
