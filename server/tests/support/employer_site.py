@@ -15,6 +15,8 @@ from tests.support.polling import wait_until
 PROJECT_DIRECTORY = Path(__file__).parents[3]
 RUN_TYPESCRIPT = ["node", "--import", "tsx"]
 HOST = "127.0.0.1"
+# Includes the start of a Celery worker and its Chromium.
+HOLD_TIMEOUT_SECONDS = 240
 
 
 def get_posting_id(posting_url):
@@ -51,7 +53,10 @@ class EmployerSite:
 
     def wait_until_held(self, posting_url, stage):
         path = f"holds/{stage}"
-        wait_until(lambda: self._control_posting("GET", posting_url, path).json()["waitingCount"])
+        wait_until(
+            lambda: self._control_posting("GET", posting_url, path).json()["waitingCount"],
+            HOLD_TIMEOUT_SECONDS,
+        )
 
     def release(self, posting_url, stage):
         self._control_posting("DELETE", posting_url, f"holds/{stage}")

@@ -63,9 +63,21 @@ class InlineWorker:
 
 
 class WorkerProcess:
-    def __init__(self, environment, concurrency):
-        command = [*WORKER_COMMAND, f"--concurrency={concurrency}"]
-        self._process = subprocess.Popen(command, cwd=SERVER_DIRECTORY, env=environment)
+    """Celery with its beat scheduler. `overrides` are `Settings` fields."""
+
+    def __init__(self, server_environment, employer_site, concurrency=1, **overrides):
+        settings = {"recovery_interval_seconds": 1, **overrides}
+        self.environment = {
+            **os.environ,
+            **server_environment,
+            **{name.upper(): str(value) for name, value in settings.items()},
+            "EMPLOYER_SITE_ENDPOINTS": json.dumps(list(employer_site.endpoints)),
+        }
+        self._command = [*WORKER_COMMAND, f"--concurrency={concurrency}"]
+        self.start()
+
+    def start(self):
+        self._process = subprocess.Popen(self._command, cwd=SERVER_DIRECTORY, env=self.environment)
 
     def list_processes(self):
         """Return Celery's main process and its descendants, Chromium included."""
@@ -118,18 +130,10 @@ def chromium_worker(app, worker_chromium):
 
 @pytest.fixture
 def start_worker(app, server_environment, employer_site):
-    """Starts Celery with its beat scheduler. Keyword arguments override `Settings` fields."""
     workers = []
 
-    def start_process(concurrency=1, **overrides):
-        settings = {"recovery_interval_seconds": 1, **overrides}
-        environment = {
-            **os.environ,
-            **server_environment,
-            **{name.upper(): str(value) for name, value in settings.items()},
-            "EMPLOYER_SITE_ENDPOINTS": json.dumps(list(employer_site.endpoints)),
-        }
-        workers.append(WorkerProcess(environment, concurrency))
+    def start_process(**options):
+        workers.append(WorkerProcess(server_environment, employer_site, **options))
         return workers[-1]
 
     yield start_process
