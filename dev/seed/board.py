@@ -26,8 +26,8 @@ TITLE_FORMATS = {
 EXPERIENCE_REQUIREMENTS = {
     "intern": ["You are studying a related subject and are free for twelve weeks"],
     "junior": ["Training or a first job in this field; recent graduates are welcome"],
-    "mid": ["2+ years of experience in a similar role", "3+ years of relevant experience"],
-    "senior": ["5+ years of experience in a similar role", "6+ years of relevant experience"],
+    "mid": ["2+ years of experience doing this work", "3+ years of relevant experience"],
+    "senior": ["5+ years of experience doing this work", "6+ years of relevant experience"],
     "lead": ["7+ years of experience, some of it guiding other people"],
     "executive": ["12+ years of experience, half of it leading managers"],
 }

@@ -52,6 +52,10 @@ def get_role_level(role: str) -> Level | None:
     return _load_levels("role_levels").get(role)
 
 
+def is_manager_role(role: str) -> bool:
+    return get_role_level(role) is Level.LEAD or role.endswith(" manager")
+
+
 def is_team_manager(title: str, role: str) -> bool:
     """Return whether a `title` with `role` manages people."""
     role_level = get_role_level(role)

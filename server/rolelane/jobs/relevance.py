@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from sqlalchemy import ColumnElement, case, literal, select
 
 from rolelane.ai.keywords import Keywords, parse_keywords
-from rolelane.ai.levels import Level, get_role_level
+from rolelane.ai.levels import Level, get_role_level, is_manager_role
 from rolelane.ai.places.keys import build_remote_keys
 from rolelane.ai.query_planning import SearchQuery
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
@@ -49,7 +49,7 @@ def list_criteria(queries: Sequence[SearchQuery], facts: ApplicantFacts) -> list
     if any(keywords.roles[0] not in main_roles for keywords in with_roles):
         criteria.append(Criterion(text_queries.build_roles_query(main_roles)))
     if not any(query.level for query in queries):
-        levels = _list_likely_levels(main_roles, facts)
+        levels = [level for item in keyword_sets for level in _list_likely_levels(item, facts)]
         criteria.append(Criterion(text_queries.build_possible_levels_query(levels)))
     if with_terms and with_roles:
         heading_query = join_any(*map(_build_heading_terms_query, with_terms))
@@ -61,6 +61,19 @@ def list_criteria(queries: Sequence[SearchQuery], facts: ApplicantFacts) -> list
         titles = dict.fromkeys(keywords.role_words for keywords in with_roles)
         criteria.append(Criterion(join_any(*map(text_queries.build_title_words_query, titles))))
     return criteria
+
+
+def build_plausible_query(query: SearchQuery, facts: ApplicantFacts) -> str:
+    """Leave out the countries and levels that an applicant would have asked for by name."""
+    keywords = parse_keywords(query.keywords)
+    queries = []
+    if facts.countries and not query.location:
+        queries.append(text_queries.build_countries_query(facts.countries))
+    if keywords.roles and not query.level:
+        levels = [*DEFAULT_LEVELS, *_list_likely_levels(keywords, facts)]
+        levels += [Level.LEAD] if any(map(is_manager_role, keywords.roles)) else []
+        queries.append(text_queries.build_possible_levels_query(levels))
+    return join_all(*queries)
 
 
 def build_score(criteria: Sequence[Criterion]) -> ColumnElement[int]:
@@ -102,7 +115,10 @@ def _list_main_roles(keyword_sets: Sequence[Keywords]) -> list[str]:
     return main_roles
 
 
-def _list_likely_levels(roles: Sequence[str], facts: ApplicantFacts) -> Sequence[Level]:
+def _list_likely_levels(keywords: Keywords, facts: ApplicantFacts) -> Sequence[Level]:
+    roles = keywords.roles
+    if not roles and any(term.words == ("manager",) for term in keywords.terms):
+        return [Level.MID, Level.SENIOR, Level.LEAD]
     if roles and all(get_role_level(role) is Level.LEAD for role in roles):
         return [Level.LEAD]
     is_own_work = any(role in facts.role_weights for role in roles)

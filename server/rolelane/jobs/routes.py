@@ -25,7 +25,7 @@ blueprint = Blueprint("jobs", __name__)
 def list_jobs(q: str, cursor: str | None, **filters: Any) -> dict[str, object]:
     """Search the open jobs. `-word` in `q` excludes. Without `q`, the newest come first."""
     user_id = get_current_user().id
-    result = search_jobs([SearchQuery(q, **filters)], load_applicant(user_id), cursor)
+    result = search_jobs(SearchQuery(q, **filters), load_applicant(user_id), cursor)
     return build_listing_page(user_id, result)
 
 

@@ -17,7 +17,7 @@ from rolelane.database import db, get_current_time
 from rolelane.jobs import text_queries
 from rolelane.jobs.lexemes import NOT_REMOTE, join_all, join_any
 from rolelane.jobs.models import Job
-from rolelane.jobs.relevance import Criterion, build_score, list_criteria
+from rolelane.jobs.relevance import Criterion, build_plausible_query, build_score, list_criteria
 from rolelane.jobs.text_search import (
     IS_LISTED,
     force_bitmap_scans,
@@ -41,11 +41,30 @@ class SearchResult:
     match_count: int
 
 
-def search_jobs(
+def search_jobs(query: SearchQuery, applicant: Applicant, cursor: str | None) -> SearchResult:
+    facts = derive_applicant_facts(applicant, get_current_time().date())
+    return _run_search(_build_text_query(query, facts), [query], facts, cursor)
+
+
+def search_plausible_jobs(
     queries: Sequence[SearchQuery], applicant: Applicant, cursor: str | None
 ) -> SearchResult:
+    """Merge `queries`. Jobs abroad or of a distant level appear only if there are no others."""
     facts = derive_applicant_facts(applicant, get_current_time().date())
-    text_query = join_any(*(_build_text_query(query, facts) for query in queries))
+    stated_queries = {query: _build_text_query(query, facts) for query in queries}
+    plausible_queries = [
+        join_all(text_query, build_plausible_query(query, facts))
+        for query, text_query in stated_queries.items()
+    ]
+    result = _run_search(join_any(*plausible_queries), queries, facts, cursor)
+    if result.match_count:
+        return result
+    return _run_search(join_any(*stated_queries.values()), queries, facts, cursor)
+
+
+def _run_search(
+    text_query: str, queries: Sequence[SearchQuery], facts: ApplicantFacts, cursor: str | None
+) -> SearchResult:
     # Where most jobs match, a sequential scan reaches the maximum count before the index does.
     with nullcontext() if any(map(_matches_most_jobs, queries)) else force_bitmap_scans():
         match_count = _count_jobs(text_query)

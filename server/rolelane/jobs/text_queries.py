@@ -120,6 +120,11 @@ def build_remote_query(places: Sequence[Place]) -> str:
     return join_all(REMOTE, join_any(scope_query, UNKNOWN_PLACE))
 
 
+def build_countries_query(countries: Sequence[Place]) -> str:
+    """Match the jobs, on site or remote, that somebody in one of `countries` can take."""
+    return join_any(build_commute_query(countries), build_remote_query(countries))
+
+
 def build_open_regions_query(places: Iterable[Place]) -> str:
     """Match the jobs that are not limited to regions outside `places`."""
     region_keys = [build_region_key(place) for place in places if place.region]

@@ -16,7 +16,7 @@ from rolelane.jobs.schemas import (
     QueryPlanInputSchema,
     QueryPlanSchema,
 )
-from rolelane.jobs.search import search_jobs
+from rolelane.jobs.search import search_plausible_jobs
 from rolelane.matches import service
 from rolelane.matches.models import MatchRun
 from rolelane.matches.schemas import MatchListSchema, MatchRequestSchema
@@ -45,7 +45,7 @@ def search_by_queries(queries: list[dict[str, Any]], cursor: str | None) -> dict
     user = get_current_user()
     require_ai_access(user)
     applicant = load_applicant(user.id)
-    result = search_jobs([SearchQuery(**query) for query in queries], applicant, cursor)
+    result = search_plausible_jobs([SearchQuery(**query) for query in queries], applicant, cursor)
     page = build_listing_page(user.id, result)
     service.record_ai_search_page(user.id, result.page.items)
     return page

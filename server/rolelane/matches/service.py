@@ -117,8 +117,5 @@ def _build_text_query(facts: ApplicantFacts) -> str:
         join_any(role_query, *map(text_queries.build_title_words_query, titles)),
         text_queries.build_possible_levels_query(facts.acceptable_levels),
         text_queries.build_specialties_query(facts.specialties),
-        join_any(
-            text_queries.build_commute_query(facts.countries),
-            text_queries.build_remote_query(facts.countries),
-        ),
+        text_queries.build_countries_query(facts.countries),
     )

@@ -145,6 +145,8 @@ def test_current_occupation_is_not_searched():
         "cook looking for paralegal work",
         "paralegal for a software company",
         "paralegal to the CEO",
+        "from cook to paralegal",
+        "paralegal, remote is ok",
         "paralegal, weekends are fine",
         "I don't mind travel, paralegal",
     ],

@@ -3,7 +3,7 @@ import pytest
 from rolelane.matches.service import was_found_by_ai
 from tests.support.ai import FIXED_QUERIES
 from tests.support.jobs import create_job
-from tests.support.users import create_client, create_user
+from tests.support.users import create_client, create_user, save_profile
 
 
 def plan_queries(client, text):
@@ -43,6 +43,22 @@ def test_job_with_the_described_trait_outranks_a_newer_one(client):
     create_job(title="Paralegal II", description="Join our firm.")
 
     assert search_titles(client, "paralegal at a startup") == ["Paralegal I", "Paralegal II"]
+
+
+@pytest.mark.parametrize("overrides", [{"location": "Berlin, Germany"}, {"level": "intern"}])
+def test_implausible_job_does_not_pad_the_list(client, overrides):
+    save_profile(client)
+    create_job(title="Paralegal")
+    create_job(title="Legal Assistant", **overrides)
+
+    assert search_titles(client, "paralegal") == ["Paralegal"]
+
+
+def test_job_abroad_is_shown_if_there_is_no_other(client):
+    save_profile(client)
+    create_job(title="Paralegal", location="Berlin, Germany")
+
+    assert search_titles(client, "paralegal") == ["Paralegal"]
 
 
 def test_query_also_works_as_plain_search_parameters(client):

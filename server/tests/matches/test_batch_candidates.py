@@ -80,6 +80,7 @@ def test_job_with_an_underivable_fact_starts_unticked(user, overrides, note):
     [
         ("Warehouse associate", "Warehouse Security Liaison"),
         ("Product manager", "Product Launch Manager"),
+        ("Data scientist", "Data Science Instructor"),
         ("Owner", "Product Owner"),
         ("Manager", "Aquarium Manager"),
         ("Oncology nurse", "School Nurse"),

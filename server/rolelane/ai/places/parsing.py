@@ -27,7 +27,7 @@ MAX_PART_COUNT = 12
 MAX_WORD_COUNT = 8
 MAX_CODE_LENGTH = 3
 MAJOR_CITY_POPULATION = 400_000
-MIN_NAMESAKE_POPULATION = 100_000
+MIN_NAMESAKE_POPULATION = 150_000
 # Alone, these codes mean Germany and India rather than Delaware and Indiana.
 COUNTRY_FIRST_CODES = ("DE", "IN")
 CITY_STATES = ("berlin", "bremen", "delhi", "hamburg")

@@ -72,8 +72,9 @@ def _find_remote_filter(phrases: Sequence[Phrase]) -> bool | None:
     """Return None for a sentence that accepts both, such as "remote or hybrid"."""
     values = {
         (phrase.kind is PhraseKind.REMOTE) != phrase.negated
-        for phrase in phrases
+        for index, phrase in enumerate(phrases)
         if phrase.kind in (PhraseKind.REMOTE, PhraseKind.ON_SITE)
+        and not is_tolerated(phrases, index)
     }
     return values.pop() if len(values) == 1 else None
 

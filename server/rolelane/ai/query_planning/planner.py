@@ -7,13 +7,14 @@ from itertools import chain, groupby, product, zip_longest
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.data_files import load_data_file
 from rolelane.ai.keywords import parse_keywords
-from rolelane.ai.levels import Level, find_title_level, get_role_level
+from rolelane.ai.levels import Level, find_title_level, is_manager_role
 from rolelane.ai.query_planning.locations import find_location_options
 from rolelane.ai.query_planning.phrases import DATA_FILE, Phrase, PhraseKind, is_tolerated
 from rolelane.ai.query_planning.scanning import scan_sentence
 from rolelane.ai.query_planning.search_query import SearchQuery
 from rolelane.ai.query_planning.subjects import Subject, find_subjects, remove_background
 from rolelane.ai.ranking import suggest_roles
+from rolelane.ai.vocabulary import find_skills
 from rolelane.ai.vocabulary.roles import (
     find_named_roles,
     load_roles,
@@ -42,8 +43,7 @@ def plan_queries(text: str, applicant: Applicant) -> list[SearchQuery]:
         if not phrase.negated and not any(item.start <= index < item.end for item in subjects)
         if not is_tolerated(phrases, index)
     ]
-    qualifiers = _select_texts(free_phrases, PhraseKind.QUALIFIER, PhraseKind.SECTOR)
-    qualifiers = [text.removeprefix("with ") for text in qualifiers]
+    qualifiers = _list_qualifiers(free_phrases)
     exclusions = _list_exclusions(phrases)
     stated_groups, broader_queries, related_queries = [], [], []
     for subject in subjects:
@@ -80,6 +80,13 @@ def _prepend_words(query: SearchQuery, *words: str) -> SearchQuery:
 
 def _select_texts(phrases: Sequence[Phrase], *kinds: PhraseKind) -> list[str]:
     return list(dict.fromkeys(phrase.text for phrase in phrases if phrase.kind in kinds))
+
+
+def _list_qualifiers(free_phrases: Sequence[Phrase]) -> list[str]:
+    """A role that is no subject counts if it is also a skill, as "machine learning" is."""
+    texts = _select_texts(free_phrases, PhraseKind.QUALIFIER, PhraseKind.SECTOR)
+    texts += filter(find_skills, _select_texts(free_phrases, PhraseKind.ROLE))
+    return [text.removeprefix("with ") for text in texts]
 
 
 def _choose_default_subjects(phrases: Sequence[Phrase], applicant: Applicant) -> list[Subject]:
@@ -176,5 +183,5 @@ def _list_related_roles(title: str) -> list[str]:
         if role.name in load_roles()[name].related[:MAX_RELATED_ROLE_COUNT]
         and load_roles()[name].family == role.family
         and load_roles()[name].parent != role.name
-        and (get_role_level(name) is Level.LEAD) == (get_role_level(role.name) is Level.LEAD)
+        and is_manager_role(name) == is_manager_role(role.name)
     ]

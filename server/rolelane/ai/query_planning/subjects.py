@@ -99,6 +99,7 @@ def _is_background(phrases: Sequence[Phrase], span: range, spans: Sequence[range
     return (
         precedes_goal
         or _get_kind(phrases, span.start - 1) is PhraseKind.BACKGROUND_MARKER
+        or (span.start > 0 and phrases[span.start - 1].text == "from")
         or _get_kind(phrases, span.stop) is PhraseKind.EDUCATION
     )
 

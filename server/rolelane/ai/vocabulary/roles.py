@@ -158,8 +158,10 @@ def _list_inverted_titles(segments: list[list[str]]) -> Iterator[list[str]]:
 def _list_spelled_roles(words: list[str]) -> Iterator[str]:
     """Yield the role of every title in `words`, overlapping titles included."""
     for start in range(len(words)):
-        matches = load_title_matcher().find_matches(words[start : start + MAX_TITLE_WORD_COUNT])
-        yield from (match.value for match in matches)
+        window = words[start : start + MAX_TITLE_WORD_COUNT + 1]
+        for match in load_title_matcher().find_matches(window):
+            if match.start == 0 and not _is_modifier(match, window):
+                yield match.value
 
 
 @lru_cache(maxsize=TITLE_CACHE_SIZE)

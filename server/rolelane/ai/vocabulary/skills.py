@@ -68,7 +68,7 @@ def _is_used_as_skill(pattern: re.Pattern[str], text: str) -> bool:
         preceding_text = text[max(0, match.start() - CONTEXT_LENGTH) : match.start()]
         if INSIDE_SENTENCE_PATTERN.search(preceding_text):
             return True
-        # "Series C," and "American Express," are no list items.
+        # "Series C," and "Parcel Express," are no list items.
         follows_word = preceding_text.rstrip(" ")[-1:].isalpha()
         end_match = LIST_ITEM_END_PATTERN.match(text, match.end())
         if end_match and (not follows_word or end_match[1].lower() in ("develop", "engineer")):
