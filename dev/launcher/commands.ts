@@ -30,11 +30,11 @@ export function buildEnvironment(host: string, ports: Ports) {
 export const COMMANDS = {
   prepareDatabase: [
     `${PYTHON_BIN}/python -m dev.server.databases create`,
-    `${PYTHON_BIN}/flask db upgrade`,
+    `${PYTHON_BIN}/python -m flask db upgrade`,
     `${PYTHON_BIN}/python -m dev.seed`,
   ].join(' && '),
-  api: `${PYTHON_BIN}/gunicorn --config server/gunicorn.conf.py --bind "$DEV_HOST:$API_PORT" --log-level warning --graceful-timeout 1 dev.server.wsgi:app`,
-  worker: `${PYTHON_BIN}/celery --quiet --app dev.server.wsgi:celery worker --beat --concurrency 2 --without-mingle --without-gossip --without-heartbeat`,
+  api: `${PYTHON_BIN}/python -m gunicorn --config server/gunicorn.conf.py --bind "$DEV_HOST:$API_PORT" --log-level warning --graceful-timeout 1 dev.server.wsgi:app`,
+  worker: `${PYTHON_BIN}/python -m celery --quiet --app dev.server.wsgi:celery worker --beat --concurrency 2 --without-mingle --without-gossip --without-heartbeat`,
   employerSite:
     'node_modules/.bin/tsx dev/employer-site/main.ts --host "$DEV_HOST" --port "$EMPLOYER_SITE_PORT" --embed-port "$EMBEDDED_FORM_PORT"',
 };

@@ -10,7 +10,7 @@ import { PYTHON_BIN } from './commands';
 export function checkPrerequisites(): void {
   if (!existsSync(`${PYTHON_BIN}/flask`)) {
     throw new Error(
-      "The server's packages are missing. Run: poetry -C server install",
+      "The server's packages are missing. Run: (cd server && poetry install)",
     );
   }
   if (spawnSync(`${PYTHON_BIN}/python`, ['-c', 'import magic']).status !== 0) {
