@@ -53,7 +53,7 @@ textarea {
 
 /* Otherwise a browser scrolls a sheet's container to reveal a field that has autofocus. */
 [role='dialog'] div:has(> [style*='translateY']) {
-  overflow: clip;
+  overflow: clip !important;
 }
 
 @media (min-width: 600px) {

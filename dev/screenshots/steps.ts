@@ -6,6 +6,8 @@ import { expect, launchApp, test } from '../../e2e/support/fixtures';
 import { ApiStubs, type Stubs } from './apiStubs';
 import { captureVariants } from './variants';
 
+const REFETCH_DELAY_MS = 10_000;
+
 type Role = Parameters<Page['getByRole']>[0];
 
 export type Step = (context: {
@@ -48,24 +50,23 @@ export function defineFlows(
   }
 }
 
-export function waitForText(text: string | RegExp): Step {
-  return ({ page }) =>
-    page
-      .getByText(text)
-      .or(page.getByLabel(text))
-      .filter({ visible: true })
-      .first()
-      .waitFor();
-}
-
 /** Captures a scene once `expectedText` is on screen, as text or as an accessible name. */
 export function captureScene(
   name: string,
   expectedText: string | RegExp,
 ): Step {
-  return async context => {
-    await waitForText(expectedText)(context);
-    await captureVariants(context.page, `${context.featureName}-${name}`);
+  return async ({ page, featureName }) => {
+    const element = page
+      .getByText(expectedText)
+      .or(page.getByLabel(expectedText))
+      .filter({ visible: true })
+      .first();
+    // The app ignores a refetch while the same request is in flight, and so can miss a new stub.
+    await element
+      .waitFor({ timeout: REFETCH_DELAY_MS })
+      .catch(() => triggerRefetch(page));
+    await element.waitFor();
+    await captureVariants(page, `${featureName}-${name}`);
   };
 }
 

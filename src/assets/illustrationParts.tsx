@@ -60,8 +60,8 @@ export function ListingCard({
         width={156}
         height={52}
         rx={13}
-        fill={colors.card}
-        stroke={colors.border}
+        fill={colors.illustrationCard}
+        stroke={colors.illustrationLine}
       />
       <Rect
         x={11}
@@ -72,8 +72,23 @@ export function ListingCard({
         fill={colors[tones[tone].background]}
       />
       <Glyph x={26} y={26} glyph={glyph} color={tones[tone].foreground} />
-      <Rect x={51} y={16} width={90} height={7} rx={3.5} fill={colors.border} />
-      <Rect x={51} y={30} width={56} height={7} rx={3.5} fill={colors.inset} />
+      <Rect
+        x={51}
+        y={16}
+        width={90}
+        height={7}
+        rx={3.5}
+        fill={colors.illustrationLine}
+      />
+      <Rect
+        x={51}
+        y={30}
+        width={56}
+        height={7}
+        rx={3.5}
+        fill={colors.illustrationLine}
+        opacity={0.55}
+      />
     </G>
   );
 }
@@ -90,12 +105,19 @@ export function DocumentPage({
         width={96}
         height={120}
         rx={13}
-        fill={colors.card}
-        stroke={colors.border}
+        fill={colors.illustrationCard}
+        stroke={colors.illustrationLine}
       />
       <Circle cx={25} cy={26} r={11} fill={colors.linkTint} />
       <Rect x={43} y={18} width={38} height={7} rx={3.5} fill={colors.link} />
-      <Rect x={43} y={30} width={26} height={6} rx={3} fill={colors.border} />
+      <Rect
+        x={43}
+        y={30}
+        width={26}
+        height={6}
+        rx={3}
+        fill={colors.illustrationLine}
+      />
       {[68, 56, 68, 40].map((width, index) => (
         <Rect
           key={index}
@@ -104,7 +126,7 @@ export function DocumentPage({
           width={width}
           height={6}
           rx={3}
-          fill={colors.border}
+          fill={colors.illustrationLine}
         />
       ))}
     </G>

@@ -19,7 +19,7 @@ interface Props<Value> extends FieldProps {
   placeholder?: string;
 }
 
-/** A field that opens its options in a sheet. A long list gets a search field. */
+/** A field that opens its options in a sheet. A long list gets a search field and starts with the selection. */
 export function OptionPicker<Value>({
   options,
   value,
@@ -35,7 +35,11 @@ export function OptionPicker<Value>({
   const { label, error } = fieldProps;
   const selectedOption = options.find(option => option.value === value);
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
-  const matches = options.filter(option =>
+  const orderedOptions =
+    isSearchable && selectedOption
+      ? [selectedOption, ...options.filter(option => option !== selectedOption)]
+      : options;
+  const matches = orderedOptions.filter(option =>
     `${option.label} ${option.aliases ?? ''}`
       .toLowerCase()
       .includes(query.trim().toLowerCase()),

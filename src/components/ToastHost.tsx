@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useLayoutEffect, useRef } from 'react';
 import { NotifierRoot } from 'react-native-notifier';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -37,6 +37,8 @@ function registerHost(host: NotifierRoot): () => void {
   return () => {
     const wasOnTop = host === hosts.at(-1);
     hosts.splice(hosts.indexOf(host), 1);
+    // An unmounted notifier would still show a queued toast, and leak its timer.
+    host.clearQueue();
     if (visibleToast && wasOnTop) {
       showInTopHost(visibleToast);
     }
@@ -50,7 +52,7 @@ function registerHost(host: NotifierRoot): () => void {
 export function ToastHost() {
   const hostRef = useRef<NotifierRoot>(null);
   const isMotionReduced = useReducedMotion();
-  useEffect(() => registerHost(hostRef.current!), []);
+  useLayoutEffect(() => registerHost(hostRef.current!), []);
   return (
     <NotifierRoot
       ref={hostRef}

@@ -1,4 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
+import { getFillSessionClient } from '../api/fillSessions';
 import { ErrorResponse } from '../testing/fakeServer';
 import { buildApplication, buildJobSummary } from '../testing/queueFactories';
 import { createTestStore, launchStore } from '../testing/testStore';
@@ -8,15 +9,14 @@ import { outboxEntryAdded, selectOutboxEntries } from './slices/outboxSlice';
 import { sessionEnded } from './slices/sessionSlice';
 
 const ROUTE = 'POST /applications';
+const UNAUTHORIZED = new ErrorResponse(401, {
+  code: 'unauthorized',
+  message: 'Sign in again.',
+});
 
 async function expireSessionWithQueuedJobs() {
   const context = await createTestStore({
-    routes: {
-      [ROUTE]: new ErrorResponse(401, {
-        code: 'unauthorized',
-        message: 'Sign in again.',
-      }),
-    },
+    routes: { [ROUTE]: UNAUTHORIZED },
   });
   const { store, persistor, server } = context;
   store.dispatch(outboxEntryAdded(buildJobSummary({ id: 'job-1' })));
@@ -68,4 +68,22 @@ test('a sign-out that meets an expired session deletes the queued jobs', async (
   await waitFor(() =>
     expect([...services.storage.items.keys()]).toEqual(['persist:preferences']),
   );
+});
+
+test('a submit press that met a 401 is reported after the next sign-in', async () => {
+  const route = 'POST /fill-sessions/session-1/events';
+  const { store, server } = await createTestStore({
+    routes: { [route]: UNAUTHORIZED },
+  });
+  const { outbox } = store.dispatch(getFillSessionClient());
+  await outbox.addEntries('session-1', [{ type: 'submit_pressed' }]);
+  server.requests.length = 0;
+  server.routes[route] = buildApplication();
+
+  await store.dispatch(startSession({ token: 'new-token', userId: 'user-1' }));
+  await outbox.sendEntries();
+
+  expect(server.getRequests(route)).toMatchObject([
+    { body: { type: 'submit_pressed' } },
+  ]);
 });

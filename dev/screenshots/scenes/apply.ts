@@ -50,7 +50,7 @@ defineFlows('apply', {
   'capped plan': [
     exhaustAiAllowance,
     openForm('open-question'),
-    captureScene('capped', 'drafts are used up'),
+    captureScene('capped', 'No free AI drafts left'),
   ],
   'form on another site': [
     openForm('embedded'),

@@ -17,8 +17,12 @@ import {
   type Step,
 } from '../steps';
 
+const QUEUE_PAGE = buildApplicationPage(Object.values(APPLICATIONS));
 const QUEUE_STUBS = {
-  'GET /applications': buildApplicationPage(Object.values(APPLICATIONS)),
+  'GET /applications': {
+    ...QUEUE_PAGE,
+    counts: { ...QUEUE_PAGE.counts, submitted: 23 },
+  },
   'GET /open-questions': OPEN_QUESTIONS,
 };
 

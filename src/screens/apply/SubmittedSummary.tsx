@@ -6,9 +6,9 @@ import {
   Button,
   Card,
   Column,
-  CompanyAvatar,
   Divider,
   Icon,
+  JobHeading,
   Row,
   Text,
 } from '../../components';
@@ -56,17 +56,7 @@ export function SubmittedSummary({
           {t('apply.submitted.title')}
         </Text>
         <Card tone="inset" gap="md">
-          <Row gap="md">
-            <CompanyAvatar name={job.company} />
-            <Column flex>
-              <Text variant="subheading" numberOfLines={2}>
-                {job.title}
-              </Text>
-              <Text variant="caption" color="secondaryText" numberOfLines={1}>
-                {job.company}
-              </Text>
-            </Column>
-          </Row>
+          <JobHeading job={job} />
           <Divider />
           <Row align="flex-start">
             <Icon name="check-circle" color="success" />

@@ -37,6 +37,7 @@ function RowContent({ application }: { application: Application }) {
         job.company,
         submittedAt && formatSentTime(submittedAt),
       )}
+      subtitleLines={3}
       trailing={
         submittedAt ? (
           <Badge tone="success" icon="check" label={t('applyForMe.sent')} />

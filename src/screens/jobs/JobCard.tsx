@@ -77,5 +77,5 @@ const styles = StyleSheet.create({
   card: { paddingBottom: 10 },
   summary: { gap: spacing.sm },
   footer: { minHeight: MIN_TOUCH_TARGET },
-  facts: { gap: 6 },
+  facts: { gap: 6, paddingVertical: spacing.xs },
 });

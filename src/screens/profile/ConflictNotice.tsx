@@ -25,7 +25,7 @@ export function ConflictNotice({
         message={t('profile.conflict.message')}
       />
       {latestProfile && (
-        <Row>
+        <Row wrap>
           <Button
             flex
             size="medium"

@@ -102,7 +102,7 @@ const styles = StyleSheet.create({
   counter: {
     flexGrow: 1,
     minWidth: MIN_TOUCH_TARGET,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     alignItems: 'center',
     gap: spacing.xs,
   },

@@ -10,7 +10,7 @@ import {
   buildJobSummary,
 } from '../../testing/queueFactories';
 import { renderScreen } from '../../testing/renderScreen';
-import * as jobHeadingModule from './JobHeading';
+import * as jobHeadingModule from '../../components/JobHeading';
 import { QueueScreen } from './QueueScreen';
 import { useQueueSync } from './useQueueSync';
 

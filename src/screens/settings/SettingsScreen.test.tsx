@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { sessionEnded } from '../../redux/slices/sessionSlice';
 import { ErrorResponse } from '../../testing/fakeServer';
 import { enterText, pressButton } from '../../testing/interactions';
 import { renderScreen } from '../../testing/renderScreen';
@@ -36,6 +37,21 @@ test('deleting the account ends the session', async () => {
   const store = await deleteAccount(null);
 
   await waitFor(() => expect(store.getState().session.token).toBeNull());
+});
+
+test('a deletion leaves no data when a 401 arrives before its response', async () => {
+  const { server, services, store } = await renderScreen(SettingsScreen);
+  server.routes['DELETE /account'] = () => {
+    store.dispatch(sessionEnded({ wasRevoked: true }));
+    return null;
+  };
+
+  await pressButton('Delete account');
+  await pressButton('Delete everything');
+
+  await waitFor(() =>
+    expect([...services.storage.items.keys()]).toEqual(['persist:preferences']),
+  );
 });
 
 test('a failed deletion is shown and keeps the session', async () => {
