@@ -4,7 +4,7 @@ import pytest
 
 from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
-from rolelane.ai.vocabulary.roles import load_roles, tokenize_title
+from rolelane.ai.vocabulary.roles import find_named_roles, load_roles, tokenize_title
 
 
 @pytest.mark.parametrize(
@@ -28,6 +28,19 @@ from rolelane.ai.vocabulary.roles import load_roles, tokenize_title
 )
 def test_find_roles(title, expected):
     assert find_roles(title) == expected
+
+
+@pytest.mark.parametrize(
+    ("title", "expected"),
+    [
+        ("Director of Sales and Service", ("Sales manager",)),
+        ("Manager, Accounting", ("Accounting manager",)),
+        ("Product Launch Manager", ()),
+        ("Marketing Intern", ()),
+    ],
+)
+def test_inferred_role_is_not_a_named_role(title, expected):
+    assert find_named_roles(title) == expected
 
 
 def test_each_role_is_found_by_its_name():

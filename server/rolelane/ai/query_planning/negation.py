@@ -44,15 +44,16 @@ def mark_negations(phrases: Sequence[Phrase]) -> list[Phrase]:
 
 def _continues_list(item: Phrase, later_phrases: Sequence[Phrase]) -> bool:
     """True if `later_phrases` are more items of the kind of `item`, with "or" before the last."""
-    item_kinds = next(
-        (kinds for kinds in (JOB_KINDS, TRAIT_KINDS) if item.kind in kinds), (item.kind,)
+    item_kinds = {item.kind}.union(
+        *(kinds for kinds in (JOB_KINDS, TRAIT_KINDS) if item.kind in kinds)
     )
-    rest = list(
-        takewhile(
-            lambda phrase: phrase.kind in item_kinds or phrase.text in (",", "or"), later_phrases
-        )
-    )
-    return any(phrase.text == "or" for phrase in rest[2:])
+
+    def is_in_list(phrase: Phrase) -> bool:
+        return phrase.kind in item_kinds or phrase.text in (",", "or")
+
+    # The first two phrases are the comma and an item: in "no sales, or HR", HR is not negated.
+    list_phrases = list(takewhile(is_in_list, later_phrases))
+    return any(phrase.text == "or" for phrase in list_phrases[2:])
 
 
 def _continues_trait(phrase: Phrase, earlier_phrases: Sequence[Phrase]) -> bool:

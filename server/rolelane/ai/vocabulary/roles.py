@@ -101,7 +101,7 @@ def find_named_roles(title: str) -> tuple[str, ...]:
     """Like `find_roles`, but empty if the role is only inferred.
 
     It is inferred from a field ("Marketing Intern"), or from words that are not adjacent
-    ("Medical Physics Assistant"). An inverted title ("Manager, Accounting") names its role.
+    ("Product Launch Manager"). An inverted title ("Manager, Accounting") names its role.
     """
     roles = _read_title_roles(title)
     segments = [tokenize_title(segment) for segment in split_title(title)]
