@@ -28,6 +28,8 @@ const LABELS_BY_KIND = {
     'First and last name',
     'Vor- und Nachname',
     'Nombre completo',
+    'Name, Vorname',
+    '1. Full name',
   ],
   preferred_name: ['Nickname', 'What name do you go by?'],
   email: [
@@ -49,12 +51,18 @@ const LABELS_BY_KIND = {
     'Wohnort',
     'Ville',
     'Cidade',
+    'In welcher Stadt wohnst du?',
+    '¿En qué ciudad vives?',
   ],
   region: ['State / Province', 'Bundesland'],
   postal_code: ['ZIP code', 'PLZ', 'Code postal', 'Código postal'],
   country: ['Country of residence', 'Pays', 'País'],
   location: ['Where are you based?', 'City, State', 'Current location'],
-  linkedin_url: ['LinkedIn', 'Please share a link to your LinkedIn page'],
+  linkedin_url: [
+    'LinkedIn',
+    'Drop in a link to your LinkedIn page',
+    'LinkedIn (it shows us your experience)',
+  ],
   github_url: ['GitHub or portfolio'],
   website_url: ['Portfolio or GitHub', 'Personal site', 'URL', 'Site web'],
   current_company: ['Most recent employer', 'Aktueller Arbeitgeber'],
@@ -85,6 +93,10 @@ const LABELS_BY_KIND = {
     'List your LinkedIn, GitHub and portfolio',
     'Are you over 18? (If not, you need a work permit)',
     'Middle name',
+    'Where did you see the advert? (LinkedIn, website)',
+    'Link to the GitHub repository of your solution',
+    'Correo alternativo',
+    'Which country?',
     'Address line 2',
     'Country of citizenship',
     'Preferred location',
@@ -101,9 +113,17 @@ const LABELS_BY_KIND = {
 
 for (const [kind, labels] of Object.entries(LABELS_BY_KIND)) {
   test(`classifies the labels of ${kind}`, async ({ employer }) => {
-    await employer.openForm(renderInputs(...labels));
+    await employer.openForm('');
 
-    const fields = await employer.call('scanForm');
+    // One label at a time, because a form asks for each detail once.
+    const fields = await employer.page.evaluate(
+      inputs =>
+        inputs.flatMap(input => {
+          document.forms[0].innerHTML = input;
+          return window.FillScript.scanForm();
+        }),
+      labels.map(label => renderInput(label)),
+    );
 
     expect(fields).toMatchObject(
       labels.map(label => ({ label, fieldKind: kind })),

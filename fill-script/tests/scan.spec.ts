@@ -206,6 +206,34 @@ test('a follow-up keeps its ID when an identical one appears above it', async ({
   expect((await employer.call('scanForm'))[3].fieldId).toBe(expectedId);
 });
 
+test('a second scan finds a field that CSS alone has revealed', async ({
+  employer,
+}) => {
+  await employer.openForm(
+    `<style>p { display: none } :checked ~ p { display: block }</style><input type="checkbox" aria-label="Call me">${renderInput('Phone')}`,
+  );
+  await employer.call('scanForm');
+
+  await employer.page.getByRole('checkbox').check();
+
+  expect(await employer.scanKinds()).toEqual(['question', 'phone']);
+});
+
+test('a second scan reads a label that changed inside a shadow root', async ({
+  employer,
+}) => {
+  await employer.open(
+    '<div><template shadowrootmode="open"><label for="a">City</label><input id="a"></template></div>',
+  );
+  await employer.call('scanForm');
+
+  await employer.page
+    .locator('label')
+    .evaluate(label => label.replaceChildren('Phone'));
+
+  expect(await employer.scanKinds()).toEqual(['phone']);
+});
+
 test('evaluating the script again changes nothing', async ({ employer }) => {
   await employer.openForm(CONTACT_FIELDS);
   const firstInstance = await employer.page.evaluateHandle(

@@ -219,3 +219,11 @@ test('a form that submits on change is not sent', async ({ employer }) => {
 
   expect(await employer.page.title()).toBe('');
 });
+
+test('an empty mask with a dialing code is not a value to keep', async ({
+  employer,
+}) => {
+  await employer.openForm(renderInput('Phone', 'value="+1 (___) ___-____"'));
+
+  expect(await employer.fill({ Phone: '+12025550147' })).toEqual(['filled']);
+});

@@ -37,6 +37,10 @@ const WIDGETS = {
   'a Chosen style proxy': `<label for="a">Shift</label>
     <select id="a" name="answer" hidden>${renderOptions(['Early', 'Late'])}</select>
     <div class="chosen-container"><a>Select an option</a><input></div>`,
+  'a Choices style wrapper around its select': `<label for="a">Shift</label>
+    <div role="combobox" style="height:20px"
+      onclick="popup.innerHTML = '<li role=option>Late</li>'; popup.onclick = () => { a.value = 'Late'; popup.innerHTML = '' }">
+      <select id="a" name="answer" hidden>${renderOptions(['Early', 'Late'])}</select></div>`,
   'Google Forms style ARIA radios': `<div id="a" role="heading">Shift</div><input type="hidden" name="answer">
     <div role="radiogroup" aria-labelledby="a"
       onclick="event.target.ariaChecked = true; document.forms[0].answer.value = event.target.ariaLabel">
@@ -82,6 +86,18 @@ test('a dropdown that ignores the click is rejected', async ({ employer }) => {
     <ul id="popup" hidden><li role="option">Late</li></ul>`);
 
   expect(await employer.fill({ Shift: 'Late' })).toEqual(['rejected']);
+});
+
+test('reopens a dropdown whose options are still fading out', async ({
+  employer,
+}) => {
+  await employer.open(`<form><label for="a">Shift</label>
+    <input id="a" role="combobox" readonly aria-expanded="false"
+      onclick="popup.hidden = false; ariaExpanded = true" onkeydown="ariaExpanded = false"></form>
+    <ul id="popup" hidden onclick="if (a.ariaExpanded === 'true') a.value = 'Late'"><li role="option">Late</li></ul>`);
+  await employer.call('loadOptions', await employer.findFieldId('Shift'));
+
+  expect(await employer.fill({ Shift: 'Late' })).toEqual(['filled']);
 });
 
 test('scrolls a virtualized list to reach an option', async ({ employer }) => {

@@ -1,7 +1,6 @@
 /** Classifies one control from its own label, attributes and options. */
 import { getAttributeText, getIdentifiers, getText } from '../dom/text';
 import { getAncestryUpTo, queryAll } from '../dom/tree';
-import { parseBoolean } from '../match/statements';
 import { findDialCode } from '../match/phones';
 import { HEADING_SELECTOR } from '../scan/labelSources';
 import type { DescribedControl } from '../scan/model';
@@ -16,35 +15,22 @@ import type { FieldKind } from '../types';
 import { LABEL_PHRASES, OPTION_PHRASES } from '../vocabulary';
 import {
   findKind,
+  hasSingleTopic,
   selectRules,
+  matchGroupMember,
   matchLabel,
   matchAttributes,
 } from './matchControl';
+import { selectProfileRules } from './profileRules';
 import {
-  DOCUMENT_RULES,
   findDocumentKind,
-  HIGHEST_DEGREE_RULES,
-  HISTORY_RULES,
   LINK_RULES,
   matchMention,
-  PERSONAL_RULES,
   SENSITIVE_RULES,
-  sortByOccurrence,
   type Rule,
 } from './rules';
 
-const MAXIMUM_SINGLE_TOPIC_WORDS = 10;
 const MAXIMUM_SAMPLED_OPTIONS = 12;
-const KINDS_WITH_OPTIONS: FieldKind[] = [
-  'phone_country_code',
-  'city',
-  'region',
-  'country',
-  'location',
-  'education_school',
-  'education_degree',
-  'education_field',
-];
 
 function classifyFile(control: DescribedControl): FieldKind | undefined {
   const { label, groupLabel, element, anchor, container } = control;
@@ -66,7 +52,6 @@ function matchSensitiveLabel(
   rules: Rule[],
   { label, element }: DescribedControl,
 ) {
-  const isShort = countWords(label) <= MAXIMUM_SINGLE_TOPIC_WORDS;
   const mainText = removeParentheticals(label);
   const questions = splitSentences(mainText).filter(sentence =>
     sentence.includes('?'),
@@ -75,7 +60,7 @@ function matchSensitiveLabel(
   const identifiers = countWords(mainText) <= 1 ? getIdentifiers(element) : [];
   return (
     matchLabel(rules, questions.join(' ') || mainText) ??
-    matchLabel(isShort ? rules : consentRules, label) ??
+    matchLabel(hasSingleTopic(label) ? rules : consentRules, label) ??
     findKind(identifiers, words =>
       matchMention(rules, splitWords(words).pop() ?? ''),
     )
@@ -116,31 +101,6 @@ function listsDialCodes({ options = [] }: DescribedControl): boolean {
   return sample.filter(findDialCode).length > sample.length / 2;
 }
 
-/** True for somebody else's details, and for a former name or address. */
-function hasOtherSubject({
-  section,
-  label,
-  groupLabel,
-  element,
-}: DescribedControl) {
-  return (
-    section?.type === 'other_person' ||
-    LABEL_PHRASES.otherSubject.occursIn(normalizeText(groupLabel)) ||
-    [normalizeText(`${groupLabel} ${label}`), ...getIdentifiers(element)].some(
-      words => LABEL_PHRASES.otherPerson.occursIn(words),
-    )
-  );
-}
-
-/** One URL does not answer "List your LinkedIn, GitHub and portfolio". */
-function selectLinkRules(label: string): Rule[] {
-  const words = normalizeText(removeParentheticals(label));
-  const asksForList =
-    LINK_RULES.filter(rule => rule.names.occursIn(words)).length > 1 &&
-    LABEL_PHRASES.enumeration.occursIn(words);
-  return asksForList ? [] : sortByOccurrence(LINK_RULES, normalizeText(label));
-}
-
 /** A label such as "Profile URL" leaves it to the context to name the site. */
 function classifyBareLink(
   rules: Rule[],
@@ -167,32 +127,6 @@ function classifyBareLink(
   )?.kind;
 }
 
-function selectProfileRules(control: DescribedControl): Rule[] {
-  const { controlType, options, label, multiple } = control;
-  const isYesNoQuestion = options
-    ?.slice(0, 2)
-    .some(option => parseBoolean(option));
-  if (
-    controlType === 'checkbox' ||
-    multiple ||
-    isYesNoQuestion ||
-    hasOtherSubject(control)
-  ) {
-    return [];
-  }
-  const rules = [
-    ...PERSONAL_RULES,
-    ...selectLinkRules(label),
-    ...DOCUMENT_RULES,
-    ...HISTORY_RULES.education,
-    ...HIGHEST_DEGREE_RULES,
-  ];
-  return selectRules(
-    rules.filter(rule => !options || KINDS_WITH_OPTIONS.includes(rule.kind)),
-    control,
-  );
-}
-
 export function classifyControl(control: DescribedControl): FieldKind {
   if (control.widget === 'file') {
     return classifyFile(control) ?? 'question';
@@ -201,7 +135,9 @@ export function classifyControl(control: DescribedControl): FieldKind {
   if (profileRules.length > 0 && listsDialCodes(control)) {
     return 'phone_country_code';
   }
-  const profileKind = matchLabel(profileRules, control.label);
+  const profileKind =
+    matchGroupMember(profileRules, control) ??
+    matchLabel(profileRules, control.label);
   if (profileKind === 'full_name' && control.section?.type === 'signature') {
     // Typing the name there signs the form, which only the user may do.
     return 'consent';

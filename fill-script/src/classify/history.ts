@@ -7,7 +7,7 @@ import type { FieldKind } from '../types';
 import { LABEL_PHRASES, SECTION_PHRASES } from '../vocabulary';
 import historyRules from '../vocabulary/historyRules.json';
 import { listLabelVariants, matchLabel, selectRules } from './matchControl';
-import { HISTORY_RULES, PERSONAL_RULES } from './rules';
+import { HISTORY_RULES, isPersonalKind } from './rules';
 
 export const HISTORY_TYPES: HistoryType[] = ['work', 'education'];
 const DATE_PHRASES = compileVocabulary(historyRules.dates);
@@ -116,6 +116,9 @@ function classifySection(
   for (const run of findRuns(controls, type)) {
     const hasEndDate = run.some(({ kind }) => kind === `${type}_end_date`);
     const hasStartDate = run.some(({ kind }) => kind === `${type}_start_date`);
+    const holdsApplicant = run.some(
+      ({ control }) => control.fieldKind === 'first_name',
+    );
     for (const { control, kind } of run) {
       // Without a heading or an end date, "Start date" is the availability date.
       const isInSection = hasEndDate || isDeclaredRow(control, type);
@@ -135,7 +138,8 @@ function classifySection(
         Object.assign(control, { fieldKind: kind, entryIndex });
       } else if (
         !kind &&
-        PERSONAL_RULES.some(rule => rule.kind === control.fieldKind) &&
+        isPersonalKind(control.fieldKind) &&
+        !holdsApplicant &&
         !asksForCurrentJob
       ) {
         // The city or phone in a row is the employer's or the school's.

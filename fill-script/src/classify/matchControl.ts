@@ -1,6 +1,6 @@
 /** Applies rules to a control's label and attributes. */
 import { getAttributeText, getIdentifiers } from '../dom/text';
-import type { DescribedControl } from '../scan/model';
+import { NAME_KINDS, type DescribedControl } from '../scan/model';
 import {
   countWords,
   normalizeText,
@@ -11,12 +11,29 @@ import { LABEL_PHRASES } from '../vocabulary';
 import { matchMention, matchName, type Rule } from './rules';
 
 const CLAUSE_END = /[.?!:]\s|\s[-–—]\s|,? e\.g\./;
+const QUESTION_NUMBER = /^Q?\d{1,2}(\.\d)? ?[.):-]/;
 const TWO_ALTERNATIVES = /^([^/|]+) [/|] [^/|?]{1,25}$/;
+const EMAIL_ADDRESS = /^\S+@\S+\.\w+$/;
+/** A sentence that names a place or a company is mostly about another one; these are safe. */
+const IDENTITY_KINDS: FieldKind[] = [
+  ...NAME_KINDS,
+  'email',
+  'phone',
+  'postal_code',
+  'linkedin_url',
+  'github_url',
+];
 const MAXIMUM_UNRECOGNIZED_LABEL_WORDS = 3;
+const MAXIMUM_SINGLE_TOPIC_WORDS = 10;
 
-/** Returns the label whole, without parentheses, and cut to its first clause or translation. */
+/** A longer label can mention other topics in its notes. */
+export function hasSingleTopic(label: string): boolean {
+  return countWords(label) <= MAXIMUM_SINGLE_TOPIC_WORDS;
+}
+
+/** Returns the label whole, without its number and parentheses, and cut to its first clause or translation. */
 export function listLabelVariants(label: string): string[] {
-  const mainText = removeParentheticals(label);
+  const mainText = removeParentheticals(label).replace(QUESTION_NUMBER, '');
   const variants = [
     label,
     mainText,
@@ -60,37 +77,73 @@ export function matchLabel(
   );
 }
 
+function matchAutocomplete(rules: Rule[], element: HTMLElement) {
+  const tokens = getAttributeText(element, 'autocomplete').split(' ');
+  return rules.find(rule =>
+    rule.autocomplete?.some(token => tokens.includes(token)),
+  )?.kind;
+}
+
+function matchIdentifiers(rules: Rule[], element: HTMLElement) {
+  const { otherQuestion, identifierFiller } = LABEL_PHRASES;
+  return findKind(
+    getIdentifiers(element).filter(words => !otherQuestion.occursIn(words)),
+    words => matchName(rules, words, identifierFiller),
+  );
+}
+
+function matchInputType(rules: Rule[], element: HTMLElement) {
+  const type = EMAIL_ADDRESS.test(getAttributeText(element, 'placeholder'))
+    ? 'email'
+    : element.getAttribute('type');
+  return rules.find(rule => rule.inputType === type)?.kind;
+}
+
 /** Attributes decide when the label is absent, or short and in another language. */
 export function matchAttributes(
   rules: Rule[],
   { element, label, groupLabel }: DescribedControl,
-) {
-  const type = element.getAttribute('type');
-  const tokens = getAttributeText(element, 'autocomplete').split(' ');
-  const autocompleteKind = rules.find(rule =>
-    rule.autocomplete?.some(token => tokens.includes(token)),
-  )?.kind;
+): FieldKind | undefined {
   if (
     countWords(removeParentheticals(label)) > MAXIMUM_UNRECOGNIZED_LABEL_WORDS
   ) {
     // A sentence must name the kind too: attributes get copied between inputs.
-    const namedRules = rules.filter(rule =>
-      rule.names.occursIn(normalizeText(label)),
+    const words = normalizeText(label);
+    const namedRules = rules.filter(rule => rule.names.occursIn(words));
+    return (
+      matchAutocomplete(namedRules, element) ??
+      matchInputType(namedRules, element) ??
+      matchIdentifiers(
+        namedRules.filter(rule => IDENTITY_KINDS.includes(rule.kind)),
+        element,
+      )
     );
-    return namedRules.find(
-      rule => rule.kind === autocompleteKind || rule.inputType === type,
-    )?.kind;
   }
   const hints = [
     `${groupLabel} ${label}`,
     getAttributeText(element, 'placeholder'),
   ];
   return (
-    autocompleteKind ??
+    matchAutocomplete(rules, element) ??
     findKind(hints, hint => matchName(rules, normalizeText(hint))) ??
+    matchIdentifiers(rules, element) ??
+    matchInputType(rules, element)
+  );
+}
+
+/** Only attributes tell apart inputs that share a label such as "Address". */
+export function matchGroupMember(
+  rules: Rule[],
+  control: DescribedControl,
+): FieldKind | undefined {
+  const { label, groupLabel, element } = control;
+  if (!label || label !== groupLabel) {
+    return undefined;
+  }
+  return (
+    matchAttributes(rules, { ...control, label: '', groupLabel: '' }) ??
     findKind(getIdentifiers(element), words =>
-      matchName(rules, words, LABEL_PHRASES.identifierFiller),
-    ) ??
-    rules.find(rule => rule.inputType === type)?.kind
+      matchName(rules, `${normalizeText(label)} ${words}`),
+    )
   );
 }

@@ -50,6 +50,16 @@ export const HISTORY_RULES = {
   education: historyRules.education.map(compileRule),
 };
 
+export const CURRENT_JOB_KINDS: FieldKind[] = [
+  'current_company',
+  'current_title',
+];
+export const ADDRESS_KINDS = addressRules.map(rule => rule.kind);
+
+export function isPersonalKind(kind: FieldKind): boolean {
+  return PERSONAL_RULES.some(rule => rule.kind === kind);
+}
+
 /** Returns the kind of the first rule whose names cover all of `words`. */
 export function matchName(
   rules: Rule[],
@@ -57,7 +67,12 @@ export function matchName(
   filler = LABEL_PHRASES.filler,
 ): FieldKind | undefined {
   return rules.find(rule =>
-    rule.names.coversText(words, rule.qualifiers, filler),
+    rule.names.coversText(
+      words,
+      rule.qualifiers,
+      LABEL_PHRASES.ownDetail,
+      filler,
+    ),
   )?.kind;
 }
 
@@ -82,6 +97,14 @@ export function namesProfileField(text: string): boolean {
   return (
     matchName([...PERSONAL_RULES, ...LINK_RULES], normalizeText(text)) !==
     undefined
+  );
+}
+
+/** True for "Your phone" and "Current city". */
+export function refersToApplicant(label: string): boolean {
+  const { ownDetail, secondPerson, current } = LABEL_PHRASES;
+  return [ownDetail, secondPerson, current].some(phrases =>
+    phrases.occursIn(normalizeText(label)),
   );
 }
 

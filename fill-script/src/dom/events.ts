@@ -102,6 +102,24 @@ export function typeText(element: HTMLElement, text: string): void {
   dispatchKey(element, 'keyup', 'Unidentified');
 }
 
+/** Types `text` between focus and blur, and lets the page react. */
+export async function commitText(
+  element: HTMLElement,
+  text: string,
+): Promise<void> {
+  dispatchFocus(element);
+  typeText(element, text);
+  await Promise.resolve();
+  dispatchChange(element);
+  dispatchBlur(element);
+  await Promise.resolve();
+}
+
+/** Closes popups such as calendars, which wait for a press outside them. */
+export function dispatchMouseDown(element: HTMLElement): void {
+  element.dispatchEvent(new MouseEvent('mousedown', EVENT_OPTIONS));
+}
+
 export function getEventTarget(event: Event): HTMLElement {
   return event.composedPath()[0] as HTMLElement;
 }

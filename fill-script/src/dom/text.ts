@@ -4,7 +4,7 @@ import { getChildNodes, hasTag, isElement } from './tree';
 import { getStyle } from './visibility';
 
 const NON_TEXT_SELECTOR =
-  'head, select, textarea, [role=listbox], [contenteditable=true], [class*=material-icons]';
+  'head, select, textarea, [role=listbox], [contenteditable=true], [class*=material-icons], [class*=material-symbols]';
 const IDENTIFIER_ATTRIBUTES = [
   'name',
   'id',

@@ -165,7 +165,7 @@ export function getNextSiblings(node: Node): Node[] {
 
 const getCachedChildNodes = memoizeRead(getChildNodes);
 
-function getSiblings(node: Node): Node[] {
+export function getSiblings(node: Node): Node[] {
   const parent = getParent(node);
   return parent ? getCachedChildNodes(parent) : [node];
 }
@@ -187,4 +187,14 @@ export function getReferencedElements(
 export function listDocuments(): Document[] {
   const frames = queryAll('iframe') as HTMLIFrameElement[];
   return [document, ...frames.flatMap(frame => frame.contentDocument ?? [])];
+}
+
+/** Returns the documents and open shadow roots: a `MutationObserver` must observe each. */
+export function listRootNodes(): Node[] {
+  return [
+    ...listDocuments(),
+    ...listElements(document.documentElement).flatMap(
+      element => element.shadowRoot ?? [],
+    ),
+  ];
 }

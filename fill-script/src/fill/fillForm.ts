@@ -1,7 +1,7 @@
 import { getParent, hasTag } from '../dom/tree';
 import { isRendered } from '../dom/visibility';
 import { waitForPendingTasks, waitUntil } from '../dom/wait';
-import { findOptionIndex } from '../match/matchOption';
+import { findOptionIndex, matchesSelection } from '../match/matchOption';
 import type { ScannedField } from '../scan/model';
 import { listRetainedFields } from '../scan/retainedFields';
 import { findField, scanPage } from '../scan/scanPage';
@@ -44,10 +44,7 @@ function showsValues(field: ScannedField, values: string[]): boolean {
   if (field.widget === 'text') {
     return isSameText(shown.join(), values.join(), values.join());
   }
-  return (
-    shown.length === values.length &&
-    values.every(value => findOptionIndex(shown, value, field) >= 0)
-  );
+  return matchesSelection(shown, values, field);
 }
 
 async function writeValues(

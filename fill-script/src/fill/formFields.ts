@@ -5,12 +5,11 @@ import { listRetainedFields } from '../scan/retainedFields';
 import { findField } from '../scan/scanPage';
 import type { CurrentValues, FieldValue, FormField } from '../types';
 import { readField } from '../widgets';
-import { loadDropdownOptions } from '../widgets/dropdown';
+import { loadDropdownOptions, MAXIMUM_OPTION_COUNT } from '../widgets/dropdown';
 import { getValueOrigin } from './provenance';
 
 const MAXIMUM_LABEL_LENGTH = 1000;
 const MAXIMUM_OPTION_LENGTH = 500;
-const MAXIMUM_OPTION_COUNT = 1000;
 
 const loadedLists = new Map<string, { options: string[]; multiple: boolean }>();
 

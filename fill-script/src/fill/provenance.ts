@@ -5,6 +5,7 @@ import type { ScannedField } from '../scan/model';
 import { getLatestFields, scanPage } from '../scan/scanPage';
 import type { ValueOrigin } from '../types';
 import { readField } from '../widgets';
+import { isFilling } from './queue';
 
 interface ScriptWrite {
   requested: string[];
@@ -31,7 +32,8 @@ function findFieldAt(target: HTMLElement, fields: ScannedField[]) {
 }
 
 function recordEditStart(event: Event): void {
-  if (!event.isTrusted) {
+  // A widget that the script operates can focus its own input, which is a trusted event.
+  if (!event.isTrusted || (event.type === 'focusin' && isFilling())) {
     return;
   }
   const target = getEventTarget(event);

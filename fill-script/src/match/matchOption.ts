@@ -121,3 +121,15 @@ export function findOptionIndex(
   const filter = datePart === 'month' ? filterMonths : filterRanges;
   return part ? applyFilters([filter], options, part, '') : -1;
 }
+
+/** True when the `selected` options mean exactly `values`. */
+export function matchesSelection(
+  selected: string[],
+  values: string[],
+  question: Question,
+): boolean {
+  return (
+    selected.length === values.length &&
+    values.every(value => findOptionIndex(selected, value, question) >= 0)
+  );
+}

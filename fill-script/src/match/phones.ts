@@ -9,7 +9,6 @@ export interface PhoneNumber {
 const E164_NUMBER =
   /^\+([17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})(\d{4,})$/;
 const DIAL_CODE = /(?:\+|\b00) ?(\d{1,4})\b|\((\d{1,3})\)/;
-const BARE_DIAL_CODE = /^\+\d{0,3}$/;
 const NORTH_AMERICAN_LAYOUT = /^\(?\d{3}\)?[ -]\d{3}-\d{4}$/;
 const TEMPLATE = /^[\d#_xX() .-]+$/;
 const TEMPLATE_SLOT = /[\d#_xX]/g;
@@ -28,10 +27,6 @@ export function parsePhoneNumber(value: string): PhoneNumber | undefined {
 export function findDialCode(text: string): string | undefined {
   const match = DIAL_CODE.exec(text);
   return match?.[1] ?? match?.[2];
-}
-
-export function isBareDialCode(text: string): boolean {
-  return BARE_DIAL_CODE.test(text);
 }
 
 /** Returns the number as it is dialed inside its own country. */

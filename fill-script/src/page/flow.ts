@@ -1,5 +1,6 @@
 /** Presses the page's main button, and waits for the page to settle. */
 import { clickElement } from '../dom/events';
+import { readPageRevision } from '../dom/revision';
 import { getTextLines } from '../dom/text';
 import { hasTag, queryAll } from '../dom/tree';
 import { isVisible } from '../dom/visibility';
@@ -117,48 +118,32 @@ function selectQuietPeriod({
 }
 
 /** Inspecting is the main cost of waiting, so an unchanged page is read less often. */
-function createInspector() {
-  let inspection: Inspection | undefined;
-  let inspectionTime = 0;
-  let readyState = document.readyState;
-  const observer = new MutationObserver(() => {
-    inspection = undefined;
-  });
-  observer.observe(document, {
-    subtree: true,
-    childList: true,
-    attributes: true,
-    characterData: true,
-  });
-  return {
-    inspect(): Inspection {
-      // Style sheets, frames and shadow roots change without a mutation here.
-      if (
-        !inspection ||
-        readyState !== document.readyState ||
-        performance.now() - inspectionTime > MAXIMUM_INSPECTION_AGE_MS
-      ) {
-        inspection = inspectPage();
-        inspectionTime = performance.now();
-        readyState = document.readyState;
-        observer.takeRecords();
-      }
-      return inspection;
-    },
-    stop: () => observer.disconnect(),
+function createInspector(): () => Inspection {
+  let latest:
+    { inspection: Inspection; revision: string; time: number } | undefined;
+  return () => {
+    const revision = readPageRevision();
+    // Animations and the values of inputs change without a mutation.
+    if (
+      latest?.revision !== revision ||
+      performance.now() - latest.time > MAXIMUM_INSPECTION_AGE_MS
+    ) {
+      latest = { inspection: inspectPage(), revision, time: performance.now() };
+    }
+    return latest.inspection;
   };
 }
 
 export async function waitForStablePage({
   timeoutMs = DEFAULT_TIMEOUT_MS,
 } = {}): Promise<PageSnapshot> {
-  const inspector = createInspector();
+  const inspectIfChanged = createInspector();
   const measureStability = createStabilityTimer();
   const stableSnapshot = await waitUntil(() => {
     if (document.readyState === 'loading') {
       return false;
     }
-    const inspection = inspector.inspect();
+    const inspection = inspectIfChanged();
     const { snapshot } = inspection;
     if (pendingPress && !hasReacted(pendingPress, inspection)) {
       return false;
@@ -168,7 +153,6 @@ export async function waitForStablePage({
         selectQuietPeriod(snapshot) && snapshot
     );
   }, timeoutMs);
-  inspector.stop();
   pendingPress = undefined;
   return stableSnapshot ?? inspectPage().snapshot;
 }

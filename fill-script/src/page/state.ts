@@ -1,7 +1,7 @@
 import { getButtonText } from '../dom/text';
 import { findClosest, queryAll } from '../dom/tree';
 import { isVisible } from '../dom/visibility';
-import { hasKind, type ScannedField } from '../scan/model';
+import { hasKind, NAME_KINDS, type ScannedField } from '../scan/model';
 import type { PageScan } from '../scan/scanPage';
 import { normalizeText } from '../text/normalize';
 import type { FieldKind, PageState } from '../types';
@@ -11,7 +11,6 @@ import { hasBlockingCaptcha, hasUnsolvedCaptchaWidget } from './frames';
 import { findStatements, hasMessage } from './messages';
 import { findStepPosition } from './steps';
 
-const NAME_KINDS: FieldKind[] = ['first_name', 'last_name', 'full_name'];
 const ACCOUNT_KINDS: FieldKind[] = [
   ...NAME_KINDS,
   'email',

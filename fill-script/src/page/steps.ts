@@ -4,7 +4,7 @@ import { isRendered } from '../dom/visibility';
 import { normalizeText } from '../text/normalize';
 import { BUTTON_PHRASES } from '../vocabulary';
 
-export type StepPosition = 'intermediate' | 'last' | 'unknown';
+type StepPosition = 'intermediate' | 'last' | 'unknown';
 
 const STEP_COUNTER =
   /(current )?(?:step|page|schritt|seite|[ée]tape|paso|passo|etapa|p[áa]gina) (\d+) ?(?:of|von|sur|de|\/) ?(\d+)/gi;

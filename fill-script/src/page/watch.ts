@@ -4,7 +4,7 @@ import {
   containsElement,
   findClosest,
   listDocuments,
-  listElements,
+  listRootNodes,
 } from '../dom/tree';
 import { readFieldValue, serializeField } from '../fill/formFields';
 import { getValueOrigin, wasTouchedByUser } from '../fill/provenance';
@@ -128,18 +128,13 @@ function handlePress(event: Event): void {
 
 function observeRoots(): void {
   for (const target of listDocuments()) {
-    observer.observe(target, OBSERVER_OPTIONS);
     EDIT_END_EVENTS.forEach(type =>
       target.addEventListener(type, scheduleCheck, true),
     );
     target.addEventListener('click', handlePress, true);
     target.addEventListener('submit', handlePress, true);
   }
-  for (const { shadowRoot } of listElements(document.documentElement)) {
-    if (shadowRoot) {
-      observer.observe(shadowRoot, OBSERVER_OPTIONS);
-    }
-  }
+  listRootNodes().forEach(root => observer.observe(root, OBSERVER_OPTIONS));
 }
 
 export function watchPage(newListener: (event: PageEvent) => void): void {

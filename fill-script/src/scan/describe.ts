@@ -9,7 +9,8 @@ import { removeRequiredMarker } from './labelText';
 import { ControlLayout } from './layout';
 import type { Control, DescribedControl, Label } from './model';
 import { isLabelMarkedRequired, isRequired } from './required';
-import { findSection } from './sections';
+import { findHeadingText, findSection, listHeadings } from './sections';
+import { splitSharedLabels } from './sharedLabels';
 import type { ControlType } from '../types';
 
 const MULTIPLE_SELECTOR =
@@ -76,8 +77,11 @@ export function describeControls(controls: Control[]): DescribedControl[] {
   const layout = new ControlLayout(controls);
   const labels = controls.map(control => findLabel(control, layout));
   const labelNodes = collectLabelNodes(labels);
+  const headings = listHeadings(document.documentElement).filter(
+    heading => !labelNodes.has(heading) && !heading.matches('h1'),
+  );
 
-  return controls.map((control, index) => {
+  const described = controls.map((control, index) => {
     const { element, anchor } = control;
     const ownLabel = labels[index];
     const container = layout.findContainer(anchor);
@@ -100,6 +104,7 @@ export function describeControls(controls: Control[]): DescribedControl[] {
       label,
       labelNodes: ownLabel?.nodes ?? [],
       groupLabel: removeRequiredMarker(groupLabel?.rawText ?? ''),
+      heading: findHeadingText(anchor, headings),
       section: findSection(anchor, layout, node => labelNodes.has(node)),
       datePart: findDatePart(element, label, options),
       options,
@@ -107,4 +112,5 @@ export function describeControls(controls: Control[]): DescribedControl[] {
       required: isRequired(control, container, ownLabel) || inheritsRequired,
     };
   });
+  return splitSharedLabels(described);
 }

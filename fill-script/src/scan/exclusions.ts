@@ -8,7 +8,7 @@ import { LABEL_PHRASES, OPTION_PHRASES } from '../vocabulary';
 import type { ClassifiedControl, DescribedControl } from './model';
 
 const HONEYPOT_SELECTOR =
-  '[class*=honeypot i], [class*=honey-pot], [id*=honey i], [name*=honey i], [name^=hp_], [name$="[hp]"], [name=_gotcha], [name=bot-field]';
+  '[class*=honeypot i], [class*=honey-pot], [class$=honey], [class$=-hp], [class~=hp], [id*=honey i], [name*=honey i], [name^=hp_], [name$="[hp]"], [name=_gotcha], [name=bot-field]';
 const MAXIMUM_INSTRUCTION_WORDS = 16;
 
 /** "Leave this blank if you have none" belongs to a real question. */

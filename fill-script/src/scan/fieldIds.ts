@@ -22,7 +22,9 @@ export function assignFieldIds(controls: ClassifiedControl[]): ScannedField[] {
   let parentQuestion = '';
   return controls.map(control => {
     const { fieldKind, entryIndex, datePart, widget } = control;
-    const question = normalizeText(control.label);
+    // A flag button rewords its label when a country is selected.
+    const question =
+      fieldKind === 'phone_country_code' ? '' : normalizeText(control.label);
     // "If yes, explain" can occur many times, each shown by another answer.
     const isFollowUp = LABEL_PHRASES.followUp.isPrefixOf(question);
     parentQuestion = isFollowUp ? parentQuestion : question;

@@ -1,4 +1,5 @@
 /** Labels that the markup associates with a control or a group. */
+import { namesProfileField } from '../classify/rules';
 import { getAttributeText, getTextExcept } from '../dom/text';
 import {
   containsElement,
@@ -7,8 +8,10 @@ import {
   getReferencedElements,
   isElement,
 } from '../dom/tree';
+import { isRendered } from '../dom/visibility';
 import {
   findLabelElement,
+  isHint,
   isInformative,
   isTextBlock,
   isTransientText,
@@ -51,7 +54,12 @@ export function findAriaLabelledBy(element: HTMLElement): Label {
       !isTransientText(node) &&
       (element.matches(GROUP_SELECTOR) || !containsElement(element, node)),
   );
-  return { rawText: nodes.map(readLabelText).join(' ').trim(), nodes };
+  const texts = nodes
+    .filter((node, index) => index === 0 || (isRendered(node) && !isHint(node)))
+    .map(readLabelText);
+  // "Name" followed by "Last name" is the label of a group, then of its member.
+  const isGroupMember = texts.length === 2 && texts.every(namesProfileField);
+  return { rawText: isGroupMember ? texts[1] : texts.join(' ').trim(), nodes };
 }
 
 export function findNativeLabel({

@@ -64,6 +64,11 @@ export function isInformative(text: string): boolean {
   );
 }
 
+/** True for an example or a note that stands beside the label. */
+export function isHint(node: Node): boolean {
+  return LABEL_PHRASES.hint.isPrefixOf(normalizeText(readLabelText(node)));
+}
+
 /** True when `node` shows text that could be a label or a heading. */
 export const isTextBlock = memoizeRead((node: Node) => {
   const isExcluded =

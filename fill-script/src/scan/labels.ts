@@ -1,10 +1,10 @@
 import { namesProfileField } from '../classify/rules';
 import { getAttributeText } from '../dom/text';
 import {
+  containsElement,
   findClosest,
   getAncestry,
   getAncestryUpTo,
-  getNextSiblings,
   getPreviousSiblings,
   isElement,
   matchesSelector,
@@ -23,19 +23,15 @@ import {
   findNativeLabel,
   findGroupName,
 } from './labelSources';
-import {
-  findColumnHeader,
-  findLabelElement,
-  isTextBlock,
-  readLabelText,
-} from './labelText';
+import { findLabelElement, isTextBlock, readLabelText } from './labelText';
 import type { ControlLayout } from './layout';
-import type { Control, Label } from './model';
+import { NATIVE_WIDGETS, type Control, type Label } from './model';
+import { findOuterLabel } from './outerLabels';
+import { listTrailingNodes } from './trailingLabels';
 
 const LABEL_PUNCTUATION = /[?:*✱]/;
 // As in "Country: Spain" or "Country, currently Spain".
 const ANNOUNCED_VALUE = /(: |, current)[^?]*$/;
-const MAXIMUM_BLOCK_DISTANCE = 4;
 const MAXIMUM_GROUP_SIZE = 6;
 const MAXIMUM_SHORT_OPTION_WORDS = 3;
 
@@ -46,17 +42,10 @@ function findMatchingBlock(blocks: Node[], selector: string): Node | undefined {
     .find(Boolean);
 }
 
-function listPrecedingBlocks(node: Node, layout: ControlLayout): Node[] {
-  return layout
-    .takeUntilControl(getPreviousSiblings(node))
-    .filter(isTextBlock)
-    .slice(0, MAXIMUM_BLOCK_DISTANCE);
-}
-
 /** Finds unassociated text in the control's own container. */
 function findInnerText(path: HTMLElement[], layout: ControlLayout) {
   const levels = path
-    .map(ancestor => listPrecedingBlocks(ancestor, layout))
+    .map(ancestor => layout.listPrecedingBlocks(ancestor))
     .filter(blocks => blocks.length > 0);
   const nearestBlocks = levels[0] ?? [];
   return (
@@ -64,6 +53,28 @@ function findInnerText(path: HTMLElement[], layout: ControlLayout) {
     nearestBlocks.find(block => LABEL_PUNCTUATION.test(readLabelText(block))) ??
     findMatchingBlock(nearestBlocks, HEADING_SELECTOR) ??
     nearestBlocks[nearestBlocks.length - 1]
+  );
+}
+
+/** True when another field's `for` points here, past the `label` beside the control. */
+function hasMisdirectedLabel(
+  { element, anchor }: Control,
+  path: HTMLElement[],
+  layout: ControlLayout,
+): boolean {
+  const label = findLabelElement(element);
+  if (!label || containsElement(layout.findContainer(anchor), label)) {
+    return false;
+  }
+  const innerText = findInnerText(path, layout);
+  return innerText !== undefined && matchesSelector(innerText, 'label');
+}
+
+/** True for a title that shares a wrapper with an input that its placeholder names. */
+function isFormTitle(block: Node, element: HTMLElement): boolean {
+  return (
+    matchesSelector(block, 'h1, h2') &&
+    namesProfileField(getAttributeText(element, 'placeholder'))
   );
 }
 
@@ -78,16 +89,26 @@ function findQuestion(control: Control, layout: ControlLayout) {
   const groupSizeLimit = isChoices && members.length > 1 ? 2 : 1;
   const ownsGroup = group && layout.countControls(group) <= groupSizeLimit;
   const findFloatingLabel = () =>
-    findMatchingBlock(innerPath.flatMap(getNextSiblings), CAPTION_SELECTOR);
+    findMatchingBlock(listTrailingNodes(anchor, layout), CAPTION_SELECTOR);
 
   return findFirstLabel(
     () => !isChoices && findAriaLabelledBy(anchor),
-    () => !isChoices && findNativeLabel(control),
     () =>
-      ['text', 'select'].includes(widget) &&
+      !isChoices &&
+      !hasMisdirectedLabel(control, innerPath, layout) &&
+      findNativeLabel(control),
+    () =>
+      NATIVE_WIDGETS.includes(widget) &&
       createAttributeLabel(element, 'aria-label'),
     () => ownsGroup && findGroupName(group),
-    () => createNodeLabel(findInnerText(innerPath, layout)),
+    () => {
+      const innerText = findInnerText(innerPath, layout);
+      return (
+        innerText &&
+        !isFormTitle(innerText, element) &&
+        createNodeLabel(innerText)
+      );
+    },
     () =>
       !isChoices && {
         rawText: getAttributeText(anchor, 'aria-label').replace(
@@ -97,32 +118,6 @@ function findQuestion(control: Control, layout: ControlLayout) {
         nodes: [],
       },
     () => widget === 'text' && createNodeLabel(findFloatingLabel()),
-  );
-}
-
-/** Finds a label for a control that has no wrapper in common with its text. */
-function findOuterLabel({ element, anchor }: Control, layout: ControlLayout) {
-  const blocks = listPrecedingBlocks(layout.findContainer(anchor), layout);
-  const caption = blocks
-    .slice(0, 2)
-    .find(
-      (block, index) =>
-        matchesSelector(block, CAPTION_SELECTOR) ||
-        (index === 0 && LABEL_PUNCTUATION.test(readLabelText(block).slice(-1))),
-    );
-  const placeholder = createAttributeLabel(element, 'placeholder');
-  const precedingText = createNodeLabel(blocks[0]);
-  const isPlaceholderAnExample =
-    precedingText &&
-    namesProfileField(precedingText.rawText) &&
-    !namesProfileField(placeholder.rawText);
-  const isSectionLegend = caption && matchesSelector(caption, 'legend');
-  return findFirstLabel(
-    () => !isSectionLegend && createNodeLabel(caption),
-    () => !blocks[0] && createNodeLabel(findColumnHeader(anchor)),
-    () => !isPlaceholderAnExample && placeholder,
-    () => precedingText,
-    () => createAttributeLabel(element, 'title'),
   );
 }
 

@@ -1,7 +1,15 @@
-import { getAncestry, getParent } from '../dom/tree';
+import {
+  getAncestry,
+  getChildNodes,
+  getParent,
+  getPreviousSiblings,
+  isElement,
+} from '../dom/tree';
+import { isHint, isTextBlock } from './labelText';
 import type { Control } from './model';
 
 const FORM_BOUNDARY_SELECTOR = 'form, main, body, dialog, [role=dialog]';
+const MAXIMUM_BLOCK_DISTANCE = 4;
 
 /** Records how the controls of a page are distributed over its elements. */
 export class ControlLayout {
@@ -35,9 +43,25 @@ export class ControlLayout {
     return isExclusive ? this.findContainer(parent) : anchor;
   }
 
-  /** Returns the leading `nodes`, up to the first one that holds a control. */
-  takeUntilControl(nodes: Node[]): Node[] {
+  /** Returns the children of `parent` that hold one control and no text. */
+  listBareInputs(parent: HTMLElement): HTMLElement[] {
+    return getChildNodes(parent)
+      .filter(isElement)
+      .filter(child => this.countControls(child) === 1 && !isTextBlock(child));
+  }
+
+  /** Returns the blocks before `node` that could be its label, nearest first. */
+  listPrecedingBlocks(node: Node): Node[] {
+    return this.listTextBlocks(getPreviousSiblings(node))
+      .filter(block => !isHint(block))
+      .slice(0, MAXIMUM_BLOCK_DISTANCE);
+  }
+
+  /** Returns the text blocks among `nodes`, up to the first node that holds a control. */
+  listTextBlocks(nodes: Node[]): Node[] {
     const endIndex = nodes.findIndex(node => this.countControls(node) > 0);
-    return endIndex < 0 ? nodes : nodes.slice(0, endIndex);
+    return (endIndex < 0 ? nodes : nodes.slice(0, endIndex)).filter(
+      isTextBlock,
+    );
   }
 }

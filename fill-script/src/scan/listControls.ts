@@ -34,12 +34,14 @@ function findSelectProxy(select: HTMLElement): HTMLElement | undefined {
     (sibling): sibling is HTMLElement =>
       sibling !== null &&
       queryAll('select, label', sibling).filter(isRendered).length === 0 &&
-      queryAll(PROXY_SELECTOR, sibling).some(isVisible),
+      queryAll(PROXY_SELECTOR, sibling).some(part =>
+        part.matches(TRIGGER_SELECTOR) ? isTriggerShown(part) : isVisible(part),
+      ),
   );
 }
 
 function describeSelect(select: HTMLSelectElement): Control | undefined {
-  if (isVisible(select) && !select.matches('[aria-hidden=true]')) {
+  if (isVisible(select) && !select.matches('[aria-hidden=true], [hidden]')) {
     return {
       widget: 'select',
       element: select,
@@ -48,7 +50,7 @@ function describeSelect(select: HTMLSelectElement): Control | undefined {
     };
   }
   const proxy = findSelectProxy(select);
-  if (!proxy) {
+  if (!proxy || findClosest(select, TRIGGER_SELECTOR)) {
     return undefined;
   }
   const trigger =
@@ -56,8 +58,9 @@ function describeSelect(select: HTMLSelectElement): Control | undefined {
       isRendered,
     ) ?? proxy;
   const members = [select, trigger, proxy];
-  // A select that lacks its options only receives what the widget picks.
-  return listSelectOptions(select).length > 1
+  // Without its options, or behind a typeahead, a select only receives what the widget picks.
+  return listSelectOptions(select).length > 1 &&
+    !trigger.matches('input[role=combobox]')
     ? { widget: 'select', element: select, members, anchor: proxy }
     : { widget: 'dropdown', element: trigger, members, anchor: proxy };
 }
@@ -81,7 +84,7 @@ function describeDropdown(trigger: HTMLElement): Control {
   return {
     widget: 'dropdown',
     element,
-    members: [element, trigger],
+    members: [element, trigger, ...queryAll('select', trigger)],
     anchor: trigger,
   };
 }

@@ -1,8 +1,8 @@
 import { classifyControls } from '../classify/classifyControls';
+import { classifyOtherSubjects } from '../classify/subjects';
 import { withReadCache } from '../dom/cache';
-import { getIdentifiers } from '../dom/text';
+import { observeMutations, readPageRevision } from '../dom/revision';
 import { findCommonAncestor } from '../dom/tree';
-import { countWords } from '../text/normalize';
 import { findControls } from './controls';
 import { describeControls } from './describe';
 import {
@@ -15,12 +15,22 @@ import {
 } from './exclusions';
 import { assignFieldIds } from './fieldIds';
 import { selectApplicationControls } from './formSelection';
-import type { ClassifiedControl, ScannedField } from './model';
+import { buildFullLabel } from './fullLabel';
+import type { Control, ScannedField } from './model';
 
 export interface PageScan {
   fields: ScannedField[];
   hasCodeInput: boolean;
   hasCaptchaInput: boolean;
+}
+
+/** The costly part of a scan, which later scans of an unchanged page reuse. */
+interface Analysis {
+  revision: string;
+  elements: HTMLElement[];
+  fields: ScannedField[];
+  hasCodeInput: boolean;
+  captchaInputs: HTMLInputElement[];
 }
 
 const EXCLUSIONS = [
@@ -29,30 +39,8 @@ const EXCLUSIONS = [
   isRevealedPassword,
   isSiteSearch,
 ];
-const MAXIMUM_CONTEXT_DEPENDENT_WORDS = 4;
 
-let latestFields: ScannedField[] = [];
-
-/** Adds the context that a short label needs away from the page. */
-function buildFullLabel(control: ClassifiedControl): string {
-  const { label, groupLabel, section, datePart, fieldKind, element } = control;
-  if (
-    datePart &&
-    groupLabel &&
-    (label === groupLabel || countWords(label) === 1)
-  ) {
-    return `${groupLabel} (${label === groupLabel ? datePart : label})`;
-  }
-  const needsSection =
-    fieldKind === 'question' &&
-    section?.title &&
-    section.type !== 'personal' &&
-    section.title !== label &&
-    countWords(label) <= MAXIMUM_CONTEXT_DEPENDENT_WORDS;
-  return needsSection
-    ? `${section.title}: ${label}`
-    : label || (getIdentifiers(element)[0] ?? '');
-}
+let latestAnalysis: Analysis | undefined;
 
 function tagElements({
   fieldId,
@@ -74,43 +62,75 @@ function isBlank(input: HTMLInputElement): boolean {
   return input.type === 'checkbox' ? !input.checked : !input.value;
 }
 
+function analyzeControls(controls: Control[], revision: string): Analysis {
+  const described = describeControls(controls).filter(
+    control => !isHoneypot(control),
+  );
+  const classified = classifyControls(
+    described.filter(
+      control => !EXCLUSIONS.some(isExcluded => isExcluded(control)),
+    ),
+  );
+  const selected = selectApplicationControls(
+    classified.filter(control => !isResumeParser(control, classified)),
+  );
+  classifyOtherSubjects(selected);
+  return {
+    revision,
+    elements: controls.flatMap(control => control.members),
+    fields: assignFieldIds(
+      selected.map(control => ({ ...control, label: buildFullLabel(control) })),
+    ),
+    hasCodeInput: described.some(isOneTimeCode),
+    captchaInputs: described
+      .filter(isCaptchaAnswer)
+      .map(control => control.element as HTMLInputElement),
+  };
+}
+
+/** CSS alone can show or hide a control, so the revision is not enough. */
+function isAnalysisCurrent(
+  analysis: Analysis,
+  controls: Control[],
+  revision: string,
+): boolean {
+  const elements = controls.flatMap(control => control.members);
+  return (
+    revision === analysis.revision &&
+    elements.length === analysis.elements.length &&
+    analysis.elements.every((element, index) => element === elements[index])
+  );
+}
+
 export function scanPage(): PageScan {
   return withReadCache(() => {
-    const described = describeControls(findControls()).filter(
-      control => !isHoneypot(control),
-    );
-    const classified = classifyControls(
-      described.filter(
-        control => !EXCLUSIONS.some(isExcluded => isExcluded(control)),
-      ),
-    );
-    const controls = selectApplicationControls(
-      classified.filter(control => !isResumeParser(control, classified)),
-    );
-    latestFields = assignFieldIds(
-      controls.map(control => ({ ...control, label: buildFullLabel(control) })),
-    );
-    latestFields.forEach(tagElements);
+    const controls = findControls();
+    const revision = readPageRevision();
+    observeMutations();
+    if (
+      !latestAnalysis ||
+      !isAnalysisCurrent(latestAnalysis, controls, revision)
+    ) {
+      latestAnalysis = analyzeControls(controls, revision);
+    }
+    const { fields, hasCodeInput, captchaInputs } = latestAnalysis;
+    fields.forEach(tagElements);
     return {
-      fields: latestFields,
-      hasCodeInput: described.some(isOneTimeCode),
-      hasCaptchaInput: described.some(
-        control =>
-          isCaptchaAnswer(control) &&
-          isBlank(control.element as HTMLInputElement),
-      ),
+      fields,
+      hasCodeInput,
+      hasCaptchaInput: captchaInputs.some(isBlank),
     };
   });
 }
 
 /** Returns the fields of the latest scan without reading the page again. */
 export function getLatestFields(): ScannedField[] {
-  return latestFields;
+  return latestAnalysis?.fields ?? [];
 }
 
 /** Looks a field up, and scans again only if the page has replaced its element. */
 export function findField(fieldId: string): ScannedField | undefined {
   const hasId = (field: ScannedField) => field.fieldId === fieldId;
-  const field = latestFields.find(hasId);
+  const field = getLatestFields().find(hasId);
   return field?.element.isConnected ? field : scanPage().fields.find(hasId);
 }

@@ -1,7 +1,10 @@
 import { memoizeRead } from '../dom/cache';
 import { getTextLines } from '../dom/text';
 import {
+  containsElement,
   getAncestry,
+  getDocumentIndex,
+  getParent,
   getPreviousSiblings,
   isElement,
   queryAll,
@@ -56,10 +59,12 @@ function createSection(rawTitle = ''): Section | undefined {
   return type && { type, title: removeRequiredMarker(rawTitle) };
 }
 
+export function listHeadings(root: HTMLElement): HTMLElement[] {
+  return queryAll(`${HEADING_SELECTOR}, legend`, root).filter(isTextBlock);
+}
+
 const findLastHeading = memoizeRead((block: Node) =>
-  isElement(block)
-    ? queryAll(`${HEADING_SELECTOR}, legend`, block).filter(isTextBlock).pop()
-    : undefined,
+  isElement(block) ? listHeadings(block).pop() : undefined,
 );
 
 function getHeadingRank(heading: HTMLElement | undefined): number {
@@ -124,4 +129,19 @@ export function findSection(
     }
   }
   return undefined;
+}
+
+/** Returns the text of the last of `headings` that applies to `anchor`. */
+export function findHeadingText(
+  anchor: HTMLElement,
+  headings: HTMLElement[],
+): string {
+  const heading = headings
+    .filter(candidate =>
+      candidate.matches('legend')
+        ? containsElement(getParent(candidate) ?? candidate, anchor)
+        : getDocumentIndex(candidate) < getDocumentIndex(anchor),
+    )
+    .pop();
+  return heading ? removeRequiredMarker(readLabelText(heading)) : '';
 }

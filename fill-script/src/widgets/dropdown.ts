@@ -7,7 +7,7 @@ import {
 } from '../dom/events';
 import { hasTag, queryAll } from '../dom/tree';
 import { waitForPendingTasks, waitUntil } from '../dom/wait';
-import { findOptionIndex } from '../match/matchOption';
+import { matchesSelection } from '../match/matchOption';
 import type { ScannedField } from '../scan/model';
 import { normalizeText } from '../text/normalize';
 import type { FillStatus } from '../types';
@@ -19,10 +19,12 @@ import type { Widget } from './widget';
 
 const CLEAR_BUTTON_SELECTOR =
   '[class*=clear-indicator], [class*=clearIndicator], [aria-label^=clear i], [aria-label^=remove i], [data-automation-id^=DELETE]';
+const SEARCH_INPUT_SELECTOR =
+  'input[type=text], input[type=search], input:not([type])';
 const OPEN_TIMEOUT_MS = 300;
 const OPTIONS_TIMEOUT_MS = 3000;
 const SELECTION_TIMEOUT_MS = 1000;
-const MAXIMUM_OPTION_COUNT = 1000;
+export const MAXIMUM_OPTION_COUNT = 1000;
 
 function isSearchable(element: HTMLElement): element is HTMLInputElement {
   return hasTag(element, 'input') && !element.readOnly;
@@ -32,6 +34,17 @@ function isExpanded({ members }: ScannedField): boolean {
   return members.some(member => member.matches('[aria-expanded=true]'));
 }
 
+/** The options of a collapsed dropdown can still be fading out. */
+function isCollapsed({ members }: ScannedField): boolean {
+  return members.some(member => member.matches('[aria-expanded=false]'));
+}
+
+function findSearchInput(field: ScannedField, list: OptionList) {
+  return isSearchable(field.element)
+    ? field.element
+    : list.queryPopup(SEARCH_INPUT_SELECTOR).find(isSearchable);
+}
+
 async function openList(field: ScannedField, list: OptionList): Promise<void> {
   const { element } = field;
   const hasOptions = () => list.readOptions().length > 0;
@@ -39,7 +52,7 @@ async function openList(field: ScannedField, list: OptionList): Promise<void> {
   // A typeahead stays closed until it has text, so it is not waited for.
   const timeoutMs = isSearchable(element) ? 0 : OPEN_TIMEOUT_MS;
   dispatchFocus(element);
-  if (!(await waitUntil(isOpen, 0))) {
+  if (!(await waitUntil(() => isOpen() && !isCollapsed(field), 0))) {
     clickWithoutSubmitting(element);
   }
   if (!(await waitUntil(isOpen, timeoutMs))) {
@@ -49,7 +62,7 @@ async function openList(field: ScannedField, list: OptionList): Promise<void> {
   await waitUntil(
     () =>
       hasOptions() ||
-      (isSearchable(element) && !list.showsNotice(PAGE_PHRASES.loading)),
+      (findSearchInput(field, list) && !list.showsNotice(PAGE_PHRASES.loading)),
     isOpen() ? OPTIONS_TIMEOUT_MS : OPEN_TIMEOUT_MS,
   );
 }
@@ -57,8 +70,7 @@ async function openList(field: ScannedField, list: OptionList): Promise<void> {
 async function closeList(field: ScannedField, list: OptionList): Promise<void> {
   const [option] = list.readOptions();
   // On a closed dropdown, Escape would close the dialog around the form instead.
-  const isClosing = field.element.matches('[aria-expanded=false]');
-  if (!isClosing && (option || isExpanded(field))) {
+  if (!isCollapsed(field) && (option || isExpanded(field))) {
     pressKey(
       isSearchable(field.element) || !option ? field.element : option.element,
       'Escape',
@@ -95,12 +107,7 @@ async function findOption(
   list: OptionList,
   value: string,
 ) {
-  const searchInput = [
-    field.element,
-    ...list.queryPopup(
-      'input[type=text], input[type=search], input:not([type])',
-    ),
-  ].find(isSearchable);
+  const searchInput = findSearchInput(field, list);
   let option = list.findOption(value);
   if (!option && searchInput) {
     const previousText = searchInput.value;
@@ -181,11 +188,7 @@ export const dropdownWidget: Widget = {
   read: readDropdown,
 
   async write(field, values) {
-    const shownTexts = readDropdown(field);
-    if (
-      shownTexts.length === values.length &&
-      values.every(value => findOptionIndex(shownTexts, value, field) >= 0)
-    ) {
+    if (matchesSelection(readDropdown(field), values, field)) {
       return 'filled';
     }
     const isMultiple =

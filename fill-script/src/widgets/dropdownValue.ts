@@ -8,7 +8,7 @@ import {
 import { isClipped, isRendered } from '../dom/visibility';
 import { isTransientText } from '../scan/labelText';
 import type { ScannedField } from '../scan/model';
-import { isPlaceholderText } from './select';
+import { isPlaceholderText, readSelect } from './select';
 
 const CHIP_SELECTOR =
   '[class*=multi-value i], [class*=multiValue], [class*=chip i], [class*=selection-item], [data-automation-id=selectedItem]';
@@ -52,7 +52,13 @@ function readOutermost(selector: string, field: ScannedField): string[] {
 }
 
 function readTexts(field: ScannedField): string[] {
-  const { element } = field;
+  const { element, members } = field;
+  const storedTexts = members
+    .filter(member => hasTag(member, 'select'))
+    .flatMap(readSelect);
+  if (storedTexts.length > 0) {
+    return storedTexts;
+  }
   const chips = readOutermost(CHIP_SELECTOR, field);
   if (chips.length > 0) {
     return chips;

@@ -16,12 +16,15 @@ const OPTION_SELECTORS = [
 ];
 const SEARCH_TIMEOUT_MS = 4000;
 const DEBOUNCE_ALLOWANCE_MS = 800;
-const SCROLL_TIMEOUT_MS = 200;
+const SCROLL_TIMEOUT_MS = 1000;
 
 export interface ListOption {
   element: HTMLElement;
   text: string;
 }
+
+/** The `fieldId` whose popup showed an element. A closing popup stays visible for a while. */
+const popupOwners = new WeakMap<HTMLElement, string>();
 
 function isShown(element: HTMLElement): boolean {
   return isRendered(element) && !isClipped(element);
@@ -35,6 +38,19 @@ function isNotice(text: string): boolean {
   );
 }
 
+/** Returns the `scrollTop` that brings `element` to the top of `scroller`. */
+function measureScrollOffset(
+  element: HTMLElement,
+  scroller: HTMLElement,
+): number {
+  const { top, height } = scroller.getBoundingClientRect();
+  // An opening animation scales the popup.
+  const scale = height / scroller.offsetHeight || 1;
+  return (
+    scroller.scrollTop + (element.getBoundingClientRect().top - top) / scale
+  );
+}
+
 /** The popup of a dropdown or typeahead. Create it before opening the popup. */
 export class OptionList {
   private readonly unrelatedElements: Set<HTMLElement>;
@@ -42,7 +58,10 @@ export class OptionList {
   constructor(private readonly field: ScannedField) {
     this.unrelatedElements = new Set(
       withReadCache(() =>
-        queryAll(`${OPTION_SELECTORS.join()}, input`).filter(isShown),
+        queryAll(`${OPTION_SELECTORS.join()}, input`).filter(
+          element =>
+            isShown(element) && popupOwners.get(element) !== field.fieldId,
+        ),
       ),
     );
   }
@@ -69,6 +88,7 @@ export class OptionList {
         OPTION_SELECTORS.map(selector => this.queryPopup(selector)).find(
           matches => matches.length > 0,
         ) ?? [];
+      elements.forEach(element => popupOwners.set(element, this.field.fieldId));
       const parents = new Set(
         elements.flatMap(element => getAncestry(element).slice(1)),
       );
@@ -92,13 +112,8 @@ export class OptionList {
 
   findOption(value: string): ListOption | undefined {
     const options = this.readOptions();
-    return options[
-      findOptionIndex(
-        options.map(({ text }) => text),
-        value,
-        this.field,
-      )
-    ];
+    const texts = options.map(({ text }) => text);
+    return options[findOptionIndex(texts, value, this.field)];
   }
 
   showsNotice(phrases: PhraseSet): boolean {
@@ -138,18 +153,20 @@ export class OptionList {
     if (!lastOption || !scroller || scroller.contains(this.field.element)) {
       return false;
     }
-    const { top, height } = lastOption.getBoundingClientRect();
-    const lastOffset =
-      scroller.scrollTop + top - scroller.getBoundingClientRect().top;
-    if (lastOffset + 2 * height > scroller.scrollHeight) {
+    const lastOffset = measureScrollOffset(lastOption, scroller);
+    if (lastOffset + 2 * lastOption.offsetHeight > scroller.scrollHeight) {
       return false;
     }
     const signature = this.readSignature();
-    scroller.scrollTop = lastOffset;
+    scroller.scrollTop = Math.max(
+      lastOffset,
+      scroller.scrollTop + scroller.clientHeight,
+    );
     scroller.dispatchEvent(new Event('scroll'));
+    // The list is empty while an animation collapses the popup.
     return Boolean(
       await waitUntil(
-        () => this.readSignature() !== signature,
+        () => ![signature, ''].includes(this.readSignature()),
         SCROLL_TIMEOUT_MS,
       ),
     );

@@ -1,10 +1,5 @@
 /** A North American phone number that is typed into three boxes. */
-import {
-  dispatchBlur,
-  dispatchChange,
-  dispatchFocus,
-  typeText,
-} from '../dom/events';
+import { commitText } from '../dom/events';
 import { parsePhoneNumber } from '../match/phones';
 import type { Control } from '../scan/model';
 import { getDigits } from '../text/normalize';
@@ -50,11 +45,7 @@ export const segmentsWidget: Widget = {
       return 'rejected';
     }
     for (const [index, member] of field.members.entries()) {
-      dispatchFocus(member);
-      typeText(member, segments?.[index] ?? '');
-      dispatchChange(member);
-      dispatchBlur(member);
-      await Promise.resolve();
+      await commitText(member, segments?.[index] ?? '');
     }
     return readDigits(field) === digits ? 'filled' : 'rejected';
   },

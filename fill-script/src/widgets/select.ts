@@ -18,9 +18,12 @@ export function isPlaceholderText(text: string): boolean {
   );
 }
 
+export function isPromptOption(option: HTMLOptionElement): boolean {
+  return !option.value || isPlaceholderText(option.label);
+}
+
 function isSelectable(option: HTMLOptionElement, index: number): boolean {
-  const isPrompt =
-    index === 0 && (!option.value || isPlaceholderText(option.label));
+  const isPrompt = index === 0 && isPromptOption(option);
   return !option.disabled && !isPrompt && option.label !== '';
 }
 
@@ -30,12 +33,14 @@ export function listSelectOptions(
   return [...select.options].filter(isSelectable);
 }
 
+export function readSelect(select: HTMLSelectElement): string[] {
+  return listSelectOptions(select)
+    .filter(option => option.selected)
+    .map(option => option.label);
+}
+
 export const selectWidget: Widget = {
-  read({ element }) {
-    return listSelectOptions(element as HTMLSelectElement)
-      .filter(option => option.selected)
-      .map(option => option.label);
-  },
+  read: ({ element }) => readSelect(element as HTMLSelectElement),
 
   async write(field, values) {
     const select = field.element as HTMLSelectElement;

@@ -33,7 +33,11 @@ function formatDateValue(field: ScannedField, date: DateParts, value: string) {
   const format =
     NATIVE_DATE_FORMATS[getAttributeText(element, 'type')] ??
     findDateFormat(`${getAttributeText(element, 'placeholder')} ${label}`);
-  return format ? formatDate(date, format) : value;
+  if (format) {
+    return formatDate(date, format);
+  }
+  // A read-only calendar input keeps any text, so reading it back proves nothing.
+  return element.matches('[readonly]') ? undefined : value;
 }
 
 function listPhoneFormats(
@@ -147,6 +151,10 @@ export function isSameText(
   const phone = parsePhoneNumber(value);
   if (phone) {
     return isSamePhoneNumber(shownText, phone);
+  }
+  if (parseIsoDate(value)?.month) {
+    // A mask that regroups the digits of a date makes another date of it.
+    return normalizeText(shownText) === normalizeText(typedText);
   }
   const [shownNumber, typedNumber] = [shownText, typedText].map(parseQuantity);
   if (shownNumber !== undefined && typedNumber !== undefined) {
