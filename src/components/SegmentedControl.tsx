@@ -23,8 +23,8 @@ export function SegmentedControl<Value>({
 }: Props<Value>) {
   const styles = useStyles();
   const isHeader = variant === 'header';
-  const maxFontScale =
-    options.length > 2 ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
+  const isCompact = options.length > 2;
+  const maxFontScale = isCompact ? MAX_COMPACT_FONT_SCALE : MAX_FONT_SCALE;
   const unselectedColor = isHeader ? 'onPrimary' : 'secondaryText';
   return (
     <View
@@ -43,7 +43,7 @@ export function SegmentedControl<Value>({
               ? { 'aria-selected': isSelected }
               : { 'aria-checked': isSelected })}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, !isCompact && styles.equalWidth]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -73,6 +73,7 @@ const useStyles = createThemedStyles(colors => ({
     minHeight: MIN_TOUCH_TARGET,
     padding: spacing.xs,
   },
+  equalWidth: { flexBasis: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

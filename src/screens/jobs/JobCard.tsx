@@ -16,7 +16,6 @@ import { useOneClickApply } from '../../hooks/useOneClickApply';
 import { useQueueStatus } from '../../hooks/useQueueStatus';
 import { MIN_TOUCH_TARGET, spacing } from '../../theme';
 import { formatRelativeTime } from '../../utils/dates';
-import { joinDetails } from '../../utils/text';
 
 function QueueAction({ job }: { job: Job }) {
   const { t } = useTranslation();

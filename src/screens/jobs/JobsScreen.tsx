@@ -1,4 +1,5 @@
 import { createMaterialTopTabNavigator } from '@react-navigation/material-top-tabs';
+import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, SegmentedControl, TabHeader } from '../../components';
 import { AiAllowance } from './AiAllowance';
@@ -14,37 +15,45 @@ const TopTab =
     Record<(typeof TAB_NAMES)[number], undefined>
   >();
 
+type NavigatorProps = ComponentProps<typeof TopTab.Navigator>;
+type LayoutProps = Parameters<NonNullable<NavigatorProps['layout']>>[0];
+
 export function JobsScreen() {
   const { t } = useTranslation();
   const searchForm = useSearchForm();
+
+  function renderLayout({ state, navigation, children }: LayoutProps) {
+    return (
+      <Screen
+        offlineMessage={t('jobs.offline')}
+        header={
+          <TabHeader title={t('jobs.title')} trailing={<AiAllowance />}>
+            <SegmentedControl
+              variant="header"
+              accessibilityLabel={t('jobs.tabs.label')}
+              options={TAB_NAMES.map(name => ({
+                value: name,
+                label: t(`jobs.tabs.${name}`),
+              }))}
+              value={TAB_NAMES[state.index]}
+              onChange={name => navigation.navigate(name)}
+            />
+            {TAB_NAMES[state.index] === 'Search' && (
+              <SearchBar form={searchForm} />
+            )}
+          </TabHeader>
+        }
+      >
+        {children}
+      </Screen>
+    );
+  }
+
   return (
     <TopTab.Navigator
       tabBar={() => null}
       screenOptions={{ lazy: true }}
-      layout={({ state, navigation, children }) => (
-        <Screen
-          offlineMessage={t('jobs.offline')}
-          header={
-            <TabHeader title={t('jobs.title')} trailing={<AiAllowance />}>
-              <SegmentedControl
-                variant="header"
-                accessibilityLabel={t('jobs.tabs.label')}
-                options={TAB_NAMES.map(name => ({
-                  value: name,
-                  label: t(`jobs.tabs.${name}`),
-                }))}
-                value={TAB_NAMES[state.index]}
-                onChange={name => navigation.navigate(name)}
-              />
-              {TAB_NAMES[state.index] === 'Search' && (
-                <SearchBar form={searchForm} />
-              )}
-            </TabHeader>
-          }
-        >
-          {children}
-        </Screen>
-      )}
+      layout={renderLayout}
     >
       <TopTab.Screen name="Search">
         {() => <SearchTab form={searchForm} />}
