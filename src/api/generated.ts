@@ -79,6 +79,12 @@ const injectedRtkApi = api.injectEndpoints({
     deleteResume: build.mutation<DeleteResumeApiResponse, DeleteResumeApiArg>({
       query: () => ({ url: `/resume`, method: 'DELETE' }),
     }),
+    generateResume: build.mutation<
+      GenerateResumeApiResponse,
+      GenerateResumeApiArg
+    >({
+      query: () => ({ url: `/resume/from-profile`, method: 'POST' }),
+    }),
     getResumeContent: build.query<
       GetResumeContentApiResponse,
       GetResumeContentApiArg
@@ -472,6 +478,8 @@ export type GetResumeApiResponse = /** status 200 OK */ CurrentResume;
 export type GetResumeApiArg = void;
 export type DeleteResumeApiResponse = unknown;
 export type DeleteResumeApiArg = void;
+export type GenerateResumeApiResponse = /** status 201 Created */ Resume;
+export type GenerateResumeApiArg = void;
 export type GetResumeContentApiResponse = /** status 200 OK */ FileContent;
 export type GetResumeContentApiArg = void;
 export type ListAnswersApiResponse = /** status 200 OK */ AnswerPage;

@@ -22,6 +22,7 @@ export const resumeApi = generatedApi
     endpoints: {
       getResume: { providesTags: ['Resume'] },
       getResumeContent: { keepUnusedDataFor: 0 },
+      generateResume: { invalidatesTags: DEPENDENT_TAGS },
       deleteResume: { invalidatesTags: DEPENDENT_TAGS },
     },
   })
@@ -48,6 +49,7 @@ export const resumeApi = generatedApi
 
 export const {
   useDeleteResumeMutation,
+  useGenerateResumeMutation,
   useGetResumeQuery,
   useUploadResumeDocumentMutation,
 } = resumeApi;

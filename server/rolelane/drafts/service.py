@@ -9,7 +9,7 @@ from rolelane.autofill.fields import ControlType, FieldKind, FormField
 from rolelane.billing.entitlements import has_ai_access
 from rolelane.collaborators import get_collaborators
 from rolelane.database import db, get_current_time
-from rolelane.drafts.cover_letter import can_typeset_text
+from rolelane.files.typesetting import can_typeset_text
 from rolelane.jobs.models import Job
 from rolelane.jobs.service import build_job_context
 from rolelane.profiles.service import load_applicant

@@ -12,9 +12,14 @@ from rolelane.config import get_settings
 from rolelane.errors import NotFoundError, build_error_response
 from rolelane.files.models import StoredFile
 from rolelane.rate_limits import get_user_key, limiter
-from rolelane.resumes import service
+from rolelane.resumes import generation, service
 from rolelane.resumes.models import Resume
-from rolelane.resumes.schemas import CurrentResumeSchema, ResumeFileSchema, ResumeUploadSchema
+from rolelane.resumes.schemas import (
+    CurrentResumeSchema,
+    ResumeFileSchema,
+    ResumeSchema,
+    ResumeUploadSchema,
+)
 from rolelane.resumes.uploads import ResumeRefusedError, read_upload
 from rolelane.schemas import FileContentSchema
 
@@ -22,6 +27,9 @@ MAX_DISCARDED_BYTES = 100 * 1024 * 1024
 DISCARD_CHUNK_BYTES = 64 * 1024
 
 blueprint = Blueprint("resumes", __name__)
+limit_uploads = limiter.limit(
+    lambda: get_settings().resume_upload_rate_limit, key_func=get_user_key
+)
 
 
 @blueprint.errorhandler(RequestEntityTooLarge)
@@ -37,12 +45,20 @@ def refuse_oversized_request(_exception: RequestEntityTooLarge) -> Response:
 
 
 @blueprint.post("/resume")
-@limiter.limit(lambda: get_settings().resume_upload_rate_limit, key_func=get_user_key)
+@limit_uploads
 @blueprint.arguments(ResumeFileSchema, location="files", as_kwargs=True)
 @blueprint.response(HTTPStatus.CREATED, ResumeUploadSchema)
 def upload_resume(file: FileStorage) -> service.UploadResult:
     """Replace the resume and propose profile values from it. The profile is not changed."""
     return service.save_resume(get_current_user().id, read_upload(file))
+
+
+@blueprint.post("/resume/from-profile")
+@limit_uploads
+@blueprint.response(HTTPStatus.CREATED, ResumeSchema)
+def generate_resume() -> Resume:
+    """Create a PDF resume from the profile. A user who has a resume gets 409."""
+    return generation.generate_resume(get_current_user().id)
 
 
 @blueprint.get("/resume")

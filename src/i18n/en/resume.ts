@@ -17,6 +17,11 @@ export const resume = {
   saveCopy: 'Save a copy',
   copySaved: 'Copy saved',
   saved: 'Resume saved',
+  generate: {
+    action: 'Create one from my profile',
+    message: 'A plain PDF of your roles, education and skills as they are now.',
+    done: 'Resume created',
+  },
   remove: {
     action: 'Remove resume',
     title: 'Remove your resume?',

@@ -16,6 +16,7 @@ import {
 } from '../../components';
 import { useIsOffline } from '../../hooks/connection';
 import { getProfileValues } from '../profile/profileValues';
+import { GenerateResumeRow } from './GenerateResumeRow';
 import { listProposalSections } from './proposalSections';
 import { ProposalSheet } from './ProposalSheet';
 import { ResumeActions } from './ResumeActions';
@@ -45,7 +46,11 @@ export function ResumeScreen() {
       <>
         <Text color="secondaryText">{t('resume.introduction')}</Text>
         <ResumeStatus resume={data.resume} upload={upload} />
-        {data.resume && <ResumeActions disabled={isOffline || isUploading} />}
+        {data.resume ? (
+          <ResumeActions disabled={isOffline || isUploading} />
+        ) : (
+          <GenerateResumeRow disabled={isOffline || isUploading} />
+        )}
       </>
     );
   }

@@ -53,4 +53,4 @@ def _describe_role(facts: ApplicantFacts, candidate: Candidate) -> str:
 def _describe_location(facts: ApplicantFacts, candidate: Candidate) -> str:
     if facts.home and not facts.commute_keys.isdisjoint(candidate.place_keys):
         return f", in the {facts.home.city} area"
-    return ", and remote" if candidate.remote else ""
+    return ", in a remote role" if candidate.remote else ""
