@@ -1,15 +1,19 @@
 """Job titles, employers and schools as they read inside a sentence."""
 
 import re
+from collections.abc import Sequence
+from itertools import takewhile
 
 from rolelane.ai.applicant import WorkEntry
 from rolelane.ai.drafting.grammar.articles import add_indefinite_article
 from rolelane.ai.drafting.grammar.nouns import is_person_noun
+from rolelane.ai.drafting.grammar.sentences import lower_common_words
 
 REMARK_PATTERN = re.compile(r" ?(\([^()]*\)|\[[^\[\]]*\]|[®™])")
 LEGAL_SUFFIX_PATTERN = re.compile(
     r",? (Inc|LLC|LLP|Ltd|Limited|GmbH|PLC|Pty|Pvt)\b.*|(?<=Corp)\.$", re.I
 )
+SLOGAN_PATTERN = re.compile(r"(?<=\w): .*")
 TITLE_SEPARATOR_PATTERN = re.compile(r" [-–—] ?|[-–—] | / |[|,:;!]|\.$")
 WORK_ARRANGEMENT_PATTERN = re.compile(
     r"^((remote|hybrid|full.time|part.time|20\d\d\S*) )+", re.IGNORECASE
@@ -21,7 +25,8 @@ SOLE_HOLDER_PATTERN = re.compile(r"C[A-Z]O\b|Chief |President|Head of|[SE]?VP\b|
 INSTITUTION_PATTERN = re.compile(
     r"(University|College|Institute|School|Department|Ministry|City|Town|County|State|Office) of "
 )
-SITE_CODE_PATTERN = re.compile(r"[A-Z]{4,}( [A-Z]+)+")
+SITE_CODE_PATTERN = re.compile(r"[A-Z]{4,}( [A-Z]+)+|[EMH]S|(Store )?#?\d{3,}")
+GRADE_PATTERN = re.compile(r" (I{1,3}|IV|\d)$")
 MAX_TITLE_WORDS = 6
 
 
@@ -31,7 +36,8 @@ def format_organization(name: str) -> str:
 
 
 def shorten_organization(name: str) -> str:
-    return LEGAL_SUFFIX_PATTERN.sub("", " ".join(REMARK_PATTERN.sub("", name).split()))
+    words = SLOGAN_PATTERN.sub("", REMARK_PATTERN.sub("", name)).split()
+    return LEGAL_SUFFIX_PATTERN.sub("", " ".join(words))
 
 
 def shorten_title(title: str) -> str:
@@ -53,6 +59,23 @@ def format_title(title: str) -> str:
     if not short_title or SOLE_HOLDER_PATTERN.match(short_title):
         return short_title or title
     return add_indefinite_article(short_title)
+
+
+def remove_grade(title: str) -> str:
+    """Return "Clinic Nurse" for "Clinic Nurse II"."""
+    return GRADE_PATTERN.sub("", title)
+
+
+def name_common_occupation(roles: Sequence[WorkEntry]) -> str:
+    """Return "nurse" for "Staff Nurse" and "Clinic Nurse II", or "" if there is no such word."""
+    titles = [remove_grade(shorten_title(role.title)).split() for role in roles]
+    columns = zip(*map(reversed, titles), strict=False)
+    words = [column[0] for column in takewhile(lambda column: len(set(column)) == 1, columns)]
+    # "Grade" or "Line" is left over from "5th Grade Teacher" and "2nd Line Technician".
+    if any(word[0].isdigit() for title in titles for word in title):
+        words = words[:1]
+    is_occupation = words and is_person_noun(words[0].lower())
+    return lower_common_words(" ".join(reversed(words))) if is_occupation else ""
 
 
 def format_workplace(role: WorkEntry) -> str:

@@ -1,6 +1,7 @@
 """What a draft may say about a job, read from its posting."""
 
 import re
+from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
 from itertools import product
@@ -79,6 +80,18 @@ class Posting:
             _is_close_role(held, offered) or _is_close_role(offered, held)
             for held, offered in pairs
         )
+
+    def is_career_change(self, roles: Sequence[WorkEntry]) -> bool:
+        """Return whether the job is in another field than all `roles`, or False if unknown."""
+        held_families = {family for role in roles for family in _find_families(role.title)}
+        job_families = _find_families(self.job.title)
+        if not (held_families and job_families) or any(map(self.is_same_occupation, roles)):
+            return False
+        return held_families.isdisjoint(job_families)
+
+
+def _find_families(title: str) -> set[str]:
+    return {load_roles()[name].family for name in find_roles(title)}
 
 
 def _is_quotable(text: str) -> bool:

@@ -21,6 +21,8 @@ SHARED_TOPIC_SCORE = 2
 MIN_SIMILARITY = 2
 # Otherwise a long duty would match any line by chance.
 MIN_SIMILARITY_PER_WORD = 0.45
+# A longer requirement is about more than the one topic that it shares with a line.
+MAX_SINGLE_TOPIC_WORD_COUNT = 4
 DUTY_SCORE = 1.5
 ACHIEVEMENT_WEIGHT = 0.7
 
@@ -73,11 +75,16 @@ def _list_candidates(
         stems = find_content_stems(requirement.text)
         topic_keys = set(list_topic_keys(build_text_keys(requirement.text)))
         names = _find_name_stems(requirement)
+        requires_leadership = requirement.text.split()[0] in get_words("leadership_verbs")
         for achievement in achievements:
+            if requires_leadership and achievement.has_verb_in("minor_verbs"):
+                continue
             if names and names.isdisjoint(achievement.content_stems):
                 continue
             shares_topic = not topic_keys.isdisjoint(achievement.keys)
             shared_stems = (stems & achievement.content_stems) - common_stems
+            if len(stems) > MAX_SINGLE_TOPIC_WORD_COUNT and len(shared_stems) < MIN_SIMILARITY:
+                continue
             similarity = len(shared_stems) + SHARED_TOPIC_SCORE * shares_topic
             if similarity >= max(MIN_SIMILARITY, MIN_SIMILARITY_PER_WORD * len(stems)):
                 score = similarity + DUTY_SCORE * requirement.is_duty + scores[achievement]

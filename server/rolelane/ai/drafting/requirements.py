@@ -29,6 +29,7 @@ UNQUOTABLE_PATTERN = re.compile(
     r"|[^\w ,./+#&'’-]",
     re.IGNORECASE,
 )
+WORKING_CONDITION_PATTERN = re.compile(r"(work (\w+ly )?(with|in|within)|utili[sz]e|leverage) ")
 OWNER_PATTERN = re.compile(r"\bour\b")
 WORD_COUNTS = range(3, 19)
 MIN_DUTY_WORD_COUNT = 3
@@ -55,7 +56,9 @@ class Requirement:
 
     @property
     def opportunity(self) -> str:
-        return f"the chance to {self.text}" if self.is_duty else ""
+        """The duty as a reason to apply, or "" if it only names a tool or a colleague."""
+        is_reason = self.is_duty and not WORKING_CONDITION_PATTERN.match(self.text)
+        return f"the chance to {self.text}" if is_reason else ""
 
 
 def parse_requirements(sentence: str) -> list[Requirement]:

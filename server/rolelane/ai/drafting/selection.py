@@ -23,6 +23,8 @@ IGNORED_LISTS_BY_THEME: dict[Theme, tuple[str, ...]] = {
     Theme.STRENGTHS: ("generic_words", "project_words", "strength_words"),
     Theme.SIDE_PROJECT: ("generic_words", "project_words", "side_project_words"),
 }
+# These ask for the applicant's best work, which does not depend on the posting's keywords.
+HIGHLIGHT_THEMES = (Theme.PROUDEST_WORK, Theme.ADDITIONAL_INFORMATION)
 SHARED_SKILL_SCORE = 1.5
 SECOND_SHARED_SKILL_SCORE = 0.5
 SHARED_WORDS_SCORE = 3.0
@@ -115,21 +117,33 @@ def rank_skills(
 
 
 def score_achievement(context: DraftContext, achievement: Achievement) -> float:
-    stems = achievement.content_stems
-    shared_skill_count = sum(map(achievement.shows_skill, context.shared_skills))
+    score = _score_significance(context, achievement)
+    if context.intent.theme in HIGHLIGHT_THEMES:
+        return score
+    return score + _score_posting_overlap(context, achievement)
+
+
+def _score_significance(context: DraftContext, achievement: Achievement) -> float:
     roles = context.career.roles
     is_owner = achievement.has_verb_in("creation_verbs", "change_verbs", "leadership_verbs")
     is_minor = achievement.has_verb_in("minor_verbs") or not achievement.clause.verb
     return (
-        SHARED_SKILL_SCORE * (shared_skill_count > 0)
-        + SECOND_SHARED_SKILL_SCORE * (shared_skill_count > 1)
-        + SHARED_WORDS_SCORE * len(stems & context.posting.content_stems) / (len(stems) + 2)
-        + MEASURED_RESULT_SCORE * achievement.has_measured_result
+        MEASURED_RESULT_SCORE * achievement.has_measured_result
         + QUANTITY_SCORE * achievement.has_quantity
         + OWNERSHIP_SCORE * is_owner
         + MINOR_PART_SCORE * is_minor
         + SAME_OCCUPATION_SCORE * (achievement.role in context.similar_roles)
         + EARLIER_ROLE_SCORE * (roles.index(achievement.role) if achievement.role else len(roles))
+    )
+
+
+def _score_posting_overlap(context: DraftContext, achievement: Achievement) -> float:
+    stems = achievement.content_stems
+    shared_skill_count = sum(map(achievement.shows_skill, context.shared_skills))
+    return (
+        SHARED_SKILL_SCORE * (shared_skill_count > 0)
+        + SECOND_SHARED_SKILL_SCORE * (shared_skill_count > 1)
+        + SHARED_WORDS_SCORE * len(stems & context.posting.content_stems) / (len(stems) + 2)
     )
 
 

@@ -5,7 +5,7 @@ import pytest
 from rolelane.ai.drafting.grounding import GroundingFault, find_grounding_fault
 from rolelane.ai.drafting.posting import Posting
 from rolelane.ai.drafting.request import Draft, NoDraftReason
-from tests.support.drafting import ENGINEER, JOB, request_draft
+from tests.support.drafting import ENGINEER, JOB, build_applicant_with_lines, request_draft
 
 INVOICE_DUTY = "Reduce errors in our invoice pipeline."
 MENTORING_DUTY = "You'll mentor junior engineers."
@@ -58,10 +58,26 @@ def test_duty_is_followed_by_the_line_that_shows_it(question):
         ("Negotiate contracts with shipping lines.", "contracts"),
         ("Experience with Python and Rust.", "Rust"),
         ("Maintain services for the team.", "maintain"),
+        ("Mentor warehouse drivers on winter road safety.", "drivers"),
     ],
 )
 def test_requirement_that_the_resume_does_not_show_is_not_cited(sentence, cited_word):
     assert cited_word not in request_draft("Cover letter", job=build_job(sentence)).text
+
+
+@pytest.mark.parametrize("duty", ["work with Kubernetes clusters", "leverage Kubernetes clusters"])
+def test_use_of_a_tool_is_not_given_as_motivation(duty):
+    draft = request_draft("Why us?", job=build_job(f"You will {duty}."))
+
+    assert duty not in draft.text.partition(". ")[0]
+
+
+def test_supporting_work_is_no_evidence_for_a_leadership_duty():
+    applicant = build_applicant_with_lines("Helped test the invoice pipeline")
+
+    draft = request_draft("Cover letter", applicant, build_job("You'll own our invoice pipeline."))
+
+    assert "own your invoice pipeline" not in draft.text
 
 
 def test_second_question_of_a_form_cites_another_duty():

@@ -51,7 +51,8 @@ def outline_current_role(context: DraftContext) -> list[Part]:
     if not achievements:
         return []
     ranked = sorted(
-        rank_achievements(context, achievements), key=lambda item: item.is_accomplishment
+        rank_achievements(context, achievements),
+        key=lambda item: (item.is_accomplishment, item.clause.is_past),
     )
     examples = list_examples(ranked, Priority.HIGH, Priority.NORMAL, Priority.NORMAL)
     return [describe_position(career.roles[0]), *examples]

@@ -4,6 +4,7 @@ import re
 from collections.abc import Callable
 
 from rolelane.ai.drafting.career import Achievement
+from rolelane.ai.drafting.facts.usage import remove_training
 from rolelane.ai.drafting.names import format_position, format_workplace
 from rolelane.ai.drafting.selection import DraftContext, rank_achievements
 from rolelane.ai.drafting.subjects import Subject
@@ -21,6 +22,7 @@ AI_TOOLS_KEY = "concept:ai_tools"
 MIN_PROJECT_WORD_COUNT = 5
 WHY_PATTERN = re.compile(r"\bwhy\W*$")
 RECENT_PATTERN = re.compile(r"\b(recent|recently|latest|last)\b")
+CHANGE_PATTERN = re.compile(r"project|shipped")
 PROJECT_PATTERN = re.compile(r"\b(project|built|shipped|created)\b")
 
 
@@ -45,12 +47,12 @@ def outline_proudest_work(context: DraftContext) -> list[Part]:
 
 
 def outline_something_built(context: DraftContext) -> list[Part]:
-    """A change to something that existed is a project, but not something built."""
+    """A change to something that existed is a project or something shipped, but not built."""
     sentence = context.intent.sentence
     projects = _select_achievements(
         context, lambda item: item.is_project and item.has_verb_in("creation_verbs")
     )
-    if "project" in sentence and (not projects or RECENT_PATTERN.search(sentence)):
+    if CHANGE_PATTERN.search(sentence) and (not projects or RECENT_PATTERN.search(sentence)):
         projects = _select_achievements(context, lambda item: item.is_project)
     described = [item for item in projects if len(item.line.split()) >= MIN_PROJECT_WORD_COUNT]
     return _outline_one_example(context, described)
@@ -77,13 +79,13 @@ def outline_side_project(context: DraftContext) -> list[Part]:
 
 def outline_experience(context: DraftContext) -> list[Part]:
     career, subject = context.career, context.subject
-    achievements = _select_achievements(context, lambda _: True)
+    achievements = _select_achievements(context, lambda item: bool(remove_training(item.line)))
     if not subject.requirements or not achievements:
         return []
     parts: list[Part] = [Statement("Yes.")] if context.intent.theme is Theme.HAS_EXPERIENCE else []
     roles = [role for role in career.roles if subject.is_covered_by(build_title_keys(role.title))]
     if roles:
-        parts.append(describe_experience(career, roles, "experience in this field"))
+        parts.append(describe_experience(career, roles, "relevant experience"))
     return [*parts, *list_examples(achievements, Priority.REQUIRED, Priority.NORMAL)]
 
 

@@ -44,7 +44,7 @@ def outline_why_company(context: DraftContext) -> list[Part]:
         ),
     )
     if parts and Theme.ABOUT_YOURSELF in context.intent.all_themes:
-        parts = list(dict.fromkeys([*introduce_applicant(context), *parts]))
+        parts = _prepend_introduction(context, parts)
     return [*parts, *_cite_mission(context)] if parts else []
 
 
@@ -158,8 +158,21 @@ def _outline_interest(
         support: Sequence[Part] = examples or positions
         return [Statement(choose_wording(context, *reasons), overlap.evidence), *support]
 
+    # A resume does not say why its owner wants to change careers.
+    if not matches and context.posting.is_career_change(context.career.roles):
+        return []
     closing = finish_sentence(f"I'd like to bring that experience to {context.vacancy_phrase}")
     return [*introduce_applicant(context), *examples, Statement(closing)] if examples else []
+
+
+def _prepend_introduction(context: DraftContext, parts: list[Part]) -> list[Part]:
+    """Give only the latest position if the opening of `parts` already states the years."""
+    introduction, opening = introduce_applicant(context), parts[0]
+    if opening in introduction:
+        return parts
+    if isinstance(opening, Statement) and "years of experience" in opening.text:
+        introduction = [describe_position(context.career.roles[0])]
+    return list(dict.fromkeys([*introduction, *parts]))
 
 
 def _list_job_examples(
@@ -189,7 +202,7 @@ def _name_shared_skills(context: DraftContext, examples: Sequence[Example]) -> l
     text = choose_wording(
         context,
         f"This role would make direct use of {skills.text}",
-        f"I could draw on {skills.text} from the start",
+        f"{skills.text} is directly relevant to this role",
     )
     # A cited requirement already shows the fit.
     is_redundant = sum(bool(example.preface) for example in examples) > 1
@@ -204,7 +217,7 @@ def _cite_mission(context: DraftContext) -> list[Statement]:
 
 
 def _find_duty(matches: Sequence[RequirementMatch]) -> RequirementMatch | None:
-    return next((match for match in matches if match.requirement.is_duty), None)
+    return next((match for match in matches if match.requirement.opportunity), None)
 
 
 def _match_work(context: DraftContext) -> list[RequirementMatch]:

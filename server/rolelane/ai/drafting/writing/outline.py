@@ -131,6 +131,8 @@ def _choose_transition(example: Example, earlier_parts: Sequence[Part]) -> str:
     if isinstance(previous_part, Example) and _is_earlier_role(previous_part.role, role):
         adverb = "more recently" if example.achievement.clause.is_past else "now"
         return f"{adverb}, {format_workplace(role)}"
+    if named_roles == [role] and role.current:
+        return "in my current role"
     if not named_roles or role in named_roles:
         return format_workplace(role)
     previous_role = named_roles[-1]

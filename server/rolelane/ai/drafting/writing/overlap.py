@@ -1,20 +1,14 @@
 """What an applicant and a job have in common, as a phrase."""
 
-import re
 from collections.abc import Sequence
-from itertools import takewhile
 
-from rolelane.ai.applicant import WorkEntry
 from rolelane.ai.drafting.career import Achievement
 from rolelane.ai.drafting.grammar.articles import add_indefinite_article
-from rolelane.ai.drafting.grammar.nouns import is_person_noun
-from rolelane.ai.drafting.grammar.sentences import lower_common_words
-from rolelane.ai.drafting.names import cite_role, format_title, shorten_title
+from rolelane.ai.drafting.names import cite_role, format_title, name_common_occupation, remove_grade
 from rolelane.ai.drafting.selection import DraftContext, rank_skills
 from rolelane.ai.drafting.writing.statements import Phrase, name_duration, name_skills
 from rolelane.ai.vocabulary import find_skills
 
-GRADE_PATTERN = re.compile(r" (I{1,3}|IV|\d)$")
 MAX_NAMED_SKILL_COUNT = 3
 
 
@@ -48,23 +42,12 @@ def _find_shared_role(context: DraftContext) -> Phrase | None:
     roles = context.similar_roles
     if not roles:
         return None
-    occupation = _name_common_occupation(roles)
+    occupation = name_common_occupation(roles)
     if not occupation:
-        return Phrase(f"my experience as {format_title(roles[0].title)}", (cite_role(roles[0]),))
+        title = format_title(remove_grade(roles[0].title))
+        return Phrase(f"my experience as {title}", (cite_role(roles[0]),))
     experience = f"experience as {add_indefinite_article(occupation)}"
     citations = tuple(map(cite_role, roles))
     if duration := name_duration(context.career, roles):
         return Phrase(f"my {duration.text} of {experience}", citations + duration.evidence)
     return Phrase(f"my {experience}", citations)
-
-
-def _name_common_occupation(roles: Sequence[WorkEntry]) -> str:
-    """Return "nurse" for "Staff Nurse" and "Clinic Nurse II", or "" if there is no such word."""
-    titles = [GRADE_PATTERN.sub("", shorten_title(role.title)).split() for role in roles]
-    columns = zip(*map(reversed, titles), strict=False)
-    words = [column[0] for column in takewhile(lambda column: len(set(column)) == 1, columns)]
-    # "Grade" or "Line" is left over from "5th Grade Teacher" and "2nd Line Technician".
-    if any(word[0].isdigit() for title in titles for word in title):
-        words = words[:1]
-    is_occupation = words and is_person_noun(words[0].lower())
-    return lower_common_words(" ".join(reversed(words))) if is_occupation else ""

@@ -15,11 +15,19 @@ from rolelane.ai.drafting.grammar.sentences import (
     join_phrases,
     spell_number,
 )
-from rolelane.ai.drafting.names import cite_role, format_organization, format_position
+from rolelane.ai.drafting.names import (
+    cite_role,
+    format_organization,
+    format_position,
+    format_workplace,
+    name_common_occupation,
+    shorten_title,
+)
 from rolelane.ai.drafting.resume_sections import convert_self_description
 from rolelane.ai.drafting.selection import DraftContext, rotate_items
 from rolelane.ai.drafting.writing.outline import Example, Priority, Statement
 from rolelane.ai.experience import MONTHS_PER_YEAR, count_experience_months, has_date_passed
+from rolelane.ai.vocabulary import find_roles
 
 MAX_EXAMPLE_COUNT = 6
 MIN_STATED_YEARS = 3
@@ -85,8 +93,24 @@ def introduce_applicant(context: DraftContext) -> list[Statement]:
         if text and not any(text in draft for draft in context.other_drafts):
             return [Statement(text, (sentence,))]
     if career.roles:
-        return [describe_experience(career, career.roles, "professional experience")]
+        return [_describe_career(career)]
     return describe_education(career)[:1]
+
+
+def _describe_career(career: Career) -> Statement:
+    """Name the occupation only if every role is in it, because the years count every role."""
+    roles = career.roles
+    occupation, duration = name_common_occupation(roles), name_duration(career, roles)
+    if duration is None or not find_roles(occupation):
+        return describe_experience(career, roles, "professional experience")
+    latest_role = roles[0]
+    is_title_redundant = shorten_title(latest_role.title).lower() == occupation.lower()
+    position = format_workplace(latest_role) if is_title_redundant else format_position(latest_role)
+    text = finish_sentence(
+        f"I have {duration.text} of experience as {add_indefinite_article(occupation)}, "
+        f"{'currently' if latest_role.current else 'most recently'} {position}"
+    )
+    return Statement(text, (*duration.evidence, *map(cite_role, roles)), role=latest_role)
 
 
 def describe_experience(career: Career, roles: Sequence[WorkEntry], noun: str) -> Statement:
