@@ -19,6 +19,7 @@ from rolelane.ai.places.keys import (
 )
 from rolelane.ai.text import stem_text, tokenize_text
 from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
+from rolelane.ai.vocabulary.branches import find_branches
 from rolelane.ai.vocabulary.roles import find_named_roles, split_title, tokenize_title
 from rolelane.ai.vocabulary.specialties import find_title_specialties
 from rolelane.ai.vocabulary.work_terms import find_work_terms
@@ -106,6 +107,7 @@ def _build_role_lexemes(title: str) -> list[str]:
     return [
         *(named_roles or [*inferred_roles, lexemes.NO_NAMED_ROLE]),
         *(specialties or [lexemes.NO_SPECIALTY]),
+        *format_lexemes(LexemeKind.BRANCH, find_branches(title, find_roles(title))),
     ]
 
 

@@ -24,6 +24,7 @@ class LexemeKind(StrEnum):
     INFERRED_ROLE = "i:"
     SKILL = "s:"
     SPECIALTY = "k:"
+    BRANCH = "b:"
     WORK_TERM = "w:"
     LEVEL = "l:"
     PLACE = "p:"

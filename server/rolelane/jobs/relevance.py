@@ -5,14 +5,15 @@ from dataclasses import dataclass
 
 from sqlalchemy import ColumnElement, case, literal, select
 
-from rolelane.ai.keywords import Keywords, parse_keywords
+from rolelane.ai.keywords import EXCLUSION_PATTERN, Keywords, parse_keywords
 from rolelane.ai.levels import Level, get_role_level, is_manager_role
 from rolelane.ai.places.keys import build_remote_keys
 from rolelane.ai.query_planning import SearchQuery
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
+from rolelane.ai.vocabulary.branches import find_branches
 from rolelane.ai.vocabulary.roles import load_roles
 from rolelane.jobs import text_queries
-from rolelane.jobs.lexemes import join_all, join_any
+from rolelane.jobs.lexemes import NO_NAMED_ROLE, join_all, join_any, negate_query
 from rolelane.jobs.models import Job
 from rolelane.jobs.text_search import match_listed_jobs, match_title
 
@@ -64,9 +65,16 @@ def list_criteria(queries: Sequence[SearchQuery], facts: ApplicantFacts) -> list
 
 
 def build_plausible_query(query: SearchQuery, facts: ApplicantFacts) -> str:
-    """Leave out the countries and levels that an applicant would have asked for by name."""
+    """Leave out the countries and levels that an applicant would have asked for by name.
+
+    Titles from which the role is only inferred are left out too, except for internships, whose
+    titles normally name only a field.
+    """
     keywords = parse_keywords(query.keywords)
-    queries = []
+    branches = _find_stated_branches(query.keywords, keywords)
+    queries = [text_queries.build_branches_query(branches)] if branches else []
+    if keywords.roles and query.level != Level.INTERN:
+        queries.append(negate_query(NO_NAMED_ROLE))
     if facts.countries and not query.location:
         queries.append(text_queries.build_countries_query(facts.countries))
     if keywords.roles and not query.level:
@@ -81,6 +89,13 @@ def build_score(criteria: Sequence[Criterion]) -> ColumnElement[int]:
     conditions = map(_match_criterion, reversed(criteria))
     points = (case((condition, 2**index), else_=0) for index, condition in enumerate(conditions))
     return sum(points, start=literal(0))
+
+
+def _find_stated_branches(text: str, keywords: Keywords) -> set[str]:
+    """Return the branch of "ICU nurse", but not that of "nurse with ICU" or "nurse -ICU"."""
+    title = EXCLUSION_PATTERN.sub("", text).partition(" with ")[0]
+    role_title = " ".join(keywords.role_words)
+    return find_branches(title, keywords.roles) - find_branches(role_title, keywords.roles)
 
 
 def _match_criterion(criterion: Criterion) -> ColumnElement[bool]:

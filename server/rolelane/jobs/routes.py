@@ -2,6 +2,7 @@ import uuid
 from http import HTTPStatus
 from typing import Any
 
+from rolelane.ai.places import find_country_code
 from rolelane.ai.places.suggestions import complete_place_name
 from rolelane.ai.query_planning import SearchQuery
 from rolelane.ai.vocabulary.roles import complete_role_name
@@ -12,7 +13,7 @@ from rolelane.jobs.listings import JobListing, build_listing_page, load_listings
 from rolelane.jobs.search import search_jobs
 from rolelane.jobs.service import load_job
 from rolelane.matches.service import find_fit_reason
-from rolelane.profiles.service import load_applicant
+from rolelane.profiles.service import load_applicant, load_profile
 
 SUGGESTION_COUNT = 8
 
@@ -52,7 +53,8 @@ def add_job_link(url: str, title: str, company: str) -> JobListing:
 @blueprint.response(HTTPStatus.OK, schemas.SuggestionListSchema)
 def suggest_places(q: str) -> dict[str, list[str]]:
     """Complete the name of a city, area, region or country."""
-    return {"items": complete_place_name(q, SUGGESTION_COUNT)}
+    home_country = find_country_code(load_profile(get_current_user().id).country)
+    return {"items": complete_place_name(q, SUGGESTION_COUNT, home_country)}
 
 
 @blueprint.get("/roles")

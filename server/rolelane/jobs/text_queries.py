@@ -16,6 +16,7 @@ from rolelane.ai.text import stem_word
 from rolelane.ai.vocabulary.roles import (
     list_narrower_roles,
     list_roles_by_title_end,
+    load_roles,
     normalize_title_word,
 )
 from rolelane.jobs.lexemes import (
@@ -104,6 +105,10 @@ def build_specialties_query(specialties: Iterable[str]) -> str:
     return join_any(NO_SPECIALTY, *format_lexemes(LexemeKind.SPECIALTY, sorted(specialties)))
 
 
+def build_branches_query(branches: Iterable[str]) -> str:
+    return join_any(*format_lexemes(LexemeKind.BRANCH, sorted(branches)))
+
+
 def build_place_keys_query(place_keys: Iterable[str]) -> str:
     return join_any(*format_lexemes(LexemeKind.PLACE, sorted(place_keys)))
 
@@ -145,8 +150,13 @@ def _build_role_or_title_query(keywords: Keywords) -> str:
     """The words of "product manager" do not match "Product Marketing Manager", another role."""
     title_query = build_title_words_query(keywords.role_words)
     if len(keywords.roles) == 1:
-        similar_roles = list_roles_by_title_end(keywords.role_words)
-        other_roles = [role for role in similar_roles if role not in keywords.roles]
+        # A "Preschool Teacher" is a teacher, but a hotel's "Night Auditor" is no auditor.
+        family = load_roles()[keywords.roles[0]].family
+        other_roles = [
+            role
+            for role in list_roles_by_title_end(keywords.role_words)
+            if role not in keywords.roles and load_roles()[role].family == family
+        ]
         role_lexemes = format_lexemes(LexemeKind.NAMED_ROLE, other_roles)
         title_query = join_all(title_query, join_any(NO_NAMED_ROLE, *role_lexemes))
     return join_any(build_roles_query(keywords.roles), title_query)

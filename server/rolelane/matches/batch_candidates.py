@@ -18,10 +18,12 @@ from rolelane.ai.ranking.applicant_facts import (
     ApplicantFacts,
     derive_applicant_facts,
     find_home,
+    join_history_text,
     list_work_countries,
 )
 from rolelane.ai.ranking.scoring import score_candidate
 from rolelane.ai.vocabulary import normalize_company
+from rolelane.ai.vocabulary.branches import find_branches, list_branches
 from rolelane.ai.vocabulary.specialties import find_title_specialties
 from rolelane.database import db, get_current_time
 from rolelane.jobs import text_queries
@@ -74,7 +76,7 @@ def find_batch_candidates(
 ) -> BatchCandidates:
     """Return one job per company and title: the selected ones first, then by fit."""
     facts = derive_applicant_facts(applicant, get_current_time().date())
-    note = _build_note(criteria, facts).label("note")
+    note = _build_note(applicant, criteria, facts).label("note")
     places = _list_places(criteria, facts.home)
     is_in_named_place = Job.place_keys.overlap([build_exact_key(place) for place in places])
     distinct_jobs = (
@@ -163,7 +165,18 @@ def _build_certain_role_query(role: Keywords, facts: ApplicantFacts) -> str:
     return join_all(*queries) if queries else NO_JOB
 
 
-def _build_note(criteria: BatchCriteria, facts: ApplicantFacts) -> ColumnElement[str | None]:
+def _list_missing_branches(
+    applicant: Applicant, criteria: BatchCriteria, facts: ApplicantFacts
+) -> set[str]:
+    chosen_roles = [role for text in criteria.roles for role in parse_keywords(text).roles]
+    roles = [*chosen_roles, *facts.role_weights]
+    known_text = " ".join([join_history_text(applicant), *criteria.roles])
+    return list_branches(roles) - find_branches(known_text, roles)
+
+
+def _build_note(
+    applicant: Applicant, criteria: BatchCriteria, facts: ApplicantFacts
+) -> ColumnElement[str | None]:
     places = [*_list_places(criteria, facts.home), *filter(None, [facts.home])]
     is_for_other_region = ~match_title(text_queries.build_open_regions_query(places))
     has_unknown_place = match_title(text_queries.UNKNOWN_PLACE)
@@ -172,6 +185,8 @@ def _build_note(criteria: BatchCriteria, facts: ApplicantFacts) -> ColumnElement
     ]
     specialties = facts.specialties.union(*map(find_title_specialties, criteria.roles))
     has_specialty = match_title(text_queries.build_specialties_query(specialties))
+    missing_branches = _list_missing_branches(applicant, criteria, facts)
+    lacks_branch = match_title(text_queries.build_branches_query(missing_branches))
     return case(
         (literal(not places and not facts.countries), "You haven't said where you want to work"),
         (is_for_other_region, "Remote, but may require living in another region"),
@@ -183,7 +198,7 @@ def _build_note(criteria: BatchCriteria, facts: ApplicantFacts) -> ColumnElement
             "Far from your current level",
         ),
         (~match_title(join_any(*role_queries)), "Similar to your roles, but not the same"),
-        (~has_specialty, "Needs a specialty that isn't in your profile"),
+        (~has_specialty | lacks_branch, "Needs a specialty that isn't in your profile"),
     )
 
 

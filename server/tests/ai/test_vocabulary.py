@@ -22,6 +22,8 @@ from rolelane.ai.vocabulary.roles import find_named_roles, load_roles, tokenize_
         ("Truck Technician/Mechanic", ["Diesel mechanic"]),
         ("Cashier/Barista", ["Cashier", "Barista"]),
         ("Marketing Intern", ["Marketing specialist"]),
+        ("Certified Registered Nurse Anesthetist", ["Nurse anesthetist"]),
+        ("Factory Laborer", ["Production worker"]),
         ("Driver Trainer", []),
         ("Sommelier", []),
     ],
@@ -62,6 +64,8 @@ def test_data_files_refer_only_to_existing_roles_and_families():
         *load_data_file("vocabulary/studies.toml").values(),
         *load_data_file("vocabulary/levels.toml")["role_levels"].values(),
         *load_data_file("vocabulary/titles.toml")["sectors"].values(),
+        *load_data_file("query_planning/peer_roles.toml")["groups"],
+        *(table["families"] for table in load_data_file("vocabulary/branches.toml").values()),
     ]
     names = {name for name_list in name_lists for name in split_list(name_list)}
     names |= {name for role in roles for name in (*role.related, role.parent) if name}

@@ -209,5 +209,22 @@ def test_place_names_are_suggested(client):
     assert client.get("/places?q=oakl").json["items"][0] == "Oakland, CA"
 
 
+@pytest.mark.parametrize(
+    ("country", "expected"),
+    [("United States", "San Antonio, TX"), ("Chile", "Santiago, Chile")],
+)
+def test_places_in_the_profiles_country_are_suggested_first(client, country, expected):
+    save_profile(client, country=country)
+
+    assert client.get("/places?q=san").json["items"][0] == expected
+
+
+def test_role_does_not_find_another_occupation_with_the_same_noun(client):
+    create_job(title="Internal Auditor")
+    create_job(title="Night Auditor")
+
+    assert search_values(client, "title", q="auditor") == ["Internal Auditor"]
+
+
 def test_role_names_are_suggested(client):
     assert client.get("/roles?q=registered+nu").json["items"][0] == "Registered nurse"

@@ -54,6 +54,36 @@ def test_implausible_job_does_not_pad_the_list(client, overrides):
     assert search_titles(client, "paralegal") == ["Paralegal"]
 
 
+@pytest.mark.parametrize(
+    ("title", "other_title"),
+    [
+        ("QA Engineer", "Vibration Test Engineer"),
+        ("Product Manager", "Product Launch Manager"),
+        ("Bank Teller", "Personal Banker"),
+        ("Housekeeper", "Laundry Worker"),
+    ],
+)
+def test_neighboring_occupation_does_not_pad_the_list(client, title, other_title):
+    create_job(title=title)
+    create_job(title=other_title)
+
+    assert search_titles(client, title) == [title]
+
+
+def test_job_that_only_mentions_the_stated_branch_does_not_pad_the_list(client):
+    create_job(title="Critical Care Nurse", description="Join our ICU.")
+    create_job(title="Clinic Nurse", description="ICU experience is welcome.")
+
+    assert search_titles(client, "ICU nurse") == ["Critical Care Nurse"]
+
+
+def test_internship_whose_title_names_only_a_field_is_listed(client):
+    create_job(title="Recruiting Intern")
+    create_job(title="Recruiter Intern")
+
+    assert "Recruiting Intern" in search_titles(client, "recruiter internship")
+
+
 def test_job_abroad_is_shown_if_there_is_no_other(client):
     save_profile(client)
     create_job(title="Paralegal", location="Berlin, Germany")

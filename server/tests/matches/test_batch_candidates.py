@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import pytest
 
 from rolelane.ai.applicant import Applicant, WorkEntry
@@ -99,6 +101,47 @@ def test_specialty_that_a_preferred_role_names_starts_ticked(user):
     create_mid_level_job(title="Java Developer")
 
     assert find_selected_titles(user, roles=["Java developer"]) == ["Java Developer"]
+
+
+@pytest.mark.parametrize(
+    ("role", "title"),
+    [
+        ("Registered nurse", "Learning Disabilities Nurse"),
+        ("Registered nurse", "Ward Nurse (RMN)"),
+        ("Teacher", "Music Teacher"),
+        ("Accountant", "Tax Accountant"),
+        ("Truck driver", "Hazmat Truck Driver"),
+    ],
+)
+def test_branch_that_the_applicant_lacks_starts_unticked(user, role, title):
+    create_mid_level_job(title=title)
+    applicant = replace(DESIGNER, work_items=(WorkEntry(role),))
+
+    (candidate,) = find_candidates(user, applicant=applicant, roles=[role]).items
+
+    assert candidate.note == "Needs a specialty that isn't in your profile"
+
+
+def test_resume_must_show_every_branch_of_a_ticked_title(user):
+    create_mid_level_job(title="Critical Care Nurse")
+    create_mid_level_job(title="Pediatric Critical Care Nurse")
+    applicant = replace(DESIGNER, resume_text="Three years in an adult ICU")
+
+    titles = find_selected_titles(user, applicant=applicant, roles=["Registered nurse"])
+
+    assert titles == ["Critical Care Nurse"]
+
+
+def test_branch_that_a_preferred_role_names_starts_ticked(user):
+    create_mid_level_job(title="Oncology Nurse")
+
+    assert find_selected_titles(user, roles=["Oncology nurse"]) == ["Oncology Nurse"]
+
+
+def test_branch_of_another_occupation_does_not_untick(user):
+    create_mid_level_job(title="Product Designer, Tax")
+
+    assert find_selected_titles(user) == ["Product Designer, Tax"]
 
 
 def test_role_of_one_word_ticks_only_the_applicants_line_of_work(user):

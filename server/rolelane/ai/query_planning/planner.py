@@ -5,9 +5,9 @@ from dataclasses import replace
 from itertools import chain, groupby, product, zip_longest
 
 from rolelane.ai.applicant import Applicant
-from rolelane.ai.data_files import load_data_file
+from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.keywords import parse_keywords
-from rolelane.ai.levels import Level, find_title_level, is_manager_role
+from rolelane.ai.levels import Level, find_title_level
 from rolelane.ai.query_planning.locations import find_location_options
 from rolelane.ai.query_planning.phrases import DATA_FILE, Phrase, PhraseKind, is_tolerated
 from rolelane.ai.query_planning.scanning import scan_sentence
@@ -17,11 +17,13 @@ from rolelane.ai.ranking import suggest_roles
 from rolelane.ai.vocabulary import find_skills
 from rolelane.ai.vocabulary.roles import (
     find_named_roles,
+    list_narrower_roles,
     load_roles,
     load_title_matcher,
     tokenize_title,
 )
 
+PEER_ROLES_FILE = "query_planning/peer_roles.toml"
 MAX_QUERY_COUNT = 5
 MAX_RELATED_ROLE_COUNT = 2
 MAX_TERM_COUNT = 3
@@ -167,7 +169,7 @@ def _expand_abbreviation(title: str) -> str:
 
 
 def _list_related_roles(title: str) -> list[str]:
-    """Return the peers of a plain role: each is among the other's closest related roles."""
+    """Return the peers of a plain role, except narrower roles, which its own search finds."""
     keywords = parse_keywords(title)
     if (
         not keywords.roles
@@ -177,11 +179,7 @@ def _list_related_roles(title: str) -> list[str]:
     ):
         return []
     role = load_roles()[keywords.roles[0]]
-    return [
-        name
-        for name in role.related[:MAX_RELATED_ROLE_COUNT]
-        if role.name in load_roles()[name].related[:MAX_RELATED_ROLE_COUNT]
-        and load_roles()[name].family == role.family
-        and load_roles()[name].parent != role.name
-        and is_manager_role(name) == is_manager_role(role.name)
-    ]
+    groups = map(split_list, load_data_file(PEER_ROLES_FILE)["groups"])
+    peers = {name for group in groups if role.name in group for name in group}
+    peers.difference_update(list_narrower_roles(role.name))
+    return [name for name in role.related if name in peers][:MAX_RELATED_ROLE_COUNT]

@@ -21,6 +21,7 @@ from rolelane.ai.vocabulary.roles import load_roles
 from rolelane.ai.vocabulary.specialties import find_specialties
 
 LONG_COMMUTE_RADIUS_KM = 80
+ENTRY_LEVELS = (Level.INTERN, Level.JUNIOR)
 
 
 @dataclass(frozen=True)
@@ -44,6 +45,10 @@ class ApplicantFacts:
     def unlisted_titles(self) -> list[str]:
         """The applicant's titles that are outside the role vocabulary."""
         return [item.role for item in self.role_evidence if item.role not in load_roles()]
+
+    @property
+    def is_career_starter(self) -> bool:
+        return self.year_count == 0 and self.level in ENTRY_LEVELS
 
     @property
     def acceptable_levels(self) -> list[Level]:
@@ -72,7 +77,7 @@ def derive_applicant_facts(applicant: Applicant, today: date) -> ApplicantFacts:
         role_evidence=evidence,
         role_weights=weigh_roles(evidence),
         skill_companies=skill_companies,
-        specialties=find_specialties(_join_history_text(applicant), skill_companies),
+        specialties=find_specialties(join_history_text(applicant), skill_companies),
         year_count=year_count,
         level=_derive_level(evidence[0], year_count) if evidence else Level.JUNIOR,
         home=home,
@@ -99,6 +104,12 @@ def list_work_countries(applicant: Applicant) -> list[Place]:
     return [Place(country=code) for code in dict.fromkeys(codes)]
 
 
+def join_history_text(applicant: Applicant) -> str:
+    work_texts = [f"{item.title} {item.summary}" for item in applicant.work_items]
+    fields_of_study = [entry.field for entry in applicant.education]
+    return " ".join([*work_texts, *fields_of_study, *applicant.skills, applicant.resume_text])
+
+
 def _derive_level(evidence: RoleEvidence, year_count: int) -> Level:
     if not evidence.work_item and not evidence.field_of_study:
         return Level.MID
@@ -108,12 +119,6 @@ def _derive_level(evidence: RoleEvidence, year_count: int) -> Level:
     if title_level is Level.MID and year_count >= MIN_SENIOR_YEARS:
         return Level.SENIOR
     return title_level or get_level_for_years(year_count)
-
-
-def _join_history_text(applicant: Applicant) -> str:
-    work_texts = [f"{item.title} {item.summary}" for item in applicant.work_items]
-    fields_of_study = [entry.field for entry in applicant.education]
-    return " ".join([*work_texts, *fields_of_study, *applicant.skills, applicant.resume_text])
 
 
 def _find_skill_companies(applicant: Applicant) -> dict[str, str]:

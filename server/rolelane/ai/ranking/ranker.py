@@ -8,7 +8,12 @@ from rolelane.ai.applicant import Applicant
 from rolelane.ai.ranking.applicant_facts import derive_applicant_facts
 from rolelane.ai.ranking.candidates import Candidate, RankedMatch
 from rolelane.ai.ranking.reasons import list_reasons
-from rolelane.ai.ranking.scoring import is_suitable, requires_moving, score_candidate
+from rolelane.ai.ranking.scoring import (
+    is_suitable,
+    requires_experience,
+    requires_moving,
+    score_candidate,
+)
 
 # A reason is not repeated within this many rows while the job has another one.
 REASON_REPEAT_DISTANCE = 2
@@ -25,7 +30,10 @@ def rank_matches(
     facts = derive_applicant_facts(applicant, today)
     suitable = [candidate for candidate in candidates if is_suitable(facts, candidate)]
     reachable = [candidate for candidate in suitable if not requires_moving(facts, candidate)]
-    ranked = sorted(reachable or suitable, key=lambda candidate: -score_candidate(facts, candidate))
+    ranked = sorted(
+        reachable or suitable,
+        key=lambda item: (requires_experience(facts, item), -score_candidate(facts, item)),
+    )
     prefix = "" if reachable else MOVING_PREFIX
     matches: dict[tuple[str, str], RankedMatch] = {}
     recent_reasons: deque[str] = deque(maxlen=REASON_REPEAT_DISTANCE)

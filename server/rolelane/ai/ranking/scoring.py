@@ -9,7 +9,7 @@ from rolelane.ai.places.keys import (
     build_region_key,
     build_remote_keys,
 )
-from rolelane.ai.ranking.applicant_facts import ApplicantFacts
+from rolelane.ai.ranking.applicant_facts import ENTRY_LEVELS, ApplicantFacts
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.vocabulary.roles import find_named_roles, tokenize_title
 from rolelane.ai.vocabulary.specialties import find_title_specialties
@@ -61,6 +61,11 @@ def requires_moving(facts: ApplicantFacts, candidate: Candidate) -> bool:
     has_coordinates = bool(facts.home and facts.home.coordinates)
     max_score = SAME_REGION_SCORE if has_coordinates else RELOCATION_SCORE
     return has_address and _score_location(facts, candidate) <= max_score
+
+
+def requires_experience(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    """True if the applicant is starting a career and the job is above the entry levels."""
+    return facts.is_career_starter and candidate.level not in (None, *ENTRY_LEVELS)
 
 
 def has_title_words(title: str, own_title: str) -> bool:

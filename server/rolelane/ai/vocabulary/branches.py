@@ -1,0 +1,47 @@
+"""Branches of an occupation, such as the "Neonatal" of a nurse or the "Class A" of a driver.
+
+Unlike a specialty, a branch that the applicant lacks does not hide a job: people change branches.
+"""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from functools import cache
+
+from rolelane.ai.data_files import load_data_file, split_list
+from rolelane.ai.text import PhraseMatcher
+from rolelane.ai.vocabulary.roles import load_roles, tokenize_title
+
+
+@dataclass(frozen=True)
+class BranchGroup:
+    families: frozenset[str]
+    names: frozenset[str]
+    matcher: PhraseMatcher[str]
+
+
+def list_branches(roles: Iterable[str]) -> set[str]:
+    return {name for group in _select_groups(roles) for name in group.names}
+
+
+def find_branches(text: str, roles: Iterable[str]) -> set[str]:
+    """Return the branches of `roles` that `text` names."""
+    words = tokenize_title(text)
+    groups = _select_groups(roles)
+    return {match.value for group in groups for match in group.matcher.find_matches(words)}
+
+
+def _select_groups(roles: Iterable[str]) -> list[BranchGroup]:
+    families = {load_roles()[role].family for role in roles if role in load_roles()}
+    return [group for group in _load_groups() if group.families & families]
+
+
+@cache
+def _load_groups() -> list[BranchGroup]:
+    groups = []
+    for table in load_data_file("vocabulary/branches.toml").values():
+        branches = table["branches"]
+        names = {text: name for name in branches for text in (name, *split_list(branches[name]))}
+        families = frozenset(split_list(table["families"]))
+        matcher = PhraseMatcher(names, tokenize_title)
+        groups.append(BranchGroup(families, frozenset(branches), matcher))
+    return groups
