@@ -10,7 +10,16 @@ const apiUrl = process.env.API_URL ?? `http://${host}:8000`;
 const employerSiteUrl = process.env.EMPLOYER_SITE_URL ?? `http://${host}:8100`;
 
 const projectRoot = path.resolve(import.meta.dirname, '../..');
-const extensions = ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
 
 const SCRIPT_FILE = /\.(js|tsx?)$/;
 const WORKLET_MARKER = /['"](worklet|react-native-reanimated)['"]/;
@@ -30,7 +39,9 @@ function compileWorklets(): Plugin {
         configFile: false,
         sourceMaps: true,
         parserOpts: { plugins: ['jsx', 'typescript'] },
-        plugins: [['react-native-worklets/plugin', { omitNativeOnlyData: true }]],
+        plugins: [
+          ['react-native-worklets/plugin', { omitNativeOnlyData: true }],
+        ],
       });
       return result?.code ? { code: result.code, map: result.map } : null;
     },
@@ -38,12 +49,22 @@ function compileWorklets(): Plugin {
 }
 
 export default defineConfig(({ mode }) => {
-  const nativeGlobals = { __DEV__: JSON.stringify(mode === 'development'), global: 'globalThis' };
+  const nativeGlobals = {
+    __DEV__: JSON.stringify(mode === 'development'),
+    global: 'globalThis',
+  };
   return {
     root: import.meta.dirname,
     cacheDir: path.join(projectRoot, `node_modules/.vite/preview-${port}`),
-    plugins: [react(), compileWorklets(), createEmployerSiteProxy(employerSiteUrl)],
-    define: { ...nativeGlobals, 'import.meta.env.API_URL': JSON.stringify(apiUrl) },
+    plugins: [
+      react(),
+      compileWorklets(),
+      createEmployerSiteProxy(employerSiteUrl),
+    ],
+    define: {
+      ...nativeGlobals,
+      'import.meta.env.API_URL': JSON.stringify(apiUrl),
+    },
     resolve: {
       alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
       extensions,

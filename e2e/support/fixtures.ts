@@ -6,7 +6,6 @@ export { expect } from '@playwright/test';
 
 export const test = base.extend<{ user: ApiUser }>({
   /** A new free user with Maya Okafor's profile and resume. */
-  // eslint-disable-next-line no-empty-pattern
   user: async ({}, provideValue) => {
     const user = await ApiUser.signUp();
     await user.saveProfileAndResume();

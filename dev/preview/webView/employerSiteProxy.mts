@@ -13,8 +13,15 @@ export function createEmployerSiteProxy(employerSiteUrl: string): Plugin {
   return {
     name: 'employer-site-proxy',
     config: () => ({
-      define: { 'import.meta.env.EMPLOYER_SITE_URL': JSON.stringify(employerSiteUrl) },
-      server: { proxy: { [SHARED_PATH]: employerSiteUrl, [POSTING_PATH]: employerSiteUrl } },
+      define: {
+        'import.meta.env.EMPLOYER_SITE_URL': JSON.stringify(employerSiteUrl),
+      },
+      server: {
+        proxy: {
+          [SHARED_PATH]: employerSiteUrl,
+          [POSTING_PATH]: employerSiteUrl,
+        },
+      },
     }),
   };
 }
