@@ -11,7 +11,7 @@ from rolelane.ai.places.keys import build_remote_keys
 from rolelane.ai.query_planning import SearchQuery
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.vocabulary.branches import find_branches
-from rolelane.ai.vocabulary.roles import load_roles
+from rolelane.ai.vocabulary.roles import load_field_matcher, load_roles
 from rolelane.jobs import text_queries
 from rolelane.jobs.lexemes import NO_NAMED_ROLE, join_all, join_any, negate_query
 from rolelane.jobs.models import Job
@@ -75,6 +75,8 @@ def build_plausible_query(query: SearchQuery, facts: ApplicantFacts) -> str:
     queries = [text_queries.build_branches_query(branches)] if branches else []
     if keywords.roles and query.level != Level.INTERN:
         queries.append(negate_query(NO_NAMED_ROLE))
+    if field_roles := _find_field_roles(keywords):
+        queries.append(text_queries.build_roles_query(field_roles))
     if facts.countries and not query.location:
         queries.append(text_queries.build_countries_query(facts.countries))
     if keywords.roles and not query.level:
@@ -96,6 +98,12 @@ def _find_stated_branches(text: str, keywords: Keywords) -> set[str]:
     title = EXCLUSION_PATTERN.sub("", text).partition(" with ")[0]
     role_title = " ".join(keywords.role_words)
     return find_branches(title, keywords.roles) - find_branches(role_title, keywords.roles)
+
+
+def _find_field_roles(keywords: Keywords) -> list[str]:
+    """Return "Welder" for "welding", a search that names a field and no role."""
+    words = [word for term in keywords.terms if not term.is_employer for word in term.words]
+    return [] if keywords.roles else load_field_matcher().find_values(" ".join(words))
 
 
 def _match_criterion(criterion: Criterion) -> ColumnElement[bool]:

@@ -77,6 +77,13 @@ def test_job_that_only_mentions_the_stated_branch_does_not_pad_the_list(client):
     assert search_titles(client, "ICU nurse") == ["Critical Care Nurse"]
 
 
+def test_field_of_work_finds_its_role_and_not_every_job_that_mentions_it(client):
+    create_job(title="Welder", description="Welding of steel frames.")
+    create_job(title="Truck Driver", description="Some welding helps.")
+
+    assert search_titles(client, "welding work") == ["Welder"]
+
+
 def test_internship_whose_title_names_only_a_field_is_listed(client):
     create_job(title="Recruiting Intern")
     create_job(title="Recruiter Intern")
