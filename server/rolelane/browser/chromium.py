@@ -8,7 +8,7 @@ from contextlib import AsyncExitStack, suppress
 from playwright.async_api import Browser, Page, ViewportSize, async_playwright
 from playwright.async_api import Error as PlaywrightError
 
-from rolelane.browser.fill_script import load_init_script
+from rolelane.browser.fill_script import WARM_UP_FUNCTION, load_init_script
 from rolelane.browser.proxy import FilteringProxy
 
 VIEWPORT = ViewportSize(width=820, height=900)
@@ -110,7 +110,11 @@ class Chromium:
             # The deadline of the visit replaces Playwright's timeout for each call.
             context.set_default_timeout(0)
             await context.add_init_script(self._init_script)
-            return await context.new_page()
+            page = await context.new_page()
+            # The lock is held while a visit waits for this page, which a warm-up would delay.
+            if not self._lock.locked():
+                await page.evaluate(WARM_UP_FUNCTION)
+            return page
 
     async def _launch_browser(self) -> Browser:
         proxy_server = await self._proxy.start_server()

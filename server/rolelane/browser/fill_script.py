@@ -31,6 +31,21 @@ CALL_METHODS_FUNCTION = f"""async callsJson => {{
   return typeof json === 'string' && json.length <= {MAX_RESULT_LENGTH} ? json : '';
 }}"""
 
+# Makes an idle renderer compile the script and load its fonts and form controls.
+WARM_UP_FUNCTION = """async () => {
+  document.body.innerHTML = `<form style="font-family: system-ui, sans-serif"><h1>Apply</h1>
+    <label>First name * <input required></label>
+    <label>Phone <input type="tel"></label>
+    <label>Country <select><option></option><option>USA</option></select></label>
+    <label>Resume <input type="file"></label>
+    <label>Why us? <textarea></textarea></label>
+    <button>Submit application</button></form>`;
+  const { fields } = FillScript.inspectPage();
+  const values = fields.map(field => [field.fieldId, { value: 'United States' }]);
+  await FillScript.fillForm(Object.fromEntries(values));
+  document.body.replaceChildren();
+}"""
+
 
 def load_init_script() -> str:
     if not SCRIPT_PATH.is_file():
