@@ -1,29 +1,9 @@
 """Derives the level, required experience and work location of a posting."""
 
 import re
-from collections.abc import Sequence
 from dataclasses import dataclass
 
-from rolelane.ai.levels import (
-    MIN_MID_YEARS,
-    Level,
-    find_source_level,
-    find_title_level,
-    get_level_for_years,
-    get_role_level,
-    is_team_manager,
-)
 from rolelane.ai.places import Place, find_countries, parse_locations
-
-NUMBER_WORDS = ("one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten")
-NUMBER = rf"\d{{1,2}}|{'|'.join(NUMBER_WORDS)}"
-YEAR_UNIT_PATTERN = re.compile(r"y(?:ear|r)s?\b")
-# The lower bound of "3+", "3-5" or "three (3)", at the end of the text before the unit.
-YEAR_COUNT_PATTERN = re.compile(rf"(?<![\w.])({NUMBER})(?: ?(?:-|–|to) ?(?:{NUMBER}))?[ +)]*$")
-EXPERIENCE_PATTERN = re.compile(r"experience|\+ years? (of|in|as)\b")
-NOT_REQUIREMENT_PATTERN = re.compile(r"years? (of age|old)|\b(we have|we've|our|up to|with over) ")
-MAX_REQUIRED_YEARS = 15
-CONTEXT_LENGTH = 60
 
 REMOTE_PATTERN = re.compile(r"\b(remote(?! sensing| patient)|work from home|wfh|home.based)\b")
 NOT_REMOTE_PATTERN = re.compile(r"\b(not?|non)[ -](a |fully |100% )*remote")
@@ -38,7 +18,11 @@ RESIDENCE_PATTERN = re.compile(
 )
 REMOTE_AREA_PATTERN = re.compile(r"\bremote\b([^;|)]+)", re.IGNORECASE)
 ONLY_COUNTRY_PATTERN = re.compile(r"[Rr]emote\b([^\n;]{2,30}) only\b")
-US_EMPLOYMENT_PATTERN = re.compile(r"401 ?\(?[kK]\b|\bW-?2\b|E-Verify|protected veteran")
+# Benefits and legal wording that only the postings of one country have.
+EMPLOYMENT_PATTERNS = {
+    "US": re.compile(r"401 ?\(?[kK]\b|\bW-?2\b|E-Verify|protected veteran"),
+    "DE": re.compile(r"\b(m/w/d|w/m/d|d/m/w)\b|Deutschkenntnisse|Bewerbung"),
+}
 
 BOILERPLATE_HEADING_PATTERN = re.compile(r"benefit|perks|we offer|compensation|about us|diversity")
 BOILERPLATE_PHRASES = ("equal opportunit", "equal employment", "accommodation", "401", "paid time")
@@ -76,41 +60,6 @@ def split_boilerplate(description: str) -> tuple[str, str]:
     return "\n".join(work_lines), "\n".join(boilerplate_lines)
 
 
-def find_required_years(description: str) -> int | None:
-    """Return the years of experience of the first requirement that `description` states."""
-    text = description.lower()
-    for unit in YEAR_UNIT_PATTERN.finditer(text):
-        before = text[max(0, unit.start() - CONTEXT_LENGTH // 2) : unit.start()].rpartition("\n")[2]
-        after = text[unit.start() : unit.end() + CONTEXT_LENGTH].partition("\n")[0].split(". ")[0]
-        count = YEAR_COUNT_PATTERN.search(before)
-        if not count or NOT_REQUIREMENT_PATTERN.search(before + after[: len("years of age")]):
-            continue
-        year_count = int(count[1]) if count[1].isdigit() else NUMBER_WORDS.index(count[1]) + 1
-        if year_count <= MAX_REQUIRED_YEARS and EXPERIENCE_PATTERN.search(before + after):
-            return year_count
-    return None
-
-
-def derive_level(
-    title: str, roles: Sequence[str], stated_level: str, required_years: int | None
-) -> Level | None:
-    """Use the strongest evidence. A feed's own wording is weak: boards fill it in by default."""
-    if stated_level in tuple(Level):
-        return Level(stated_level)
-    title_level = find_title_level(title)
-    if title_level in (None, Level.SENIOR) and roles and is_team_manager(title, roles[0]):
-        return Level.LEAD
-    if title_level:
-        return title_level
-    role_level = get_role_level(roles[0]) if roles else None
-    source_level = find_source_level(stated_level)
-    if required_years is None:
-        return role_level or source_level
-    if required_years <= MIN_MID_YEARS and Level.JUNIOR in (source_level, role_level):
-        return Level.JUNIOR
-    return get_level_for_years(required_years)
-
-
 def derive_work_location(
     title: str, location: str, description: str, stated_remote: bool
 ) -> WorkLocation:
@@ -128,8 +77,12 @@ def derive_work_location(
     ]
     places = [Place(country=country) for country in find_countries(" and ".join(limits))]
     is_worldwide = not places and WORLDWIDE_PATTERN.search(location) is not None
-    if not places and not is_worldwide and US_EMPLOYMENT_PATTERN.search(description):
-        places = [Place(country="US")]
+    if not places and not is_worldwide:
+        places = [
+            Place(country=country)
+            for country, pattern in EMPLOYMENT_PATTERNS.items()
+            if pattern.search(f"{title} {description}")
+        ]
     return WorkLocation(places, remote=True, worldwide=is_worldwide)
 
 

@@ -1,19 +1,28 @@
 """Seniority levels, and the evidence for one in a title, a role or years of experience."""
 
 import re
+from collections.abc import Sequence
 from enum import StrEnum
-from functools import cache
+from functools import cache, lru_cache
+from itertools import pairwise
 
 from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.text import PhraseMatcher, tokenize_text
-from rolelane.ai.vocabulary.roles import tokenize_title
+from rolelane.ai.vocabulary.lineage import list_role_lineage
+from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, load_roles, tokenize_title
 
 DATA_FILE = "vocabulary/levels.toml"
 # The rest of "Assistant to the CEO" is somebody else's title.
-SUPERIOR_PATTERN = re.compile(r"(?<=assistant) (to|for) .*|\b(to the|office of) .*", re.IGNORECASE)
+SUPERIOR_PATTERN = re.compile(
+    r"(?<=assistant)( to| for|,| [-–]) .*|\b(to the|office of) .*", re.IGNORECASE
+)
 FIRST_GRADE_PATTERN = re.compile(r"[A-Za-z] I(?=$| [-–(]|[,(-])")
 MIN_MID_YEARS = 2
 MIN_SENIOR_YEARS = 5
+MANAGER_WORDS = frozenset({"manager", "controller", "principal"})
+EXPERIENCED_NOUNS = frozenset({"manager", "architect"})
+DEPUTY_WORDS = frozenset({"assistant", "deputy", "associate"})
+TEAM_LEADER_WORDS = frozenset({"lead", "leader", "supervisor", "foreman"})
 
 
 class Level(StrEnum):
@@ -26,20 +35,55 @@ class Level(StrEnum):
 
 
 LEVEL_RANKS = {level: rank for rank, level in enumerate(Level)}
+GRADE_LEVELS = {"1": Level.JUNIOR, "2": Level.MID, "3": Level.SENIOR, "4": Level.SENIOR}
 
 
+def derive_level(
+    title: str, roles: Sequence[str], stated_level: str, required_years: int | None
+) -> Level | None:
+    """Use the strongest evidence. A feed's own wording is weak: boards fill it in by default."""
+    if stated_level in tuple(Level):
+        return Level(stated_level)
+    role = roles[0] if roles else ""
+    if position_level := find_position_level(title, role):
+        return position_level
+    level = _estimate_level(role, find_source_level(stated_level), required_years)
+    needs_experience = not EXPERIENCED_NOUNS.isdisjoint(tokenize_title(title))
+    return Level.MID if needs_experience and level is Level.JUNIOR else level
+
+
+def find_position_level(title: str, role: str) -> Level | None:
+    """Return the level that `title` states, or has because it manages people."""
+    words = tokenize_title(title)
+    level = find_title_level(title)
+    if level in (None, Level.LEAD) and _is_working_team_leader(words, role):
+        return Level.SENIOR
+    if level in (None, Level.SENIOR, Level.LEAD) and (not role or _is_team_manager(words, role)):
+        if _precedes_noun(DEPUTY_WORDS, words, MANAGER_WORDS):
+            return Level.SENIOR
+        return Level.LEAD if role else level
+    return level
+
+
+@lru_cache(maxsize=TITLE_CACHE_SIZE)
 def find_title_level(title: str) -> Level | None:
-    data = load_data_file(DATA_FILE)
     words = tokenize_title(SUPERIOR_PATTERN.sub("", title))
-    levels = {match.value for match in _load_title_word_matcher().find_matches(words)}
+    levels = {match.value for match in load_title_level_matcher().find_matches(words)}
     if "entry" in words and Level.JUNIOR in levels:
         levels -= {Level.MID, Level.SENIOR}
-    if _precedes_noun("staff", words, data["titles"]["staff_nouns"]):
+    if _precedes_noun(frozenset({"staff"}), words, _load_list("staff_nouns")):
         levels.add(Level.LEAD)
-    is_associate = _precedes_noun("associate", words, data["titles"]["associate_nouns"])
+    is_associate = _precedes_noun(DEPUTY_WORDS, words, _load_list("associate_nouns"))
     if is_associate or FIRST_GRADE_PATTERN.search(title):
         levels.add(Level.JUNIOR)
-    return next((Level(name) for name in data["title_words"] if name in levels), None)
+    for word, next_word in pairwise(tokenize_title(title)):
+        # A pay band of the NHS is exact, unlike the "Senior" or "Lead" beside it.
+        if word == "band" and (level := load_title_level_matcher().get_value([word, next_word])):
+            return level
+        if word in _load_list("graded_nouns"):
+            levels.add(GRADE_LEVELS.get(next_word))
+    precedence = load_data_file(DATA_FILE)["title_words"]
+    return next((Level(name) for name in precedence if name in levels), None)
 
 
 def find_source_level(text: str) -> Level | None:
@@ -49,19 +93,8 @@ def find_source_level(text: str) -> Level | None:
 
 def get_role_level(role: str) -> Level | None:
     """Return `LEAD` for a role that manages people and `JUNIOR` for an entry role."""
-    return _load_levels("role_levels").get(role)
-
-
-def is_manager_role(role: str) -> bool:
-    return get_role_level(role) is Level.LEAD or role.endswith(" manager")
-
-
-def is_team_manager(title: str, role: str) -> bool:
-    """Return whether a `title` with `role` manages people."""
-    role_level = get_role_level(role)
-    managed_roles = split_list(load_data_file(DATA_FILE)["titles"]["managed_roles"])
-    is_managed_role = role_level is Level.JUNIOR or role in managed_roles
-    return role_level is Level.LEAD or (is_managed_role and "manager" in tokenize_title(title))
+    levels = _load_levels("role_levels")
+    return next((levels[name] for name in list_role_lineage(role) if name in levels), None)
 
 
 def get_level_for_years(year_count: float) -> Level:
@@ -70,14 +103,77 @@ def get_level_for_years(year_count: float) -> Level:
     return Level.MID if year_count >= MIN_MID_YEARS else Level.JUNIOR
 
 
+def is_manager_role(role: str) -> bool:
+    is_named_manager = any(name.endswith(" manager") for name in list_role_lineage(role))
+    return is_named_manager or get_role_level(role) is Level.LEAD
+
+
+def is_flat_role(role: str) -> bool:
+    """Return whether newcomers and veterans of `role` apply to the same jobs, as nurses do."""
+    if role_level := get_role_level(role):
+        return role_level is Level.JUNIOR
+    return not is_manager_role(role) and any(
+        name in _load_list("flat_roles") or load_roles()[name].family in _load_list("flat_families")
+        for name in list_role_lineage(role)
+    )
+
+
 def is_level_word(word: str) -> bool:
-    return _load_title_word_matcher().get_value(tokenize_title(word)) is not None
+    return load_title_level_matcher().get_value(tokenize_title(word)) is not None
 
 
-def _precedes_noun(word: str, words: list[str], nouns: str) -> bool:
-    if word not in words[:2]:
-        return False
-    return not set(split_list(nouns)).isdisjoint(words[words.index(word) :])
+def is_trainee_title(title: str) -> bool:
+    return bool(_load_phrase_matcher("trainee_phrases").find_values(title))
+
+
+@lru_cache(maxsize=TITLE_CACHE_SIZE)
+def is_beginner_title(title: str) -> bool:
+    is_for_beginner = bool(_load_phrase_matcher("beginner_phrases").find_values(title))
+    is_entry_level = find_title_level(title) in (Level.INTERN, Level.JUNIOR)
+    return is_entry_level and (is_for_beginner or is_trainee_title(title))
+
+
+def _estimate_level(
+    role: str, source_level: Level | None, required_years: int | None
+) -> Level | None:
+    role_level = get_role_level(role)
+    if required_years is not None:
+        is_entry_job = required_years <= MIN_MID_YEARS and role_level is Level.JUNIOR
+        return Level.JUNIOR if is_entry_job else get_level_for_years(required_years)
+    if is_flat_role(role):
+        return Level.JUNIOR if Level.JUNIOR in (role_level, source_level) else Level.MID
+    return source_level
+
+
+def _is_team_manager(words: list[str], role: str) -> bool:
+    is_managed_role = not _load_list("managed_roles").isdisjoint(list_role_lineage(role))
+    role_level = get_role_level(role)
+    has_team = is_managed_role or role_level is Level.JUNIOR
+    return role_level is Level.LEAD or (has_team and "manager" in words)
+
+
+def _is_working_team_leader(words: list[str], role: str) -> bool:
+    """A "Lead Cook" or "Shift Supervisor" does the team's work, and is one step above it."""
+    if role in _load_list("team_leader_roles"):
+        return True
+    is_leader = not TEAM_LEADER_WORDS.isdisjoint(words)
+    return is_leader and is_flat_role(role) and "manager" not in words
+
+
+def _precedes_noun(modifiers: frozenset[str], words: list[str], nouns: frozenset[str]) -> bool:
+    """Return whether one of `modifiers` starts the title, and one of `nouns` follows it."""
+    start = 1 if words[:1] == ["senior"] else 0
+    return not modifiers.isdisjoint(words[start : start + 1]) and not nouns.isdisjoint(words[1:])
+
+
+@cache
+def _load_list(name: str) -> frozenset[str]:
+    return frozenset(split_list(load_data_file(DATA_FILE)["titles"][name]))
+
+
+@cache
+def _load_phrase_matcher(name: str) -> PhraseMatcher[str]:
+    return PhraseMatcher(dict.fromkeys(_load_list(name), name), tokenize_title)
 
 
 @cache
@@ -87,7 +183,6 @@ def _load_levels(table_name: str) -> dict[str, Level]:
 
 
 @cache
-def _load_title_word_matcher() -> PhraseMatcher[Level | None]:
-    neutral_phrases = split_list(load_data_file(DATA_FILE)["titles"]["neutral_phrases"])
-    levels = {**_load_levels("title_words"), **dict.fromkeys(neutral_phrases)}
+def load_title_level_matcher() -> PhraseMatcher[Level | None]:
+    levels = {**_load_levels("title_words"), **dict.fromkeys(_load_list("neutral_phrases"))}
     return PhraseMatcher(levels, tokenize_title)

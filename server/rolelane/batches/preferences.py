@@ -12,9 +12,10 @@ from sqlalchemy.dialects.postgresql import insert
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.levels import Level
 from rolelane.ai.ranking import suggest_roles
+from rolelane.ai.ranking.applicant_facts import derive_applicant_facts
 from rolelane.batches.models import ApplyPrefs
 from rolelane.database import db, get_current_time
-from rolelane.matches.batch_candidates import RemotePreference
+from rolelane.matches.batch_criteria import RemotePreference
 from rolelane.profiles.changes import mark_applicant_changed
 from rolelane.profiles.service import load_applicant
 
@@ -70,8 +71,9 @@ def save_preferences(user_id: uuid.UUID, changes: dict[str, Any]) -> Preferences
 def _build_defaults(applicant: Applicant) -> Preferences:
     home = ", ".join(filter(None, (applicant.city, applicant.region or applicant.country)))
     current_employers = {item.company for item in applicant.work_items if item.current}
+    facts = derive_applicant_facts(applicant, get_current_time().date())
     return Preferences(
-        levels=[],
+        levels=facts.target_levels if facts.has_dated_history else [],
         locations=[home] if home else [],
         remote=RemotePreference.YES,
         roles=suggest_roles(applicant)[:DEFAULT_ROLE_COUNT],

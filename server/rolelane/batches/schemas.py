@@ -3,7 +3,7 @@ from marshmallow import fields, validate
 from rolelane.ai.levels import Level
 from rolelane.batches.models import BatchState, PauseReason
 from rolelane.jobs.schemas import JobSummarySchema
-from rolelane.matches.batch_candidates import RemotePreference
+from rolelane.matches.batch_criteria import RemotePreference
 from rolelane.pagination import PageSchema
 from rolelane.schemas import RequestSchema, ResponseSchema, Text
 

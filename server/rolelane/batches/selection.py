@@ -12,12 +12,8 @@ from rolelane.batches.quota import MONTHLY_LIMIT
 from rolelane.batches.withdrawal import withdraw_applications
 from rolelane.database import db
 from rolelane.jobs.models import Job
-from rolelane.matches.batch_candidates import (
-    BatchCandidates,
-    BatchCriteria,
-    find_batch_candidates,
-    match_criteria,
-)
+from rolelane.matches.batch_candidates import BatchCandidates, find_batch_candidates
+from rolelane.matches.batch_criteria import BatchCriteria, match_criteria
 from rolelane.profiles.service import load_applicant
 
 

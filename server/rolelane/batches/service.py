@@ -18,7 +18,7 @@ from rolelane.batches.withdrawal import withdraw_applications
 from rolelane.billing.entitlements import require_premium
 from rolelane.database import db, get_current_time
 from rolelane.errors import NotFoundError
-from rolelane.matches.batch_candidates import match_companies
+from rolelane.matches.batch_criteria import match_companies
 from rolelane.pagination import Page, fetch_page
 
 

@@ -2,14 +2,14 @@
 
 from typing import Any
 
+from rolelane.ai.eligibility import find_required_credentials, find_required_years
+from rolelane.ai.eligibility.industry_experience import find_main_industry
 from rolelane.ai.job_facts import (
     WorkLocation,
-    derive_level,
     derive_work_location,
-    find_required_years,
     split_boilerplate,
 )
-from rolelane.ai.levels import Level
+from rolelane.ai.levels import Level, derive_level
 from rolelane.ai.places import get_country_name, parse_locations
 from rolelane.ai.places.keys import (
     REGION_LIMIT_KEY,
@@ -20,8 +20,10 @@ from rolelane.ai.places.keys import (
 from rolelane.ai.text import stem_text, tokenize_text
 from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
 from rolelane.ai.vocabulary.branches import find_branches
+from rolelane.ai.vocabulary.industries import find_industries
 from rolelane.ai.vocabulary.roles import find_named_roles, split_title, tokenize_title
 from rolelane.ai.vocabulary.specialties import find_title_specialties
+from rolelane.ai.vocabulary.title_forms import is_plain_title, is_vague_title
 from rolelane.ai.vocabulary.work_terms import find_work_terms
 from rolelane.jobs import lexemes
 from rolelane.jobs.lexemes import LexemeKind, format_lexeme, format_lexemes
@@ -45,32 +47,35 @@ def build_job_values(posting: Posting) -> dict[str, Any]:
     company_skills = find_skills(posting.company)
     mentioned_skills = [*find_skills(title), *find_skills(work_text, work_words)]
     skills = [skill for skill in dict.fromkeys(mentioned_skills) if skill not in company_skills]
+    bare_title = _remove_locations(title, location)
     title_lexemes = [
         *_build_heading_lexemes(posting, level, location),
         *_build_role_lexemes(title),
+        *([lexemes.PLAIN_TITLE] if is_plain_title(bare_title) else []),
+        *([lexemes.VAGUE_TITLE] if is_vague_title(bare_title) and is_vague_title(title) else []),
+        *format_lexemes(LexemeKind.SKILL, skills),
+        *format_lexemes(LexemeKind.WORK_TERM, find_work_terms(title, all_words)),
+        *format_lexemes(LexemeKind.INDUSTRY, find_industries(title, posting.company, all_words)),
         *format_lexemes(LexemeKind.PLACE, place_keys),
         format_lexeme(LexemeKind.LEVEL, level) if level else lexemes.UNKNOWN_LEVEL,
         lexemes.REMOTE if location.remote else lexemes.NOT_REMOTE,
         lexemes.ANY_JOB,
     ]
-    search_lexemes = [
-        *title_lexemes,
-        *map(lexemes.format_stem_lexeme, set(all_words)),
-        *format_lexemes(LexemeKind.SKILL, skills),
-        *format_lexemes(LexemeKind.WORK_TERM, find_work_terms(title, all_words)),
-    ]
+    search_lexemes = [*title_lexemes, *map(lexemes.format_stem_lexeme, set(all_words))]
     return {
         **vars(posting),
         "level": level,
         "remote": location.remote,
         "posting_key": build_posting_key(posting.apply_url),
         "company_key": normalize_company(posting.company),
-        "title_key": _build_title_key(title, location),
+        "title_key": " ".join(tokenize_title(bare_title)),
         "roles": roles,
         "skills": skills,
         "countries": sorted({place.country for place in location.places if place.country}),
         "place_keys": place_keys,
         "required_years": required_years,
+        "required_credentials": find_required_credentials(title, description, roles),
+        "industry": find_main_industry([*tokenize_text(f"{title} {posting.company}"), *work_words]),
         "title_vector": " ".join(title_lexemes),
         "search_vector": " ".join(search_lexemes),
     }
@@ -111,8 +116,8 @@ def _build_role_lexemes(title: str) -> list[str]:
     ]
 
 
-def _build_title_key(title: str, location: WorkLocation) -> str:
-    """Return a key that is equal for each city's copy, such as "Cook - Austin" and "Cook"."""
+def _remove_locations(title: str, location: WorkLocation) -> str:
+    """Return "Cook" for "Cook - Austin", so that each city's copy of a job has one title."""
     countries = {place.country for place in location.places} - {""}
 
     def names_location(segment: str) -> bool:
@@ -122,4 +127,4 @@ def _build_title_key(title: str, location: WorkLocation) -> str:
 
     first_segment, *other_segments = split_title(title)
     segments = [first_segment, *(item for item in other_segments if not names_location(item))]
-    return " ".join(tokenize_title(" ".join(segments)))
+    return ", ".join(segments)

@@ -19,7 +19,7 @@ class Job(Entity):
         Index(None, "posted_at", "id"),
         Index(None, "search_vector", postgresql_using="gin"),
         # Moves `description` and `search_vector` out of the heap rows that a search reads.
-        {"postgresql_with": {"toast_tuple_target": 1200}},
+        {"postgresql_with": {"toast_tuple_target": 1600}},
     )
 
     user_id: Mapped[uuid.UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))
@@ -47,7 +47,9 @@ class Job(Entity):
     countries: Mapped[list[str]] = mapped_column(ARRAY(Text))
     place_keys: Mapped[list[str]] = mapped_column(ARRAY(Text))
     required_years: Mapped[int | None]
-    # The lexemes of `search_vector` for the title, company, location and level.
+    required_credentials: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
+    industry: Mapped[str | None]
+    # The lexemes of `search_vector` other than the description's words.
     title_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
     search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
 

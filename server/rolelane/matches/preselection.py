@@ -2,6 +2,7 @@
 
 import uuid
 from collections.abc import Iterable, Sequence
+from dataclasses import fields
 
 from sqlalchemy import ColumnElement, Integer, Select, and_, any_, cast, literal, select, tuple_
 from sqlalchemy.orm import aliased
@@ -11,21 +12,12 @@ from rolelane.applications.models import Application
 from rolelane.jobs.models import Job
 
 MAX_COUNTED_SKILLS = 12
+# In the order of the fields of `Candidate`.
+CANDIDATE_COLUMNS = (Job.id, *(getattr(Job, field.name) for field in fields(Candidate)[1:]))
 
 
 def build_candidate(job: Job) -> Candidate:
-    return Candidate(
-        job_id=job.id,
-        title=job.title,
-        company_key=job.company_key,
-        title_key=job.title_key,
-        roles=job.roles,
-        skills=job.skills,
-        level=job.level,
-        required_years=job.required_years,
-        remote=job.remote,
-        place_keys=job.place_keys,
-    )
+    return Candidate(*(getattr(job, column.key) for column in CANDIDATE_COLUMNS))
 
 
 def exclude_copies(job_ids: Sequence[uuid.UUID] | Select[uuid.UUID]) -> ColumnElement[bool]:

@@ -17,6 +17,7 @@ from rolelane.jobs.models import Job
 from rolelane.jobs.text_search import force_bitmap_scans, match_listed_jobs, match_title
 from rolelane.matches.models import AiSearchPage, MatchRun
 from rolelane.matches.preselection import (
+    CANDIDATE_COLUMNS,
     build_candidate,
     count_shared_skills,
     exclude_applied_jobs,
@@ -92,7 +93,7 @@ def _load_candidates(
     own_roles = [evidence.role for evidence in facts.role_evidence]
     reachable_query = text_queries.build_reachable_query(facts.home, facts.long_commute_keys)
     query = (
-        select(Job)
+        select(*CANDIDATE_COLUMNS)
         .where(
             match_listed_jobs(_build_text_query(facts)),
             exclude_applied_jobs(user_id),
@@ -107,7 +108,7 @@ def _load_candidates(
         .limit(CANDIDATE_COUNT)
     )
     with force_bitmap_scans():
-        return [build_candidate(job) for job in db.session.scalars(query)]
+        return [Candidate(*row) for row in db.session.execute(query)]
 
 
 def _build_text_query(facts: ApplicantFacts) -> str:

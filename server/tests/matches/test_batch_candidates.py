@@ -4,12 +4,14 @@ import pytest
 
 from rolelane.ai.applicant import Applicant, WorkEntry
 from rolelane.database import get_current_time
-from rolelane.matches.batch_candidates import BatchCriteria, find_batch_candidates
+from rolelane.matches.batch_candidates import find_batch_candidates
+from rolelane.matches.batch_criteria import BatchCriteria
 from tests.support.jobs import create_job
 
 DESIGNER = Applicant(
     city="Oakland", country="US", skills=("Figma",), work_items=(WorkEntry("Product Designer"),)
 )
+NURSE = replace(DESIGNER, work_items=(WorkEntry("Registered Nurse", start="2020", end="2024"),))
 CRITERIA = {
     "levels": ["mid"],
     "locations": ["Oakland, CA"],
@@ -104,44 +106,99 @@ def test_specialty_that_a_preferred_role_names_starts_ticked(user):
 
 
 @pytest.mark.parametrize(
-    ("role", "title"),
+    ("role", "title", "qualifier"),
     [
-        ("Registered nurse", "Learning Disabilities Nurse"),
-        ("Registered nurse", "Ward Nurse (RMN)"),
-        ("Teacher", "Music Teacher"),
-        ("Accountant", "Tax Accountant"),
-        ("Truck driver", "Hazmat Truck Driver"),
+        ("Registered nurse", "Apheresis Nurse", "Apheresis"),
+        ("Registered nurse", "RN - Cath Lab - Nights", "Cath Lab"),
+        ("Teacher", "Music Teacher", "Music"),
+        ("Accountant", "Tax Accountant", "Tax"),
+        ("Product designer", "Product Designer, Trust & Safety", "Trust & Safety"),
     ],
 )
-def test_branch_that_the_applicant_lacks_starts_unticked(user, role, title):
+def test_qualifier_that_the_applicant_lacks_starts_unticked(user, role, title, qualifier):
     create_mid_level_job(title=title)
     applicant = replace(DESIGNER, work_items=(WorkEntry(role),))
 
     (candidate,) = find_candidates(user, applicant=applicant, roles=[role]).items
 
-    assert candidate.note == "Needs a specialty that isn't in your profile"
+    assert candidate.note == f"Your profile doesn't mention “{qualifier}”"
 
 
-def test_resume_must_show_every_branch_of_a_ticked_title(user):
+@pytest.mark.parametrize(
+    "title",
+    [
+        "Staff Nurse (RN) II",
+        "RN - Full Time Nights, 7p-7a",
+        "Registered Nurse - $10,000 Sign-On Bonus",
+        "Registered Nurse - East Oakland",
+        "Registered Nurse (San Leandro)",
+        "Now Hiring: Registered Nurse at Halden",
+    ],
+)
+def test_hours_pay_and_workplace_in_a_title_do_not_untick(user, title):
+    create_mid_level_job(title=title)
+
+    assert find_selected_titles(user, applicant=NURSE, roles=["Registered nurse"]) == [title]
+
+
+def test_territory_of_a_remote_job_must_be_the_applicants(user):
+    for company, city in (("West", "Oakland"), ("Peak", "Denver")):
+        create_mid_level_job(
+            title=f"Product Designer - {city}", company=company, location="Remote, US"
+        )
+
+    assert find_selected_titles(user) == ["Product Designer - Oakland"]
+
+
+def test_resume_must_show_every_qualifier_of_a_ticked_title(user):
     create_mid_level_job(title="Critical Care Nurse")
     create_mid_level_job(title="Pediatric Critical Care Nurse")
-    applicant = replace(DESIGNER, resume_text="Three years in an adult ICU")
+    applicant = replace(NURSE, resume_text="Three years in an adult ICU")
 
     titles = find_selected_titles(user, applicant=applicant, roles=["Registered nurse"])
 
     assert titles == ["Critical Care Nurse"]
 
 
-def test_branch_that_a_preferred_role_names_starts_ticked(user):
+def test_qualifier_that_a_preferred_role_names_starts_ticked(user):
     create_mid_level_job(title="Oncology Nurse")
 
-    assert find_selected_titles(user, roles=["Oncology nurse"]) == ["Oncology Nurse"]
+    titles = find_selected_titles(user, applicant=NURSE, roles=["Oncology nurse"])
+
+    assert titles == ["Oncology Nurse"]
 
 
-def test_branch_of_another_occupation_does_not_untick(user):
-    create_mid_level_job(title="Product Designer, Tax")
+def test_choosing_a_regulated_role_does_not_stand_in_for_its_license(user):
+    create_mid_level_job(title="Registered Nurse")
 
-    assert find_selected_titles(user) == ["Product Designer, Tax"]
+    (candidate,) = find_candidates(user, roles=["Registered nurse"]).items
+
+    assert candidate.note == "Required, but not in your profile: RN license"
+
+
+@pytest.mark.parametrize(
+    ("description", "expected"),
+    [
+        ("Must be fluent in Spanish.", "Required, but not in your profile: Spanish"),
+        ("Fluent Spanish preferred.", None),
+        ("A valid driver's license", "Required, but not in your profile: driver's license"),
+        ("6+ years of experience", "Asks for 6+ years of experience"),
+        ("5+ years of experience", None),
+    ],
+)
+def test_unmet_requirement_starts_unticked(user, description, expected):
+    create_mid_level_job(title="Registered Nurse", description=description)
+
+    (candidate,) = find_candidates(user, applicant=NURSE, roles=["Registered nurse"]).items
+
+    assert candidate.note == expected
+
+
+def test_unticked_job_does_not_take_the_place_of_a_ticked_one(user):
+    create_mid_level_job(title="Product Designer, Tax", description="Figma")
+    job = create_mid_level_job(description="Photoshop")
+
+    assert find_jobs(user, limit=1) == [job]
 
 
 def test_role_of_one_word_ticks_only_the_applicants_line_of_work(user):

@@ -5,23 +5,27 @@ from datetime import date
 
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.experience import MONTHS_PER_YEAR, count_experience_months
-from rolelane.ai.job_facts import derive_level
-from rolelane.ai.levels import LEVEL_RANKS, MIN_SENIOR_YEARS, Level, get_level_for_years
+from rolelane.ai.levels import Level
 from rolelane.ai.places import Place, find_country_code, get_country_name, parse_locations
 from rolelane.ai.places.keys import build_commute_keys
+from rolelane.ai.ranking.applicant_levels import (
+    ENTRY_LEVELS,
+    derive_applicant_level,
+    list_acceptable_levels,
+    list_target_levels,
+)
 from rolelane.ai.ranking.applicant_roles import (
     RoleEvidence,
-    is_same_career,
+    list_career_items,
     list_role_evidence,
     sort_work_items,
     weigh_roles,
 )
-from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
+from rolelane.ai.vocabulary import find_skills, normalize_company
 from rolelane.ai.vocabulary.roles import load_roles
 from rolelane.ai.vocabulary.specialties import find_specialties
 
 LONG_COMMUTE_RADIUS_KM = 80
-ENTRY_LEVELS = (Level.INTERN, Level.JUNIOR)
 
 
 @dataclass(frozen=True)
@@ -34,6 +38,8 @@ class ApplicantFacts:
     specialties: frozenset[str]
     # Completed years in the current line of work.
     year_count: int
+    # False if `year_count` may be too low, because the profile lacks dates.
+    has_dated_history: bool
     level: Level
     home: Place | None
     commute_keys: frozenset[str]
@@ -47,27 +53,25 @@ class ApplicantFacts:
         return [item.role for item in self.role_evidence if item.role not in load_roles()]
 
     @property
-    def is_career_starter(self) -> bool:
-        return self.year_count == 0 and self.level in ENTRY_LEVELS
+    def main_role(self) -> str:
+        return self.role_evidence[0].role if self.role_evidence else ""
+
+    @property
+    def is_entry_level(self) -> bool:
+        return self.level in ENTRY_LEVELS
 
     @property
     def acceptable_levels(self) -> list[Level]:
-        rank = LEVEL_RANKS[self.level]
-        levels = [level for level in Level if abs(LEVEL_RANKS[level] - rank) <= 1]
-        is_beginner = self.level is Level.INTERN or self.year_count == 0
-        return [level for level in levels if level is not Level.INTERN or is_beginner]
+        return list_acceptable_levels(self.main_role, self.level)
+
+    @property
+    def target_levels(self) -> list[Level]:
+        return list_target_levels(self.main_role, self.level, self.year_count)
 
 
 def derive_applicant_facts(applicant: Applicant, today: date) -> ApplicantFacts:
     evidence = list_role_evidence(applicant)
-    career_items = [
-        item
-        for item in applicant.work_items
-        if any(item is entry.work_item for entry in evidence)
-        or any(
-            is_same_career(own.role, role) for own in evidence for role in find_roles(item.title)
-        )
-    ]
+    career_items = list_career_items(applicant, evidence)
     year_count = count_experience_months(career_items, today) // MONTHS_PER_YEAR
     home = find_home(applicant)
     home_cities = [home] if home and home.city else []
@@ -79,7 +83,10 @@ def derive_applicant_facts(applicant: Applicant, today: date) -> ApplicantFacts:
         skill_companies=skill_companies,
         specialties=find_specialties(join_history_text(applicant), skill_companies),
         year_count=year_count,
-        level=_derive_level(evidence[0], year_count) if evidence else Level.JUNIOR,
+        has_dated_history=_has_dated_history(applicant),
+        level=derive_applicant_level(applicant, evidence[0], year_count, today)
+        if evidence
+        else Level.JUNIOR,
         home=home,
         commute_keys=frozenset(build_commute_keys(home_cities)),
         long_commute_keys=frozenset(build_commute_keys(home_cities, LONG_COMMUTE_RADIUS_KM)),
@@ -110,15 +117,9 @@ def join_history_text(applicant: Applicant) -> str:
     return " ".join([*work_texts, *fields_of_study, *applicant.skills, applicant.resume_text])
 
 
-def _derive_level(evidence: RoleEvidence, year_count: int) -> Level:
-    if not evidence.work_item and not evidence.field_of_study:
-        return Level.MID
-    title = evidence.work_item.title if evidence.work_item else ""
-    title_level = derive_level(title, [evidence.role], stated_level="", required_years=None)
-    # "Engineer II" is a grade of one employer, and says less than many years do.
-    if title_level is Level.MID and year_count >= MIN_SENIOR_YEARS:
-        return Level.SENIOR
-    return title_level or get_level_for_years(year_count)
+def _has_dated_history(applicant: Applicant) -> bool:
+    has_history = bool(applicant.work_items or applicant.education)
+    return has_history and all(item.start for item in applicant.work_items)
 
 
 def _find_skill_companies(applicant: Applicant) -> dict[str, str]:

@@ -3,10 +3,11 @@
 from dataclasses import dataclass
 
 from rolelane.ai.applicant import Applicant, WorkEntry
-from rolelane.ai.levels import Level, get_role_level, is_level_word
+from rolelane.ai.eligibility.industry_experience import find_industry_manager_roles
+from rolelane.ai.levels import Level, get_role_level, is_level_word, is_manager_role
+from rolelane.ai.ranking.career_goals import list_headline_roles, list_objective_roles
 from rolelane.ai.vocabulary import find_roles
 from rolelane.ai.vocabulary.roles import (
-    find_named_roles,
     list_narrower_roles,
     load_roles,
     split_title,
@@ -14,8 +15,7 @@ from rolelane.ai.vocabulary.roles import (
 from rolelane.ai.vocabulary.studies import find_study_roles
 
 MAX_SUGGESTED_ROLE_COUNT = 5
-HEADLINE_LINE_COUNT = 40
-MAX_HEADLINE_LENGTH = 80
+UNPARSED_RESUME_LINE_COUNT = 40
 EARLIER_ROLE_WEIGHT = 0.8
 SAME_KIND_WEIGHT = 0.9
 RELATED_ROLE_WEIGHT = 0.75
@@ -37,21 +37,40 @@ def suggest_roles(applicant: Applicant) -> list[str]:
 
 
 def list_role_evidence(applicant: Applicant) -> list[RoleEvidence]:
-    """Return the current line of work. An earlier career or a student job is left out."""
+    """Return the current or intended line of work. An earlier career or student job is left out."""
     held_roles = [
-        RoleEvidence(role, item)
-        for item in sort_work_items(applicant)
-        for role in _read_title(item.title)
+        RoleEvidence(role, item) for item in sort_work_items(applicant) for role in _read_item(item)
     ]
-    evidence = [*_list_degree_roles(applicant, held_roles), *held_roles]
-    evidence = evidence or _list_resume_roles(applicant.resume_text)
+    intended_roles = _list_goal_roles(applicant, held_roles)
+    evidence = [*(intended_roles or _list_degree_roles(applicant, held_roles)), *held_roles]
+    if not evidence:
+        resume_roles = list_headline_roles(applicant.resume_text, UNPARSED_RESUME_LINE_COUNT)
+        evidence = [RoleEvidence(role) for role in resume_roles]
     main_roles = [item.role for item in evidence[:1]]
     main_roles += [item.role for item in evidence if item.role in load_roles()][:1]
     by_role: dict[str, RoleEvidence] = {}
     for item in evidence:
-        if item.field_of_study or any(is_same_career(role, item.role) for role in main_roles):
+        is_intended = item.field_of_study or item in intended_roles
+        if is_intended or any(is_same_career(role, item.role) for role in main_roles):
             by_role.setdefault(item.role, item)
     return list(by_role.values())[:MAX_SUGGESTED_ROLE_COUNT]
+
+
+def list_career_items(applicant: Applicant, evidence: list[RoleEvidence]) -> list[WorkEntry]:
+    """Return the work that counts as experience for the roles of `evidence`."""
+    own_roles = [item.role for item in evidence]
+    is_established = any(item.work_item for item in evidence[:1])
+
+    def counts_as_experience(role: str) -> bool:
+        if any(is_same_career(own_role, role) for own_role in own_roles):
+            return True
+        # Managers come from many occupations, and an unlisted title is probably a related one.
+        is_plausible = role not in load_roles() or any(map(is_manager_role, own_roles[:1]))
+        return is_established and is_plausible and not _is_entry_role(role)
+
+    return [
+        item for item in applicant.work_items if any(map(counts_as_experience, _read_item(item)))
+    ]
 
 
 def sort_work_items(applicant: Applicant) -> list[WorkEntry]:
@@ -94,9 +113,21 @@ def _is_entry_role(role: str) -> bool:
     return get_role_level(role) is Level.JUNIOR
 
 
-def _read_title(title: str) -> list[str]:
-    words = [word for word in split_title(title)[0].split() if not is_level_word(word)]
-    return find_roles(title) or ([" ".join(words).removeprefix("of ")] if words else [])
+def _read_item(item: WorkEntry) -> list[str]:
+    """A title such as "Assistant Manager" gets its role from the industry of the work."""
+    words = [word for word in split_title(item.title)[0].split() if not is_level_word(word)]
+    roles = find_roles(item.title) or ([" ".join(words).removeprefix("of ")] if words else [])
+    return [*find_industry_manager_roles(item.title, f"{item.company} {item.summary}"), *roles]
+
+
+def _list_goal_roles(applicant: Applicant, held_roles: list[RoleEvidence]) -> list[RoleEvidence]:
+    """Return the roles that the resume aims at, if they differ from the latest job's career."""
+    text = applicant.resume_text
+    roles = list_objective_roles(text) or list_headline_roles(text)[:1]
+    if any(is_same_career(role, item.role) for role in roles for item in held_roles[:1]):
+        return []
+    held_by_role = {item.role: item for item in reversed(held_roles)}
+    return [held_by_role.get(role, RoleEvidence(role)) for role in roles]
 
 
 def _list_degree_roles(applicant: Applicant, held_roles: list[RoleEvidence]) -> list[RoleEvidence]:
@@ -109,9 +140,3 @@ def _list_degree_roles(applicant: Applicant, held_roles: list[RoleEvidence]) -> 
         if roles and (entry.end or "9999")[:4] >= latest_start_year:
             return [RoleEvidence(role, None, entry.field or entry.degree) for role in roles]
     return []
-
-
-def _list_resume_roles(resume_text: str) -> list[RoleEvidence]:
-    lines = resume_text.splitlines()[:HEADLINE_LINE_COUNT]
-    headlines = [line for line in lines if len(line) <= MAX_HEADLINE_LENGTH]
-    return [RoleEvidence(role) for line in headlines for role in find_named_roles(line)]

@@ -19,6 +19,9 @@ class Candidate:
     skills: Sequence[str]
     level: Level | None
     required_years: int | None
+    required_credentials: Sequence[str]
+    industry: str | None
+    location: str
     remote: bool
     place_keys: Sequence[str]
 

@@ -5,12 +5,13 @@ from collections.abc import Sequence
 from datetime import date
 
 from rolelane.ai.applicant import Applicant
-from rolelane.ai.ranking.applicant_facts import derive_applicant_facts
+from rolelane.ai.ranking.applicant_facts import ApplicantFacts, derive_applicant_facts
+from rolelane.ai.ranking.background import Background, derive_background
 from rolelane.ai.ranking.candidates import Candidate, RankedMatch
+from rolelane.ai.ranking.gaps import Severity, list_gaps
 from rolelane.ai.ranking.reasons import list_reasons
 from rolelane.ai.ranking.scoring import (
     is_suitable,
-    requires_experience,
     requires_moving,
     score_candidate,
 )
@@ -28,19 +29,27 @@ def rank_matches(
     Jobs that require moving are returned only if there are no others.
     """
     facts = derive_applicant_facts(applicant, today)
-    suitable = [candidate for candidate in candidates if is_suitable(facts, candidate)]
+    suitable = _sort_suitable(facts, derive_background(applicant, facts, today), candidates)
     reachable = [candidate for candidate in suitable if not requires_moving(facts, candidate)]
-    ranked = sorted(
-        reachable or suitable,
-        key=lambda item: (requires_experience(facts, item), -score_candidate(facts, item)),
-    )
     prefix = "" if reachable else MOVING_PREFIX
     matches: dict[tuple[str, str], RankedMatch] = {}
     recent_reasons: deque[str] = deque(maxlen=REASON_REPEAT_DISTANCE)
-    for candidate in ranked:
+    for candidate in reachable or suitable:
         key = (candidate.company_key, candidate.title_key)
         if key not in matches:
             reason = min(list_reasons(facts, candidate), key=recent_reasons.count)
             recent_reasons.append(reason)
             matches[key] = RankedMatch(candidate.job_id, prefix + reason)
     return list(matches.values())
+
+
+def _sort_suitable(
+    facts: ApplicantFacts, background: Background, candidates: Sequence[Candidate]
+) -> list[Candidate]:
+    scored_candidates: list[tuple[float, Candidate]] = []
+    for candidate in candidates:
+        if is_suitable(facts, candidate):
+            gaps = list_gaps(facts, background, candidate)
+            if all(gap.severity < Severity.DISQUALIFYING for gap in gaps):
+                scored_candidates.append((score_candidate(facts, candidate, gaps), candidate))
+    return [candidate for _, candidate in sorted(scored_candidates, key=lambda item: -item[0])]

@@ -1,7 +1,9 @@
 """Scores a job for an applicant by role, location, level and skills."""
 
+from collections.abc import Sequence
+
 from rolelane.ai.keywords import STOP_WORDS
-from rolelane.ai.levels import LEVEL_RANKS
+from rolelane.ai.levels import is_flat_role
 from rolelane.ai.places import Place
 from rolelane.ai.places.keys import (
     REGION_LIMIT_KEY,
@@ -9,16 +11,17 @@ from rolelane.ai.places.keys import (
     build_region_key,
     build_remote_keys,
 )
-from rolelane.ai.ranking.applicant_facts import ENTRY_LEVELS, ApplicantFacts
+from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.candidates import Candidate
+from rolelane.ai.ranking.gaps import Gap
 from rolelane.ai.vocabulary.roles import find_named_roles, tokenize_title
-from rolelane.ai.vocabulary.specialties import find_title_specialties
 
 ROLE_WEIGHT = 5.0
 LOCATION_WEIGHT = 3.5
 LEVEL_WEIGHT = 1.5
 SKILL_WEIGHT = 2.5
 TITLE_WEIGHT = 1.0
+GAP_PENALTY = 2.0
 
 INFERRED_ROLE_FACTOR = 0.6
 # Admits an inferred role only if it is the applicant's own, and not merely a related one.
@@ -27,28 +30,27 @@ LONG_COMMUTE_SCORE = 0.7
 UNKNOWN_REMOTE_SCOPE_SCORE = 0.6
 SAME_REGION_SCORE = 0.4
 RELOCATION_SCORE = 0.2
-UNKNOWN_LEVEL_SCORE = 0.7
-ADJACENT_LEVEL_SCORE = 0.5
-MISSING_YEAR_PENALTY = 0.25
+UNKNOWN_LEVEL_SCORE = 0.5
+TARGET_LEVEL_SCORE = 0.6
+OFF_TARGET_LEVEL_SCORE = -0.7
 # This many shared skills give half of the skill score.
 HALF_SCORE_SKILL_COUNT = 2
 
 
-def score_candidate(facts: ApplicantFacts, candidate: Candidate) -> float:
+def score_candidate(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap]) -> float:
     return (
         ROLE_WEIGHT * _score_role(facts, candidate)
         + LOCATION_WEIGHT * _score_location(facts, candidate)
         + LEVEL_WEIGHT * _score_level(facts, candidate)
         + SKILL_WEIGHT * _score_skills(facts, candidate)
         + TITLE_WEIGHT * _score_title(facts, candidate)
+        - GAP_PENALTY * sum(gap.severity for gap in gaps)
     )
 
 
 def is_suitable(facts: ApplicantFacts, candidate: Candidate) -> bool:
-    specialties = find_title_specialties(candidate.title)
     return (
         _score_role(facts, candidate) >= MIN_ROLE_SCORE
-        and (not specialties or not specialties.isdisjoint(facts.specialties))
         and _score_location(facts, candidate) > 0
         and candidate.level in (None, *facts.acceptable_levels)
         and candidate.company_key not in facts.current_company_keys
@@ -61,11 +63,6 @@ def requires_moving(facts: ApplicantFacts, candidate: Candidate) -> bool:
     has_coordinates = bool(facts.home and facts.home.coordinates)
     max_score = SAME_REGION_SCORE if has_coordinates else RELOCATION_SCORE
     return has_address and _score_location(facts, candidate) <= max_score
-
-
-def requires_experience(facts: ApplicantFacts, candidate: Candidate) -> bool:
-    """True if the applicant is starting a career and the job is above the entry levels."""
-    return facts.is_career_starter and candidate.level not in (None, *ENTRY_LEVELS)
 
 
 def has_title_words(title: str, own_title: str) -> bool:
@@ -110,9 +107,10 @@ def _score_location(facts: ApplicantFacts, candidate: Candidate) -> float:
 def _score_level(facts: ApplicantFacts, candidate: Candidate) -> float:
     if candidate.level is None:
         return UNKNOWN_LEVEL_SCORE
-    distance = abs(LEVEL_RANKS[candidate.level] - LEVEL_RANKS[facts.level])
-    missing_years = max(0, (candidate.required_years or 0) - facts.year_count)
-    return ADJACENT_LEVEL_SCORE**distance - MISSING_YEAR_PENALTY * missing_years
+    if candidate.level not in facts.target_levels:
+        return OFF_TARGET_LEVEL_SCORE
+    is_own_level = candidate.level is facts.level or is_flat_role(facts.main_role)
+    return 1.0 if is_own_level else TARGET_LEVEL_SCORE
 
 
 def _score_skills(facts: ApplicantFacts, candidate: Candidate) -> float:

@@ -3,7 +3,7 @@
 Unlike a specialty, a branch that the applicant lacks does not hide a job: people change branches.
 """
 
-from collections.abc import Iterable
+from collections.abc import Collection, Iterable
 from dataclasses import dataclass
 from functools import cache
 
@@ -15,12 +15,13 @@ from rolelane.ai.vocabulary.roles import load_roles, tokenize_title
 @dataclass(frozen=True)
 class BranchGroup:
     families: frozenset[str]
-    names: frozenset[str]
+    names_by_phrase: dict[str, str]
     matcher: PhraseMatcher[str]
 
 
-def list_branches(roles: Iterable[str]) -> set[str]:
-    return {name for group in _select_groups(roles) for name in group.names}
+def list_branch_phrases(names: Collection[str]) -> list[str]:
+    entries = (entry for group in _load_groups() for entry in group.names_by_phrase.items())
+    return [phrase for phrase, name in entries if name in names]
 
 
 def find_branches(text: str, roles: Iterable[str]) -> set[str]:
@@ -43,5 +44,5 @@ def _load_groups() -> list[BranchGroup]:
         names = {text: name for name in branches for text in (name, *split_list(branches[name]))}
         families = frozenset(split_list(table["families"]))
         matcher = PhraseMatcher(names, tokenize_title)
-        groups.append(BranchGroup(families, frozenset(branches), matcher))
+        groups.append(BranchGroup(families, names, matcher))
     return groups

@@ -14,7 +14,11 @@ SEGMENT_SEPARATOR_PATTERN = re.compile(
     r"[,;:|()\[\]–—]|\s-|-\s|\s/\s|\s(?:to the|for|at|with)\s", re.I
 )
 VICE_PRESIDENT_PATTERN = re.compile(r"\bvice[ -]president\b", re.IGNORECASE)
+COORDINATOR_PATTERN = re.compile(r"\bco[ -](?=ordinat)", re.IGNORECASE)
+# A nursing license at the end of a title's part, unless it is one of two alternatives.
+LICENSE_PATTERN = re.compile(r"(?<![/\w])(?<!or )(RN|LPN|LVN|CNA)(?= *(?:$|[-–,(|]))")
 TITLE_CACHE_SIZE = 20_000
+WORD_CACHE_SIZE = 100_000
 MAX_TITLE_WORD_COUNT = 5
 
 
@@ -28,6 +32,7 @@ class Role:
     fields: tuple[str, ...]
 
 
+@lru_cache(maxsize=WORD_CACHE_SIZE)
 def normalize_title_word(word: str) -> str:
     abbreviations: dict[str, str] = load_data_file(GRAMMAR_FILE)["abbreviations"]
     singular = singularize_word(word)
@@ -36,7 +41,7 @@ def normalize_title_word(word: str) -> str:
 
 def tokenize_title(title: str) -> list[str]:
     """Return singular, unabbreviated words. Stems would equate "account" and "accounting"."""
-    words = tokenize_text(VICE_PRESIDENT_PATTERN.sub("vp", title))
+    words = tokenize_text(VICE_PRESIDENT_PATTERN.sub("vp", COORDINATOR_PATTERN.sub("co", title)))
     return [normalize_title_word(word) for word in words]
 
 
@@ -56,7 +61,7 @@ def load_roles() -> dict[str, Role]:
                     family=family,
                     parent=entry.get("parent"),
                     related=tuple(split_list(entry.get("related", ""))),
-                    titles=(name, *_expand_titles(entry.get("titles", ""))),
+                    titles=(name, *expand_titles(entry.get("titles", ""))),
                     fields=tuple(split_list(entry.get("fields", ""))),
                 )
     return roles
@@ -134,7 +139,7 @@ def complete_role_name(prefix: str, limit: int) -> list[str]:
     return list(dict.fromkeys(names))[:limit] if word_start.strip() else []
 
 
-def _expand_titles(patterns: str) -> Iterator[str]:
+def expand_titles(patterns: str) -> Iterator[str]:
     for pattern in split_list(patterns.format_map(load_data_file(GRAMMAR_FILE)["placeholders"])):
         for words in itertools.product(*(word.split("/") for word in pattern.split())):
             yield " ".join(words)
@@ -169,8 +174,16 @@ def _read_title_roles(title: str) -> tuple[str, ...]:
     segments = [tokenize_title(segment) for segment in split_title(title)]
     for segment in segments:
         if roles := _find_segment_roles(segment, segments):
-            return tuple(dict.fromkeys(roles))
+            return _find_licensed_roles(title, segment, roles) or tuple(dict.fromkeys(roles))
     return ()
+
+
+def _find_licensed_roles(title: str, segment: list[str], roles: list[str]) -> tuple[str, ...]:
+    """The license decides in "Staffing Coordinator, RN" and in "Nurse - LPN"."""
+    is_nursing_title = any(load_roles()[role].family == "nursing" for role in roles)
+    if is_nursing_title and segment != ["nurse"]:
+        return ()
+    return tuple(load_title_matcher().find_values(" ".join(LICENSE_PATTERN.findall(title)[:1])))
 
 
 def _find_segment_roles(segment: list[str], all_segments: list[list[str]]) -> list[str]:

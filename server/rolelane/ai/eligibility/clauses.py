@@ -1,0 +1,39 @@
+"""Splits text into clauses, and finds the cues of `cues.toml` in them."""
+
+import re
+from collections.abc import Sequence
+from functools import cache, lru_cache
+from typing import Literal
+
+from rolelane.ai.data_files import load_data_file, split_list
+from rolelane.ai.text import PhraseMatcher
+
+Cue = Literal["required", "optional", "optional_heading", "other_heading", "pending", "colleague"]
+
+# Some feeds drop their line breaks: "…degree requiredThree years…", "…related field5+ years…".
+JOINED_LINES_PATTERN = re.compile(r"(?:[a-z]{3}[.:]?|\)\.?|[A-Z]{3}\.)(?=[A-Z]|\d)")
+SEPARATOR_PATTERN = re.compile(r"[\n;•·►●▪|]|[.!](?<=[\w)]{2}.) ")
+
+
+# An import reads each description twice in a row.
+@lru_cache(maxsize=1)
+def split_clauses(text: str) -> tuple[str, ...]:
+    """Return the lines, list items and sentences of `text`."""
+    separated_text = JOINED_LINES_PATTERN.sub("\\g<0>\n", text)
+    return tuple(filter(None, map(str.strip, SEPARATOR_PATTERN.split(separated_text))))
+
+
+def has_cue(words: Sequence[str], cue: Cue) -> bool:
+    return bool(_load_matcher(cue).find_matches(words))
+
+
+def remove_colleagues(words: list[str]) -> list[str]:
+    """Drop the rest of a clause such as "works under the supervision of a registered nurse"."""
+    matches = _load_matcher("colleague").find_matches(words)
+    return words[: matches[0].start] if matches else words
+
+
+@cache
+def _load_matcher(cue: Cue) -> PhraseMatcher[Cue]:
+    phrases = split_list(load_data_file("eligibility/cues.toml")[cue])
+    return PhraseMatcher(dict.fromkeys(phrases, cue))

@@ -1,0 +1,52 @@
+"""The parts of a job title that an applicant's background does not show."""
+
+import re
+from functools import lru_cache
+
+from rolelane.ai.places import parse_locations
+from rolelane.ai.places.keys import build_region_key
+from rolelane.ai.ranking.background import Background
+from rolelane.ai.ranking.candidates import Candidate
+from rolelane.ai.text import tokenize_text
+from rolelane.ai.vocabulary.branches import find_branches
+from rolelane.ai.vocabulary.lineage import list_role_lineage
+from rolelane.ai.vocabulary.qualifiers import Qualifier, find_qualifiers, load_direction_words
+from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE
+
+
+def find_missing_qualifier(background: Background, candidate: Candidate) -> str | None:
+    """Return the first qualifier of the title that `background` lacks, as the title spells it."""
+    for qualifier in find_qualifiers(candidate.title, _list_plain_roles(background, candidate)):
+        words = tuple(word for word in qualifier if not background.has_word(word))
+        if words and not _names_workplace(words, candidate):
+            return _find_spelling(qualifier, candidate.title)
+    return min(find_branches(candidate.title, candidate.roles) - background.branches, default=None)
+
+
+def _list_plain_roles(background: Background, candidate: Candidate) -> frozenset[str]:
+    """Leave out a narrower kind of the applicant's role: the "Tax" of "Tax Accountant" counts."""
+    lineages = map(list_role_lineage, candidate.roles)
+    return background.roles.union(*filter(background.roles.isdisjoint, lineages))
+
+
+def _names_workplace(words: Qualifier, candidate: Candidate) -> bool:
+    """A place in the title of a remote job is a territory, and so not merely its workplace."""
+    known_words = set(candidate.company_key.split())
+    if candidate.remote:
+        return known_words.issuperset(words)
+    known_words.update(tokenize_text(" ".join([candidate.location, *candidate.place_keys])))
+    other_words = [word for word in words if word not in known_words | load_direction_words()]
+    region_keys = _list_region_keys(" ".join(other_words))
+    return not other_words or not region_keys.isdisjoint(candidate.place_keys)
+
+
+@lru_cache(maxsize=TITLE_CACHE_SIZE)
+def _list_region_keys(place_name: str) -> frozenset[str]:
+    places = parse_locations(place_name.title())
+    return frozenset(build_region_key(place) for place in places if place.country)
+
+
+def _find_spelling(qualifier: Qualifier, title: str) -> str:
+    pattern = r"(?<!\w)" + r"\W+".join(map(re.escape, qualifier))
+    match = re.search(pattern, title, re.IGNORECASE)
+    return match[0] if match else " ".join(qualifier)
