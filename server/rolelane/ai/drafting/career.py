@@ -22,6 +22,7 @@ from rolelane.ai.drafting.terms import (
     is_single_word_key,
 )
 from rolelane.ai.drafting.word_lists import get_words
+from rolelane.ai.drafting.work_areas import find_families
 from rolelane.ai.resume_parser.headings import SectionKind
 from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary import find_skills
@@ -29,7 +30,11 @@ from rolelane.ai.vocabulary import find_skills
 QUANTITY_PATTERN = re.compile(r"(?<![\w.-])(?!(19|20)\d\d\b)\d")
 MEASURE_PATTERN = re.compile(r"\d ?(%|percent|x\b)|[$€£]\d|from \S*\d.* to \S*\d")
 PAST_TIME_PATTERN = re.compile(r"\b((19|20)\d\d|last|during|until|when)\b")
+INTERNSHIP_PATTERN = re.compile(
+    r"\b(intern(ship)?|co-op|student|trainee|volunteer)\b", re.IGNORECASE
+)
 MAX_ACHIEVEMENT_COUNT = 80
+MAX_MAIN_ROLE_AGE_YEARS = 10
 MAX_SKILL_WORDS = 4
 
 
@@ -41,9 +46,14 @@ class Achievement:
     clause: Clause
     role: WorkEntry | None
 
+    @property
+    def text(self) -> str:
+        """What a draft says of `line`, which can lack its label or a fragment at its end."""
+        return self.clause.predicate
+
     @cached_property
     def keys(self) -> frozenset[str]:
-        return build_text_keys(self.line)
+        return build_text_keys(self.text)
 
     @cached_property
     def keys_with_title(self) -> frozenset[str]:
@@ -51,22 +61,23 @@ class Achievement:
 
     @cached_property
     def content_stems(self) -> set[str]:
-        return find_content_stems(self.line)
+        return find_content_stems(self.text)
 
     @cached_property
     def skills(self) -> list[str]:
-        return find_skills(self.line)
+        return find_skills(self.text)
 
     @cached_property
     def has_quantity(self) -> bool:
-        has_number_word = not get_words("quantity_words").isdisjoint(tokenize_text(self.line))
-        return has_number_word or bool(QUANTITY_PATTERN.search(self.line))
+        has_number_word = not get_words("quantity_words").isdisjoint(tokenize_text(self.text))
+        return has_number_word or bool(QUANTITY_PATTERN.search(self.text))
 
     @cached_property
     def has_measured_result(self) -> bool:
-        verbs = filter(None, map(find_verb, self.line.split()))
+        verbs = filter(None, map(find_verb, self.text.split()))
         has_result_verb = any(verb.base in get_words("result_verbs") for verb in verbs)
-        return bool(MEASURE_PATTERN.search(self.line)) or (has_result_verb and self.has_quantity)
+        is_measured = self.clause.is_past and bool(MEASURE_PATTERN.search(self.text))
+        return is_measured or (has_result_verb and self.has_quantity)
 
     @property
     def is_project(self) -> bool:
@@ -102,6 +113,24 @@ class Career:
         return list(islice(achievements, MAX_ACHIEVEMENT_COUNT))
 
     @cached_property
+    def main_achievements(self) -> list[Achievement]:
+        """`achievements` without courses, internships and old roles, if other work is left."""
+        work = [item for item in self.achievements if remove_training(item.line)]
+        oldest_end = str(self.today.year - MAX_MAIN_ROLE_AGE_YEARS)
+        main_roles = [
+            role
+            for index, role in enumerate(self.roles)
+            if index == 0 or not (_is_internship(role) or (role.end or oldest_end) < oldest_end)
+        ]
+        return [item for item in work if item.role in main_roles] or work
+
+    @cached_property
+    def families(self) -> frozenset[str]:
+        """The fields of the latest role whose title is in the vocabulary."""
+        families = (find_families(role.title) for role in self.roles)
+        return next(filter(None, families), frozenset())
+
+    @cached_property
     def projects(self) -> list[Achievement]:
         lines = read_section(self.applicant.resume_text, SectionKind.PROJECTS)
         sentences = list_sentences("\n".join(lines[:MAX_ACHIEVEMENT_COUNT]))
@@ -117,12 +146,13 @@ class Career:
     def listed_skill_names(self) -> dict[str, str]:
         """The wording of each skill of the profile, by its name in the vocabulary."""
         names: dict[str, str] = {}
+        work_text = " ".join(role.summary for role in self.roles)
         for listed_skill in filter(_is_usable_skill, self.applicant.skills):
             # One item can list several skills, as "HTML/CSS" does.
             found_names = find_skills(listed_skill) or [listed_skill]
             for name in found_names:
                 names.setdefault(
-                    name, name if found_names[1:] else _format_skill(listed_skill, name)
+                    name, name if found_names[1:] else _format_skill(listed_skill, name, work_text)
                 )
         return names
 
@@ -135,6 +165,11 @@ class Career:
         return self.listed_skill_names | {
             name: name for name in filter(_is_usable_skill, unlisted_names)
         }
+
+    @cached_property
+    def established_skill_names(self) -> list[str]:
+        """The skills that are worth naming in a draft."""
+        return list(filter(self._is_established, self.skill_names))
 
     @cached_property
     def listed_skill_keys(self) -> frozenset[str]:
@@ -151,9 +186,31 @@ class Career:
         text = " ".join(f"{role.title} {role.summary}" for role in self.roles)
         return bool(self.achievements) or is_english(text)
 
-    def has_only_studied(self, skill_name: str) -> bool:
-        lines = [item.line for item in self.achievements if item.shows_skill(skill_name)]
-        return bool(lines) and not any(map(remove_training, lines))
+    def is_in_field(self, achievement: Achievement) -> bool:
+        """Return False for a line of a role in another field than the latest one."""
+        families = find_families(achievement.role.title if achievement.role else "")
+        return not families or not families.isdisjoint(self.families)
+
+    def is_tool(self, skill_name: str) -> bool:
+        wording = self.skill_names.get(skill_name, "")
+        is_name = bool(wording) and not wording.split()[-1].islower()
+        return is_name and get_words("non_tool_names").isdisjoint(tokenize_text(skill_name))
+
+    def has_used_skill(self, name: str) -> bool:
+        """Return False for a skill that only a course, an internship or an old role shows."""
+        lines = [item for item in self.achievements if item.shows_skill(name)]
+        if not lines:
+            return name in self.listed_skill_names
+        return any(item in self.main_achievements for item in lines)
+
+    def _is_established(self, name: str) -> bool:
+        is_basic = not get_words("basic_skills", "non_tool_names").isdisjoint(tokenize_text(name))
+        is_named = name in self.listed_skill_names or self.is_tool(name)
+        return is_named and not is_basic and self.has_used_skill(name)
+
+
+def _is_internship(role: WorkEntry) -> bool:
+    return bool(INTERNSHIP_PATTERN.search(role.title))
 
 
 def list_sentences(text: str) -> list[str]:
@@ -214,11 +271,13 @@ def _is_usable_skill(skill: str) -> bool:
     return tokens[-1] not in get_words("soft_skills") and is_english(skill)
 
 
-def _format_skill(listed_skill: str, vocabulary_name: str) -> str:
+def _format_skill(listed_skill: str, vocabulary_name: str, work_text: str) -> str:
     """Lower the case of "Vendor Management", but not of "SAP Ariba"."""
     words = listed_skill.split()
+    is_used_in_lower_case = words[-1].islower() or f" {listed_skill.lower()}" in work_text
     is_common_phrase = vocabulary_name[0].islower() or (
-        not find_skills(listed_skill) and is_activity_noun(words[-1].lower())
+        not find_skills(listed_skill)
+        and (is_used_in_lower_case or is_activity_noun(words[-1].lower()))
     )
     if is_common_phrase or listed_skill.lower() in get_words("activity_modifiers"):
         return lower_common_words(listed_skill)

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 
 from rolelane.ai.applicant import JobContext
 from rolelane.ai.drafting.grammar.sentences import is_english, replace_number_words, split_sentences
+from rolelane.ai.drafting.names import shorten_organization
 from rolelane.ai.drafting.request import NoDraftReason
 from rolelane.ai.drafting.terms import build_text_keys, list_topic_keys
 from rolelane.ai.drafting.themes import Theme, load_pattern, load_theme_rules
@@ -108,8 +109,11 @@ def _normalize_sentence(sentence: str) -> str:
 
 def _mask_company(text: str, company: str) -> str:
     words = normalize_company(company).split()
-    pattern = r"\W{1,3}".join(map(re.escape, words))
-    return re.sub(rf"\b{pattern}\b", NAME_TOKEN, text, flags=re.IGNORECASE) if words else text
+    if not words:
+        return text
+    names = filter(None, (remove_accents(company).strip(), shorten_organization(company)))
+    pattern = "|".join([*map(re.escape, names), r"\W{1,3}".join(map(re.escape, words))])
+    return re.sub(rf"\b({pattern})(?!\w)", NAME_TOKEN, text, flags=re.IGNORECASE)
 
 
 def _mask_name(match: re.Match[str]) -> str:

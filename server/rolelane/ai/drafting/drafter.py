@@ -10,6 +10,7 @@ from rolelane.ai.applicant import JobContext
 from rolelane.ai.drafting.career import Career
 from rolelane.ai.drafting.classification import classify_intent, posting_forbids_ai
 from rolelane.ai.drafting.facts import degrees, years
+from rolelane.ai.drafting.follow_ups import has_unanswerable_follow_up
 from rolelane.ai.drafting.grammar.sentences import is_english
 from rolelane.ai.drafting.grounding import find_grounding_fault
 from rolelane.ai.drafting.lengths import (
@@ -18,7 +19,7 @@ from rolelane.ai.drafting.lengths import (
     satisfies_request,
 )
 from rolelane.ai.drafting.model_writer import ModelWriter
-from rolelane.ai.drafting.posting import Posting
+from rolelane.ai.drafting.postings.posting import Posting
 from rolelane.ai.drafting.request import (
     Draft,
     DraftRequest,
@@ -26,9 +27,15 @@ from rolelane.ai.drafting.request import (
     NoDraftReason,
 )
 from rolelane.ai.drafting.saved_answers import outline_saved_answer
-from rolelane.ai.drafting.selection import DraftContext
+from rolelane.ai.drafting.selection import DraftContext, has_new_example
 from rolelane.ai.drafting.themes import Theme
-from rolelane.ai.drafting.writing import background_answers, example_answers, job_answers
+from rolelane.ai.drafting.writing import (
+    background_answers,
+    experience_answers,
+    fit_answers,
+    motivation_answers,
+    story_answers,
+)
 from rolelane.ai.drafting.writing.outline import Part
 
 logger = structlog.get_logger()
@@ -44,28 +51,28 @@ FACT_ANSWERERS: dict[Theme, FactAnswerer] = {
     Theme.HIGHEST_DEGREE: degrees.answer_highest_degree,
 }
 JOB_OUTLINERS: dict[Theme, Outliner] = {
-    Theme.COVER_LETTER: job_answers.outline_cover_letter,
-    Theme.WHY_COMPANY: job_answers.outline_why_company,
-    Theme.WHY_ROLE: job_answers.outline_why_role,
-    Theme.CONTRIBUTION: job_answers.outline_contribution,
-    Theme.NEXT_ROLE: job_answers.outline_next_role,
+    Theme.COVER_LETTER: fit_answers.outline_cover_letter,
+    Theme.WHY_COMPANY: motivation_answers.outline_why_company,
+    Theme.WHY_ROLE: motivation_answers.outline_why_role,
+    Theme.CONTRIBUTION: fit_answers.outline_contribution,
+    Theme.NEXT_ROLE: motivation_answers.outline_next_role,
 }
 OUTLINERS: dict[Theme, Outliner] = JOB_OUTLINERS | {
-    Theme.FIT: job_answers.outline_fit,
+    Theme.FIT: fit_answers.outline_fit,
     Theme.ABOUT_YOURSELF: background_answers.outline_about_yourself,
     Theme.CURRENT_ROLE: background_answers.outline_current_role,
     Theme.EDUCATION: background_answers.outline_education,
     Theme.STRENGTHS: background_answers.outline_strengths,
     Theme.TOOLS: background_answers.outline_tools,
-    Theme.PROUDEST_WORK: example_answers.outline_proudest_work,
-    Theme.SOMETHING_BUILT: example_answers.outline_something_built,
-    Theme.SOLVED_PROBLEM: example_answers.outline_solved_problem,
-    Theme.SIDE_PROJECT: example_answers.outline_side_project,
-    Theme.AI_USE: example_answers.outline_ai_use,
-    Theme.EXAMPLE: example_answers.outline_example,
-    Theme.EXPERIENCE: example_answers.outline_experience,
-    Theme.HAS_EXPERIENCE: example_answers.outline_experience,
-    Theme.ADDITIONAL_INFORMATION: example_answers.outline_additional_information,
+    Theme.PROUDEST_WORK: story_answers.outline_proudest_work,
+    Theme.SOMETHING_BUILT: story_answers.outline_something_built,
+    Theme.SOLVED_PROBLEM: story_answers.outline_solved_problem,
+    Theme.SIDE_PROJECT: story_answers.outline_side_project,
+    Theme.AI_USE: experience_answers.outline_ai_use,
+    Theme.EXAMPLE: story_answers.outline_example,
+    Theme.EXPERIENCE: experience_answers.outline_experience,
+    Theme.HAS_EXPERIENCE: experience_answers.outline_experience,
+    Theme.ADDITIONAL_INFORMATION: story_answers.outline_additional_information,
 }
 REASONS_BY_THEME = {
     Theme.PERSONAL_FACT: NoDraftReason.PERSONAL_FACT,
@@ -124,11 +131,14 @@ def _write_prose(
         return NoDraftReason.UNSUPPORTED_LANGUAGE
     reason = REASONS_BY_THEME.get(theme, NoDraftReason.NO_EVIDENCE)
     outlines = filter(None, _generate_outlines(request, sources, context))
+    needs_other_example = request.variant and request.current_draft and not request.length
     # Shorter and Longer keep the example.
     for parts in islice(outlines, 1 if request.length else None):
         draft = choose_length(parts, request)
         if draft is None:
             reason = explain_unsatisfied_request(request)
+        elif needs_other_example and not has_new_example(context, draft, request.current_draft):
+            reason = NoDraftReason.NO_OTHER_EXAMPLE
         elif _is_grounded(draft, context, "built_in"):
             return draft
     return reason
@@ -143,9 +153,12 @@ def _generate_outlines(
         yield outline_saved_answer(
             context.intent, sources.saved_answers, context.posting.job.company
         )
-    if outline_answer:
+    if outline_answer and not has_unanswerable_follow_up(context.intent):
         for variant in range(request.variant, request.variant + MAX_VARIANT_ATTEMPTS):
-            yield outline_answer(replace(context, variant=variant))
+            parts = outline_answer(replace(context, variant=variant))
+            if not parts:
+                return
+            yield parts
 
 
 def _reword_draft(

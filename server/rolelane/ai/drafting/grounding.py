@@ -5,13 +5,16 @@ from enum import StrEnum, auto
 
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.drafting.grammar.sentences import replace_number_words, split_sentences
+from rolelane.ai.drafting.grammar.shorthand import expand_shorthand
 from rolelane.ai.drafting.grammar.verbs import find_verb
 from rolelane.ai.drafting.names import shorten_organization, shorten_title
-from rolelane.ai.drafting.posting import Posting
+from rolelane.ai.drafting.postings.posting import Posting
+from rolelane.ai.drafting.postings.quotations import CITATION_PREFIX
 from rolelane.ai.drafting.request import Draft
 from rolelane.ai.drafting.subjects import parse_phrase
 from rolelane.ai.drafting.terms import build_text_keys, list_stems
 from rolelane.ai.drafting.word_lists import get_words, load_drafting_data
+from rolelane.ai.drafting.work_areas import find_families, find_work_areas
 from rolelane.ai.text import normalize_text, tokenize_text
 from rolelane.ai.vocabulary import find_skills
 
@@ -19,6 +22,7 @@ NUMBER_PATTERN = re.compile(r"([$€£]?)(\d+(?:[.,]\d+)*)\+? ?(%|[kmbx]\b|year|
 ONE_PATTERN = re.compile(r"\bone\b(?! year)")
 NAME_PATTERN = re.compile(r"\b[^\W\d_]*[A-ZÀ-Þ]\w*")
 SALUTATION_PATTERN = re.compile(r"^Dear Hiring (Team|Manager),")
+DUTY_LEAD_INS = ("chance to", "opportunity to", "get to", "someone to")
 
 
 class GroundingFault(StrEnum):
@@ -37,13 +41,18 @@ class GroundingFault(StrEnum):
 def find_grounding_fault(
     draft: Draft, applicant: Applicant, posting: Posting
 ) -> GroundingFault | None:
-    evidence = "\n".join(draft.evidence)
-    claims = _remove_job_references(draft.text, posting)
+    # A line of the posting supports a citation of it, but no claim about the applicant.
+    evidence = "\n".join(line for line in draft.evidence if not line.startswith(CITATION_PREFIX))
+    text = _remove_phrases(draft.text, _list_citations(posting))
+    claims = _remove_phrases(text, _list_job_names(posting))
+    claims = SALUTATION_PATTERN.sub("", claims).replace("I'm", "I am")
     if fault := _find_forbidden_phrase(claims, evidence):
         return fault
     if not _find_numbers(claims) <= _find_numbers(evidence):
         return GroundingFault.NUMBER
-    evidence_stems = set(list_stems(f"{evidence} {applicant.first_name} {applicant.last_name}"))
+    supported_words = [evidence, applicant.first_name, applicant.last_name]
+    supported_words += _list_work_areas(evidence, applicant, posting)
+    evidence_stems = set(list_stems(" ".join(supported_words)))
     new_skills = set(find_skills(claims)) - set(find_skills(evidence))
     if any(not evidence_stems.issuperset(list_stems(skill)) for skill in new_skills):
         return GroundingFault.SKILL
@@ -54,29 +63,42 @@ def find_grounding_fault(
         return GroundingFault.NAME
     if any(
         _credits_wrong_employer(sentence, applicant, posting)
-        for sentence in split_sentences(draft.text)
+        for sentence in split_sentences(text)
         if sentence not in evidence
     ):
         return GroundingFault.WRONG_EMPLOYER
     return None
 
 
-def _remove_job_references(text: str, posting: Posting) -> str:
-    """Remove the job's names and citations, which claim nothing of the applicant."""
+def _list_citations(posting: Posting) -> list[str]:
+    """Return the phrases that cite the posting, which claim nothing of the applicant."""
+    return [
+        *(fact.text for fact in posting.employer_facts),
+        *(f"{lead_in} {duty.text}" for duty in posting.duties for lead_in in DUTY_LEAD_INS),
+    ]
+
+
+def _list_job_names(posting: Posting) -> list[str]:
     job = posting.job
     titles = filter(None, (job.title, shorten_title(job.title)))
-    references = [
-        posting.mission and f"mission to {posting.mission}",
-        *(requirement.opportunity for requirement in posting.requirements),
-        *(citation for item in posting.requirements for citation in item.citations),
+    return [
         *(f"{title} {noun}" for title in titles for noun in ("role", "position")),
         job.company,
         shorten_organization(job.company),
     ]
-    cited_references = [reference for reference in references if reference and reference in text]
-    for reference in sorted(cited_references, key=len, reverse=True):
-        text = re.sub(rf"(?<!\w){re.escape(reference)}(?!\w)", "it", text)
-    return SALUTATION_PATTERN.sub("", text).replace("I'm", "I am")
+
+
+def _remove_phrases(text: str, phrases: list[str]) -> str:
+    for phrase in sorted(filter(None, phrases), key=len, reverse=True):
+        if phrase in text:
+            text = re.sub(rf"(?<!\w){re.escape(phrase)}(?!\w)", "it", text)
+    return text
+
+
+def _list_work_areas(evidence: str, applicant: Applicant, posting: Posting) -> list[str]:
+    """A line about Jenkins supports "CI/CD"."""
+    families = posting.families.union(*(find_families(role.title) for role in applicant.work_items))
+    return find_work_areas(evidence, families)
 
 
 def _find_forbidden_phrase(claims: str, evidence: str) -> GroundingFault | None:
@@ -89,7 +111,8 @@ def _find_forbidden_phrase(claims: str, evidence: str) -> GroundingFault | None:
 
 def _find_numbers(text: str) -> set[str]:
     """Return each quantity with its unit, so that "18%" does not support "18 years"."""
-    text = replace_number_words(ONE_PATTERN.sub("", text.lower())).replace(" percent", "%")
+    text = ONE_PATTERN.sub("", expand_shorthand(text).lower())
+    text = replace_number_words(text).replace(" percent", "%")
     numbers = {"".join(parts).replace(",", "") for parts in NUMBER_PATTERN.findall(text)}
     return numbers | get_words("quantity_words").intersection(tokenize_text(text))
 

@@ -11,7 +11,7 @@ from rolelane.ai.drafting.grammar.sentences import lower_common_words
 
 REMARK_PATTERN = re.compile(r" ?(\([^()]*\)|\[[^\[\]]*\]|[®™])")
 LEGAL_SUFFIX_PATTERN = re.compile(
-    r",? (Inc|LLC|LLP|Ltd|Limited|GmbH|PLC|Pty|Pvt)\b.*|(?<=Corp)\.$", re.I
+    r",? (Inc|LLC|LLP|Ltd|Limited|GmbH|PLC|Pty|Pvt)\b.*| (?-i:A[BG]|B\.?V\.?)$|(?<=Corp)\.$", re.I
 )
 SLOGAN_PATTERN = re.compile(r"(?<=\w): .*")
 TITLE_SEPARATOR_PATTERN = re.compile(r" [-–—] ?|[-–—] | / |[|,:;!]|\.$")
@@ -48,7 +48,8 @@ def shorten_title(title: str) -> str:
             is_upper_case = part.isupper()
             words = words if is_upper_case else _remove_site_code(words)
             return " ".join(
-                word.title() if is_upper_case and len(word) > 3 else word for word in words
+                word.title() if (is_upper_case or word.islower()) and len(word) > 3 else word
+                for word in words
             )
     return ""
 

@@ -5,6 +5,7 @@ import re
 from rolelane.ai.drafting.grammar.articles import add_indefinite_article, restore_articles
 from rolelane.ai.drafting.grammar.nouns import is_person_noun
 from rolelane.ai.drafting.grammar.sentences import finish_sentence, is_english, lower_first_letter
+from rolelane.ai.drafting.grammar.shorthand import expand_shorthand
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.resume_parser.headings import SectionKind, match_heading
 from rolelane.ai.vocabulary import find_skills
@@ -26,6 +27,7 @@ CELL_SEPARATOR = " | "
 
 def convert_self_description(sentence: str) -> str | None:
     """Turn "Staff nurse with five years of…" into "I'm a staff nurse with five years of…"."""
+    sentence = expand_shorthand(sentence)
     words = sentence.lower().split()
     is_third_person = not THIRD_PERSON_WORDS.isdisjoint(words)
     if len(words) > MAX_DESCRIPTION_WORDS or is_third_person or not is_english(sentence):

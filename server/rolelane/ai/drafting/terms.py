@@ -52,6 +52,16 @@ def find_content_stems(text: str) -> set[str]:
     return set(list_stems(" ".join(tokens)))
 
 
+def find_specific_stems(text: str) -> set[str]:
+    """Return the content stems of `text`, except those that any job or employer could use."""
+    return find_content_stems(text) - _load_workplace_stems()
+
+
+@cache
+def _load_workplace_stems() -> frozenset[str]:
+    return frozenset(list_stems(" ".join(get_words("workplace_words"))))
+
+
 @lru_cache(maxsize=STEM_CACHE_SIZE)
 def _stem_token(token: str) -> str:
     """Stem `token` so that "led" equals "leading" and "LLMs" equals "LLM"."""

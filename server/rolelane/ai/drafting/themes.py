@@ -84,14 +84,17 @@ def _compile_patterns(patterns: list[str]) -> re.Pattern[str]:
     return re.compile(FRAGMENT_PATTERN.sub(lambda match: fragments[match[1]], "|".join(patterns)))
 
 
-def _has_only_general_words(sentence: str) -> bool:
-    """A job title counts as general, as in "Why do you want to be a nurse with us?"."""
+def list_specific_words(sentence: str) -> list[str]:
+    """Return the words of `sentence` that a general question about a job does not have."""
     general_words = get_words(
         "function_words", "experience_words", "generic_words", "application_words"
     )
-    other_words = [
+    return [
         word for word in tokenize_text(sentence) if word.isalpha() and word not in general_words
     ]
-    if not other_words:
-        return True
-    return len(other_words) <= MAX_TITLE_WORDS and other_words[-1] in load_head_nouns()
+
+
+def _has_only_general_words(sentence: str) -> bool:
+    """A job title counts as general, as in "Why do you want to be a nurse with us?"."""
+    words = list_specific_words(sentence)
+    return not words or (len(words) <= MAX_TITLE_WORDS and words[-1] in load_head_nouns())

@@ -5,6 +5,7 @@ from hypothesis import strategies as st
 from rolelane.ai.drafting.grammar.articles import add_indefinite_article
 from rolelane.ai.drafting.grammar.clauses import convert_line
 from rolelane.ai.drafting.grammar.sentences import split_sentences
+from rolelane.ai.drafting.grammar.shorthand import expand_shorthand
 from rolelane.ai.drafting.names import format_organization, format_title
 from rolelane.ai.drafting.resume_sections import convert_self_description
 
@@ -17,7 +18,7 @@ from rolelane.ai.drafting.resume_sections import convert_self_description
         ("Planned, Built and Tested 4 kiosks", "I planned, built and tested 4 kiosks"),
         ("Re-engineered the intake form", "I re-engineered the intake form"),
         ("Fixed 2 ovens, waste fell by half", "I fixed 2 ovens, and waste fell by half"),
-        ("Ran 3 tastings, sales up 9%", "I ran 3 tastings (sales up 9%)"),
+        ("Ran 3 tastings, sales up 9%", "I ran 3 tastings, increasing sales by 9%"),
         ("Ran 3 tastings, driving sales up 9%", "I ran 3 tastings, driving sales up 9%"),
         ("Moved the tills which cut queues", "I moved the tills, which cut queues"),
         ("Laminated 200 menus", "I laminated 200 menus"),
@@ -29,16 +30,22 @@ from rolelane.ai.drafting.resume_sections import convert_self_description
             "I greeted guests, booked rooms and handled keys",
         ),
         ("Handle returns and stock shelves", "it was my job to handle returns and stock shelves"),
-        ("Running the night desk", "my work included running the night desk"),
+        ("Running the night desk", "I ran the night desk"),
         ("Responsible for two wards", "I was responsible for two wards"),
         ("Promoted to shift lead", "I was promoted to shift lead"),
         ("Promoted summer events", "I promoted summer events"),
-        ("Calibration of lab scales", "my work included the calibration of lab scales"),
-        ("Payroll administration", "my work included payroll administration"),
-        ("Duties included filing and billing", "my work included filing and billing"),
+        ("Calibration of lab scales", "my responsibilities included the calibration of lab scales"),
+        ("Payroll administration", "my responsibilities included payroll administration"),
+        ("Duties included filing and billing", "my responsibilities included filing and billing"),
         ("Search: Rewrote the ranker", "I rewrote the ranker"),
         ("I was the only chef on Sundays", "I was the only chef on Sundays"),
         ("Opened two shops; hired 9 people", "I opened two shops and hired 9 people"),
+        ("Lead nurse on the night shift", "I served as lead nurse on the night shift"),
+        ("Served guests, dealt with refunds", "I served guests and dealt with refunds"),
+        ("Self-published 3 guides", "I self-published 3 guides"),
+        ("Cut waste 20% in a year", "I cut waste by 20% in a year"),
+        ("Grew sales with 20% fewer ads", "I grew sales with 20% fewer ads"),
+        ("Ran the grill, 200 covers a night", "I ran the grill (200 covers a night)"),
         ("Worked w/ buyers & Pine & Co", "I worked with buyers and Pine & Co"),
     ],
 )
@@ -51,7 +58,7 @@ def test_line_of_a_past_role_becomes_a_first_person_clause(line, expected_text):
     [
         ("Oversees the bakery", "I oversee the bakery"),
         ("Responsible for two wards", "I am responsible for two wards"),
-        ("Running the night desk", "my work includes running the night desk"),
+        ("Running the night desk", "I run the night desk"),
         ("Opened two shops", "I opened two shops"),
     ],
 )
@@ -64,6 +71,9 @@ def test_line_of_a_current_role_keeps_its_tense(line, expected_text):
     [
         ("Led migration of billing system", "I led the migration of the billing system"),
         ("Built internal tool used by 40 agents", "I built an internal tool used by 40 agents"),
+        ("Built search service", "I built a search service"),
+        ("Delivered friendly service", "I delivered friendly service"),
+        ("Cared for adults on 20-bed ward", "I cared for adults on a 20-bed ward"),
         ("Managed team of 6", "I managed a team of 6"),
         ("Achieved 18% increase in renewals", "I achieved an 18% increase in renewals"),
         ("Organized team building events", "I organized team building events"),
@@ -77,10 +87,41 @@ def test_article_is_added_only_where_one_is_missing(line, expected_text):
 
 
 @pytest.mark.parametrize(
+    ("ending", "expected_ending"),
+    [
+        ("; waits down 30%", ", reducing waits by 30%"),
+        ("; waits fell by half", ", and waits fell by half"),
+        (" – 30% fewer queues", " (30% fewer queues)"),
+        ("; audit them weekly with 2 clerks", ""),
+        ("; oversee their upkeep", ", and I oversee their upkeep"),
+        ("; good feedback from staff", ""),
+    ],
+)
+def test_second_part_of_a_line_is_joined_or_left_out(ending, expected_ending):
+    clause = convert_line(f"Moved the tills{ending}", is_current=True)
+
+    assert clause.text == f"I moved the tills{expected_ending}"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_text"),
+    [
+        ("~40 hrs/wk", "about 40 hours per week"),
+        ("2x/month", "twice a month"),
+        ("waits 9 min → 4 min", "waits from 9 minutes to 4 minutes"),
+        ("6 cardiac pts", "6 cardiac patients"),
+        ("NPS up 6 pts", "NPS up 6 points"),
+        ("day/night cover on example.org", "day/night cover on example.org"),
+    ],
+)
+def test_shorthand_is_written_out(text, expected_text):
+    assert expand_shorthand(text) == expected_text
+
+
+@pytest.mark.parametrize(
     "line",
     [
         "Design system for two brands",
-        "Lead nurse on the night shift",
         "Monthly reports for the board",
         "Teaching Assistant for Algebra",
         "Stack: Python, Django",

@@ -1,7 +1,7 @@
 import pytest
 
 from rolelane.ai.drafting.grounding import GroundingFault, find_grounding_fault
-from rolelane.ai.drafting.posting import Posting
+from rolelane.ai.drafting.postings.posting import Posting
 from rolelane.ai.drafting.request import Draft
 from tests.support.drafting import ENGINEER, JOB
 

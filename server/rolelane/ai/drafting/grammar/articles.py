@@ -10,12 +10,15 @@ VOWEL_SOUND_PATTERN = re.compile(r"(?!uni|us[ae]|uti|eu|one\b)[aeiou]|hour|hono|
 INITIALISM_PATTERN = re.compile(r"[A-Z]{1,3}s?\b|[^\Wa-z\dAEIOU]{2}")
 VOWEL_SOUND_LETTERS = "AEFHILMNORSX"
 COUNT_PATTERN = re.compile(r"(?!20\d\d$)[~<>]?\d[\d,.]*[kKMB]?\+?")
+INDEFINITE_MODIFIER_PATTERN = re.compile(r"new|busy|small|large|high-\w+|[\d,]+-[a-z]+|[$€£]\S+")
 ARTICLE_PREPOSITIONS = {"for", "with", "of", "on", "in", "into", "across", "as"}
 
 
 def add_indefinite_article(phrase: str) -> str:
     first_word = phrase.split()[0].lower()
-    if INITIALISM_PATTERN.match(phrase) and first_word not in get_words("acronyms"):
+    if INITIALISM_PATTERN.match(phrase) and first_word.partition("-")[0] not in get_words(
+        "acronyms"
+    ):
         has_vowel_sound = phrase[0] in VOWEL_SOUND_LETTERS
     else:
         has_vowel_sound = bool(VOWEL_SOUND_PATTERN.match(first_word))
@@ -37,13 +40,20 @@ def restore_articles(words: list[str]) -> str:
 def _choose_missing_article(words: list[str], index: int) -> str | None:
     verb_base = _find_governing_verb(words, index)
     follows_preposition = words[index - 1] in ARTICLE_PREPOSITIONS
-    if not verb_base and (not follows_preposition or has_form(words[index], VerbForm.GERUND)):
+    # "Of invoicing flow" names a thing, and "for managing budget" an action.
+    is_action = has_form(words[index], VerbForm.GERUND) and words[index] not in get_words(
+        "gerund_modifiers"
+    )
+    if not verb_base and (not follows_preposition or is_action):
         return None
     phrase = read_noun_phrase(words[index:])
     if not phrase or _is_determined(phrase):
         return None
-    precedes_of = words[index + len(phrase) :][:1] == ["of"]
-    if _is_always_indefinite(phrase, precedes_of):
+    next_words = words[index + len(phrase) :][:1]
+    precedes_of = next_words == ["of"]
+    is_described = verb_base in get_words("leadership_verbs") and next_words == ["that"]
+    is_introduced = is_described or INDEFINITE_MODIFIER_PATTERN.fullmatch(phrase[0])
+    if _is_always_indefinite(phrase, precedes_of) or (is_introduced and _is_count_noun(phrase[-1])):
         return "a"
     if verb_base:
         return _choose_object_article(verb_base, phrase, precedes_of)
@@ -54,8 +64,12 @@ def _choose_missing_article(words: list[str], index: int) -> str | None:
 
 def _choose_object_article(verb_base: str, phrase: list[str], precedes_of: bool) -> str | None:
     if precedes_of and is_activity_noun(phrase[-1]):
-        return "the" if len(phrase) == 1 and verb_base not in {"take", "provide"} else None
-    if not _is_count_noun(phrase[-1]):
+        is_single_event = len(phrase) == 1 or _is_count_noun(phrase[-1])
+        return "the" if is_single_event and verb_base not in {"take", "provide"} else None
+    is_created = verb_base in get_words("creation_verbs") - {"deliver"}
+    if not (
+        _is_count_noun(phrase[-1]) or (is_created and phrase[-1] in get_words("created_nouns"))
+    ):
         return None
     is_new = verb_base in get_words("indefinite_object_verbs") and "first" not in phrase
     is_described_group = len(phrase) > 1 and phrase[-1] in get_words("collective_nouns")

@@ -1,26 +1,37 @@
 """Lines with several verbs, such as "designs, builds and tests"."""
 
-from rolelane.ai.drafting.grammar.verbs import Verb, VerbForm, find_verb
+import re
+from itertools import pairwise
+
+from rolelane.ai.drafting.grammar.verbs import Verb, VerbForm, find_verb, has_form
 from rolelane.ai.drafting.word_lists import get_words
 
+COORDINATED_GERUND_PATTERN = re.compile(r"(,| and| or) (\w+ly )?[a-z]+ing\b")
 ADJECTIVE_ENDINGS = ("ble,", "ive,", "ed,", "fast,", "robust,", "secure,", "new,")
 RELATIVE_PRONOUNS = {"that", "which", "who"}
 
 
 def lower_opening_verbs(words: list[str]) -> list[str]:
     """Lower the case of each verb in an opening such as "Designed, Built and Tested"."""
-    count = _count_opening_words(words)
+    count = count_opening_words(words)
     return [word.lower() for word in words[:count]] + words[count:]
 
 
-def join_past_clauses(words: list[str]) -> list[str]:
+def join_clauses(words: list[str], form: VerbForm) -> list[str]:
     """Supply the "and" of "managed the budget, trained 4 clerks"."""
-    indexes = [index for index, _ in _list_coordinated_verbs(words, VerbForm.PAST)]
+    indexes = [
+        index
+        for index, verb in _list_coordinated_verbs(words, form)
+        if form is VerbForm.PAST or not verb.is_ambiguous
+    ]
     index = max(indexes, default=0)
-    if not 2 < index < len(words) - 1 or words[index - 1] in {"and", "or"}:
+    if not 1 < index < len(words) - 1 or words[index - 1] in {"and", "or"}:
         return words
-    is_participle = words[index + 1] in get_words("prepositions", "conjunctions")
-    is_in_list = words[index - 1].endswith(",") and "and" in words[index:]
+    verb = find_verb(words[index])
+    is_active = verb is not None and verb.base in get_words("intransitive_verbs")
+    is_participle = words[index + 1] in get_words("prepositions", "conjunctions") and not is_active
+    next_items = [word for previous, word in pairwise(words[index:]) if previous == "and"]
+    is_in_list = any(word.endswith("ed") or has_form(word, form) for word in next_items)
     # In "built a scalable, automated pipeline", the comma separates adjectives.
     is_adjective = words[index - 1].endswith(ADJECTIVE_ENDINGS)
     if is_participle or is_in_list or is_adjective:
@@ -32,7 +43,7 @@ def join_past_clauses(words: list[str]) -> list[str]:
 def conjugate_verbs(words: list[str], form: VerbForm, *, to_past: bool) -> list[str] | None:
     """Put each verb of `form` in the first person, or return None if one may not be a main verb."""
     verbs = _list_coordinated_verbs(words, form)
-    opening_count = _count_opening_words(words)
+    opening_count = count_opening_words(words)
     subordinators = RELATIVE_PRONOUNS | ({"to"} if form is VerbForm.BASE else set())
     conjugated_words = list(words)
     for index, verb in verbs:
@@ -51,6 +62,11 @@ def conjugate_verbs(words: list[str], form: VerbForm, *, to_past: bool) -> list[
     return conjugated_words
 
 
+def has_coordinated_gerund(text: str) -> bool:
+    """Recognize the verb that `conjugate_verbs` does not know in "cut waste and upcycling"."""
+    return bool(COORDINATED_GERUND_PATTERN.search(text))
+
+
 def _list_coordinated_verbs(words: list[str], form: VerbForm) -> list[tuple[int, Verb]]:
     return [
         (index, verb)
@@ -59,7 +75,7 @@ def _list_coordinated_verbs(words: list[str], form: VerbForm) -> list[tuple[int,
     ]
 
 
-def _count_opening_words(words: list[str]) -> int:
+def count_opening_words(words: list[str]) -> int:
     """Count the words of the opening run of verbs and conjunctions."""
     for index, word in enumerate(words[1:], start=1):
         if word != "and" and not (_follows_conjunction(words, index) and find_verb(word)):

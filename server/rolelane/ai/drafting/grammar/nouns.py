@@ -12,7 +12,9 @@ def is_activity_noun(word: str) -> bool:
 
 
 def is_person_noun(word: str) -> bool:
-    if is_activity_noun(word) or word in get_words("prepositions", "conjunctions"):
+    if is_activity_noun(word) or word in get_words(
+        "prepositions", "conjunctions", "non_person_nouns"
+    ):
         return False
     return word in get_words("person_nouns") or word.endswith(tuple(get_words("person_suffixes")))
 

@@ -9,16 +9,60 @@ RESULT_CLAUSE_PATTERN = re.compile(
     r", (?P<subject>(?:[\w-]+ ){1,3})(?=(?:went|fell|rose|dropped|grew) (?:from|by|to|up|down|\d))"
 )
 RESULT_NOTE_PATTERN = re.compile(
-    r", (?P<note>(?P<subject>(?:[\w-]+ ){1,3})(?:up|down) [^,()]*\d%)$"
+    r"(?P<subject>(?:[\w-]+ ){1,4})(?P<direction>up |down |[+-])(?:by )?"
+    r"(?P<amount>(?:about |over |from )?\d[^,()]*)"
 )
+BARE_PERCENTAGE_PATTERN = re.compile(
+    r"\b(?P<verb>[a-z]+) (?=(?P<measure>(?:[A-Za-z][\w/-]* ){1,4}?)"
+    r"(?:about |over |nearly |roughly |almost |more than )?[\d.]+(?:%| percent)(?P<next> \w+)?)"
+)
+FIGURE_NOTE_PATTERN = re.compile(r"(?:[a-z-]+ ){0,3}[$€£]?\d\S*(?: [\w-]+){0,4}")
 RELATIVE_CLAUSE_PATTERN = re.compile(r"(?<=\w) which (\w+)")
 
 
 def punctuate_result(predicate: str) -> str:
     """Repair "…, queue time fell by half", "…, sales up 9%" and "… which cut waste"."""
     predicate = RESULT_CLAUSE_PATTERN.sub(_join_clause, predicate)
-    predicate = RESULT_NOTE_PATTERN.sub(_parenthesize_note, predicate)
-    return RELATIVE_CLAUSE_PATTERN.sub(_separate_relative_clause, predicate)
+    action, _, note = predicate.rpartition(", ")
+    if action and (result := convert_result_note(note)):
+        predicate = f"{action}, {result}"
+    elif action and ", " not in action and "(" not in predicate and _is_figure_note(note):
+        predicate = f"{action} ({note})"
+    return _restore_by(RELATIVE_CLAUSE_PATTERN.sub(_separate_relative_clause, predicate))
+
+
+def convert_result_note(note: str) -> str | None:
+    """Return "increasing sales by 9%" for "sales up 9%", or None if `note` is no result."""
+    if RESULT_CLAUSE_PATTERN.match(f", {note}"):
+        return RESULT_CLAUSE_PATTERN.sub(_join_clause, f", {note}").removeprefix(", ")
+    match = RESULT_NOTE_PATTERN.fullmatch(note)
+    if not match or not _is_noun_phrase(match["subject"].split()):
+        return None
+    verb = "increasing" if match["direction"] in ("up ", "+") else "reducing"
+    preposition = "" if match["amount"].startswith("from") else "by "
+    return f"{verb} {match['subject']}{preposition}{match['amount']}"
+
+
+def _is_figure_note(note: str) -> bool:
+    """Recognize "120 covers a night" and "average order $40"."""
+    words = note.split()
+    return (
+        bool(FIGURE_NOTE_PATTERN.fullmatch(note))
+        and _is_noun_phrase(words[:1])
+        and "and" not in words
+    )
+
+
+def _restore_by(predicate: str) -> str:
+    """Turn "cut waste 20%" into "cut waste by 20%", but leave "grew sales with 20% less"."""
+    for match in reversed(list(BARE_PERCENTAGE_PATTERN.finditer(predicate))):
+        verb, next_word = find_verb(match["verb"]), (match["next"] or "and").strip()
+        is_change = verb and verb.base in get_words("reduction_verbs", "growth_verbs")
+        ends_phrase = next_word in get_words("prepositions", "conjunctions") - {"by"} | {"year"}
+        if is_change and ends_phrase and _is_noun_phrase(["the", *match["measure"].split()]):
+            index = match.end("measure")
+            predicate = f"{predicate[:index]}by {predicate[index:]}"
+    return predicate
 
 
 def _join_clause(match: re.Match[str]) -> str:
@@ -29,10 +73,6 @@ def _join_clause(match: re.Match[str]) -> str:
         "determiners"
     )
     return f", and {'the ' if needs_article else ''}{match['subject']}"
-
-
-def _parenthesize_note(match: re.Match[str]) -> str:
-    return f" ({match['note']})" if _is_noun_phrase(match["subject"].split()) else match[0]
 
 
 def _separate_relative_clause(match: re.Match[str]) -> str:

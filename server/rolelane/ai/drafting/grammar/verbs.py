@@ -6,7 +6,7 @@ from functools import cache
 
 from rolelane.ai.drafting.word_lists import load_drafting_data
 
-PREFIXES = ("re-", "co-", "re")
+PREFIXES = ("re-", "co-", "cross-", "pre-", "self-", "re")
 VOWELS = "aeiou"
 
 
@@ -33,7 +33,8 @@ def find_verb(word: str) -> Verb | None:
     if word in verbs:
         return verbs[word]
     for prefix in PREFIXES:
-        if word.startswith(prefix) and (verb := verbs.get(word.removeprefix(prefix))):
+        verb = verbs.get(word.removeprefix(prefix))
+        if verb and word not in load_drafting_data("verbs")["unprefixed"].split():
             return replace(verb, base=prefix + verb.base, past=prefix + verb.past)
     return None
 

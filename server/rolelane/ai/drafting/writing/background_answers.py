@@ -4,22 +4,31 @@ import re
 from dataclasses import replace
 
 from rolelane.ai.applicant import WorkEntry
-from rolelane.ai.drafting.career import Achievement, Career
+from rolelane.ai.drafting.career import Achievement
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.names import cite_role, format_position
-from rolelane.ai.drafting.selection import DraftContext, rank_achievements, rank_skills
+from rolelane.ai.drafting.selection import (
+    DraftContext,
+    choose_area_examples,
+    list_strongest_areas,
+    rank_achievements,
+    rank_skills,
+)
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
 from rolelane.ai.drafting.writing.statements import (
+    choose_phrase,
     describe_education,
     describe_position,
     introduce_applicant,
     list_examples,
     name_skills,
+    name_work_areas,
 )
-from rolelane.ai.text import tokenize_text
 
 OTHER_TOOL_PATTERN = re.compile(r"framework|tool|technolog|stack|librar")
+SINGLE_STRENGTH_PATTERN = re.compile(r"\b(strength|superpower|skill)\b")
+STRENGTH_COUNT = 3
 MAX_LISTED_SKILL_COUNT = 5
 
 
@@ -39,8 +48,8 @@ def outline_about_yourself(context: DraftContext) -> list[Part]:
         parts.append(replace(_describe_earlier_role(role, achievements), priority=priority))
     degrees = [degree for degree in describe_education(career)[:1] if degree not in introduction]
     parts += [replace(degree, priority=Priority.NORMAL) for degree in degrees]
-    names = _choose_skills(context, list(career.skill_names))
-    skills = _outline_skills(context, "My skills include", names, [])
+    names = _choose_skills(context, career.established_skill_names)
+    skills = _outline_skills(context, "My skills include", names)[:1]
     skills_priority = Priority.EXTRA if achievements else Priority.NORMAL
     return parts + [replace(statement, priority=skills_priority) for statement in skills]
 
@@ -66,24 +75,48 @@ def outline_education(context: DraftContext) -> list[Part]:
 
 
 def outline_strengths(context: DraftContext) -> list[Part]:
+    """Name the kinds of work that the most lines show, or else the listed skills."""
+    career = context.career
     if context.subject.requirements:
         return []
-    names = _choose_skills(context, list(context.career.skill_names))
-    return _outline_skills(
-        context, "My core skills are", names, _list_demonstrations(context, names)
+    is_singular = bool(SINGLE_STRENGTH_PATTERN.search(context.intent.sentence))
+    work = choose_area_examples(
+        context, list_strongest_areas(context), 1 if is_singular else STRENGTH_COUNT
     )
+    names = _choose_skills(context, career.established_skill_names)
+    if len(work) < (1 if is_singular else 2):
+        return _outline_skills(context, "My core skills are", names)
+    areas = name_work_areas(work)
+    opening = choose_phrase(context, "My main strengths are", "I'm strongest in")
+    lines = list(work.values())
+    if is_singular:
+        opening = "My greatest strength is"
+        lines = [
+            item for item in career.main_achievements if areas.text in context.work_areas[item]
+        ]
+        lines = rank_achievements(context, lines)
+    other_names = [
+        name for name in names if career.skill_names[name].lower() not in areas.text.lower()
+    ]
+    tools = _outline_skills(context, "My skills also include", other_names)[:1]
+    return [
+        Statement(finish_sentence(f"{opening} {areas.text}"), areas.evidence),
+        *list_examples(lines, Priority.HIGH, Priority.NORMAL, Priority.NORMAL),
+        *(
+            replace(part, priority=Priority.EXTRA if is_singular else Priority.NORMAL)
+            for part in tools
+        ),
+    ]
 
 
 def outline_tools(context: DraftContext) -> list[Part]:
+    career = context.career
     if context.subject.requirements:
         return []
-    tools = [name for name in context.career.skill_names if _is_tool(context.career, name)]
+    tools = list(filter(career.is_tool, career.established_skill_names))
     if _asks_only_for_languages(context.intent.sentence):
         tools = [name for name in tools if name.lower() in get_words("programming_languages")]
-    names = _choose_skills(context, tools)
-    return _outline_skills(
-        context, "I have experience with", names, _list_demonstrations(context, names)
-    )
+    return _outline_skills(context, "I work with", _choose_skills(context, tools))
 
 
 def _describe_earlier_role(role: WorkEntry, achievements: list[Achievement]) -> Part:
@@ -96,33 +129,22 @@ def _describe_earlier_role(role: WorkEntry, achievements: list[Achievement]) -> 
     return Statement(finish_sentence(f"{opening} {format_position(role)}"), (cite_role(role),))
 
 
-def _outline_skills(
-    context: DraftContext, opening: str, names: list[str], achievements: list[Achievement]
-) -> list[Part]:
+def _outline_skills(context: DraftContext, opening: str, names: list[str]) -> list[Part]:
+    """Name the skills, followed by the lines that show them."""
     if len(names) < 2:
         return []
-    skills = name_skills(context.career, names)
+    career = context.career
+    skills = name_skills(career, names)
+    lines = [item for item in career.main_achievements if any(map(item.shows_skill, names))]
     return [
         Statement(finish_sentence(f"{opening} {skills.text}"), skills.evidence),
-        *list_examples(rank_achievements(context, achievements), Priority.HIGH, Priority.NORMAL),
+        *list_examples(rank_achievements(context, lines), Priority.HIGH, Priority.NORMAL),
     ]
 
 
 def _choose_skills(context: DraftContext, names: list[str]) -> list[str]:
-    """Keep the skills that the applicant lists, and the tools that a resume line names."""
-    career = context.career
-    names = [name for name in names if name in career.listed_skill_names or _is_tool(career, name)]
-    return rank_skills(context, names, [])[:MAX_LISTED_SKILL_COUNT]
-
-
-def _is_tool(career: Career, name: str) -> bool:
-    is_name = not career.skill_names[name].split()[-1].islower()
-    return is_name and get_words("non_tool_names").isdisjoint(tokenize_text(name))
+    return rank_skills(context, names)[:MAX_LISTED_SKILL_COUNT]
 
 
 def _asks_only_for_languages(sentence: str) -> bool:
     return "language" in sentence and not OTHER_TOOL_PATTERN.search(sentence)
-
-
-def _list_demonstrations(context: DraftContext, names: list[str]) -> list[Achievement]:
-    return [item for item in context.career.achievements if any(map(item.shows_skill, names))]

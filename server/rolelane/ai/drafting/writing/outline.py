@@ -1,15 +1,17 @@
 """An answer as a list of parts, which can be rendered at several lengths."""
 
+import re
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import IntEnum, auto
-from itertools import groupby
 
 from rolelane.ai.applicant import WorkEntry
 from rolelane.ai.drafting.career import Achievement
-from rolelane.ai.drafting.grammar.sentences import finish_sentence
+from rolelane.ai.drafting.grammar.sentences import finish_sentence, split_sentences
 from rolelane.ai.drafting.names import cite_role, format_position, format_title, format_workplace
 from rolelane.ai.drafting.request import Draft
+
+ADDITIVE_PATTERN = re.compile(r"\b(I|have|am|was|responsibilities) also\b")
 
 
 class Priority(IntEnum):
@@ -34,16 +36,18 @@ class Statement:
 
 @dataclass(frozen=True)
 class Example:
-    """An achievement. Without `lead_in`, its wording depends on the part before it.
+    """An achievement. Its wording depends on the parts before it.
 
-    `preface` is a sentence that precedes it and makes no sense without it.
+    `link` precedes the workplace, as in "I've done related work (at Quill, where I…)". `preface`
+    and `ending` are the sentences before and after it, which make no sense without it.
     """
 
     achievement: Achievement
     priority: Priority = Priority.REQUIRED
     paragraph: int = 0
-    lead_in: str = ""
-    preface: str = ""
+    link: str = ""
+    preface: Statement | None = None
+    ending: str = ""
 
     @property
     def role(self) -> WorkEntry | None:
@@ -51,8 +55,9 @@ class Example:
 
     @property
     def evidence(self) -> tuple[str, ...]:
-        line = self.achievement.line
-        return (cite_role(self.role), line) if self.role else (line,)
+        preface_evidence = self.preface.evidence if self.preface else ()
+        role_evidence = (cite_role(self.role),) if self.role else ()
+        return (*preface_evidence, *role_evidence, self.achievement.line)
 
 
 Part = Statement | Example
@@ -73,46 +78,61 @@ def render_default_length(parts: Sequence[Part]) -> Draft:
 
 
 def render_parts(parts: Sequence[Part]) -> Draft:
-    paragraphs = []
-    for _, group in groupby(enumerate(parts), key=lambda item: item[1].paragraph):
-        paragraphs.append(" ".join(_write_part(part, parts[:index]) for index, part in group))
-    evidence = dict.fromkeys(line for part in parts for line in part.evidence)
-    return Draft("\n\n".join(paragraphs), tuple(evidence))
+    text = ""
+    for index, part in enumerate(parts):
+        if index:
+            text += " " if part.paragraph == parts[index - 1].paragraph else "\n\n"
+        if isinstance(part, Statement):
+            text += part.text
+        else:
+            sentence = finish_sentence(_write_example(part, parts[:index], text))
+            preface = part.preface.text if part.preface else ""
+            text += " ".join(filter(None, (preface, sentence, part.ending)))
+    return Draft(text, tuple(dict.fromkeys(line for part in parts for line in part.evidence)))
 
 
-def _write_part(part: Part, earlier_parts: Sequence[Part]) -> str:
-    if isinstance(part, Statement):
-        return part.text
-    clause = part.achievement.clause
-    if part.lead_in:
-        return finish_sentence(f"{part.lead_in} {clause.text}")
-    if part.preface:
-        return f"{part.preface} {_write_prefaced_example(part, earlier_parts)}"
-    same_role_count = _count_preceding_examples(part, earlier_parts)
-    if not same_role_count:
-        return finish_sentence(f"{_choose_transition(part, earlier_parts)}, {clause.text}")
-    continuations = (clause.additive_text, f"in addition, {clause.text}", clause.text)
-    return finish_sentence(continuations[(same_role_count - 1) % len(continuations)])
-
-
-def _write_prefaced_example(example: Example, earlier_parts: Sequence[Part]) -> str:
-    """After a sentence about the vacancy, "in that role" would refer to the wrong job."""
+def _write_example(example: Example, earlier_parts: Sequence[Part], earlier_text: str) -> str:
     clause, role = example.achievement.clause, example.role
-    if role is None or _count_preceding_examples(example, earlier_parts):
-        return finish_sentence(clause.text)
-    is_named = role.current and any(part.role == role for part in earlier_parts)
-    transition = "in my current job" if is_named else format_workplace(role)
-    return finish_sentence(f"{transition}, {clause.text}")
+    if example.link:
+        workplace = _name_workplace(example, earlier_parts, earlier_text)
+        return f"{example.link} {workplace}, where {clause.text}"
+    if _continues_role(example, earlier_parts) and not example.preface:
+        last_sentences = " ".join(split_sentences(earlier_text)[-2:])
+        if not ADDITIVE_PATTERN.search(last_sentences):
+            return clause.additive_text
+        return clause.text if "In addition" in last_sentences else f"in addition, {clause.text}"
+    is_second_example = any(
+        isinstance(part, Example) and part.role == role for part in earlier_parts
+    )
+    if role is None or not (example.preface or is_second_example):
+        return f"{_choose_transition(example, earlier_parts)}, {clause.text}"
+    workplace = _name_workplace(example, earlier_parts, earlier_text)
+    return f"{workplace}, {clause.text if example.preface else clause.additive_text}"
 
 
-def _count_preceding_examples(example: Example, earlier_parts: Sequence[Part]) -> int:
-    """Count the examples from the same role that come directly before `example`."""
-    count = 0
-    for part in reversed(earlier_parts):
-        if not isinstance(part, Example) or part.role != example.role:
-            break
-        count += 1
-    return count
+def _name_workplace(example: Example, earlier_parts: Sequence[Part], earlier_text: str) -> str:
+    """After a sentence about the vacancy, "in that role" would refer to the wrong job."""
+    role = example.role
+    if role is None:
+        return "on one of my projects"
+    if not (earlier_parts or example.preface):
+        return format_position(role)
+    is_named = any(part.role == role for part in earlier_parts)
+    is_repetitive = "my current role" in earlier_text or " in " in example.link
+    return (
+        "in my current role"
+        if role.current and is_named and not is_repetitive
+        else format_workplace(role)
+    )
+
+
+def _continues_role(example: Example, earlier_parts: Sequence[Part]) -> bool:
+    """Return whether an example of the same role and paragraph directly precedes `example`."""
+    return any(
+        isinstance(part, Example)
+        and (part.role, part.paragraph) == (example.role, example.paragraph)
+        for part in earlier_parts[-1:]
+    )
 
 
 def _choose_transition(example: Example, earlier_parts: Sequence[Part]) -> str:
@@ -123,8 +143,8 @@ def _choose_transition(example: Example, earlier_parts: Sequence[Part]) -> str:
     if not earlier_parts:
         return format_position(role)
     if earlier_parts[-1].role == role:
-        follows_example = any(isinstance(part, Example) for part in earlier_parts)
-        return "in the same role" if follows_example else "in that role"
+        is_same_paragraph = earlier_parts[-1].paragraph == example.paragraph
+        return "in that role" if is_same_paragraph else format_workplace(role)
     if not named_roles and role.current and format_workplace(role).startswith("at "):
         return f"in my current role {format_workplace(role)}"
     previous_part = earlier_parts[-1]

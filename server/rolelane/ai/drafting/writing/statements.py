@@ -1,7 +1,6 @@
 """The sentences and runs of examples that several themes share."""
 
-import zlib
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
 from rolelane.ai.applicant import EducationEntry, WorkEntry
@@ -31,6 +30,13 @@ from rolelane.ai.vocabulary import find_roles
 
 MAX_EXAMPLE_COUNT = 6
 MIN_STATED_YEARS = 3
+FIELDS_BY_DEGREE = {
+    "ADN": "nursing",
+    "BSN": "nursing",
+    "MSN": "nursing",
+    "MBA": "business administration",
+    "MSW": "social work",
+}
 BARE_DEGREE_NAMES = {"bachelor", "master", "associate"}
 
 
@@ -42,15 +48,18 @@ class Phrase:
     evidence: tuple[str, ...]
 
 
-def choose_wording(context: DraftContext, *wordings: str) -> str:
-    """Return a sentence that the form's other drafts lack.
+def choose_phrase(context: DraftContext, *phrases: str) -> str:
+    """Return a phrase that the form's other drafts lack.
 
-    The first choice depends on the applicant, so one employer reads different wordings.
+    The first choice depends on the applicant and the question, so wordings vary.
     """
-    sentences = [finish_sentence(wording) for wording in wordings]
-    offset = zlib.crc32(context.career.applicant.last_name.encode()) + context.variant
-    other_text = " ".join(context.other_drafts)
-    return min(rotate_items(sentences, offset), key=other_text.count)
+    offset = context.hash_text(phrases[0]) + context.variant
+    other_text = " ".join(context.other_drafts).lower()
+    return min(rotate_items(list(phrases), offset), key=lambda text: other_text.count(text.lower()))
+
+
+def choose_wording(context: DraftContext, *wordings: str) -> str:
+    return finish_sentence(choose_phrase(context, *wordings))
 
 
 def list_examples(achievements: Sequence[Achievement], *priorities: Priority) -> list[Example]:
@@ -74,6 +83,10 @@ def _build_recency_key(example: Example) -> tuple[bool, str, str, int]:
 def name_skills(career: Career, names: Sequence[str]) -> Phrase:
     wordings = [career.skill_names[name] for name in names]
     return Phrase(join_phrases(wordings), (f"Skills: {', '.join(wordings)}",))
+
+
+def name_work_areas(work: Mapping[str, Achievement]) -> Phrase:
+    return Phrase(join_phrases(list(work)), tuple(item.line for item in work.values()))
 
 
 def name_duration(career: Career, roles: Sequence[WorkEntry]) -> Phrase | None:
@@ -156,7 +169,8 @@ def _describe_degree(career: Career, entry: EducationEntry) -> str:
         ("hold", "from") if is_completed(entry, career.today) else ("am studying for", "at")
     )
     words = [f"I {verb} {add_indefinite_article(degree)}"]
-    if entry.field and entry.field not in degree:
+    is_implied = FIELDS_BY_DEGREE.get(degree.replace(".", "")) == entry.field.lower()
+    if entry.field and entry.field not in degree and not is_implied:
         words.append(f"in {entry.field}")
     if entry.school:
         words.append(f"{preposition} {format_organization(entry.school)}")

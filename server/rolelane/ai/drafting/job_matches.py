@@ -1,0 +1,137 @@
+"""Pairs what a job involves with the resume lines that show the same kind of work."""
+
+from dataclasses import dataclass
+
+from rolelane.ai.drafting.career import Achievement
+from rolelane.ai.drafting.postings.duties import Duty
+from rolelane.ai.drafting.selection import (
+    DraftContext,
+    rank_achievements,
+    rotate_items,
+    score_achievement,
+)
+from rolelane.ai.drafting.terms import find_specific_stems
+from rolelane.ai.drafting.word_lists import get_words
+from rolelane.ai.drafting.work_areas import find_work_areas, is_general_area
+
+SHARED_AREA_SCORE = 2.0
+MAIN_AREA_SCORE = 1.0
+SHARED_WORD_SCORE = 1.0
+UNSHARED_WORD_SCORE = -0.2
+MINOR_DUTY_SCORE = -1.5
+# A pair below this is about different work that happens to share a phrase.
+MIN_SIMILARITY = 1.5
+DUTY_SECTION_SCORE = 1.0
+# Mentoring is part of many jobs, and the point of few.
+GENERAL_AREA_SCORE = -3.0
+ACHIEVEMENT_WEIGHT = 0.6
+MIN_SHARED_WORD_COUNT = 2
+
+
+@dataclass(frozen=True)
+class DutyMatch:
+    """`area` is "" if the duty and the achievement only share words."""
+
+    duty: Duty
+    achievement: Achievement
+    area: str
+    similarity: float
+
+
+def match_duties(context: DraftContext) -> list[DutyMatch]:
+    """Return the best match first. No achievement, duty or area occurs twice."""
+    achievements = rank_achievements(context, context.career.main_achievements)
+    scores = {item: ACHIEVEMENT_WEIGHT * score_achievement(context, item) for item in achievements}
+    candidates = [
+        match
+        for duty in _list_citable_duties(context)
+        for match in _match_duty(context, duty, achievements)
+    ]
+
+    def score_match(match: DutyMatch) -> float:
+        return (
+            match.similarity
+            + scores[match.achievement]
+            + DUTY_SECTION_SCORE * match.duty.is_explicit
+            + GENERAL_AREA_SCORE * is_general_area(match.area)
+        )
+
+    matches: list[DutyMatch] = []
+    for candidate in sorted(candidates, key=score_match, reverse=True):
+        if not any(_is_overlapping(candidate, match) for match in matches):
+            matches.append(candidate)
+    return rotate_items(matches, context.variant)
+
+
+def find_main_duty(context: DraftContext) -> Duty | None:
+    """Return the duty that is most typical of the occupation, whether or not a line shows it."""
+    known_stems = find_specific_stems(context.posting.job.title)
+    known_stems.update(*(item.content_stems for item in context.career.main_achievements))
+
+    def score_duty(duty: Duty) -> float:
+        areas = find_work_areas(duty.text, context.job_families)
+        return (
+            SHARED_AREA_SCORE * any(not is_general_area(area) for area in areas[:1])
+            + SHARED_WORD_SCORE * min(len(known_stems & duty.specific_stems), MIN_SHARED_WORD_COUNT)
+            + DUTY_SECTION_SCORE * duty.is_explicit
+        )
+
+    duties = [
+        duty
+        for duty in _list_citable_duties(context)
+        if not _is_minor(duty) and score_duty(duty) >= MIN_SIMILARITY
+    ]
+    return max(duties, key=score_duty, default=None)
+
+
+def _is_overlapping(match: DutyMatch, other: DutyMatch) -> bool:
+    is_same_area = bool(match.area) and match.area == other.area
+    return (
+        is_same_area or match.achievement == other.achievement or match.duty.text == other.duty.text
+    )
+
+
+def _match_duty(
+    context: DraftContext, duty: Duty, achievements: list[Achievement]
+) -> list[DutyMatch]:
+    duty_areas = find_work_areas(duty.text, context.job_families)
+    # For an iOS Engineer, "design the architecture of our iOS app" takes a line about mobile work.
+    specialties = set(find_work_areas(context.posting.job.title, context.job_families)) & set(
+        duty_areas
+    )
+    matches = []
+    for achievement in achievements:
+        if duty.verb in get_words("leadership_verbs") and achievement.has_verb_in("minor_verbs"):
+            continue
+        line_areas = context.work_areas[achievement]
+        area = next((area for area in duty_areas if area in line_areas), "")
+        shared_word_count = len(duty.specific_stems & achievement.content_stems)
+        is_related = duty_areas[:1] == [area] or shared_word_count >= MIN_SHARED_WORD_COUNT
+        if not is_related or not specialties.issubset(line_areas):
+            continue
+        similarity = (
+            SHARED_AREA_SCORE * bool(area)
+            + MAIN_AREA_SCORE * (duty_areas[:1] == line_areas[:1] == [area])
+            + SHARED_WORD_SCORE * shared_word_count
+            + UNSHARED_WORD_SCORE * len(duty.specific_stems - achievement.content_stems)
+            + MINOR_DUTY_SCORE * _is_minor(duty)
+        )
+        if similarity >= MIN_SIMILARITY:
+            matches.append(DutyMatch(duty, achievement, area, similarity))
+    return matches
+
+
+def _list_citable_duties(context: DraftContext) -> list[Duty]:
+    """To cite "write Go and Rust services" would suggest that the applicant has used both."""
+    other_text = " ".join(context.other_drafts)
+    return [
+        duty
+        for duty in context.posting.duties
+        if all(map(context.career.has_used_skill, duty.tools))
+        and duty.specific_stems
+        and duty.text not in other_text
+    ]
+
+
+def _is_minor(duty: Duty) -> bool:
+    return duty.verb in get_words("minor_verbs", "minor_duty_verbs")

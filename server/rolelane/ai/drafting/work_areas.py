@@ -1,0 +1,66 @@
+"""The kinds of work, such as "month-end close", that a resume line or a duty is about."""
+
+from collections.abc import Set as AbstractSet
+from dataclasses import dataclass
+from functools import cache
+
+from rolelane.ai.data_files import split_list
+from rolelane.ai.drafting.grammar.verbs import find_verb
+from rolelane.ai.drafting.word_lists import load_drafting_data
+from rolelane.ai.text import PhraseMatcher, singularize_word, tokenize_text
+from rolelane.ai.vocabulary import find_roles
+from rolelane.ai.vocabulary.roles import load_roles
+
+
+@dataclass(frozen=True)
+class AreaGroup:
+    """Without `families`, the areas apply to every role."""
+
+    families: frozenset[str]
+    matcher: PhraseMatcher[str]
+
+
+def find_work_areas(text: str, families: AbstractSet[str]) -> list[str]:
+    """Return the areas of `text` in a role of one of `families`, in the order of their phrases."""
+    lemmas = _list_lemmas(text)
+    matches = [
+        match
+        for group in load_area_groups()
+        if not group.families or group.families & families
+        for match in group.matcher.find_matches(lemmas)
+    ]
+    matches.sort(key=lambda match: match.start)
+    return list(dict.fromkeys(match.value for match in matches if match.value))
+
+
+def is_general_area(area: str) -> bool:
+    """Return whether `area` is part of any occupation, as mentoring is."""
+    groups = load_drafting_data("work_areas")["groups"]
+    return any(area in group["areas"] for group in groups if area and "families" not in group)
+
+
+def find_families(title: str) -> frozenset[str]:
+    return frozenset(load_roles()[name].family for name in find_roles(title))
+
+
+@cache
+def load_area_groups() -> list[AreaGroup]:
+    return [
+        AreaGroup(
+            frozenset(group.get("families", "").split()),
+            PhraseMatcher(
+                {cue: area for area, cues in group["areas"].items() for cue in split_list(cues)},
+                _list_lemmas,
+            ),
+        )
+        for group in load_drafting_data("work_areas")["groups"]
+    ]
+
+
+def _list_lemmas(text: str) -> list[str]:
+    """Stems would equate "product" and "production". A count, as in "trained 6 new", is skipped."""
+    return [
+        verb.base if (verb := find_verb(token)) else singularize_word(token)
+        for token in tokenize_text(text)
+        if not token.isdigit()
+    ]

@@ -1,0 +1,141 @@
+"""Answers about what the applicant offers. They claim a fit only where one was found."""
+
+import re
+from collections.abc import Sequence
+from dataclasses import replace
+
+from rolelane.ai.drafting.grammar.sentences import finish_sentence
+from rolelane.ai.drafting.job_matches import find_main_duty, match_duties
+from rolelane.ai.drafting.selection import (
+    DraftContext,
+    choose_area_examples,
+    list_job_areas,
+    list_strongest_areas,
+)
+from rolelane.ai.drafting.writing.job_statements import (
+    answer_needs,
+    describe_employer,
+    list_other_work,
+    name_shared_skills,
+)
+from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
+from rolelane.ai.drafting.writing.statements import (
+    choose_phrase,
+    choose_wording,
+    describe_education,
+    introduce_applicant,
+    name_work_areas,
+)
+
+EARLY_IMPACT_PATTERN = re.compile(r"\b(first \w+|immediate\w*|day 1|right away|quickly)\b")
+FIT_EXAMPLE_PRIORITIES = (Priority.HIGH, Priority.NORMAL)
+LETTER_EXAMPLE_PRIORITIES = (Priority.HIGH, Priority.NORMAL, Priority.NORMAL)
+
+
+def outline_fit(context: DraftContext) -> list[Part]:
+    examples = answer_needs(context)
+    if not examples and context.posting.is_career_change(context.career.roles):
+        return []
+    examples += list_other_work(context, examples, *FIT_EXAMPLE_PRIORITIES[len(examples) :])
+    if not examples:
+        return []
+    # Within a tight limit, an example answers the question and the introduction does not.
+    introduction = [replace(part, priority=Priority.HIGH) for part in introduce_applicant(context)]
+    closing = name_shared_skills(context, examples)
+    if not any(example.preface for example in examples) and not closing:
+        closing = [
+            Statement(f"I'd bring that experience to {context.role_phrase}.", (), Priority.NORMAL)
+        ]
+    return [*introduction, *_require_best_example(examples), *closing]
+
+
+def outline_contribution(context: DraftContext) -> list[Part]:
+    """Name one kind of work for a question about the first weeks, and two otherwise."""
+    is_early = bool(EARLY_IMPACT_PATTERN.search(context.intent.text))
+    count = 1 if is_early else 2
+    matches = [match for match in match_duties(context) if match.area][:count]
+    work = {match.area: match.achievement for match in matches}
+    if not work:
+        own_areas = list_strongest_areas(context) if context.similar_roles else []
+        work = choose_area_examples(
+            context, dict.fromkeys([*list_job_areas(context), *own_areas]), count
+        )
+    if not work:
+        return []
+    examples = [
+        Example(item, priority)
+        for item, priority in zip(work.values(), FIT_EXAMPLE_PRIORITIES, strict=False)
+    ]
+    for match in matches[:1]:
+        need = Statement(f"You need someone to {match.duty.text}.", match.duty.evidence)
+        examples[0] = replace(examples[0], preface=need)
+    areas = name_work_areas(work)
+    opening = choose_phrase(
+        context, "I'd bring hands-on experience in", "I could contribute most in"
+    )
+    closing = []
+    if is_early:
+        opening = choose_phrase(
+            context, "I could make the quickest difference in", "I'd expect to contribute first in"
+        )
+        text = "With that experience, I could take on this part of the job early on."
+        closing = [Statement(text, priority=Priority.NORMAL)]
+    return [
+        Statement(finish_sentence(f"{opening} {areas.text}"), areas.evidence),
+        *examples,
+        *closing,
+        *list_other_work(context, examples),
+    ]
+
+
+def outline_cover_letter(context: DraftContext) -> list[Part]:
+    introduction = introduce_applicant(context)
+    needs = answer_needs(context)
+    other_work = list_other_work(context, needs, *LETTER_EXAMPLE_PRIORITIES[bool(needs) :])
+    if not introduction or not (needs or other_work):
+        return []
+    applicant, vacancy = context.career.applicant, context.vacancy_phrase
+    degrees = [
+        replace(degree, priority=Priority.NORMAL)
+        for degree in describe_education(context.career)[:1]
+        if degree not in introduction
+    ]
+    opening = choose_wording(
+        context, f"I'm writing to apply for {vacancy}", f"I'd like to be considered for {vacancy}"
+    )
+    closing = choose_wording(
+        context,
+        "I'd be glad to discuss how I could contribute. Thank you for considering my application",
+        "I'd welcome a conversation about what I could bring to your team. Thank you for your time",
+    )
+    paragraphs: list[Sequence[Part]] = [
+        [Statement("Dear Hiring Team,")],
+        [Statement(opening), *introduction],
+        needs,
+        [*other_work, *name_shared_skills(context, [*needs, *other_work]), *degrees],
+        [
+            *describe_employer(context, Priority.NORMAL),
+            *_describe_appeal(context),
+            Statement(closing, priority=Priority.HIGH),
+        ],
+        [Statement(f"Sincerely,\n{applicant.first_name} {applicant.last_name}".strip())],
+    ]
+    return [
+        replace(part, paragraph=index) for index, parts in enumerate(paragraphs) for part in parts
+    ]
+
+
+def _describe_appeal(context: DraftContext) -> list[Statement]:
+    """Name a duty in a letter that would otherwise cite none."""
+    duty = None if match_duties(context) else find_main_duty(context)
+    if duty is None:
+        return []
+    text = f"The role appeals to me because it offers the chance to {duty.text}."
+    return [Statement(text, duty.evidence, Priority.NORMAL)]
+
+
+def _require_best_example(examples: Sequence[Example]) -> list[Example]:
+    best = min(examples, key=lambda example: example.priority)
+    return [
+        replace(item, priority=Priority.REQUIRED) if item is best else item for item in examples
+    ]

@@ -1,0 +1,199 @@
+"""The sentences that relate an applicant to a job, which several themes share."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import replace
+
+from rolelane.ai.drafting.career import Achievement
+from rolelane.ai.drafting.grammar.articles import add_indefinite_article
+from rolelane.ai.drafting.job_matches import DutyMatch, match_duties
+from rolelane.ai.drafting.names import cite_role, format_title, name_common_occupation, remove_grade
+from rolelane.ai.drafting.postings.quotations import cite_posting
+from rolelane.ai.drafting.selection import (
+    DraftContext,
+    choose_area_examples,
+    list_job_areas,
+    rank_achievements,
+    rank_skills,
+)
+from rolelane.ai.drafting.terms import find_specific_stems
+from rolelane.ai.drafting.work_areas import is_general_area
+from rolelane.ai.drafting.writing.outline import Example, Priority, Statement
+from rolelane.ai.drafting.writing.statements import (
+    Phrase,
+    choose_phrase,
+    choose_wording,
+    list_examples,
+    name_duration,
+    name_skills,
+    name_work_areas,
+)
+
+CITED_NEED_COUNT = 2
+MAX_NAMED_SKILL_COUNT = 4
+MIN_NAMED_SKILL_COUNT = 2
+
+
+def describe_employer(context: DraftContext, priority: Priority) -> list[Statement]:
+    """Cite what the employer says about itself, unless the form's other drafts already do."""
+    other_text = " ".join(context.other_drafts)
+    facts = [fact for fact in context.posting.employer_facts if fact.text not in other_text]
+    employer = context.company or "your organization"
+    return [
+        Statement(
+            choose_wording(
+                context,
+                f"What draws me to {employer} is {fact.text}",
+                f"What stands out to me about {employer} is {fact.text}",
+                f"What interests me about {employer} is {fact.text}",
+                f"A big part of why I'd like to join {employer} is {fact.text}",
+            ),
+            (cite_posting(fact.sentence),),
+            priority,
+        )
+        for fact in facts[:1]
+    ]
+
+
+def choose_link(context: DraftContext, match: DutyMatch) -> str:
+    """Return the words between a sentence about a duty and the workplace of its achievement."""
+    if match.area and find_specific_stems(match.area).isdisjoint(match.duty.specific_stems):
+        return choose_phrase(
+            context,
+            f"That builds on my experience in {match.area}",
+            f"I'd draw on my experience in {match.area}",
+        )
+    return choose_phrase(
+        context,
+        "I've done related work",
+        "I've done similar work",
+        "That's close to what I've done",
+    )
+
+
+def answer_needs(context: DraftContext) -> list[Example]:
+    """Return up to two needs of the employer, each followed by the line that meets it."""
+    matches = match_duties(context)[:CITED_NEED_COUNT]
+    openings = (
+        choose_phrase(context, "You're looking for", "This role calls for", "You need"),
+        choose_phrase(context, "You also want", "The job also requires"),
+    )
+    examples = [
+        Example(
+            match.achievement,
+            link="" if index else choose_link(context, match),
+            preface=Statement(
+                f"{openings[index]} someone to {match.duty.text}.", match.duty.evidence
+            ),
+        )
+        for index, match in enumerate(matches)
+    ]
+    areas = [area for area in list_job_areas(context) if all(area != m.area for m in matches)]
+    cited = [match.achievement for match in matches]
+    if work := choose_area_examples(context, areas, CITED_NEED_COUNT - len(matches), cited):
+        first, *others = work.values()
+        examples += [
+            Example(first, preface=_describe_areas(context, work, bool(matches))),
+            *map(Example, others),
+        ]
+    priorities = (Priority.HIGH, Priority.NORMAL)
+    return [
+        replace(item, priority=priority)
+        for item, priority in zip(examples, priorities, strict=False)
+    ]
+
+
+def find_overlap(context: DraftContext) -> tuple[Phrase, list[Example]] | None:
+    """Return what the job would use, such as "my experience in payroll", and its examples."""
+    priorities = (Priority.HIGH, Priority.NORMAL)
+    work = choose_area_examples(context, list_job_areas(context), len(priorities))
+    examples = list_examples(list(work.values()), *priorities)
+    examples += list_other_work(context, examples, *priorities[len(examples) :])
+    if not all(map(is_general_area, work)):
+        areas = name_work_areas(work)
+        return Phrase(f"my experience in {areas.text}", areas.evidence), examples
+    overlap = _name_shared_tools(context, examples) or _name_shared_occupation(context)
+    return (overlap, examples) if overlap and examples else None
+
+
+def list_other_work(
+    context: DraftContext, examples: Sequence[Example], *priorities: Priority
+) -> list[Example]:
+    """Return the best work that is not in `examples`, without duties of another occupation."""
+    career = context.career
+    relevant = [item for item in career.main_achievements if _is_relevant(context, item)]
+    cited = [example.achievement for example in examples]
+    others = [item for item in relevant or career.projects if item not in cited]
+    return list_examples(rank_achievements(context, others), *priorities)
+
+
+def name_shared_skills(context: DraftContext, examples: Sequence[Example]) -> list[Statement]:
+    """Name the skills of the posting that `examples` do not show. One alone is not worth it."""
+    shown = _list_default_achievements(examples)
+    names = [
+        name
+        for name in rank_skills(context, context.shared_skills)
+        if not any(item.shows_skill(name) for item in shown)
+    ]
+    if len(names) < MIN_NAMED_SKILL_COUNT:
+        return []
+    skills = name_skills(context.career, names[:MAX_NAMED_SKILL_COUNT])
+    text = choose_wording(
+        context,
+        f"My skills also include {skills.text}, which your posting mentions",
+        f"The role would make use of my experience with {skills.text} as well",
+    )
+    return [Statement(text, skills.evidence, Priority.NORMAL)]
+
+
+def _describe_areas(
+    context: DraftContext, work: Mapping[str, Achievement], is_second: bool
+) -> Statement:
+    areas = name_work_areas(work)
+    if is_second:
+        return Statement(f"The role involves {areas.text} too.", areas.evidence)
+    text = choose_wording(
+        context,
+        f"My experience in {areas.text} matches what this role involves",
+        f"This role involves {areas.text}, where I have hands-on experience",
+    )
+    return Statement(text, areas.evidence)
+
+
+def _name_shared_tools(context: DraftContext, examples: Sequence[Example]) -> Phrase | None:
+    """One shared tool alone, or one that no example shows, is too thin to be a reason."""
+    shown = _list_default_achievements(examples)
+    tools = filter(context.career.is_tool, context.shared_skills)
+    names = [name for name in tools if any(item.shows_skill(name) for item in shown)]
+    if len(names) < MIN_NAMED_SKILL_COUNT or not context.similar_roles:
+        return None
+    skills = name_skills(context.career, names[:MAX_NAMED_SKILL_COUNT])
+    return Phrase(f"my experience with {skills.text}", skills.evidence)
+
+
+def _list_default_achievements(examples: Sequence[Example]) -> list[Achievement]:
+    return [example.achievement for example in examples if example.priority < Priority.EXTRA]
+
+
+def _name_shared_occupation(context: DraftContext) -> Phrase | None:
+    """Return "my six years of experience as a nurse" for a job in nursing."""
+    roles = context.similar_roles
+    if not roles:
+        return None
+    occupation = name_common_occupation(roles)
+    if not occupation:
+        title = format_title(remove_grade(roles[0].title))
+        return Phrase(f"my experience as {title}", (cite_role(roles[0]),))
+    experience = f"experience as {add_indefinite_article(occupation)}"
+    citations = tuple(map(cite_role, roles))
+    duration = name_duration(context.career, roles)
+    if duration and roles[0] == context.career.roles[0]:
+        return Phrase(f"my {duration.text} of {experience}", citations + duration.evidence)
+    return Phrase(f"my {experience}", citations)
+
+
+def _is_relevant(context: DraftContext, achievement: Achievement) -> bool:
+    return (
+        achievement.role == context.career.main_achievements[0].role
+        or achievement.role in context.similar_roles
+        or any(area in context.job_area_counts for area in context.work_areas[achievement])
+    )

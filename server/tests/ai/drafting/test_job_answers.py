@@ -1,0 +1,140 @@
+from dataclasses import replace
+
+import pytest
+
+from rolelane.ai.drafting.grammar.sentences import split_sentences
+from rolelane.ai.drafting.grounding import GroundingFault, find_grounding_fault
+from rolelane.ai.drafting.postings.posting import Posting
+from rolelane.ai.drafting.request import Draft, NoDraftReason
+from rolelane.ai.drafting.word_lists import get_words
+from rolelane.ai.drafting.work_areas import find_work_areas, load_area_groups
+from rolelane.ai.vocabulary.roles import load_roles
+from tests.support.drafting import ENGINEER, JOB, build_applicant_with_lines, request_draft
+
+MISSION = "Our mission is to move freight by rail."
+INVOICE_DUTY = "Reduce errors in our invoice pipeline."
+CLOUD_DUTY = "You'll scale our cloud clusters."
+MENTORING_DUTY = "You'll mentor junior engineers."
+
+
+def build_job(*sentences):
+    return replace(JOB, description="\n".join(sentences))
+
+
+def test_why_company_names_the_employers_work_then_a_duty_then_a_line():
+    draft = request_draft("Why us?", job=build_job(MISSION, CLOUD_DUTY))
+
+    first, second, third, *_ = split_sentences(draft.text)
+    assert first.endswith("Halden Freight is your mission to move freight by rail.")
+    assert second.endswith("offers the chance to scale your cloud clusters.")
+    assert third.endswith("at Tidewater Labs, where I migrated 12 services to Kubernetes.")
+
+
+def test_cited_sentence_of_the_posting_is_shown_as_evidence():
+    draft = request_draft("Why us?", job=build_job(MISSION, CLOUD_DUTY))
+
+    assert draft.evidence[:2] == (f"Job posting: {MISSION}", f"Job posting: {CLOUD_DUTY}")
+
+
+@pytest.mark.parametrize(
+    "question", ["Why this role?", "Why you?", "What would you bring to us?", "Cover letter"]
+)
+def test_duty_is_followed_by_the_line_that_shows_it(question):
+    draft = request_draft(question, job=build_job(CLOUD_DUTY))
+
+    next_sentence = draft.text.partition("to scale your cloud clusters. ")[2].partition(".")[0]
+    assert next_sentence.endswith("I migrated 12 services to Kubernetes")
+
+
+@pytest.mark.parametrize(
+    "sentence",
+    [
+        "Negotiate contracts with shipping lines.",
+        "Deploy Rust services to our cloud.",
+        "Maintain services for the team.",
+        "Write firmware that reports to the cloud.",
+    ],
+)
+def test_duty_that_the_resume_does_not_show_is_not_claimed(sentence):
+    assert "someone to" not in request_draft("Why you?", job=build_job(sentence)).text
+
+
+def test_supporting_work_is_no_evidence_for_a_leadership_duty():
+    applicant = build_applicant_with_lines("Helped test the invoice pipeline")
+
+    draft = request_draft("Why you?", applicant, build_job("You'll own our invoice pipeline."))
+
+    assert "own your invoice pipeline" not in draft.text
+
+
+def test_duty_without_a_line_is_a_reason_but_no_claim():
+    draft = request_draft("Why this role?", job=build_job("You'll design our public API."))
+
+    assert "the chance to design your public API. The job would build on my six years" in draft.text
+
+
+def test_duty_of_any_job_is_not_the_first_reason():
+    draft = request_draft("Why this role?", job=build_job(MENTORING_DUTY, CLOUD_DUTY))
+
+    assert "offers the chance to scale your cloud clusters" in draft.text
+
+
+def test_second_question_of_a_form_cites_another_duty():
+    job = build_job(INVOICE_DUTY, CLOUD_DUTY)
+    first = request_draft("Why us? (2 sentences)", job=job)
+
+    second = request_draft("Why this role?", job=job, other_drafts=(first.text,))
+
+    assert "the chance to" in second.text
+    assert first.evidence[0] not in second.evidence
+
+
+def test_cover_letter_cites_the_employer():
+    draft = request_draft("Cover letter", job=build_job(MISSION, CLOUD_DUTY))
+
+    assert "your mission to move freight by rail." in draft.text
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "What excites you about our mission?",
+        "What specifically about Halden Freight appeals to you?",
+        "Why do you want to join us rather than a competitor?",
+        "Which part of this job excites you?",
+    ],
+)
+def test_pointed_question_is_drafted_only_if_the_posting_answers_it(question):
+    assert isinstance(request_draft(question, job=build_job(MISSION, CLOUD_DUTY)), Draft)
+    assert request_draft(question, job=build_job()) is NoDraftReason.NO_EVIDENCE
+
+
+def test_early_impact_names_one_kind_of_work():
+    draft = request_draft(
+        "How could you make an impact in your first month?", job=build_job(CLOUD_DUTY)
+    )
+
+    assert split_sentences(draft.text)[0].endswith(" in cloud infrastructure.")
+
+
+def test_duty_restated_as_the_applicants_own_work_is_rejected():
+    posting = Posting(build_job("Maintain 40 freight services."))
+    draft = Draft("I maintain 40 freight services.", posting.duties[0].evidence)
+
+    assert find_grounding_fault(draft, ENGINEER, posting) is GroundingFault.NUMBER
+
+
+@pytest.mark.parametrize(
+    ("family", "expected_areas"),
+    [("nursing", ["patient assessment"]), ("education", ["student assessment"]), ("sales", [])],
+)
+def test_work_area_of_a_word_depends_on_the_occupation(family, expected_areas):
+    assert find_work_areas("Completed 30 assessments", {family}) == expected_areas
+
+
+def test_every_family_that_drafting_names_is_in_the_vocabulary():
+    families = get_words("technical_families").union(
+        *(group.families for group in load_area_groups())
+    )
+
+    assert families <= {role.family for role in load_roles().values()}

@@ -1,0 +1,90 @@
+import pytest
+
+from rolelane.ai.drafting.request import Draft, NoDraftReason
+from tests.support.drafting import build_applicant_with_lines, request_draft
+
+
+@pytest.mark.parametrize(
+    ("line", "expected_ending"),
+    [
+        (
+            "Rebuilt the tax engine, cutting errors by 40% and saving $9k",
+            "I rebuilt the tax engine. That work cut errors by 40% and saved $9k.",
+        ),
+        (
+            "Cut refunds by 12% by rewriting the size guide",
+            "I cut refunds by 12%. I did that by rewriting the size guide.",
+        ),
+        (
+            "Built a reading app used by 90,000 pupils",
+            "I built a reading app. What sets it apart for me is its scale: 90,000 pupils.",
+        ),
+    ],
+)
+def test_proudest_work_gives_its_outcome_a_sentence(line, expected_ending):
+    draft = request_draft("What are you proudest of?", build_applicant_with_lines(line))
+
+    assert draft.text.endswith(expected_ending)
+
+
+def test_reason_for_pride_is_the_result():
+    assert "is that it cut errors by 40%." in request_draft("What are you proudest of? Why?").text
+
+
+def test_solved_problem_is_told_as_aim_action_and_result():
+    applicant = build_applicant_with_lines(
+        "Cut page load time by 60% by replacing the cover images"
+    )
+
+    assert request_draft("Describe a hard problem you solved", applicant).text == (
+        "One of the biggest challenges I took on as a Senior Software Engineer at Tidewater Labs "
+        "was to reduce page load time. To get there, I replaced the cover images. "
+        "That cut it by 60%."
+    )
+
+
+def test_question_about_the_method_needs_a_line_that_states_one():
+    applicant = build_applicant_with_lines("Built a reading app used by 90,000 pupils")
+
+    result = request_draft("Describe a problem you solved. How did you solve it?", applicant)
+
+    assert result is NoDraftReason.NO_EVIDENCE
+
+
+def test_question_about_the_tools_gets_a_line_that_names_one():
+    lines = ("Built a tax engine, cutting errors by 40%", "Built a stock report in Python")
+
+    draft = request_draft(
+        "Describe a project. Which tools did you use?", build_applicant_with_lines(*lines)
+    )
+
+    assert lines[0] not in draft.evidence
+
+
+@pytest.mark.parametrize(
+    "question",
+    [
+        "Describe a system you designed. How did you test it?",
+        "Describe a system you designed. How big was the team?",
+        "Describe your experience with Python, including any packages you publish",
+        "How have you approached mentoring?",
+        "Describe a time you mentored someone",
+        "Why us? Which of our shipping routes would you extend?",
+    ],
+)
+def test_question_that_asks_for_more_than_a_line_says_gets_no_draft(question):
+    assert isinstance(request_draft(question), NoDraftReason)
+
+
+def test_remark_after_a_question_does_not_prevent_a_draft():
+    assert isinstance(request_draft("Describe a system you designed. We read every reply."), Draft)
+
+
+def test_work_of_another_occupation_is_no_technical_challenge():
+    applicant = build_applicant_with_lines(
+        "Grew sales by 9% through weekly tastings", title="Store Manager"
+    )
+
+    assert (
+        request_draft("Describe a hard technical problem", applicant) is NoDraftReason.NO_EVIDENCE
+    )
