@@ -1,4 +1,4 @@
-"""Reduces a question to a topic, an answer type and qualifiers.
+"""Reduces a question to a topic, an answer type, a predicate and qualifiers.
 
 Every word that the topic does not account for is a qualifier, and two questions are the same only
 if their qualifiers are. So an unknown word prevents reuse; it cannot cause a wrong one.
@@ -10,9 +10,16 @@ from functools import lru_cache
 
 from rolelane.ai.questions.employers import (
     find_employer_indexes,
+    find_possible_names,
     find_unknown_employers,
     has_employer_name,
 )
+from rolelane.ai.questions.positions import (
+    find_occupation_prepositions,
+    find_qualifier_nouns,
+    find_qualifier_prepositions,
+)
+from rolelane.ai.questions.predicates import detect_predicate
 from rolelane.ai.questions.qualifiers import build_qualifiers
 from rolelane.ai.questions.question import AnswerScope, AnswerType, Question, intersect_scopes
 from rolelane.ai.questions.sentences import LabelParts, detect_answer_type, split_label
@@ -28,7 +35,8 @@ from rolelane.ai.questions.vocabulary import (
 )
 
 QUESTION_CACHE_SIZE = 4_096
-NO_TOPIC = Topic(name=None)
+NO_TOPIC = Topic(name=None, equal_predicates=frozenset({"fact"}))
+PRESENT_FACT_PREDICATES = frozenset({"fact", "state", "possession"})
 SCOPES_BY_GROUP = {
     "job": AnswerScope.JOB,
     "job_detail": AnswerScope.JOB,
@@ -68,11 +76,16 @@ def _classify_label(text: str, employer: str | None) -> Question:
     match = _match_label(parts, employer)
     answer_type = _select_answer_type(parts, match)
     needs_context = _needs_context(match)
+    terms = [
+        answer_type,
+        *_list_predicate_terms(parts, match.topic, answer_type),
+        *match.qualifiers,
+    ]
     return Question(
         topic=match.topic.name,
         answer_type=answer_type,
         scope=_select_scope(match),
-        canonical_form=" ".join([match.topic.name or "", answer_type, *match.qualifiers]),
+        canonical_form=" ".join([match.topic.name or "", *terms]),
         user_only=match.topic.user_only or needs_context,
         needs_context=needs_context,
     )
@@ -113,20 +126,33 @@ def _match_topic(sentences: list[str], topics: Sequence[Topic], employer: str | 
     topic_indexes = merge_groups(groups, [*pattern, *topic.ignored_groups, "request"])
     stop_words = detect_language(tokens).stop_words
     content_indexes = {index for index, token in enumerate(tokens) if token not in stop_words}
-    content_indexes |= groups["reference_word"]
+    content_indexes |= groups["reference_word"] | compound_indexes
     kept_indexes = merge_groups(groups, topic.kept_groups) | compound_indexes
-    return TopicMatch(topic, tokens, groups, content_indexes - (topic_indexes - kept_indexes))
+    ignored_indexes = topic_indexes - kept_indexes
+    qualifier_indexes = content_indexes - ignored_indexes
+    if qualifier_indexes <= merge_groups(groups, topic.groups_ignored_alone):
+        return TopicMatch(topic, tokens, groups, set())
+    if topic.has_free_subject:
+        qualifier_indexes |= find_qualifier_nouns(groups, qualifier_indexes - groups["at_least"])
+    qualifier_indexes |= find_qualifier_prepositions(groups, qualifier_indexes) - ignored_indexes
+    return TopicMatch(topic, tokens, groups, qualifier_indexes)
 
 
 def _find_label_groups(text: str, tokens: list[str], employer: str | None) -> GroupIndexes:
     groups = find_groups(tokens)
+    # In "willing to share a room", "share" is what is asked about.
+    groups["request"] -= {index + 1 for index in groups["willing"] if tokens[index] == "to"}
     # The "us" of "tell us" does not make a question one about the employer.
     groups["employer"] -= groups["request"]
     if employer:
         groups["employer"] |= find_employer_indexes(tokens, employer)
     names = find_unknown_employers(text)
     groups["employer_name"] = {index for index, token in enumerate(tokens) if token in names}
+    possible_names = find_possible_names(text)
+    groups["proper_name"] = {index for index, token in enumerate(tokens) if token in possible_names}
     groups["number"] = {index for index, token in enumerate(tokens) if token[0].isdigit()}
+    groups["as_occupation"] = find_occupation_prepositions("as", tokens, groups)
+    groups["with_occupation"] = find_occupation_prepositions("with", tokens, groups)
     return groups
 
 
@@ -152,6 +178,15 @@ def _select_answer_type(parts: LabelParts, match: TopicMatch) -> AnswerType:
         return match.topic.default_answer_type
     stated_types = filter(None, map(detect_answer_type, parts.prompts))
     return next(stated_types, match.topic.default_answer_type)
+
+
+def _list_predicate_terms(parts: LabelParts, topic: Topic, answer_type: AnswerType) -> list[str]:
+    """Return the question's predicate, or nothing if it is a usual one for `topic`."""
+    if answer_type is AnswerType.VALUE and not topic.equal_predicates:
+        return []
+    predicate = detect_predicate(parts.prompts)
+    is_usual = predicate in (topic.equal_predicates or PRESENT_FACT_PREDICATES)
+    return [] if is_usual else [f"{predicate}:"]
 
 
 def _needs_context(match: TopicMatch) -> bool:

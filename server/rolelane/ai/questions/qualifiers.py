@@ -12,21 +12,33 @@ MIN_COUNTRY_NAME_LENGTH = 4
 
 
 def build_qualifiers(tokens: Sequence[str], indexes: set[int]) -> list[str]:
-    """Return the terms for `tokens` at `indexes`: slots sorted, then numbers, then other words.
+    """Return the terms for `tokens` at `indexes`: slots sorted, then the number, then words.
 
-    Numbers and words keep their order, which tells "Java to Go" from "Go to Java".
+    Words keep their order, which tells "Java to Go" from "Go to Java".
     """
     terms = list(_replace_synonyms(tokens, indexes))
-    slots = load_slot_terms().intersection(terms)
     numbers = [term for term in terms if term.isdigit()]
+    if len(numbers) > 1:
+        # Only its position shows which number a unit or a threshold belongs to.
+        return terms
+    slots = load_slot_terms().intersection(terms)
     words = [term for term in terms if term not in slots and not term.isdigit()]
-    phrases = [" ".join(run) for _, run in groupby(words, key=lambda word: word in CONJUNCTIONS)]
+    return [*sorted(slots), *numbers, *_order_phrases(words)]
+
+
+def _order_phrases(words: Sequence[str]) -> list[str]:
+    """Split `words` at conjunctions. The operands of a single conjunction are sorted."""
+    runs = groupby(words, key=lambda word: word in CONJUNCTIONS)
+    phrases = [_replace_country_name(" ".join(run)) for _, run in runs]
     # A conjunction at either end joined words of the topic, as in "race or ethnicity".
     if words and words[0] in CONJUNCTIONS:
         phrases = phrases[1:]
     if words and words[-1] in CONJUNCTIONS:
         phrases = phrases[:-1]
-    return [*sorted(slots), *numbers, *map(_replace_country_name, phrases)]
+    match phrases:
+        case [first, conjunction, second]:
+            return [min(first, second), conjunction, max(first, second)]
+    return phrases
 
 
 def _replace_synonyms(tokens: Sequence[str], indexes: set[int]) -> Iterator[str]:

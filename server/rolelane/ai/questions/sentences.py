@@ -26,7 +26,8 @@ NOTATION_SUBSTITUTIONS = (
     (re.compile(r"(?<=\w)\((s|es|ies|e|a)\)", re.IGNORECASE), ""),
     (re.compile(r"(?<=\d) ?[+*×] ?(?=\d)"), " arithmetic operator "),
     (re.compile(r"(?<=\d) ?\+"), " or more "),
-    (re.compile(r"(?<=\d) ?[-–] ?(?=\d)"), " through "),
+    (re.compile(r"(?<=\d) ?(-|–|to) ?(?=\d)"), " through "),
+    (re.compile(r"(?<=\d)\.(?=\d)"), " point "),
 )
 SYMBOL_WORDS = str.maketrans(
     {"€": " eur ", "£": " gbp ", "₹": " inr ", "$": " dollar ", "%": " percent "}

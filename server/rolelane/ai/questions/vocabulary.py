@@ -30,11 +30,14 @@ class Topic:
     # Each pattern is a set of word groups that must all occur.
     patterns: tuple[frozenset[str], ...] = ()
     ignored_groups: frozenset[str] = frozenset()
+    groups_ignored_alone: frozenset[str] = frozenset()
     kept_groups: frozenset[str] = frozenset()
     excluded_groups: frozenset[str] = frozenset()
+    equal_predicates: frozenset[str] = frozenset()
     scope: AnswerScope = AnswerScope.GLOBAL
     user_only: bool = False
     default_answer_type: AnswerType = AnswerType.VALUE
+    has_free_subject: bool = False
     ignores_answer_type: bool = False
     ignores_remarks: bool = False
     ignores_preamble: bool = False
@@ -79,6 +82,11 @@ def detect_language(tokens: Sequence[str]) -> Language:
     return max(_load_languages(), key=lambda language: len(language.stop_words & words))
 
 
+def list_predicates() -> list[str]:
+    """Return the names of the `predicates` section, highest priority first."""
+    return list(_read_data_file("en")["predicates"])
+
+
 @cache
 def load_synonyms() -> PhraseMatcher[str]:
     """Maps each phrase of the `synonyms` and `slots` sections to its canonical term."""
@@ -98,11 +106,14 @@ def load_topics() -> list[Topic]:
             name=name,
             patterns=tuple(frozenset(pattern.split()) for pattern in entry["patterns"]),
             ignored_groups=frozenset(entry.get("ignores", "").split()),
+            groups_ignored_alone=frozenset(entry.get("ignores_alone", "").split()),
             kept_groups=frozenset(entry.get("keeps", "").split()),
             excluded_groups=frozenset(entry.get("excludes", "").split()),
+            equal_predicates=frozenset(entry.get("equal_predicates", "").split()),
             scope=AnswerScope(entry.get("scope", AnswerScope.GLOBAL)),
             user_only=not entry.get("draftable", False),
             default_answer_type=AnswerType(entry.get("default_answer_type", AnswerType.VALUE)),
+            has_free_subject=entry.get("has_free_subject", False),
             ignores_answer_type=entry.get("ignores_answer_type", False),
             ignores_remarks=entry.get("ignores_remarks", False),
             ignores_preamble=entry.get("ignores_preamble", False),

@@ -7,11 +7,13 @@ from hypothesis import strategies as st
 
 from rolelane.ai.data_files import load_data_file
 from rolelane.ai.questions import classify_question
-from rolelane.ai.questions.vocabulary import LANGUAGE_CODES, load_topics
+from rolelane.ai.questions.predicates import DEFAULT_PREDICATE
+from rolelane.ai.questions.vocabulary import LANGUAGE_CODES, list_predicates, load_topics
 
 # Each paragraph lists wordings of one question. Neighboring paragraphs are near misses.
 FIXTURE_TEXT = (Path(__file__).parent / "equivalent_questions.txt").read_text(encoding="utf-8")
 WORDING_GROUPS = [paragraph.splitlines() for paragraph in FIXTURE_TEXT.split("\n\n")]
+COMPUTED_GROUPS = {"as_occupation", "employer_name", "number", "proper_name", "with_occupation"}
 
 
 def get_canonical_form(text, employer=None):
@@ -154,7 +156,13 @@ def test_topics_use_only_defined_word_groups():
         used_groups.update(topic.ignored_groups, topic.kept_groups, topic.excluded_groups)
         used_groups.update(topic.remark_conditions)
 
-    assert used_groups - load_group_names("en") == {"employer_name", "number"}
+    assert used_groups - load_group_names("en") == COMPUTED_GROUPS
+
+
+def test_topics_use_only_defined_predicates():
+    used_predicates = set().union(*(topic.equal_predicates for topic in load_topics()))
+
+    assert used_predicates - set(list_predicates()) == {DEFAULT_PREDICATE}
 
 
 @pytest.mark.parametrize("language_code", LANGUAGE_CODES)
