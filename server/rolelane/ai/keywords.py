@@ -1,19 +1,22 @@
 """Parses the keywords of a search into a role, required terms and excluded terms."""
 
 import re
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
+from itertools import takewhile
 
-from rolelane.ai.text import tokenize_text
+from rolelane.ai.text import PhraseMatch, tokenize_text
+from rolelane.ai.vocabulary.branches import find_branches
+from rolelane.ai.vocabulary.industries import load_industry_matcher
 from rolelane.ai.vocabulary.roles import (
     find_named_roles,
     load_head_nouns,
     load_roles,
-    load_specialty_words,
     load_title_matcher,
     normalize_title_word,
 )
 from rolelane.ai.vocabulary.sectors import load_sector_matcher
-from rolelane.ai.vocabulary.skills import find_skills, load_skill_matcher
+from rolelane.ai.vocabulary.skills import load_skill_matcher
+from rolelane.ai.vocabulary.specialties import find_specialties
 from rolelane.ai.vocabulary.work_terms import load_work_term_matcher
 
 EXCLUSION_PATTERN = re.compile(r'(?<!\S)-(?:"([^"]*)"|(\w\S*))')
@@ -26,17 +29,32 @@ MAX_WORD_COUNT = 20
 
 @dataclass(frozen=True)
 class Term:
-    """One word, the words of one skill or work term, or the name of an employer."""
+    """One word, or the words of one skill, work term, industry or employer."""
 
     words: tuple[str, ...]
     skill: str | None = None
     work_term: str | None = None
+    industry: str | None = None
     is_employer: bool = False
+    # The branches of the searched role that these words help to name.
+    branches: tuple[str, ...] = ()
 
     @property
     def is_head_noun(self) -> bool:
-        is_plain_word = self.skill is None and not self.is_employer
-        return is_plain_word and normalize_title_word(self.words[0]) in load_head_nouns()
+        return not self._has_meaning and normalize_title_word(self.words[0]) in load_head_nouns()
+
+    @property
+    def is_free_text(self) -> bool:
+        """True for a word that is searched for in descriptions too."""
+        return not (self._has_meaning or self.is_head_noun)
+
+    @property
+    def specialties(self) -> frozenset[str]:
+        return find_specialties(" ".join(self.words), filter(None, [self.skill]))
+
+    @property
+    def _has_meaning(self) -> bool:
+        return bool(self.skill or self.work_term or self.industry or self.is_employer)
 
 
 @dataclass(frozen=True)
@@ -47,6 +65,8 @@ class Keywords:
     role_words: tuple[str, ...] = ()
     terms: tuple[Term, ...] = ()
     exclusions: tuple["Keywords", ...] = ()
+    # "ICU nurse" has a branch, and "nurse with ICU" has none.
+    branches: frozenset[str] = frozenset()
 
 
 def parse_keywords(text: str) -> Keywords:
@@ -59,12 +79,22 @@ def parse_keywords(text: str) -> Keywords:
     words = words[: len(words) - len(employer_words)]
     roles, start, end = _find_role_span(words)
     role_words = words[start:end]
-    specialties = _find_specialties(role_words, roles[0]) if len(roles) == 1 else []
+    is_title = bool(find_named_roles(" ".join(role_words)))
+    role_name = roles[0] if is_title else " ".join(role_words)
+    title_words = list(takewhile(lambda word: word != "with", words))
+    branches = find_branches(" ".join(title_words), roles) - find_branches(role_name, roles)
+    specialties = _find_specialties(role_words, role_name) if is_title else []
     if specialties:
         # "Python developer" also finds a "Software Engineer" who uses Python.
-        roles = (load_roles()[roles[0]].parent or roles[0],)
-    terms = (*_split_terms(words[:start]), *specialties, *_split_terms(words[end:]), *employers)
-    return Keywords(roles, tuple(role_words), terms, exclusions)
+        roles = (load_roles()[role_name].parent or role_name,)
+
+    def add_branches(term: Term) -> Term:
+        other_text = " ".join(word for word in title_words if word not in term.words)
+        return replace(term, branches=tuple(sorted(branches - find_branches(other_text, roles))))
+
+    terms = [*_split_terms(words[:start]), *specialties, *_split_terms(words[end:])]
+    all_terms = (*map(add_branches, terms), *employers)
+    return Keywords(roles, tuple(role_words), all_terms, exclusions, frozenset(branches))
 
 
 def _find_role_span(words: list[str]) -> tuple[tuple[str, ...], int, int]:
@@ -75,38 +105,40 @@ def _find_role_span(words: list[str]) -> tuple[tuple[str, ...], int, int]:
     for title in load_title_matcher().find_matches(title_words):
         if title.value in (*named_roles, *parents):
             return (title.value,), title.start, title.end
-    if load_head_nouns().isdisjoint(title_words):
-        for sector in load_sector_matcher().find_matches(title_words):
-            return sector.value, sector.start, sector.end
-    return (), 0, 0
+    sectors = load_sector_matcher().find_matches(title_words)
+    if not sectors or not load_head_nouns().isdisjoint(title_words):
+        return (), 0, 0
+
+    def is_industry(match: PhraseMatch[tuple[str, ...]]) -> bool:
+        return load_industry_matcher().get_value(title_words[match.start : match.end]) is not None
+
+    # "Healthcare marketing" is marketing.
+    sector = min(sectors, key=is_industry)
+    return sector.value, sector.start, sector.end
 
 
 def _find_specialties(role_words: list[str], role: str) -> list[Term]:
     """Return the terms by which the title `role_words` is narrower than `role`."""
-    if not find_named_roles(" ".join(role_words)):
-        return []
-    name_words, name_skills = set(tokenize_text(role)), find_skills(role)
-    return [
-        term
-        for term in _split_terms(role_words)
-        if len(term.words) == 1 and term.words[0] not in name_words
-        if (term.skill and term.skill not in name_skills)
-        or normalize_title_word(term.words[0]) in load_specialty_words()
-    ]
+    words = [word for word in role_words if word not in tokenize_text(role)]
+    terms = [Term((word,), skill=load_skill_matcher().get_value([word])) for word in words]
+    return [term for term in terms if term.specialties]
 
 
 def _split_terms(words: list[str]) -> list[Term]:
-    skills = load_skill_matcher().find_matches(words)
-    skill_indexes = {index for skill in skills for index in range(skill.start, skill.end)}
-    work_terms = [
-        match
-        for match in load_work_term_matcher("words").find_matches(words)
-        if match.start not in skill_indexes
-    ]
-    used_indexes = skill_indexes.union(*(range(match.start, match.end) for match in work_terms))
-    other_words = [word for index, word in enumerate(words) if index not in used_indexes]
-    return [
-        *(Term(tuple(words[item.start : item.end]), skill=item.value) for item in skills),
-        *(Term(tuple(words[item.start : item.end]), work_term=item.value) for item in work_terms),
-        *(Term((word,)) for word in other_words if word not in STOP_WORDS),
-    ]
+    terms = []
+    while words:
+        prefixes = (words[:length] for length in range(len(words), 0, -1))
+        term = next(filter(None, map(_find_known_term, prefixes)), Term((words[0],)))
+        terms.append(term)
+        words = words[len(term.words) :]
+    return [term for term in terms if not STOP_WORDS.issuperset(term.words)]
+
+
+def _find_known_term(words: list[str]) -> Term | None:
+    term = Term(
+        tuple(words),
+        skill=load_skill_matcher().get_value(words),
+        work_term=load_work_term_matcher("words").get_value(words),
+        industry=load_industry_matcher().get_value(list(map(normalize_title_word, words))),
+    )
+    return term if term != Term(term.words) else None

@@ -9,7 +9,7 @@ from rolelane.ai.job_facts import (
     derive_work_location,
     split_boilerplate,
 )
-from rolelane.ai.levels import Level, derive_level
+from rolelane.ai.levels import Level, derive_level, find_title_level
 from rolelane.ai.places import get_country_name, parse_locations
 from rolelane.ai.places.keys import (
     REGION_LIMIT_KEY,
@@ -21,7 +21,8 @@ from rolelane.ai.text import stem_text, tokenize_text
 from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
 from rolelane.ai.vocabulary.branches import find_branches
 from rolelane.ai.vocabulary.industries import find_industries
-from rolelane.ai.vocabulary.roles import find_named_roles, split_title, tokenize_title
+from rolelane.ai.vocabulary.lineage import list_role_lineage
+from rolelane.ai.vocabulary.roles import find_named_roles, load_roles, split_title, tokenize_title
 from rolelane.ai.vocabulary.specialties import find_title_specialties
 from rolelane.ai.vocabulary.title_forms import is_plain_title, is_vague_title
 from rolelane.ai.vocabulary.work_terms import find_work_terms
@@ -48,6 +49,8 @@ def build_job_values(posting: Posting) -> dict[str, Any]:
     mentioned_skills = [*find_skills(title), *find_skills(work_text, work_words)]
     skills = [skill for skill in dict.fromkeys(mentioned_skills) if skill not in company_skills]
     bare_title = _remove_locations(title, location)
+    states_seniority = bool(posting.level or required_years or find_title_level(title))
+    is_open_to_newcomers = level is Level.MID and not states_seniority
     title_lexemes = [
         *_build_heading_lexemes(posting, level, location),
         *_build_role_lexemes(title),
@@ -58,6 +61,7 @@ def build_job_values(posting: Posting) -> dict[str, Any]:
         *format_lexemes(LexemeKind.INDUSTRY, find_industries(title, posting.company, all_words)),
         *format_lexemes(LexemeKind.PLACE, place_keys),
         format_lexeme(LexemeKind.LEVEL, level) if level else lexemes.UNKNOWN_LEVEL,
+        *([lexemes.OPEN_TO_NEWCOMERS] if is_open_to_newcomers else []),
         lexemes.REMOTE if location.remote else lexemes.NOT_REMOTE,
         lexemes.ANY_JOB,
     ]
@@ -106,11 +110,12 @@ def _build_heading_lexemes(
 
 
 def _build_role_lexemes(title: str) -> list[str]:
-    named_roles = format_lexemes(LexemeKind.NAMED_ROLE, find_named_roles(title))
-    inferred_roles = format_lexemes(LexemeKind.INFERRED_ROLE, find_roles(title))
+    roles = {name for role in find_roles(title) for name in list_role_lineage(role)}
     specialties = format_lexemes(LexemeKind.SPECIALTY, find_title_specialties(title))
     return [
-        *(named_roles or [*inferred_roles, lexemes.NO_NAMED_ROLE]),
+        *format_lexemes(LexemeKind.ROLE, roles),
+        *format_lexemes(LexemeKind.FAMILY, {load_roles()[role].family for role in roles}),
+        *([] if find_named_roles(title) else [lexemes.NO_NAMED_ROLE]),
         *(specialties or [lexemes.NO_SPECIALTY]),
         *format_lexemes(LexemeKind.BRANCH, find_branches(title, find_roles(title))),
     ]

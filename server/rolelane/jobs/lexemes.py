@@ -4,7 +4,7 @@ Words are stemmed here and not by PostgreSQL, whose parser reads "C++" as "c" an
 Derived facts are lexemes too, so that one GIN index answers a search with all of its filters.
 """
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from enum import StrEnum
 from functools import lru_cache
 
@@ -20,11 +20,13 @@ class LexemeKind(StrEnum):
     # A stem of the title, company, location or level.
     HEADING_STEM = "h:"
     TITLE_WORD = "t:"
-    NAMED_ROLE = "r:"
-    INFERRED_ROLE = "i:"
+    # A role of the title, or a broader role of which that one is a kind.
+    ROLE = "r:"
+    FAMILY = "g:"
     SKILL = "s:"
     SPECIALTY = "k:"
     BRANCH = "b:"
+    INDUSTRY = "n:"
     WORK_TERM = "w:"
     LEVEL = "l:"
     PLACE = "p:"
@@ -46,11 +48,26 @@ def format_stem_lexeme(word: str) -> str:
 
 
 def join_all(*queries: str) -> str:
-    return f"({' & '.join(dict.fromkeys(queries))})" if queries else ANY_JOB
+    """`ANY_JOB`, whose index entry is the longest, is added only if every query is negated."""
+    operands = [query for query in dict.fromkeys(queries) if query != ANY_JOB]
+    if all(query.startswith("!") for query in operands):
+        operands.append(ANY_JOB)
+    return f"({' & '.join(operands)})" if len(operands) > 1 else operands[0]
 
 
 def join_any(*queries: str) -> str:
+    if ANY_JOB in queries:
+        return ANY_JOB
     return f"({' | '.join(dict.fromkeys(queries))})" if queries else NO_JOB
+
+
+def join_alternatives(alternatives: Sequence[Sequence[str]]) -> str:
+    """Match all the queries of any one of `alternatives`. Shared queries are tested once."""
+    shared = [query for query in alternatives[0] if all(query in item for item in alternatives)]
+    remainders = (
+        join_all(*(query for query in item if query not in shared)) for item in alternatives
+    )
+    return join_all(*shared, join_any(*remainders))
 
 
 def negate_query(query: str) -> str:
@@ -63,5 +80,8 @@ NO_JOB = format_lexeme(LexemeKind.FLAG, "none")
 REMOTE = format_lexeme(LexemeKind.FLAG, "remote")
 NOT_REMOTE = format_lexeme(LexemeKind.FLAG, "onsite")
 NO_NAMED_ROLE = format_lexeme(LexemeKind.FLAG, "unnamed")
+OPEN_TO_NEWCOMERS = format_lexeme(LexemeKind.FLAG, "newcomer")
+PLAIN_TITLE = format_lexeme(LexemeKind.FLAG, "plain")
+VAGUE_TITLE = format_lexeme(LexemeKind.FLAG, "vague")
 NO_SPECIALTY = format_lexeme(LexemeKind.FLAG, "general")
 UNKNOWN_LEVEL = format_lexeme(LexemeKind.LEVEL, "unknown")

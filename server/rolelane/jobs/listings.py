@@ -10,7 +10,7 @@ from rolelane.applications.models import Application
 from rolelane.database import db
 from rolelane.jobs.models import Job
 from rolelane.jobs.posting_keys import get_host_name
-from rolelane.jobs.search import MAX_TOTAL_COUNT, SearchResult
+from rolelane.jobs.ranked_pages import MAX_TOTAL_COUNT, SearchResult
 
 JobListing = dict[str, Any]
 

@@ -13,9 +13,10 @@ from rolelane.ai.places.keys import (
     build_remote_keys,
 )
 from rolelane.ai.text import stem_word
+from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import (
-    list_narrower_roles,
     list_roles_by_title_end,
+    load_families,
     load_roles,
     normalize_title_word,
 )
@@ -43,21 +44,29 @@ EXCLUDED_LEVELS = {
 }
 
 
-def build_keywords_query(keywords: Keywords) -> str:
+def list_keyword_queries(keywords: Keywords) -> list[str]:
+    """A job has `keywords` if it matches all of the returned queries."""
     queries = [build_term_query(term) for term in keywords.terms]
     if keywords.roles:
         queries.append(_build_role_or_title_query(keywords))
     exclusions = [item for item in keywords.exclusions if item.roles or item.terms]
-    return join_all(join_all(*queries), *map(_build_exclusion_query, exclusions))
+    return [*queries, *map(_build_exclusion_query, exclusions)]
 
 
 def build_named_roles_query(roles: Iterable[str]) -> str:
-    return join_any(*format_lexemes(LexemeKind.NAMED_ROLE, _add_narrower_roles(roles)))
+    return join_all(build_roles_query(roles), negate_query(NO_NAMED_ROLE))
 
 
-def build_roles_query(roles: Sequence[str]) -> str:
-    inferred_lexemes = format_lexemes(LexemeKind.INFERRED_ROLE, _add_narrower_roles(roles))
-    return join_any(build_named_roles_query(roles), *inferred_lexemes)
+def build_roles_query(roles: Iterable[str]) -> str:
+    """Match `roles` and their narrower roles, with the fewest lexemes: each slows an index scan."""
+    names = set(roles)
+    families = [family for family, members in load_families().items() if names.issuperset(members)]
+    names.difference_update(*(load_families()[family] for family in families))
+    broadest_names = [name for name in names if names.isdisjoint(list_role_lineage(name)[1:])]
+    return join_any(
+        *format_lexemes(LexemeKind.FAMILY, families),
+        *format_lexemes(LexemeKind.ROLE, sorted(broadest_names)),
+    )
 
 
 def build_title_words_query(words: Iterable[str]) -> str:
@@ -81,15 +90,21 @@ def build_term_query(term: Term) -> str:
     """Match `term` anywhere. An employer, or a noun like "manager", needs the heading."""
     if term.work_term:
         return format_lexeme(LexemeKind.WORK_TERM, term.work_term)
-    queries = [build_heading_query(term)]
+    queries = [build_heading_query(term), *format_lexemes(LexemeKind.BRANCH, term.branches)]
     if term.skill:
         queries.append(format_lexeme(LexemeKind.SKILL, term.skill))
-    elif not (term.is_head_noun or term.is_employer):
+    if term.industry:
+        queries.append(build_industry_query(term.industry))
+    if term.is_free_text:
         (word,) = term.words
         queries.append(format_stem_lexeme(word))
         if len(word) >= MIN_PREFIX_LENGTH:
             queries.append(format_lexeme(LexemeKind.TITLE_WORD, word) + ":*")
     return join_any(*queries)
+
+
+def build_industry_query(industry: str) -> str:
+    return format_lexeme(LexemeKind.INDUSTRY, industry)
 
 
 def build_levels_query(levels: Iterable[Level]) -> str:
@@ -142,10 +157,6 @@ def build_reachable_query(home: Place | None, commute_keys: Iterable[str]) -> st
     return join_any(remote_query, build_place_keys_query(commute_keys))
 
 
-def _add_narrower_roles(roles: Iterable[str]) -> list[str]:
-    return sorted({name for role in roles for name in (role, *list_narrower_roles(role))})
-
-
 def _build_role_or_title_query(keywords: Keywords) -> str:
     """The words of "product manager" do not match "Product Marketing Manager", another role."""
     title_query = build_title_words_query(keywords.role_words)
@@ -155,15 +166,16 @@ def _build_role_or_title_query(keywords: Keywords) -> str:
         other_roles = [
             role
             for role in list_roles_by_title_end(keywords.role_words)
-            if role not in keywords.roles and load_roles()[role].family == family
+            if keywords.roles[0] not in list_role_lineage(role)
+            and load_roles()[role].family == family
         ]
-        role_lexemes = format_lexemes(LexemeKind.NAMED_ROLE, other_roles)
+        role_lexemes = format_lexemes(LexemeKind.ROLE, other_roles)
         title_query = join_all(title_query, join_any(NO_NAMED_ROLE, *role_lexemes))
     return join_any(build_roles_query(keywords.roles), title_query)
 
 
 def _build_exclusion_query(exclusion: Keywords) -> str:
-    """A passing mention in the description excludes nothing, except for a skill or work term."""
+    """A mere word of the description excludes nothing; a fact derived from it does."""
     queries = []
     if exclusion.roles:
         title_query = build_title_words_query(exclusion.role_words)
@@ -171,7 +183,7 @@ def _build_exclusion_query(exclusion: Keywords) -> str:
     for term in exclusion.terms:
         if levels := EXCLUDED_LEVELS.get(term.words[0]):
             queries.append(join_any(build_levels_query(levels), build_heading_query(term)))
-        elif term.skill or term.work_term:
+        elif not term.is_free_text:
             queries.append(build_term_query(term))
         else:
             queries.append(build_heading_query(term))

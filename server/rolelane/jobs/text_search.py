@@ -22,7 +22,7 @@ def match_listed_jobs(text_query: str) -> ColumnElement[bool]:
 
 
 def match_title(text_query: str) -> ColumnElement[bool]:
-    """Test the small `title_vector`, which is cheap enough for a sort key."""
+    """Test `title_vector`, which is in the heap row and so cheap enough for a sort key."""
     return match_vector(Job.title_vector, text_query)
 
 

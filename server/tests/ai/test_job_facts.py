@@ -33,6 +33,12 @@ def test_us_benefits_limit_a_remote_job_that_names_no_country():
     assert location.places == [Place(country="US")]
 
 
+def test_german_title_limits_a_remote_job_that_names_no_country():
+    location = derive_work_location("Editor (m/w/d)", "Remote", "", True)
+
+    assert location.places == [Place(country="DE")]
+
+
 def test_benefits_are_separated_from_the_work():
     description = "## Duties\n- Run payroll\n## Benefits\n- Free childcare\n## Skills\n- Excel"
 

@@ -36,6 +36,8 @@ BERLIN = Place("Berlin", "Berlin", "DE")
         ("Austin, TX / New York, NY", [AUSTIN, NEW_YORK]),
         ("Remote, US only", [Place(country="US")]),
         ("Remote (US or Canada)", [Place(country="US"), Place(country="CA")]),
+        ("Sussex, WI", [Place("Sussex", "Wisconsin", "US")]),
+        ("Merseyside", [Place("Liverpool", "England", "GB")]),
         ("Remote (EST)", []),
         ("", []),
     ],

@@ -23,6 +23,14 @@ SENTENCE_WORDS = [
     "want",
     "company",
     "ok",
+    "former",
+    "degree",
+    "become",
+    "manager",
+    "retail",
+    "designer",
+    "with",
+    "/",
 ]
 
 
@@ -53,6 +61,16 @@ def test_filler_words_are_dropped():
     [
         ("plumber or electrician", ["Plumber", "Electrician"]),
         ("data or business analyst", ["Data analyst", "Business analyst"]),
+        ("Salesforce admin or developer", ["Salesforce admin", "Salesforce developer"]),
+        ("HR assistant or coordinator", ["HR assistant", "HR coordinator"]),
+        ("ICU or ER nurse", ["ICU nurse", "Emergency room nurse"]),
+        ("nurse in oncology or dialysis", ["Oncology nurse", "Dialysis nurse"]),
+        ("AP/AR clerk", ["AP clerk", "AR clerk"]),
+        ("admin/retail", ["Admin", "Retail"]),
+        ("line cook or dishwasher", ["Line cook", "Dishwasher"]),
+        ("warehouse or delivery driver", ["Warehouse", "Delivery driver"]),
+        ("plumber or part time welder", ["Plumber", "Part time welder"]),
+        ("auditor in banking or retail", ["Auditor in banking", "Auditor in retail"]),
         ("junior or mid plumber", ["Plumber · Junior", "Plumber · Mid"]),
         ("plumber in Denver or Boise", ["Plumber · Denver, CO", "Plumber · Boise, ID"]),
         (
@@ -136,16 +154,14 @@ def test_title_outside_the_vocabulary_is_searched_by_its_words():
 
 
 def test_current_occupation_is_not_searched():
-    assert plan_labels("I'm a teacher and want to become a paralegal") == ["Paralegal"]
+    assert plan_labels("I'm a teacher and want to become a paralegal") == ["Paralegal · Not senior"]
 
 
 @pytest.mark.parametrize(
     "sentence",
     [
-        "cook looking for paralegal work",
-        "paralegal for a software company",
         "paralegal to the CEO",
-        "from cook to paralegal",
+        "meaningful paralegal work",
         "paralegal, remote is ok",
         "paralegal, weekends are fine",
         "I don't mind travel, paralegal",
@@ -153,6 +169,57 @@ def test_current_occupation_is_not_searched():
 )
 def test_words_around_the_requested_job_are_not_searched(sentence):
     assert plan_labels(sentence) == ["Paralegal"]
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected"),
+    [
+        ("cook looking for paralegal work", "Paralegal · Not senior"),
+        ("from cook to paralegal", "Paralegal · Not senior"),
+        ("I've been a waitress for 5 years and want an office job", "Office job · Not senior"),
+        ("former chef who wants to get into healthcare", "Healthcare · Not senior"),
+        ("accountant looking for a job in healthcare", "Accountant in healthcare"),
+        ("I'm a senior accountant looking for a manager role", "Accounting manager"),
+        ("I'm a plumber looking for something in Denver", "Plumber · Denver, CO"),
+        ("teacher who wants out of the classroom", "Training specialist · Not classroom"),
+        ("I know QuickBooks", "Bookkeeper with QuickBooks"),
+    ],
+)
+def test_self_description_leads_to_the_next_job(sentence, expected):
+    assert plan_labels(sentence)[0] == expected
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected"),
+    [
+        ("assistant manager retail", "Retail assistant manager"),
+        ("project manager in construction", "Construction project manager"),
+        ("VP finance", "Finance VP · Executive"),
+        ("paralegal for a software company", "Paralegal in software"),
+        ("marketing in healthcare", "Marketing in healthcare"),
+        ("HGV class 1 driver", "Class 1 driver"),
+        ("plumbing jobs", "Plumber"),
+        ("entry level IT", "Information technology · Junior"),
+        ("MA jobs", "Medical assistant"),
+        ("welder in MA", "Welder · Massachusetts, United States"),
+    ],
+)
+def test_title_is_assembled_from_its_parts(sentence, expected):
+    assert plan_labels(sentence) == [expected]
+
+
+@pytest.mark.parametrize(
+    ("sentence", "expected"),
+    [
+        ("welder in the north west", "Welder · North West England"),
+        ("welder Burnley", "Welder · Burnley, United Kingdom"),
+        ("PA jobs", "Executive assistant"),
+    ],
+)
+def test_words_are_read_as_in_the_applicants_country(sentence, expected):
+    (query,) = plan_queries(sentence, Applicant(city="Leeds", country="GB"))
+
+    assert query.label == expected
 
 
 def test_field_of_study_alone_gives_its_first_roles():

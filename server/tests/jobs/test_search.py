@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from rolelane.database import get_current_time
-from rolelane.jobs import search
+from rolelane.jobs import ranked_pages
 from tests.support.jobs import create_job
 from tests.support.users import save_profile
 
@@ -178,15 +178,28 @@ def test_cursor_visits_each_job_once(client, keywords):
     assert second_page["nextCursor"] is None
 
 
-@pytest.mark.parametrize("keywords", ["", "cook", "grill", "grill cook"])
-def test_large_result_has_the_order_of_a_small_one(client, monkeypatch, keywords):
-    for title in ["Grill Cook"] * 3 + ["Cook"] * 34 + ["Cook Intern"] * 3:
-        create_job(title=title, description="Run the grill.")
-    expected_ids = search_values(client, "id", q=keywords)
+@pytest.mark.parametrize("keywords", ["", "cook", "smoker", "smoker cook"])
+def test_order_does_not_depend_on_the_window_of_newest_jobs(client, monkeypatch, keywords):
+    for title in ["Smoker Cook", "Cook Intern", "Cook"] * 2 + ["Cook"] * 33 + ["Cook Intern"] * 2:
+        create_job(title=title, description="Run the smoker.")
+    monkeypatch.setattr(ranked_pages, "WINDOW_SIZE", 0)
+    expected_page = client.get("/jobs", query_string={"q": keywords}).json
 
-    monkeypatch.setattr(search, "MAX_TOTAL_COUNT", 1)
+    monkeypatch.setattr(ranked_pages, "WINDOW_SIZE", 35)
 
-    assert search_values(client, "id", q=keywords) == expected_ids
+    assert client.get("/jobs", query_string={"q": keywords}).json == expected_page
+
+
+def test_plain_title_outranks_a_newer_narrower_one(client):
+    create_jobs("Project Manager", "Signage Project Manager")
+
+    assert search_titles(client, q="project manager")[0] == "Project Manager"
+
+
+def test_title_that_needs_a_second_language_ranks_last(client):
+    create_jobs("Clinic Receptionist", "Bilingual Receptionist")
+
+    assert search_titles(client, q="receptionist")[-1] == "Bilingual Receptionist"
 
 
 def test_job_shows_only_the_users_own_application(client, other_client):

@@ -53,6 +53,12 @@ def find_region_name(name: str, country: str) -> str | None:
     return load_regions(country).get(build_name_key(name))
 
 
+def find_local_name(name: str, country: str) -> str | None:
+    """Return the location that "north west" or "Kent" means to a resident of `country`."""
+    names: dict[str, str] = load_data_file(DATA_FILE)["local_names"].get(country, {})
+    return names.get(build_name_key(name))
+
+
 @cache
 def load_regions(country: str) -> dict[str, str]:
     """Return the name of each first-level region of `country`, by name key and by code."""

@@ -2,6 +2,7 @@
 
 import math
 from collections.abc import Iterable
+from functools import lru_cache
 
 from rolelane.ai.places.gazetteer import Place, build_name_key
 
@@ -65,6 +66,7 @@ def _format_cell(country: str, row: int, column: int) -> str:
     return f"{country}@{row},{column}"
 
 
+@lru_cache(maxsize=1000)
 def _list_nearby_cells(coordinates: tuple[float, float], radius_km: int) -> list[tuple[int, int]]:
     latitude, longitude = coordinates
     center_row, center_column = _get_cell(coordinates)

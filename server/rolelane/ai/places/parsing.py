@@ -127,6 +127,11 @@ def _parse_location(location: str) -> tuple[Place, ...]:
     if not area_places or any(place.coordinates for place in places):
         return places
     area_countries = {"", *(place.country for place in area_places)}
+    # The Essex of "Essex, MD" is a town, not the English county.
+    if area_places[0].city and any(
+        item.region and item.country not in area_countries for item in places
+    ):
+        return _parse_parts(parts)
     return (*area_places, *(place for place in places if place.country not in area_countries))
 
 

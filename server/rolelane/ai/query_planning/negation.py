@@ -10,15 +10,16 @@ from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
 TRANSPARENT_KINDS = (
     PhraseKind.FILLER,
     PhraseKind.ARTICLE,
-    PhraseKind.EDUCATION,
+    PhraseKind.JOB_NOUN,
+    PhraseKind.PREFERENCE,
     PhraseKind.GOAL_MARKER,
     PhraseKind.TOLERANCE,
     PhraseKind.ORGANIZATION,
     PhraseKind.PLACE_MARKER,
     PhraseKind.EMPLOYER_MARKER,
 )
-JOB_KINDS = (PhraseKind.ROLE, PhraseKind.BROAD_TITLE, PhraseKind.SECTOR)
-TRAIT_KINDS = (PhraseKind.QUALIFIER, PhraseKind.WORK_TERM)
+JOB_KINDS = (PhraseKind.ROLE, PhraseKind.BROAD_TITLE, PhraseKind.SECTOR, PhraseKind.FIELD)
+TRAIT_KINDS = (PhraseKind.INDUSTRY, PhraseKind.WORK_TERM)
 
 
 def mark_negations(phrases: Sequence[Phrase]) -> list[Phrase]:

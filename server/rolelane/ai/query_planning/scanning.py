@@ -3,52 +3,65 @@
 import re
 from dataclasses import replace
 
-from rolelane.ai.data_files import load_data_file
 from rolelane.ai.levels import find_title_level
 from rolelane.ai.places.countries import join_initials, load_country_names
-from rolelane.ai.places.gazetteer import Place, build_name_key, format_place
-from rolelane.ai.places.parsing import find_area_places, find_named_places, parse_locations
-from rolelane.ai.query_planning.negation import mark_negations
-from rolelane.ai.query_planning.phrases import DATA_FILE, Phrase, PhraseKind, load_phrase_matcher
-from rolelane.ai.query_planning.spelling import correct_word
+from rolelane.ai.places.gazetteer import Place, build_name_key, find_local_name, format_place
+from rolelane.ai.places.parsing import (
+    MAJOR_CITY_POPULATION,
+    find_area_places,
+    find_named_places,
+    parse_locations,
+)
+from rolelane.ai.query_planning.negation import JOB_KINDS, mark_negations
+from rolelane.ai.query_planning.phrases import Phrase, PhraseKind, load_phrase_matcher
+from rolelane.ai.query_planning.spelling import correct_word, is_known_word
 from rolelane.ai.text import tokenize_text
-from rolelane.ai.vocabulary.roles import normalize_title_word
+from rolelane.ai.vocabulary.roles import normalize_title_word, tokenize_title
 
 CLAUSE_SEPARATOR_PATTERN = re.compile(r"[,;:!?()]|\.(?:\s|$)|\s[-–—]\s")
 US_PATTERN = re.compile(r"\bUS\b|\b(?i:the us|the states|us(?= only| based)|(?<=remote )us)\b")
-IT_PATTERN = re.compile(r"(?:(?<=\bno )|(?<=\bnot )|(?<=\bbut ))IT\b(?! [a-z])|(?<=\bin )IT\b|^IT$")
+IT_PATTERN = re.compile(r"\bIT\b|(?i:(^|\b(in|into|level|remote) )it\b|\bit (job|role|intern))")
+WORD_PAIR_PATTERN = re.compile(r"(\b[\w+#]+) ?([/&]) ?(?=(\w+))")
+ADJECTIVE_ENDINGS = ("able", "ed", "ful", "ible", "ive", "less", "ly", "ous")
+AMBIGUOUS_STATE_CODES = ("ma", "pa")
 COMMA = ","
 MAX_WORD_COUNT = 80
 MAX_PHRASE_LENGTH = 6
 MAX_CODE_LENGTH = 3
-MIN_UNMARKED_CITY_POPULATION = 150_000
+MIN_DOMESTIC_POPULATION = 150_000
 
 
-def scan_sentence(sentence: str) -> list[Phrase]:
+def scan_sentence(sentence: str, home_country: str) -> list[Phrase]:
     typed_words = _split_words(sentence)[:MAX_WORD_COUNT]
     words = [correct_word(word) for word in typed_words]
     phrases: list[Phrase] = []
-    index = 0
-    while index < len(words):
-        window = words[index : index + MAX_PHRASE_LENGTH]
-        phrase, length = _read_phrase(window, _get_preceding_kind(phrases))
+    while words:
+        phrase, length = _read_phrase(words[:MAX_PHRASE_LENGTH], phrases, home_country)
         if phrase.kind in (PhraseKind.UNKNOWN, PhraseKind.EMPLOYER):
-            phrase = replace(phrase, text=typed_words[index])
-        phrases.append(phrase)
-        index += length
+            phrase = replace(phrase, text=typed_words[0])
+        if phrase.text == "it" and IT_PATTERN.search(sentence):
+            phrase = Phrase(PhraseKind.SECTOR, "information technology")
+        is_synonym = phrase.kind is PhraseKind.SYNONYM
+        words[:length] = typed_words[:length] = phrase.value.split() if is_synonym else []
+        if not is_synonym:
+            phrases.append(phrase)
     return mark_negations(phrases)
 
 
 def _split_words(sentence: str) -> list[str]:
-    synonyms = load_data_file(DATA_FILE)["synonyms"]
     text = US_PATTERN.sub("USA", join_initials(sentence))
-    text = IT_PATTERN.sub("information technology", text)
-    words = []
-    for clause in CLAUSE_SEPARATOR_PATTERN.split(text):
-        for word in tokenize_text(clause):
-            words += synonyms.get(word, word).split()
-        words.append(COMMA)
-    return words
+    text = WORD_PAIR_PATTERN.sub(_spell_out_pair, text)
+    clauses = CLAUSE_SEPARATOR_PATTERN.split(text)
+    return [word for clause in clauses for word in (*tokenize_text(clause), COMMA)]
+
+
+def _spell_out_pair(match: re.Match[str]) -> str:
+    """ "Admin/reception" lists two jobs, but "UI/UX" and "FP&A" are one phrase each."""
+    first_word, symbol, second_word = match.groups()
+    has_letter = min(len(first_word), len(second_word)) == 1
+    if has_letter or load_phrase_matcher().get_value(tokenize_title(f"{first_word} {second_word}")):
+        return f"{first_word} "
+    return f"{first_word} or " if symbol == "/" else f"{first_word} and "
 
 
 def _get_preceding_kind(phrases: list[Phrase]) -> PhraseKind | None:
@@ -62,29 +75,50 @@ def _get_preceding_kind(phrases: list[Phrase]) -> PhraseKind | None:
     return PhraseKind.PLACE_MARKER if kinds[-1:] == [PhraseKind.PLACE_MARKER] else None
 
 
-def _read_phrase(words: list[str], preceding_kind: PhraseKind | None) -> tuple[Phrase, int]:
+def _read_phrase(
+    words: list[str], earlier_phrases: list[Phrase], home_country: str
+) -> tuple[Phrase, int]:
     """Return the longest phrase at the start of `words`, and its length in words."""
     if words[0] == COMMA:
         return Phrase(PhraseKind.BOUNDARY, COMMA), 1
+    preceding_kind = _get_preceding_kind(earlier_phrases)
+    follows_marker = preceding_kind is PhraseKind.PLACE_MARKER
+    follows_job = any(
+        phrase.kind in (*JOB_KINDS, PhraseKind.JOB_NOUN) for phrase in earlier_phrases
+    )
     matches = load_phrase_matcher().find_matches([normalize_title_word(word) for word in words])
     length = matches[0].end if matches and matches[0].start == 0 else 0
-    place_label, place_length = _read_place(words, preceding_kind is PhraseKind.PLACE_MARKER)
-    if place_length > length:
-        return Phrase(PhraseKind.PLACE, " ".join(words[:place_length]), place_label), place_length
+    label, place_length = _read_place(words, home_country, follows_marker, follows_job)
+    # "PA" is a state in "nurse in PA", and a role in "PA jobs".
+    is_state_code = length == 1 and words[0] in AMBIGUOUS_STATE_CODES
+    if place_length > length or (is_state_code and (follows_marker or follows_job)):
+        return Phrase(PhraseKind.PLACE, " ".join(words[:place_length]), label), place_length
     is_employer = preceding_kind is PhraseKind.EMPLOYER_MARKER
     if length and not (is_employer and matches[0].value.kind is PhraseKind.SKILL):
         return matches[0].value, length
-    if words[0] == "staff" and (level := find_title_level(" ".join(words))):
-        return Phrase(PhraseKind.LEVEL, words[0], level), 1
+    if words[0] == "staff":
+        level = find_title_level(" ".join(words))
+        return Phrase(PhraseKind.LEVEL if level else PhraseKind.JOB_NOUN, "staff", level or ""), 1
     if words[0][0].isdigit() or len(words[0]) == 1:
         return Phrase(PhraseKind.FILLER, words[0]), 1
-    return Phrase(PhraseKind.EMPLOYER if is_employer else PhraseKind.UNKNOWN, words[0]), 1
+    if is_employer:
+        return Phrase(PhraseKind.EMPLOYER, words[0]), 1
+    is_adjective = words[0].endswith(ADJECTIVE_ENDINGS) and not is_known_word(words[0])
+    return Phrase(PhraseKind.FILLER if is_adjective else PhraseKind.UNKNOWN, words[0]), 1
 
 
-def _read_place(words: list[str], follows_marker: bool) -> tuple[str, int]:
-    """Return the label of the place at the start of `words` and its length, which may be 0."""
-    for length in range(len(_cut_at_comma(words)), 0, -1):
+def _read_place(
+    words: list[str], home_country: str, follows_marker: bool, follows_job: bool
+) -> tuple[str, int]:
+    """Return the label of the place at the start of `words` and its length, which may be 0.
+
+    A town of `home_country` needs no "in" before it if it follows a job and ends its clause.
+    """
+    clause = _cut_at_comma(words)
+    for length in range(len(clause), 0, -1):
         name = " ".join(words[:length])
+        if local_name := find_local_name(name, home_country):
+            return local_name, length
         if find_area_places(name):
             return name.upper() if len(name) <= MAX_CODE_LENGTH else name.title(), length
         places = find_named_places(name)
@@ -93,7 +127,9 @@ def _read_place(words: list[str], follows_marker: bool) -> tuple[str, int]:
         qualified_place, qualifier_length = _read_qualifier(name, words[length:])
         if qualified_place:
             return format_place(qualified_place), length + qualifier_length
-        if follows_marker or _is_unmistakable(name, places[0]):
+        is_domestic = any(place.country == home_country for place in places)
+        is_likely = is_domestic and follows_job and length == len(clause)
+        if follows_marker or is_likely or _is_unmistakable(name, places[0], is_domestic):
             return format_place(next(iter(parse_locations(name)), places[0])), length
     return "", 0
 
@@ -117,9 +153,10 @@ def _cut_at_comma(words: list[str]) -> list[str]:
     return words[: words.index(COMMA)] if COMMA in words else words
 
 
-def _is_unmistakable(name: str, place: Place) -> bool:
+def _is_unmistakable(name: str, place: Place, is_domestic: bool) -> bool:
     """Without "in" before it, a code or a small city's name is more likely an ordinary word."""
     if place.city:
         is_own_name = len(name) <= MAX_CODE_LENGTH or build_name_key(place.city)[:3] == name[:3]
-        return is_own_name and place.population >= MIN_UNMARKED_CITY_POPULATION
+        min_population = MIN_DOMESTIC_POPULATION if is_domestic else MAJOR_CITY_POPULATION
+        return is_own_name and place.population >= min_population
     return len(name) > MAX_CODE_LENGTH or place.country == "US" or name in load_country_names()

@@ -20,8 +20,7 @@ MIN_CITY_POPULATION = 250_000
 def correct_word(word: str) -> str:
     """Return the closest vocabulary word with the same first letter, or else `word`."""
     candidates = _load_words_by_initial().get(word[0], [])
-    is_known = word in candidates or singularize_word(word) in candidates or word in load_cities()
-    if is_known or len(word) < MIN_WORD_LENGTH:
+    if is_known_word(word) or len(word) < MIN_WORD_LENGTH:
         return word
     max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
     for spelling in (word, singularize_word(word)):
@@ -32,6 +31,11 @@ def correct_word(word: str) -> str:
             if _is_likely_typo(spelling, candidate):
                 return str(candidate)
     return word
+
+
+def is_known_word(word: str) -> bool:
+    words = _load_words_by_initial().get(word[0], [])
+    return word in words or singularize_word(word) in words or word in load_cities()
 
 
 def _is_likely_typo(word: str, candidate: str) -> bool:
@@ -47,7 +51,7 @@ def _load_words_by_initial() -> dict[str, list[str]]:
     """The most frequent words come first, so that they win a tie."""
     cities = {city for group in load_cities().values() for city in group}
     texts = [
-        *load_phrases(),
+        *(phrase.text for phrase in load_phrases()),
         *load_areas(),
         *list_group_names(),
         *sorted(city.city for city in cities if city.population >= MIN_CITY_POPULATION),

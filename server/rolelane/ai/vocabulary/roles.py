@@ -17,6 +17,7 @@ VICE_PRESIDENT_PATTERN = re.compile(r"\bvice[ -]president\b", re.IGNORECASE)
 COORDINATOR_PATTERN = re.compile(r"\bco[ -](?=ordinat)", re.IGNORECASE)
 # A nursing license at the end of a title's part, unless it is one of two alternatives.
 LICENSE_PATTERN = re.compile(r"(?<![/\w])(?<!or )(RN|LPN|LVN|CNA)(?= *(?:$|[-–,(|]))")
+MANAGER_NOUNS = ("manager", "director", "head", "lead", "leader", "supervisor", "vp")
 TITLE_CACHE_SIZE = 20_000
 WORD_CACHE_SIZE = 100_000
 MAX_TITLE_WORD_COUNT = 5
@@ -68,6 +69,15 @@ def load_roles() -> dict[str, Role]:
 
 
 @cache
+def load_families() -> dict[str, list[str]]:
+    """Return the role names of each family."""
+    families: dict[str, list[str]] = {}
+    for role in load_roles().values():
+        families.setdefault(role.family, []).append(role.name)
+    return families
+
+
+@cache
 def load_title_matcher() -> PhraseMatcher[str]:
     names = {title: role.name for role in load_roles().values() for title in role.titles}
     return PhraseMatcher(names, tokenize_title)
@@ -94,6 +104,11 @@ def list_narrower_roles(name: str) -> tuple[str, ...]:
     """Return the roles that are a kind of the role `name`, at any depth."""
     children = [role.name for role in load_roles().values() if role.parent == name]
     return (*children, *(role for child in children for role in list_narrower_roles(child)))
+
+
+def get_title_role(title: str) -> str | None:
+    """Return the role of which `title` is exactly one of the titles."""
+    return load_title_matcher().get_value(tokenize_title(title))
 
 
 def find_roles(title: str) -> list[str]:

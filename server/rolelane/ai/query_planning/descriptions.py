@@ -1,0 +1,122 @@
+"""Reads what a sentence says about its jobs besides their titles, levels and locations."""
+
+from collections.abc import Sequence
+from itertools import groupby, product
+
+from rolelane.ai.keywords import parse_keywords
+from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
+from rolelane.ai.query_planning.spans import find_spans, has_kind, join_text
+from rolelane.ai.vocabulary.industries import load_industry_matcher
+from rolelane.ai.vocabulary.roles import get_title_role, load_head_nouns, load_roles, tokenize_title
+from rolelane.ai.vocabulary.skills import find_skills
+from rolelane.ai.vocabulary.specialties import find_specialties
+from rolelane.ai.vocabulary.work_terms import get_work_term_group
+
+MAX_OPTION_COUNT = 3
+
+
+def list_descriptions(title: str, phrases: Sequence[Phrase]) -> list[str]:
+    """Return alternative keywords for `title`. `phrases` are those outside every title."""
+    modifiers = _list_modifiers(title, phrases)
+    titles = [f"{modifier} {title.lower()}" for modifier in modifiers] or [title]
+    phrases = [item for item in phrases if not any(item.text in text for text in modifiers)]
+    options = product(
+        _list_industry_options(phrases, prefix="in " if title else ""),
+        _list_skill_options(title, phrases),
+        _list_employer_options(phrases),
+        _list_work_term_options(phrases),
+        titles[:MAX_OPTION_COUNT],
+    )
+    return [
+        " ".join(
+            filter(
+                None,
+                [
+                    work_terms,
+                    described_title.lower() if work_terms else described_title,
+                    industry,
+                    skills,
+                    employer,
+                ],
+            )
+        )
+        for industry, skills, employer, work_terms, described_title in options
+    ]
+
+
+def _list_modifiers(title: str, phrases: Sequence[Phrase]) -> list[str]:
+    """Return the "ICU" of "nurse in the ICU", and the "retail" of "manager in retail"."""
+    branches = parse_keywords(title).branches
+    modifiers = []
+    for span in find_spans(phrases) if title else []:
+        text = join_text(phrases, span)
+        is_department = title in load_head_nouns() and has_kind(
+            phrases, span, PhraseKind.ROLE, PhraseKind.FIELD
+        )
+        is_narrower_title = get_title_role(f"{text} {title}") not in (None, get_title_role(title))
+        if (
+            is_department
+            or is_narrower_title
+            or parse_keywords(f"{text} {title}").branches > branches
+        ):
+            modifiers.append(text)
+    # "Developer with Go and Docker" keeps its skills together.
+    return [
+        text for text in dict.fromkeys(modifiers) if not find_specialties("", find_skills(text))
+    ]
+
+
+def _list_industry_options(phrases: Sequence[Phrase], prefix: str) -> list[str]:
+    """An industry that is merely preferred also gives the empty option."""
+    texts_by_industry: dict[str, str] = {}
+    is_preferred = False
+    for index, phrase in enumerate(phrases):
+        industry = load_industry_matcher().get_value(tokenize_title(phrase.text))
+        if industry and phrase.kind is not PhraseKind.FILLER:
+            texts_by_industry.setdefault(industry, phrase.text)
+            is_preferred = has_kind(phrases, range(index), PhraseKind.PREFERENCE)
+    options = [prefix + text for text in texts_by_industry.values()][:MAX_OPTION_COUNT]
+    return [*options, ""] if is_preferred or not options else options
+
+
+def _list_skill_options(title: str, phrases: Sequence[Phrase]) -> list[str]:
+    """A software job needs one of the named technologies. Other skills only rank jobs."""
+    skills = [
+        phrase
+        for phrase in dict.fromkeys(phrases)
+        if phrase.kind in (PhraseKind.SKILL, PhraseKind.ROLE) and find_skills(phrase.text)
+    ][:MAX_OPTION_COUNT]
+    if not skills:
+        return [""]
+    between = phrases[phrases.index(skills[0]) : phrases.index(skills[-1])]
+    has_alternatives = any(phrase.text == "or" for phrase in between)
+    groups = [[skill] for skill in skills] if has_alternatives else [skills]
+    keywords = parse_keywords(title)
+    is_software = any(load_roles()[role].family == "software" for role in keywords.roles)
+    technologies = [[item] for item in skills if find_specialties("", find_skills(item.text))]
+    needs_technology = is_software and not any(term.specialties for term in keywords.terms)
+    groups += technologies if needs_technology and technologies else [[]]
+    texts = (" and ".join(phrase.text for phrase in group) for group in groups)
+    return [f"with {text}" if text else "" for text in dict.fromkeys(texts)]
+
+
+def _list_employer_options(phrases: Sequence[Phrase]) -> list[str]:
+    options = [
+        " ".join(["at", *(phrase.text.capitalize() for phrase in group)])
+        for kind, group in groupby(phrases, key=lambda phrase: phrase.kind)
+        if kind is PhraseKind.EMPLOYER
+    ]
+    return options[:MAX_OPTION_COUNT] or [""]
+
+
+def _list_work_term_options(phrases: Sequence[Phrase]) -> list[str]:
+    """ "Part time, evenings and weekends" gives "part time evening" and "part time weekend"."""
+    names_by_group: dict[str, list[str]] = {}
+    names = dict.fromkeys(item.value for item in phrases if item.kind is PhraseKind.WORK_TERM)
+    for name in list(names)[:MAX_OPTION_COUNT]:
+        names_by_group.setdefault(get_work_term_group(name), []).append(name)
+    options = [" ".join(option) for option in product(*names_by_group.values())]
+    # Few part-time postings state their shifts.
+    return (
+        [*options, "part time"] if "part time" in names and "shift" in names_by_group else options
+    )

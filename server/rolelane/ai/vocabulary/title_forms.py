@@ -1,0 +1,38 @@
+"""How directly a job title states its role."""
+
+from rolelane.ai.data_files import load_data_file
+from rolelane.ai.vocabulary.qualifiers import find_qualifiers
+from rolelane.ai.vocabulary.roles import (
+    GRAMMAR_FILE,
+    find_named_roles,
+    find_roles,
+    load_field_matcher,
+    load_roles,
+    tokenize_title,
+)
+
+
+def is_plain_title(title: str) -> bool:
+    """True for "Senior Cook, Nights" and "Marketing Intern", but not for "Cruise Ship Cook"."""
+    roles = find_roles(title)
+    families = {load_roles()[role].family for role in roles}
+    field_roles = [
+        load_field_matcher().get_value(tokenize_title(" ".join(words)))
+        for words in find_qualifiers(title, frozenset(roles))
+    ]
+    return bool(roles) and all(
+        role and load_roles()[role].family in families for role in field_roles
+    )
+
+
+def is_vague_title(title: str) -> bool:
+    """True if `title` has no role, or one inferred from a word that many occupations use.
+
+    "Product Launch Manager" is vague, and "Network Operations Engineer" is not.
+    """
+    if find_named_roles(title) or is_plain_title(title):
+        return False
+    ambiguous_words = load_data_file(GRAMMAR_FILE)["ambiguous_words"].split()
+    other_words = [word for word in tokenize_title(title) if word not in ambiguous_words]
+    roles = find_roles(title)
+    return not roles or find_roles(" ".join(other_words)) != roles

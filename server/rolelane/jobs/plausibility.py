@@ -1,0 +1,148 @@
+"""The filters by which AI Mode is stricter than a keyword search, so that no list is padded."""
+
+from dataclasses import replace
+
+from rolelane.ai.keywords import Keywords, Term
+from rolelane.ai.levels import Level, find_title_level, is_manager_role
+from rolelane.ai.places import parse_locations_near
+from rolelane.ai.query_planning import SearchQuery
+from rolelane.ai.ranking.applicant_facts import ApplicantFacts
+from rolelane.ai.vocabulary.lineage import list_role_lineage
+from rolelane.ai.vocabulary.roles import MANAGER_NOUNS, find_roles, normalize_title_word
+from rolelane.ai.vocabulary.sectors import load_sectors
+from rolelane.ai.vocabulary.title_forms import is_plain_title
+from rolelane.jobs import text_queries
+from rolelane.jobs.lexemes import (
+    OPEN_TO_NEWCOMERS,
+    PLAIN_TITLE,
+    UNKNOWN_LEVEL,
+    VAGUE_TITLE,
+    LexemeKind,
+    format_lexemes,
+    join_any,
+    negate_query,
+)
+from rolelane.jobs.relevance import DEFAULT_LEVELS, list_likely_levels
+
+ASSISTANT_NOUNS = ("assistant", "clerk", "coordinator")
+HAS_MANAGER_TITLE = join_any(*format_lexemes(LexemeKind.TITLE_WORD, MANAGER_NOUNS))
+
+
+def list_plausibility_filters(
+    query: SearchQuery, keywords: Keywords, facts: ApplicantFacts, is_relaxed: bool
+) -> list[str]:
+    """Leave out other occupations, and the places and levels that a user would have named."""
+    return [
+        *_list_role_filters(keywords, query.level),
+        *(text_queries.build_branches_query([branch]) for branch in sorted(keywords.branches)),
+        *filter(None, (_build_term_filter(term, keywords) for term in keywords.terms)),
+        *_list_place_filters(query, facts),
+        _build_stated_level_filter(query.level, keywords, is_relaxed)
+        if query.level
+        else _build_likely_levels_filter(keywords, facts),
+    ]
+
+
+def interpret_keywords(keywords: Keywords) -> Keywords:
+    """Drop an industry that the role implies, as in "insurance underwriter"."""
+    lineage = {name for role in keywords.roles for name in list_role_lineage(role)}
+    terms = [
+        term
+        for term in keywords.terms
+        if lineage.isdisjoint(load_sectors().get(term.industry or "", ()))
+    ]
+    return _infer_role(replace(keywords, terms=tuple(terms)))
+
+
+def _infer_role(keywords: Keywords) -> Keywords:
+    """Give "cleaning supervisor" the role of its field, so that it finds "Custodial Lead" too."""
+    terms = [term for term in keywords.terms if not (term.work_term or term.is_employer)]
+    words = tuple(word for term in terms for word in term.words)
+    if keywords.roles or not terms or not terms[-1].is_head_noun:
+        return keywords
+    if not is_plain_title(" ".join(words)):
+        return keywords
+    other_terms = tuple(term for term in keywords.terms if term not in terms)
+    roles = tuple(find_roles(" ".join(words)))
+    return replace(keywords, roles=roles, role_words=words, terms=other_terms)
+
+
+def relax_keywords(keywords: Keywords) -> Keywords:
+    """Drop industries and unknown words, and let a description state a branch."""
+    if not keywords.roles:
+        return keywords
+    terms = [
+        term
+        for term in keywords.terms
+        if not (term.is_free_text or term.industry) or term.branches or term.specialties
+    ]
+    branches = keywords.branches.difference(*(term.branches for term in terms))
+    return replace(keywords, terms=tuple(terms), branches=branches)
+
+
+def _list_role_filters(keywords: Keywords, level: Level | None) -> list[str]:
+    # The title of an internship often names only a field.
+    if not keywords.roles or level is Level.INTERN:
+        return []
+    filters = [negate_query(VAGUE_TITLE)]
+    # One word, such as "nurse" or "sales", is in the titles of other occupations too.
+    if len(keywords.roles) > 1 or len(keywords.role_words) == 1:
+        return [*filters, text_queries.build_roles_query(keywords.roles)]
+    if _get_head_noun(keywords) in MANAGER_NOUNS and not is_manager_role(keywords.roles[0]):
+        return [*filters, HAS_MANAGER_TITLE]
+    if _get_head_noun(keywords) in ASSISTANT_NOUNS and not level:
+        return [*filters, negate_query(HAS_MANAGER_TITLE)]
+    return filters
+
+
+def _build_term_filter(term: Term, keywords: Keywords) -> str | None:
+    """Return what `term` needs besides a mention somewhere in the posting."""
+    title_query = text_queries.build_title_words_query(term.words)
+    heading_query = text_queries.build_heading_query(term)
+    if term.work_term or (term.branches and keywords.branches):
+        return None
+    if term.industry and not term.branches:
+        return join_any(text_queries.build_industry_query(term.industry), title_query)
+    if not keywords.roles:
+        is_title_word = not term.skill or any(item.is_head_noun for item in keywords.terms)
+        return heading_query if is_title_word else None
+    if term.skill and not term.branches:
+        # A "Java Developer" is no job for a "Python developer", even if it mentions Python.
+        return text_queries.build_specialties_query(term.specialties) if term.specialties else None
+    return heading_query if term.specialties else join_any(heading_query, PLAIN_TITLE)
+
+
+def _list_place_filters(query: SearchQuery, facts: ApplicantFacts) -> list[str]:
+    places = parse_locations_near(query.location or "", facts.home)
+    filters = []
+    if facts.countries and not places:
+        filters.append(text_queries.build_countries_query(facts.countries))
+    if facts.home and facts.home.region:
+        filters.append(text_queries.build_open_regions_query([facts.home, *places]))
+    return filters
+
+
+def _build_stated_level_filter(level: Level, keywords: Keywords, is_relaxed: bool) -> str:
+    queries = [text_queries.build_levels_query([level])]
+    # A new nurse can take a nursing job that states no level, unlike a beginner in "healthcare".
+    if level is Level.JUNIOR and len(keywords.roles) == 1:
+        queries.append(OPEN_TO_NEWCOMERS)
+    if is_relaxed and level in DEFAULT_LEVELS:
+        queries.append(UNKNOWN_LEVEL)
+    return join_any(*queries)
+
+
+def _build_likely_levels_filter(keywords: Keywords, facts: ApplicantFacts) -> str:
+    levels = [*DEFAULT_LEVELS, *list_likely_levels(keywords, facts)]
+    has_manager_roles = bool(keywords.roles) and all(map(is_manager_role, keywords.roles))
+    if has_manager_roles or _get_head_noun(keywords) in MANAGER_NOUNS:
+        levels.append(Level.LEAD)
+    modifiers = [word for term in keywords.terms for word in term.words]
+    if title_level := find_title_level(" ".join([*modifiers, *keywords.role_words])):
+        levels.append(title_level)
+    return text_queries.build_possible_levels_query(levels)
+
+
+def _get_head_noun(keywords: Keywords) -> str:
+    words = keywords.role_words or [term.words[0] for term in keywords.terms if term.is_head_noun]
+    return normalize_title_word(words[-1]) if words else ""
