@@ -9,7 +9,7 @@ from itertools import pairwise
 from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.text import PhraseMatcher, tokenize_text
 from rolelane.ai.vocabulary.lineage import list_role_lineage
-from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, load_roles, tokenize_title
+from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, load_roles, split_title, tokenize_title
 
 DATA_FILE = "vocabulary/levels.toml"
 # The rest of "Assistant to the CEO" is somebody else's title.
@@ -47,7 +47,7 @@ def derive_level(
     role = roles[0] if roles else ""
     if position_level := find_position_level(title, role):
         return position_level
-    level = _estimate_level(role, find_source_level(stated_level), required_years)
+    level = _estimate_level(title, role, find_source_level(stated_level), required_years)
     needs_experience = not EXPERIENCED_NOUNS.isdisjoint(tokenize_title(title))
     return Level.MID if needs_experience and level is Level.JUNIOR else level
 
@@ -56,7 +56,8 @@ def find_position_level(title: str, role: str) -> Level | None:
     """Return the level that `title` states, or has because it manages people."""
     words = tokenize_title(title)
     level = find_title_level(title)
-    if level in (None, Level.LEAD) and _is_working_team_leader(words, role):
+    is_leader_role = level in (None, Level.LEAD) and role in _load_list("team_leader_roles")
+    if is_leader_role or (level is Level.LEAD and _is_working_team_leader(words, role)):
         return Level.SENIOR
     if level in (None, Level.SENIOR, Level.LEAD) and (not role or _is_team_manager(words, role)):
         if _precedes_noun(DEPUTY_WORDS, words, MANAGER_WORDS):
@@ -97,10 +98,24 @@ def get_role_level(role: str) -> Level | None:
     return next((levels[name] for name in list_role_lineage(role) if name in levels), None)
 
 
-def get_level_for_years(year_count: float) -> Level:
-    if year_count >= MIN_SENIOR_YEARS:
+def get_level_for_years(year_count: int, role: str) -> Level:
+    """In a flat role, years alone make nobody senior."""
+    if year_count >= MIN_SENIOR_YEARS and not is_flat_role(role):
         return Level.SENIOR
     return Level.MID if year_count >= MIN_MID_YEARS else Level.JUNIOR
+
+
+@lru_cache(maxsize=TITLE_CACHE_SIZE)
+def get_executive_rank(title: str) -> int:
+    """Return 2 for a chief officer, 1 for a vice president, and 0 for anybody else."""
+    words = set(tokenize_title(title))
+    if find_title_level(title) is not Level.EXECUTIVE or words & {"director", "head"}:
+        return 0
+    return 1 if "vp" in words else 2
+
+
+def is_entry_role(role: str) -> bool:
+    return get_role_level(role) is Level.JUNIOR
 
 
 def is_manager_role(role: str) -> bool:
@@ -122,6 +137,13 @@ def is_level_word(word: str) -> bool:
     return load_title_level_matcher().get_value(tokenize_title(word)) is not None
 
 
+@lru_cache(maxsize=TITLE_CACHE_SIZE)
+def is_support_title(title: str) -> bool:
+    """True for "Marketing Coordinator", but not for "Assistant Marketing Manager"."""
+    last_words = [word for part in split_title(title) for word in tokenize_title(part)[-1:]]
+    return not _load_list("support_nouns").isdisjoint(last_words)
+
+
 def is_trainee_title(title: str) -> bool:
     return bool(_load_phrase_matcher("trainee_phrases").find_values(title))
 
@@ -134,15 +156,14 @@ def is_beginner_title(title: str) -> bool:
 
 
 def _estimate_level(
-    role: str, source_level: Level | None, required_years: int | None
+    title: str, role: str, source_level: Level | None, required_years: int | None
 ) -> Level | None:
-    role_level = get_role_level(role)
+    is_flat = is_flat_role(role)
+    if is_entry_role(role) or (is_support_title(title) and not is_flat):
+        return Level.JUNIOR if (required_years or 0) <= MIN_MID_YEARS else Level.MID
     if required_years is not None:
-        is_entry_job = required_years <= MIN_MID_YEARS and role_level is Level.JUNIOR
-        return Level.JUNIOR if is_entry_job else get_level_for_years(required_years)
-    if is_flat_role(role):
-        return Level.JUNIOR if Level.JUNIOR in (role_level, source_level) else Level.MID
-    return source_level
+        return get_level_for_years(required_years, role)
+    return Level.MID if is_flat and source_level is not Level.JUNIOR else source_level
 
 
 def _is_team_manager(words: list[str], role: str) -> bool:
@@ -153,11 +174,12 @@ def _is_team_manager(words: list[str], role: str) -> bool:
 
 
 def _is_working_team_leader(words: list[str], role: str) -> bool:
-    """A "Lead Cook" or "Shift Supervisor" does the team's work, and is one step above it."""
-    if role in _load_list("team_leader_roles"):
-        return True
-    is_leader = not TEAM_LEADER_WORDS.isdisjoint(words)
-    return is_leader and is_flat_role(role) and "manager" not in words
+    """A "Lead Cook" or "Restaurant Supervisor" is between the team and its manager."""
+    if "manager" in words:
+        return False
+    if get_role_level(role) is Level.LEAD:
+        return "supervisor" in words or ("team", "leader") in pairwise(words)
+    return is_flat_role(role) and not TEAM_LEADER_WORDS.isdisjoint(words)
 
 
 def _precedes_noun(modifiers: frozenset[str], words: list[str], nouns: frozenset[str]) -> bool:

@@ -13,13 +13,12 @@ from rolelane.ai.applicant import Applicant
 from rolelane.ai.levels import Level
 from rolelane.ai.ranking import suggest_roles
 from rolelane.ai.ranking.applicant_facts import derive_applicant_facts
+from rolelane.ai.ranking.applicant_roles import list_current_roles
 from rolelane.batches.models import ApplyPrefs
 from rolelane.database import db, get_current_time
 from rolelane.matches.batch_criteria import RemotePreference
 from rolelane.profiles.changes import mark_applicant_changed
 from rolelane.profiles.service import load_applicant
-
-DEFAULT_ROLE_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -76,6 +75,6 @@ def _build_defaults(applicant: Applicant) -> Preferences:
         levels=facts.target_levels if facts.has_dated_history else [],
         locations=[home] if home else [],
         remote=RemotePreference.YES,
-        roles=suggest_roles(applicant)[:DEFAULT_ROLE_COUNT],
+        roles=list_current_roles(facts.role_evidence),
         excluded_companies=sorted(filter(None, current_employers)),
     )

@@ -1,8 +1,10 @@
 from datetime import timedelta
+from unittest.mock import Mock
 
 from rolelane.batches.progress import MAX_ACTIVE_COUNT
 from rolelane.browser.forms import FormOutcome
 from rolelane.database import db, get_current_time
+from rolelane.worker.outcomes import MAX_INTERRUPTION_COUNT
 from tests.batches.helpers import (
     BatchClient,
     create_fitting_job,
@@ -30,6 +32,19 @@ def test_batch_sends_each_job_once(premium_client, worker):
 
     assert batch.fetch_progress() == ("done", JOB_COUNT)
     assert {len(worker.browser.get_form(job).submissions) for job in jobs} == {1}
+
+
+def test_submission_that_cannot_start_is_left_to_the_user(premium_client, worker, monkeypatch):
+    create_fitting_job(worker)
+    batch = BatchClient(premium_client)
+    worker.process_next()
+    monkeypatch.setattr("rolelane.worker.visit.FieldResolver", Mock(side_effect=RuntimeError))
+
+    for _ in range(MAX_INTERRUPTION_COUNT):
+        worker.process_next()
+
+    assert batch.fetch_progress() == ("done", 0)
+    assert [item["state"] for item in list_applications(premium_client)] == ["ready"]
 
 
 def test_last_event_carries_the_finished_batch(premium_client, user, worker, connect_socket):

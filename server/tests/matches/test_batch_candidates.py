@@ -194,6 +194,41 @@ def test_unmet_requirement_starts_unticked(user, description, expected):
     assert candidate.note == expected
 
 
+def test_license_of_another_state_starts_unticked(user):
+    create_mid_level_job(title="Registered Nurse", location="Reno, NV")
+
+    (candidate,) = find_candidates(user, applicant=NURSE, roles=["RN"], locations=[]).items
+
+    assert candidate.note == "May require a license for Nevada"
+
+
+def test_british_mental_health_nurse_is_not_ticked_for_a_general_ward(user):
+    for title in ("Staff Nurse", "Staff Nurse (RMN)"):
+        create_mid_level_job(title=title, location="Leeds, UK")
+    applicant = replace(NURSE, city="Leeds", country="GB", resume_text="Ada Quill, RMN")
+
+    titles = find_selected_titles(user, applicant=applicant, roles=["Nurse"], locations=[])
+
+    assert titles == ["Staff Nurse (RMN)"]
+
+
+@pytest.mark.parametrize(
+    ("own_title", "title", "note"),
+    [
+        ("Recruiter", "Recruiting Coordinator", "Below your current level"),
+        ("Electrician", "Apprentice Electrician", "Meant for beginners"),
+        ("Marketing Director", "Chief Marketing Officer", "Far from your current level"),
+    ],
+)
+def test_other_rank_of_the_same_role_starts_unticked(user, own_title, title, note):
+    create_mid_level_job(title=title)
+    applicant = replace(DESIGNER, work_items=(WorkEntry(own_title, start="2020", end="2024"),))
+
+    (candidate,) = find_candidates(user, applicant=applicant, roles=[own_title]).items
+
+    assert candidate.note == note
+
+
 def test_unticked_job_does_not_take_the_place_of_a_ticked_one(user):
     create_mid_level_job(title="Product Designer, Tax", description="Figma")
     job = create_mid_level_job(description="Photoshop")

@@ -96,6 +96,46 @@ def test_own_level_outranks_the_next_one_and_distant_levels_are_left_out(client)
     assert find_values(client, "level") == ["mid", "senior"]
 
 
+@pytest.mark.parametrize(
+    "description", ["Active Secret clearance required", "Fluent Japanese", "8+ years of experience"]
+)
+def test_job_that_the_applicant_cannot_hold_is_left_out(client, description):
+    create_job(description=description)
+
+    assert find_matches(client) == []
+
+
+def test_job_with_an_unshown_qualifier_ranks_lower(client):
+    create_job(title="Product Designer", description="Photoshop")
+    create_job(title="Product Designer, Payments", description="Figma and prototyping")
+
+    assert find_values(client, "title") == ["Product Designer", "Product Designer, Payments"]
+
+
+def test_job_with_two_doubts_is_left_out(client):
+    create_job(title="UX Designer, Payments")
+
+    assert find_matches(client) == []
+
+
+def test_project_manager_is_matched_only_within_their_industry(client):
+    summary = "Ran cloud migrations with Agile teams"
+    save_profile(
+        client, workItems=[{**FOUR_YEAR_WORK_ITEM, "title": "Project Manager", "summary": summary}]
+    )
+    create_job(title="Project Manager", company="Code", description="Software, Scrum and Jira")
+    create_job(title="Project Manager", company="Site", description="Subcontractors, RFIs, bids")
+
+    assert find_values(client, "company") == ["Code"]
+
+
+def test_distant_job_is_not_offered_for_an_entry_role(client):
+    save_profile(client, workItems=[{**FOUR_YEAR_WORK_ITEM, "title": "Cashier"}])
+    create_job(title="Cashier", location="Boston, MA")
+
+    assert find_matches(client) == []
+
+
 def test_shared_skills_outrank_a_newer_job(client):
     create_job(company="Shared", description="Figma and prototyping")
     create_job(company="Other", description="Photoshop")
@@ -122,6 +162,13 @@ def test_reason_states_only_what_the_job_and_profile_share(client, description, 
     create_job(description=description)
 
     assert find_matches(client)[0]["reason"] == expected
+
+
+def test_reason_does_not_claim_a_credential_that_is_only_mentioned(client):
+    save_profile(client, workItems=[FOUR_YEAR_WORK_ITEM], skills=["PMP (in progress)"])
+    create_job(description="A PMP is a plus.")
+
+    assert "PMP" not in find_matches(client)[0]["reason"]
 
 
 def test_title_outside_the_vocabulary_matches_by_its_words(client):

@@ -3,7 +3,7 @@
 from rolelane.ai.eligibility.held_credentials import find_held_credentials
 from rolelane.ai.eligibility.required_credentials import (
     find_required_credentials,
-    list_unmet_requirements,
+    parse_requirement,
 )
 from rolelane.ai.eligibility.required_years import find_required_years
 
@@ -11,5 +11,5 @@ __all__ = [
     "find_held_credentials",
     "find_required_credentials",
     "find_required_years",
-    "list_unmet_requirements",
+    "parse_requirement",
 ]

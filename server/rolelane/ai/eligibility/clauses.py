@@ -8,11 +8,27 @@ from typing import Literal
 from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.text import PhraseMatcher
 
-Cue = Literal["required", "optional", "optional_heading", "other_heading", "pending", "colleague"]
+Cue = Literal[
+    "required",
+    "optional",
+    "substitute",
+    "language",
+    "optional_heading",
+    "other_heading",
+    "pending",
+    "unrelated",
+]
 
 # Some feeds drop their line breaks: "…degree requiredThree years…", "…related field5+ years…".
 JOINED_LINES_PATTERN = re.compile(r"(?:[a-z]{3}[.:]?|\)\.?|[A-Z]{3}\.)(?=[A-Z]|\d)")
-SEPARATOR_PATTERN = re.compile(r"[\n;•·►●▪|]|[.!](?<=[\w)]{2}.) ")
+# Others join list items with a space, which leaves only an item's usual first word to go by.
+ITEM_START = (
+    r"Ability|Able|Must|Strong|Excellent|Knowledge|Proven|Demonstrated|Proficien|Familiar|Minimum"
+    r"|Valid|Bachelor|Experience [a-z]"
+)
+SEPARATOR_PATTERN = re.compile(
+    rf"[\n;•·►●▪|]|[.!](?<=[\w)]{{2}}.) | (?<=[a-z]{{4}} )(?={ITEM_START})"
+)
 
 
 # An import reads each description twice in a row.
@@ -27,9 +43,9 @@ def has_cue(words: Sequence[str], cue: Cue) -> bool:
     return bool(_load_matcher(cue).find_matches(words))
 
 
-def remove_colleagues(words: list[str]) -> list[str]:
+def remove_unrelated_words(words: list[str]) -> list[str]:
     """Drop the rest of a clause such as "works under the supervision of a registered nurse"."""
-    matches = _load_matcher("colleague").find_matches(words)
+    matches = _load_matcher("unrelated").find_matches(words)
     return words[: matches[0].start] if matches else words
 
 

@@ -1,6 +1,8 @@
-"""The industry that a posting or a work history is about."""
+"""The industry of the work that a posting or a work history describes.
 
-import re
+It can differ from the employer's: a bank's project manager normally works in software.
+"""
+
 from collections import Counter
 from collections.abc import Iterable, Sequence
 from functools import cache
@@ -12,35 +14,36 @@ from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import tokenize_title
 
 DATA_FILE = "eligibility/industry_experience.toml"
-GENERIC_MANAGER_PATTERN = re.compile(
-    r"((senior|assistant|deputy|duty|general|operation|area|district) )*manager"
-)
-MIN_POSTING_TERM_COUNT = 3
-MIN_HISTORY_TERM_COUNT = 2
+RANK_WORDS = ("senior", "assistant", "deputy")
+# A repeated term counts up to this many times.
+MAX_TERM_MENTION_COUNT = 3
+MIN_POSTING_MENTION_COUNT = 3
+MIN_HISTORY_MENTION_COUNT = 2
 # A history also shows an industry that has this share of the terms of its main one.
 MIN_HISTORY_SHARE = 0.4
 
 
 def find_main_industry(words: Sequence[str]) -> str | None:
-    """Return the industry with the most distinct terms in `words`; None if there are too few."""
-    counts = _count_terms(words).most_common(1)
-    return next((name for name, count in counts if count >= MIN_POSTING_TERM_COUNT), None)
+    """Return the industry with the most mentions in `words`; None if there are too few."""
+    counts = _count_mentions(words).most_common(1)
+    return next((name for name, count in counts if count >= MIN_POSTING_MENTION_COUNT), None)
 
 
 def list_history_industries(words: Sequence[str]) -> list[str]:
     """Return the industries of a work history, the main one first."""
-    counts = _count_terms(words)
-    min_count = max(MIN_HISTORY_TERM_COUNT, MIN_HISTORY_SHARE * max(counts.values(), default=0))
+    counts = _count_mentions(words)
+    min_count = max(MIN_HISTORY_MENTION_COUNT, MIN_HISTORY_SHARE * max(counts.values(), default=0))
     return [name for name, count in counts.most_common() if count >= min_count]
 
 
-def find_industry_manager_roles(title: str, work_text: str) -> list[str]:
+def find_industry_roles(title: str, work_text: str) -> list[str]:
     """Return "Store manager" for an "Assistant Manager" whose `work_text` is about retail."""
-    data = load_data_file(DATA_FILE)
-    if not GENERIC_MANAGER_PATTERN.fullmatch(" ".join(tokenize_title(title))):
-        return []
-    industries = [name for name, _ in _count_terms(tokenize_text(work_text)).most_common(1)]
-    return [data["manager_roles"][name] for name in industries if name in data["manager_roles"]]
+    general_title = " ".join(word for word in tokenize_title(title) if word not in RANK_WORDS)
+    for titles, roles in load_data_file(DATA_FILE)["general_titles"].items():
+        if general_title in split_list(titles):
+            counts = _count_mentions(tokenize_text(work_text)).most_common(1)
+            return [roles[name] for name, _ in counts if name in roles]
+    return []
 
 
 def depends_on_industry(
@@ -49,9 +52,18 @@ def depends_on_industry(
     return any(not _load_roles(role_list).isdisjoint(list_role_lineage(role)) for role in roles)
 
 
-def _count_terms(words: Sequence[str]) -> Counter[str]:
-    terms = sorted({match.value for match in _load_matcher().find_matches(words)})
-    return Counter(name for term in terms for name in _load_industries_by_term()[term])
+def is_role_of_any_industry(role: str) -> bool:
+    """True for "Project manager", but not for its narrower "Technical project manager"."""
+    return role in _load_roles("bound_roles")
+
+
+def _count_mentions(words: Sequence[str]) -> Counter[str]:
+    counts: Counter[str] = Counter()
+    term_counts = Counter(match.value for match in _load_matcher().find_matches(words))
+    for term, count in term_counts.items():
+        for name in _load_industries_by_term()[term]:
+            counts[name] += min(count, MAX_TERM_MENTION_COUNT)
+    return counts
 
 
 @cache

@@ -1,11 +1,13 @@
 """What matching needs to know about an applicant, in the terms that describe jobs."""
 
+from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date
+from functools import cached_property
 
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.experience import MONTHS_PER_YEAR, count_experience_months
-from rolelane.ai.levels import Level
+from rolelane.ai.levels import Level, is_flat_role
 from rolelane.ai.places import Place, find_country_code, get_country_name, parse_locations
 from rolelane.ai.places.keys import build_commute_keys
 from rolelane.ai.ranking.applicant_levels import (
@@ -14,18 +16,16 @@ from rolelane.ai.ranking.applicant_levels import (
     list_acceptable_levels,
     list_target_levels,
 )
-from rolelane.ai.ranking.applicant_roles import (
-    RoleEvidence,
-    list_career_items,
-    list_role_evidence,
-    sort_work_items,
-    weigh_roles,
-)
+from rolelane.ai.ranking.applicant_roles import list_career_items, weigh_roles
+from rolelane.ai.ranking.role_evidence import RoleEvidence, list_role_evidence, sort_work_items
+from rolelane.ai.resume_parser.headings import match_heading
 from rolelane.ai.vocabulary import find_skills, normalize_company
 from rolelane.ai.vocabulary.roles import load_roles
 from rolelane.ai.vocabulary.specialties import find_specialties
 
 LONG_COMMUTE_RADIUS_KM = 80
+# Work in a flat role is found in most towns, so people travel less far for it.
+FLAT_ROLE_COMMUTE_RADIUS_KM = 50
 
 
 @dataclass(frozen=True)
@@ -47,34 +47,39 @@ class ApplicantFacts:
     countries: list[Place]
     current_company_keys: frozenset[str]
 
-    @property
+    @cached_property
     def unlisted_titles(self) -> list[str]:
         """The applicant's titles that are outside the role vocabulary."""
         return [item.role for item in self.role_evidence if item.role not in load_roles()]
 
     @property
-    def main_role(self) -> str:
-        return self.role_evidence[0].role if self.role_evidence else ""
+    def main_evidence(self) -> RoleEvidence:
+        return self.role_evidence[0] if self.role_evidence else RoleEvidence("")
 
     @property
     def is_entry_level(self) -> bool:
         return self.level in ENTRY_LEVELS
 
-    @property
+    @cached_property
     def acceptable_levels(self) -> list[Level]:
-        return list_acceptable_levels(self.main_role, self.level)
+        return list_acceptable_levels(self.main_evidence.role, self.level)
 
-    @property
+    @cached_property
     def target_levels(self) -> list[Level]:
-        return list_target_levels(self.main_role, self.level, self.year_count)
+        return list_target_levels(self.main_evidence, self.level, self.year_count)
+
+    def list_shared_skills(self, skills: Iterable[str]) -> list[str]:
+        return [skill for skill in skills if skill in self.skill_companies]
 
 
 def derive_applicant_facts(applicant: Applicant, today: date) -> ApplicantFacts:
     evidence = list_role_evidence(applicant)
-    career_items = list_career_items(applicant, evidence)
+    career_items = list_career_items(applicant, evidence[0]) if evidence else []
     year_count = count_experience_months(career_items, today) // MONTHS_PER_YEAR
     home = find_home(applicant)
     home_cities = [home] if home and home.city else []
+    is_flat = any(is_flat_role(item.role) for item in evidence[:1])
+    max_commute_km = FLAT_ROLE_COMMUTE_RADIUS_KM if is_flat else LONG_COMMUTE_RADIUS_KM
     current_companies = [item.company for item in applicant.work_items if item.current]
     skill_companies = _find_skill_companies(applicant)
     return ApplicantFacts(
@@ -89,7 +94,7 @@ def derive_applicant_facts(applicant: Applicant, today: date) -> ApplicantFacts:
         else Level.JUNIOR,
         home=home,
         commute_keys=frozenset(build_commute_keys(home_cities)),
-        long_commute_keys=frozenset(build_commute_keys(home_cities, LONG_COMMUTE_RADIUS_KM)),
+        long_commute_keys=frozenset(build_commute_keys(home_cities, max_commute_km)),
         countries=list_work_countries(applicant),
         current_company_keys=frozenset(map(normalize_company, current_companies)),
     )
@@ -112,9 +117,13 @@ def list_work_countries(applicant: Applicant) -> list[Place]:
 
 
 def join_history_text(applicant: Applicant) -> str:
-    work_texts = [f"{item.title} {item.summary}" for item in applicant.work_items]
+    """Return the resume without its headings, and the profile's lines that do not repeat it."""
+    work_texts = [f"{item.title}\n{item.company}\n{item.summary}" for item in applicant.work_items]
     fields_of_study = [entry.field for entry in applicant.education]
-    return " ".join([*work_texts, *fields_of_study, *applicant.skills, applicant.resume_text])
+    lines = "\n".join([*work_texts, *fields_of_study, *applicant.skills]).splitlines()
+    resume_lines = [line.strip() for line in applicant.resume_text.splitlines()]
+    resume_text = " ".join(line for line in resume_lines if not match_heading(line))
+    return "\n".join([*(line for line in lines if line not in resume_text), resume_text])
 
 
 def _has_dated_history(applicant: Applicant) -> bool:

@@ -15,13 +15,13 @@ from rolelane.ai.levels import (
     is_beginner_title,
     is_flat_role,
 )
-from rolelane.ai.ranking.applicant_roles import RoleEvidence
+from rolelane.ai.ranking.role_evidence import RoleEvidence
 
 ENTRY_LEVELS = (Level.INTERN, Level.JUNIOR)
-# From this many years in a line of work, the next level is suggested too.
-PROMOTION_YEARS = {Level.JUNIOR: MIN_MID_YEARS, Level.MID: MIN_SENIOR_YEARS - 1, Level.SENIOR: 8}
-# Below this many years, the previous level is suggested too.
-SETTLED_YEARS = {Level.MID: MIN_MID_YEARS + 1, Level.SENIOR: 8, Level.EXECUTIVE: 12}
+# From this many years in a line of work, the next level is a target too.
+PROMOTION_YEARS = {Level.JUNIOR: MIN_MID_YEARS, Level.MID: MIN_SENIOR_YEARS - 1}
+# Below this many years, the previous level is a target too, unless the title is above it.
+SETTLED_YEARS = {Level.MID: MIN_MID_YEARS + 1, Level.SENIOR: 10}
 
 
 def derive_applicant_level(
@@ -29,16 +29,14 @@ def derive_applicant_level(
 ) -> Level:
     if not evidence.work_item and not applicant.work_items and not applicant.education:
         return Level.MID
-    title = evidence.work_item.title if evidence.work_item else ""
+    title = evidence.title
     title_level = find_position_level(title, evidence.role)
     if title_level is Level.INTERN or (not title and year_count < MIN_MID_YEARS):
         return Level.INTERN if _is_student(applicant, today) else Level.JUNIOR
     if is_beginner_title(title):
         return Level.JUNIOR
-    # In a flat role, years alone make nobody senior.
-    counted_years = min(year_count, MIN_MID_YEARS) if is_flat_role(evidence.role) else year_count
     # "Engineer II" is a grade of one employer, and says less than many years do.
-    levels = [title_level or Level.JUNIOR, get_level_for_years(counted_years)]
+    levels = [title_level or Level.JUNIOR, get_level_for_years(year_count, evidence.role)]
     return max(levels, key=LEVEL_RANKS.__getitem__)
 
 
@@ -52,23 +50,23 @@ def list_acceptable_levels(role: str, level: Level) -> list[Level]:
     return [item for item in levels if item is not Level.INTERN or level is Level.INTERN]
 
 
-def list_target_levels(role: str, level: Level, year_count: int) -> list[Level]:
+def list_target_levels(evidence: RoleEvidence, level: Level, year_count: int) -> list[Level]:
     """Return the levels to apply to without asking, which are among the acceptable ones."""
     if level is Level.INTERN:
         return list(ENTRY_LEVELS)
-    if is_flat_role(role) and level in (Level.JUNIOR, Level.MID):
-        return [Level.JUNIOR, Level.MID]
-    if is_flat_role(role) and level is Level.SENIOR:
-        return [Level.JUNIOR, Level.MID, Level.SENIOR]
-    rank = LEVEL_RANKS[level]
-    is_team_role = get_role_level(role) is Level.LEAD
-    if is_team_role and level is Level.SENIOR:
+    is_stated = find_position_level(evidence.title, evidence.role) is level
+    if is_flat_role(evidence.role) and level is Level.SENIOR:
+        return [Level.MID, Level.SENIOR]
+    if is_flat_role(evidence.role) and level in (Level.JUNIOR, Level.MID):
+        has_one_level = is_stated if level is Level.MID else year_count == 0
+        return [level] if has_one_level else [Level.JUNIOR, Level.MID]
+    # A deputy also applies to run the team, and a principal engineer also to be a senior one.
+    if level is (Level.SENIOR if get_role_level(evidence.role) is Level.LEAD else Level.LEAD):
         return [Level.SENIOR, Level.LEAD]
-    looks_down = year_count < SETTLED_YEARS.get(level, 0) or (
-        level is Level.LEAD and not is_team_role
-    )
-    looks_up = level in PROMOTION_YEARS and year_count >= PROMOTION_YEARS[level]
-    return list(Level)[rank - looks_down : rank + looks_up + 1]
+    adds_previous = not is_stated and year_count < SETTLED_YEARS.get(level, 0)
+    adds_next = level in PROMOTION_YEARS and year_count >= PROMOTION_YEARS[level]
+    rank = LEVEL_RANKS[level]
+    return list(Level)[rank - int(adds_previous) : rank + int(adds_next) + 1]
 
 
 def _is_student(applicant: Applicant, today: date) -> bool:

@@ -11,7 +11,12 @@ from rolelane.ai.ranking.applicant_facts import ApplicantFacts, join_history_tex
 from rolelane.ai.text import stem_word, tokenize_text
 from rolelane.ai.vocabulary import find_roles
 from rolelane.ai.vocabulary.branches import find_branches, list_branch_phrases
-from rolelane.ai.vocabulary.credentials import add_included_credentials, list_role_credentials
+from rolelane.ai.vocabulary.credentials import (
+    Credential,
+    add_included_credentials,
+    list_role_credentials,
+    load_credentials,
+)
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.qualifiers import list_implied_words
 from rolelane.ai.vocabulary.roles import normalize_title_word
@@ -26,6 +31,8 @@ class Background:
     credentials: frozenset[str]
     # The licenses that the applicant's line of work leads to, whether held yet or not.
     expected_credentials: frozenset[str]
+    # The registrations that limit the applicant to one field in their country.
+    sole_fields: Sequence[Credential]
     specialties: frozenset[str]
     branches: frozenset[str]
     industries: Sequence[str]
@@ -48,10 +55,14 @@ def derive_background(
     address = [facts.home.city, facts.home.region] if facts.home else []
     words = tokenize_text(" ".join([text, *synonyms, *address]))
     role_credentials = [name for role in own_roles for name in list_role_credentials(role)]
+    credentials = find_held_credentials(applicant, today)
+    held = [load_credentials()[name] for name in credentials]
+    country = facts.home.country if facts.home else None
     return Background(
         roles=frozenset(name for role in roles for name in list_role_lineage(role)),
-        credentials=find_held_credentials(applicant, today),
+        credentials=credentials,
         expected_credentials=add_included_credentials(role_credentials),
+        sole_fields=[item for item in held if country in item.sole_field_countries],
         specialties=facts.specialties.union(*map(find_title_specialties, chosen_roles)),
         branches=frozenset(branches),
         industries=list_history_industries(tokenize_text(text)),

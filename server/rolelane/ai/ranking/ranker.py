@@ -11,7 +11,9 @@ from rolelane.ai.ranking.candidates import Candidate, RankedMatch
 from rolelane.ai.ranking.gaps import Severity, list_gaps
 from rolelane.ai.ranking.reasons import list_reasons
 from rolelane.ai.ranking.scoring import (
+    count_doubts,
     is_suitable,
+    is_worth_moving_for,
     requires_moving,
     score_candidate,
 )
@@ -29,15 +31,16 @@ def rank_matches(
     Jobs that require moving are returned only if there are no others.
     """
     facts = derive_applicant_facts(applicant, today)
-    suitable = _sort_suitable(facts, derive_background(applicant, facts, today), candidates)
+    background = derive_background(applicant, facts, today)
+    suitable = _sort_suitable(facts, background, candidates)
     reachable = [candidate for candidate in suitable if not requires_moving(facts, candidate)]
     prefix = "" if reachable else MOVING_PREFIX
     matches: dict[tuple[str, str], RankedMatch] = {}
     recent_reasons: deque[str] = deque(maxlen=REASON_REPEAT_DISTANCE)
-    for candidate in reachable or suitable:
+    for candidate in reachable or [item for item in suitable if is_worth_moving_for(facts, item)]:
         key = (candidate.company_key, candidate.title_key)
         if key not in matches:
-            reason = min(list_reasons(facts, candidate), key=recent_reasons.count)
+            reason = min(list_reasons(facts, background, candidate), key=recent_reasons.count)
             recent_reasons.append(reason)
             matches[key] = RankedMatch(candidate.job_id, prefix + reason)
     return list(matches.values())
@@ -50,6 +53,6 @@ def _sort_suitable(
     for candidate in candidates:
         if is_suitable(facts, candidate):
             gaps = list_gaps(facts, background, candidate)
-            if all(gap.severity < Severity.DISQUALIFYING for gap in gaps):
+            if count_doubts(facts, candidate, gaps) < Severity.DISQUALIFYING:
                 scored_candidates.append((score_candidate(facts, candidate, gaps), candidate))
     return [candidate for _, candidate in sorted(scored_candidates, key=lambda item: -item[0])]

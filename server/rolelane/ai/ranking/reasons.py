@@ -2,16 +2,26 @@
 
 from collections.abc import Iterator
 
+from rolelane.ai.eligibility import parse_requirement
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
+from rolelane.ai.ranking.background import Background
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.scoring import has_title_words
+from rolelane.ai.text import tokenize_text
+from rolelane.ai.vocabulary.credentials import CredentialKind, find_credentials
 
 MAX_NAMED_SKILL_COUNT = 3
+# Many times the required years is no sign of a good fit.
+MAX_YEARS_RATIO = 2
+# Too many jobs ask for these for them to explain a match.
+COMMON_SKILLS = ("Microsoft Office", "Word", "Outlook", "PowerPoint", "Google Workspace")
 
 
-def list_reasons(facts: ApplicantFacts, candidate: Candidate) -> Iterator[str]:
+def list_reasons(
+    facts: ApplicantFacts, background: Background, candidate: Candidate
+) -> Iterator[str]:
     """Yield at least one reason for a suitable `candidate`, the most specific first."""
-    skills = [skill for skill in candidate.skills if skill in facts.skill_companies]
+    skills = [skill for skill in facts.list_shared_skills(candidate.skills) if _is_nameable(skill)]
     skills_by_company: dict[str, list[str]] = {}
     for skill in skills:
         if company := facts.skill_companies[skill]:
@@ -23,11 +33,30 @@ def list_reasons(facts: ApplicantFacts, candidate: Candidate) -> Iterator[str]:
         yield f"Asks for {_join_names(skills[:MAX_NAMED_SKILL_COUNT])}, which you have"
     for company, used_skills in skills_by_company.items():
         yield f"Asks for {used_skills[0]}, part of your role at {company}"
-    if 1 < (candidate.required_years or 0) <= facts.year_count:
-        yield f"Wants {candidate.required_years}+ years of experience; you have {facts.year_count}"
+    yield from _describe_credentials(background, candidate)
     if len(skills) == 1:
         yield f"Asks for {skills[0]}, one of your skills"
+    required_years = candidate.required_years or 0
+    if 1 < required_years <= facts.year_count <= MAX_YEARS_RATIO * required_years:
+        yield f"Wants {required_years}+ years of experience; you have {facts.year_count}"
     yield _describe_role(facts, candidate) + _describe_location(facts, candidate)
+
+
+def _is_nameable(skill: str) -> bool:
+    """A credential is left out, because the resume of a "CPA candidate" mentions CPA too."""
+    return skill not in COMMON_SKILLS and not find_credentials(tokenize_text(skill))
+
+
+def _describe_credentials(background: Background, candidate: Candidate) -> Iterator[str]:
+    credentials = (
+        item for text in candidate.required_credentials for item in parse_requirement(text)
+    )
+    for item in credentials:
+        if item.name in background.credentials and item.is_mandatory and not item.is_general:
+            if item.kind is CredentialKind.LANGUAGE:
+                yield f"Asks for {item.name}, which you speak"
+            else:
+                yield f"Asks for the {item.name} that you hold"
 
 
 def _join_names(names: list[str]) -> str:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from rolelane.ai.keywords import STOP_WORDS
-from rolelane.ai.levels import is_flat_role
+from rolelane.ai.levels import Level, is_entry_role, is_flat_role
 from rolelane.ai.places import Place
 from rolelane.ai.places.keys import (
     REGION_LIMIT_KEY,
@@ -12,6 +12,7 @@ from rolelane.ai.places.keys import (
     build_remote_keys,
 )
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
+from rolelane.ai.ranking.applicant_roles import SAME_KIND_WEIGHT
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps import Gap
 from rolelane.ai.vocabulary.roles import find_named_roles, tokenize_title
@@ -31,8 +32,7 @@ UNKNOWN_REMOTE_SCOPE_SCORE = 0.6
 SAME_REGION_SCORE = 0.4
 RELOCATION_SCORE = 0.2
 UNKNOWN_LEVEL_SCORE = 0.5
-TARGET_LEVEL_SCORE = 0.6
-OFF_TARGET_LEVEL_SCORE = -0.7
+OTHER_LEVEL_SCORE = 0.6
 # This many shared skills give half of the skill score.
 HALF_SCORE_SKILL_COUNT = 2
 
@@ -44,15 +44,28 @@ def score_candidate(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[
         + LEVEL_WEIGHT * _score_level(facts, candidate)
         + SKILL_WEIGHT * _score_skills(facts, candidate)
         + TITLE_WEIGHT * _score_title(facts, candidate)
-        - GAP_PENALTY * sum(gap.severity for gap in gaps)
+        - GAP_PENALTY * count_doubts(facts, candidate, gaps)
     )
+
+
+def count_doubts(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap]) -> int:
+    """Count `gaps` by severity, plus one each for another role, another level and the distance."""
+    is_other_role = _score_role(facts, candidate) < SAME_KIND_WEIGHT
+    is_comparable = bool(candidate.skills and facts.skill_companies)
+    doubts = [
+        is_other_role,
+        is_other_role and is_comparable and _score_skills(facts, candidate) == 0,
+        not _may_have_level(candidate, facts.target_levels),
+        not candidate.remote and bool(facts.commute_keys) and _score_location(facts, candidate) < 1,
+    ]
+    return sum(gap.severity for gap in gaps) + sum(doubts)
 
 
 def is_suitable(facts: ApplicantFacts, candidate: Candidate) -> bool:
     return (
         _score_role(facts, candidate) >= MIN_ROLE_SCORE
         and _score_location(facts, candidate) > 0
-        and candidate.level in (None, *facts.acceptable_levels)
+        and _may_have_level(candidate, facts.acceptable_levels)
         and candidate.company_key not in facts.current_company_keys
     )
 
@@ -65,9 +78,22 @@ def requires_moving(facts: ApplicantFacts, candidate: Candidate) -> bool:
     return has_address and _score_location(facts, candidate) <= max_score
 
 
+def is_worth_moving_for(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    """Few move for an entry role, or leave their region for a flat one."""
+    role = facts.main_evidence.role
+    is_in_home_region = _score_location(facts, candidate) >= SAME_REGION_SCORE
+    return not is_flat_role(role) or (is_in_home_region and not is_entry_role(role))
+
+
 def has_title_words(title: str, own_title: str) -> bool:
     own_words = set(tokenize_title(own_title)) - STOP_WORDS
     return bool(own_words) and own_words <= set(tokenize_title(title))
+
+
+def _may_have_level(candidate: Candidate, levels: Sequence[Level]) -> bool:
+    """A job without a level is most likely a mid or senior one."""
+    likely_levels = [candidate.level] if candidate.level else [Level.MID, Level.SENIOR]
+    return any(level in levels for level in likely_levels)
 
 
 def _score_role(facts: ApplicantFacts, candidate: Candidate) -> float:
@@ -107,12 +133,9 @@ def _score_location(facts: ApplicantFacts, candidate: Candidate) -> float:
 def _score_level(facts: ApplicantFacts, candidate: Candidate) -> float:
     if candidate.level is None:
         return UNKNOWN_LEVEL_SCORE
-    if candidate.level not in facts.target_levels:
-        return OFF_TARGET_LEVEL_SCORE
-    is_own_level = candidate.level is facts.level or is_flat_role(facts.main_role)
-    return 1.0 if is_own_level else TARGET_LEVEL_SCORE
+    return 1.0 if candidate.level is facts.level else OTHER_LEVEL_SCORE
 
 
 def _score_skills(facts: ApplicantFacts, candidate: Candidate) -> float:
-    shared_count = sum(skill in facts.skill_companies for skill in candidate.skills)
+    shared_count = len(facts.list_shared_skills(candidate.skills))
     return shared_count / (shared_count + HALF_SCORE_SKILL_COUNT)

@@ -23,6 +23,7 @@ from rolelane.ai.resume_parser.locations import (
     is_unambiguous_location,
     remove_trailing_location,
 )
+from rolelane.ai.vocabulary.studies import find_study_roles
 
 PHRASE_SEPARATOR_PATTERN = re.compile(r"[,;] | [-–/] | ?— ?|(?<=\w{5})\. | (?=C?GPA\b)")
 SCHOOL_PREPOSITION_PATTERN = re.compile(
@@ -139,6 +140,8 @@ def _build_item(study: Study, dates: DateRange) -> EducationEntry:
         field_of_study = min(
             parts, key=lambda part: part.line_index != study.degree_line_index
         ).text
+    elif concentration := _find_concentration(study, parts):
+        field_of_study = f"{field_of_study}, {concentration}"
     return EducationEntry(
         school=restore_title_case(school),
         degree=restore_title_case(study.degree),
@@ -146,6 +149,12 @@ def _build_item(study: Study, dates: DateRange) -> EducationEntry:
         start=dates.start,
         end=dates.end,
     )
+
+
+def _find_concentration(study: Study, parts: list[Part]) -> str:
+    """Return the "Marketing" of "BS in Business Administration, Marketing"."""
+    texts = (part.text for part in parts if part.line_index == study.degree_line_index)
+    return next(filter(find_study_roles, texts), "")
 
 
 def _split_phrases(lines: list[Line]) -> Iterator[Part]:

@@ -1,6 +1,6 @@
 """Licenses, registrations, certificates, clearances, degrees and languages."""
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from functools import cache
@@ -31,6 +31,10 @@ class Credential:
     phrases: tuple[str, ...]
     # False if employers waive it, or if many who have it leave it off their resume.
     is_mandatory: bool = True
+    # True for a class of credentials, such as "CDL", that a narrower one beside it spells out.
+    is_general: bool = False
+    is_by_state: bool = False
+    sole_field_countries: tuple[str, ...] = ()
     includes: tuple[str, ...] = ()
     roles: tuple[str, ...] = ()
     shown_by: tuple[str, ...] = ()
@@ -44,6 +48,9 @@ def load_credentials() -> dict[str, Credential]:
             kind=CredentialKind(kind),
             phrases=tuple(expand_titles(entry["phrases"])),
             is_mandatory=entry.get("mandatory", kind in ("license", "clearance")),
+            is_general=entry.get("general", False),
+            is_by_state=entry.get("by_state", False),
+            sole_field_countries=tuple(split_list(entry.get("sole_field_in", ""))),
             includes=tuple(split_list(entry.get("includes", ""))),
             roles=tuple(split_list(entry.get("roles", ""))),
             shown_by=tuple(split_list(entry.get("shown_by", ""))),
@@ -84,7 +91,7 @@ def list_credentials_shown_by_role(role: str) -> list[str]:
     ]
 
 
-def add_included_credentials(names: Iterable[str]) -> frozenset[str]:
+def add_included_credentials(names: Collection[str]) -> frozenset[str]:
     """Add the lesser credentials that `names` imply, such as Class B for Class A."""
     return frozenset(names).union(
         *(add_included_credentials(load_credentials()[name].includes) for name in names)
@@ -100,7 +107,7 @@ def _list_languages() -> list[Credential]:
     kind = CredentialKind.LANGUAGE
     spellings = [item.split(" = ") for item in split_list(load_data_file(LANGUAGES_FILE)["names"])]
     return [
-        Credential(ANY_LANGUAGE, kind, ("bilingual", "bi lingual")),
+        Credential(ANY_LANGUAGE, kind, ("bilingual", "bi lingual"), is_general=True),
         *(
             Credential(names[0], kind, tuple(names), includes=(ANY_LANGUAGE,))
             for names in spellings

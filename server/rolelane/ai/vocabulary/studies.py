@@ -8,7 +8,9 @@ from rolelane.ai.vocabulary.roles import tokenize_title
 
 
 def find_study_roles(field_of_study: str) -> list[str]:
-    return next(iter(_load_matcher().find_values(field_of_study)), [])
+    """The concentration of "Business Administration, Marketing" counts before the degree."""
+    parts = reversed(field_of_study.split(","))
+    return next((roles for part in parts for roles in _load_matcher().find_values(part)), [])
 
 
 @cache

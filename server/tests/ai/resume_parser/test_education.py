@@ -25,6 +25,7 @@ def parse_education(markup):
         ("Grado en Enfermería", "Grado", "Enfermería"),
         ("Mestrado em Economia", "Mestrado", "Economia"),
         ("• B.S. with distinction, Geology", "B.S.", "Geology"),
+        ("BS in Business, Marketing", "BS", "Business, Marketing"),
         ("MBA\n• Major: Finance", "MBA", "Finance"),
     ],
 )

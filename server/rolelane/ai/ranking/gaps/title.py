@@ -1,20 +1,50 @@
 """The parts of a job title that an applicant's background does not show."""
 
 import re
+from collections.abc import Iterator
 from functools import lru_cache
 
+from rolelane.ai.levels import is_entry_role
 from rolelane.ai.places import parse_locations
 from rolelane.ai.places.keys import build_region_key
+from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.background import Background
 from rolelane.ai.ranking.candidates import Candidate
+from rolelane.ai.ranking.gaps.gap import Gap, Severity, create_gap
 from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary.branches import find_branches
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.qualifiers import Qualifier, find_qualifiers, load_direction_words
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE
+from rolelane.ai.vocabulary.specialties import find_title_specialties
+
+MIN_TRANSFERABLE_SKILL_COUNT = 3
+ALTERNATIVES_PATTERN = re.compile(r"/| or ", re.IGNORECASE)
 
 
-def find_missing_qualifier(background: Background, candidate: Candidate) -> str | None:
+def list_title_gaps(
+    facts: ApplicantFacts, background: Background, candidate: Candidate
+) -> Iterator[Gap]:
+    specialties = find_title_specialties(candidate.title)
+    if specialties and specialties.isdisjoint(background.specialties):
+        yield Gap(Severity.DISQUALIFYING, "Needs a specialty that isn't in your profile")
+    elif qualifier := _find_missing_qualifier(background, candidate):
+        note = f"Your profile doesn't mention “{qualifier}”"
+        yield create_gap(note, is_disqualifying=_is_other_occupation(facts, background, candidate))
+
+
+def _is_other_occupation(
+    facts: ApplicantFacts, background: Background, candidate: Candidate
+) -> bool:
+    """True for a narrower role, such as "Tax accountant", that shares few skills."""
+    return (
+        background.roles.isdisjoint(candidate.roles)
+        and not all(map(is_entry_role, candidate.roles))
+        and len(facts.list_shared_skills(candidate.skills)) < MIN_TRANSFERABLE_SKILL_COUNT
+    )
+
+
+def _find_missing_qualifier(background: Background, candidate: Candidate) -> str | None:
     """Return the first qualifier of the title that `background` lacks, as the title spells it."""
     for qualifier in find_qualifiers(candidate.title, _list_plain_roles(background, candidate)):
         words = tuple(word for word in qualifier if not background.has_word(word))
@@ -25,7 +55,8 @@ def find_missing_qualifier(background: Background, candidate: Candidate) -> str 
 
 def _list_plain_roles(background: Background, candidate: Candidate) -> frozenset[str]:
     """Leave out a narrower kind of the applicant's role: the "Tax" of "Tax Accountant" counts."""
-    lineages = map(list_role_lineage, candidate.roles)
+    roles = candidate.roles if ALTERNATIVES_PATTERN.search(candidate.title) else candidate.roles[:1]
+    lineages = map(list_role_lineage, roles)
     return background.roles.union(*filter(background.roles.isdisjoint, lineages))
 
 

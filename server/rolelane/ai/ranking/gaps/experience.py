@@ -1,0 +1,84 @@
+"""The years, industry and skills of a job that an applicant does not show."""
+
+from collections.abc import Iterator
+
+from rolelane.ai.eligibility.industry_experience import depends_on_industry, is_role_of_any_industry
+from rolelane.ai.levels import get_executive_rank, is_beginner_title, is_flat_role, is_support_title
+from rolelane.ai.ranking.applicant_facts import ApplicantFacts
+from rolelane.ai.ranking.background import Background
+from rolelane.ai.ranking.candidates import Candidate
+from rolelane.ai.ranking.gaps.gap import Gap, Severity, create_gap
+from rolelane.ai.vocabulary.credentials import list_role_credentials
+from rolelane.ai.vocabulary.lineage import list_role_lineage
+from rolelane.ai.vocabulary.specialties import find_specialties
+
+TOLERATED_MISSING_YEARS = 1
+# A job is out of reach if it asks for this many more years, and this many times the applicant's.
+DISQUALIFYING_MISSING_YEARS = 3
+DISQUALIFYING_YEARS_RATIO = 1.5
+# A posting with fewer skills than this says too little about the work to be compared.
+MIN_COMPARABLE_SKILL_COUNT = 4
+MIN_SHARED_TECHNOLOGY_SHARE = 0.25
+
+
+def list_experience_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap]:
+    required_years = candidate.required_years or 0
+    missing_years = required_years - facts.year_count
+    if missing_years > TOLERATED_MISSING_YEARS:
+        is_far_short = (
+            facts.has_dated_history
+            and missing_years >= DISQUALIFYING_MISSING_YEARS
+            and required_years > DISQUALIFYING_YEARS_RATIO * facts.year_count
+        )
+        note = f"Asks for {required_years}+ years of experience"
+        yield create_gap(note, is_disqualifying=is_far_short)
+    elif (
+        missing_years > 0
+        and facts.year_count == 0
+        and list_role_credentials(facts.main_evidence.role)
+    ):
+        yield Gap(Severity.SLIGHT, "Asks for a year of experience")
+
+
+def list_rank_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap]:
+    """Compare the ranks that the six levels do not tell apart."""
+    own = facts.main_evidence
+    is_established = not (
+        facts.is_entry_level or is_flat_role(own.role) or is_support_title(own.title)
+    )
+    if is_established and is_support_title(candidate.title):
+        yield Gap(Severity.DOUBTFUL, "Below your current level")
+    if not facts.is_entry_level and is_beginner_title(candidate.title):
+        yield Gap(Severity.DISQUALIFYING, "Meant for beginners")
+    if get_executive_rank(candidate.title) > get_executive_rank(own.title) + 1:
+        yield Gap(Severity.DOUBTFUL, "Far from your current level")
+
+
+def list_industry_gaps(
+    facts: ApplicantFacts, background: Background, candidate: Candidate
+) -> Iterator[Gap]:
+    if candidate.industry in background.industries:
+        return
+    lineage = [name for role in candidate.roles for name in list_role_lineage(role)]
+    # Such a job shares only title words with the applicant's, such as "Design Engineer".
+    is_unrelated = background.roles.union(facts.role_weights).isdisjoint(lineage)
+    is_bound = is_unrelated or depends_on_industry(candidate.roles, "bound_roles")
+    note = f"Your profile shows no work in {candidate.industry}"
+    if candidate.industry is None:
+        if background.industries and all(map(is_role_of_any_industry, candidate.roles)):
+            yield Gap(Severity.DOUBTFUL, "Doesn't say which industry it's in")
+    elif is_bound:
+        yield create_gap(note, is_disqualifying=bool(background.industries))
+    elif depends_on_industry(candidate.roles, "preferring_roles") and not facts.is_entry_level:
+        yield Gap(Severity.DOUBTFUL, note)
+
+
+def list_skill_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap]:
+    counts = (len(candidate.skills), len(facts.skill_companies))
+    if min(counts) >= MIN_COMPARABLE_SKILL_COUNT and not facts.list_shared_skills(candidate.skills):
+        yield Gap(Severity.DOUBTFUL, "Asks for skills that aren't in your profile")
+    elif any("Software engineer" in list_role_lineage(role) for role in candidate.roles):
+        technologies = find_specialties("", candidate.skills)
+        shared_count = len(technologies & facts.specialties)
+        if facts.specialties and shared_count < MIN_SHARED_TECHNOLOGY_SHARE * len(technologies):
+            yield Gap(Severity.DOUBTFUL, "Uses technologies that aren't in your profile")

@@ -1,0 +1,33 @@
+"""How two roles of a career relate. A title outside the vocabulary relates only to itself."""
+
+from rolelane.ai.levels import is_entry_role, is_flat_role, is_manager_role
+from rolelane.ai.vocabulary.credentials import list_role_credentials
+from rolelane.ai.vocabulary.roles import load_roles
+
+
+def are_related(role: str, other_role: str) -> bool:
+    first, second = load_roles().get(role), load_roles().get(other_role)
+    if first is None or second is None:
+        return role == other_role
+    return first.family == second.family or other_role in first.related or role in second.related
+
+
+def are_interchangeable(role: str, other_role: str) -> bool:
+    """True for a product and a UX designer, but not for a chef and a cook."""
+    first, second = load_roles().get(role), load_roles().get(other_role)
+    if not (first and second and role in second.related and other_role in first.related):
+        return False
+    if is_flat_role(role) or is_flat_role(other_role):
+        return is_entry_role(role) and is_entry_role(other_role)
+    return role.split()[-1] == other_role.split()[-1]
+
+
+def is_still_wanted(earlier_role: str, main_role: str) -> bool:
+    """Nobody goes back to an entry job, or to the job before their license or first team."""
+    licenses = list_role_credentials(main_role)
+    is_step_down = (
+        (is_entry_role(earlier_role) and not is_entry_role(main_role))
+        or (is_manager_role(main_role) and not is_manager_role(earlier_role))
+        or (bool(licenses) and licenses != list_role_credentials(earlier_role))
+    )
+    return are_related(main_role, earlier_role) and not is_step_down
