@@ -1,24 +1,24 @@
 """Everything that a draft may say about an applicant."""
 
 import re
-from collections.abc import Iterator
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 from datetime import date
 from functools import cached_property
 from itertools import islice
 
 from rolelane.ai.applicant import Applicant, WorkEntry
+from rolelane.ai.drafting.achievements import (
+    Achievement,
+    list_sentences,
+    read_project_line,
+    read_role,
+)
 from rolelane.ai.drafting.facts.usage import remove_training
-from rolelane.ai.drafting.grammar.clauses import Clause, convert_line, remove_bullet
 from rolelane.ai.drafting.grammar.nouns import is_activity_noun
-from rolelane.ai.drafting.grammar.sentences import is_english, lower_common_words, split_sentences
-from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
-from rolelane.ai.drafting.resume_sections import lower_opening_word, read_section
-from rolelane.ai.drafting.subjects import parse_phrase
+from rolelane.ai.drafting.grammar.sentences import is_english, lower_common_words
+from rolelane.ai.drafting.resume_sections import read_section
 from rolelane.ai.drafting.terms import (
     build_text_keys,
-    build_title_keys,
-    find_content_stems,
     is_single_word_key,
 )
 from rolelane.ai.drafting.word_lists import get_words
@@ -27,71 +27,14 @@ from rolelane.ai.resume_parser.headings import SectionKind
 from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary import find_skills
 
-QUANTITY_PATTERN = re.compile(r"(?<![\w.-])(?!(19|20)\d\d\b)\d")
-MEASURE_PATTERN = re.compile(r"\d ?(%|percent|x\b)|[$€£]\d|from \S*\d.* to \S*\d")
-PAST_TIME_PATTERN = re.compile(r"\b((19|20)\d\d|last|during|until|when)\b")
 INTERNSHIP_PATTERN = re.compile(
     r"\b(intern(ship)?|co-op|student|trainee|volunteer)\b", re.IGNORECASE
 )
 MAX_ACHIEVEMENT_COUNT = 80
 MAX_MAIN_ROLE_AGE_YEARS = 10
 MAX_SKILL_WORDS = 4
-
-
-@dataclass(frozen=True)
-class Achievement:
-    """One sentence of the resume. `role` is None for a project."""
-
-    line: str
-    clause: Clause
-    role: WorkEntry | None
-
-    @property
-    def text(self) -> str:
-        """What a draft says of `line`, which can lack its label or a fragment at its end."""
-        return self.clause.predicate
-
-    @cached_property
-    def keys(self) -> frozenset[str]:
-        return build_text_keys(self.text)
-
-    @cached_property
-    def keys_with_title(self) -> frozenset[str]:
-        return self.keys | build_title_keys(self.role.title) if self.role else self.keys
-
-    @cached_property
-    def content_stems(self) -> set[str]:
-        return find_content_stems(self.text)
-
-    @cached_property
-    def skills(self) -> list[str]:
-        return find_skills(self.text)
-
-    @cached_property
-    def has_quantity(self) -> bool:
-        has_number_word = not get_words("quantity_words").isdisjoint(tokenize_text(self.text))
-        return has_number_word or bool(QUANTITY_PATTERN.search(self.text))
-
-    @cached_property
-    def has_measured_result(self) -> bool:
-        verbs = filter(None, map(find_verb, self.text.split()))
-        has_result_verb = any(verb.base in get_words("result_verbs") for verb in verbs)
-        is_measured = self.clause.is_past and bool(MEASURE_PATTERN.search(self.text))
-        return is_measured or (has_result_verb and self.has_quantity)
-
-    @property
-    def is_project(self) -> bool:
-        return self.clause.is_past and self.has_verb_in("creation_verbs", "change_verbs")
-
-    @property
-    def is_accomplishment(self) -> bool:
-        return self.has_measured_result or self.is_project or self.has_verb_in("distinction_verbs")
-
-    def shows_skill(self, name: str) -> bool:
-        return name in self.skills or parse_phrase(name).is_covered_by(self.keys)
-
-    def has_verb_in(self, *list_names: str) -> bool:
-        return self.clause.verb.replace("-", "") in get_words(*list_names)
+MAX_TERSE_WORD_COUNT = 3
+MIN_MAIN_LINE_COUNT = 4
 
 
 @dataclass(frozen=True)
@@ -109,20 +52,28 @@ class Career:
 
     @cached_property
     def achievements(self) -> list[Achievement]:
-        achievements = (item for role in self.roles for item in _read_role(role))
+        achievements = (item for role in self.roles for item in read_role(role))
         return list(islice(achievements, MAX_ACHIEVEMENT_COUNT))
 
     @cached_property
     def main_achievements(self) -> list[Achievement]:
-        """`achievements` without courses, internships and old roles, if other work is left."""
+        """The lines that a claim of experience may rest on. Projects add to a short resume."""
         work = [item for item in self.achievements if remove_training(item.line)]
         oldest_end = str(self.today.year - MAX_MAIN_ROLE_AGE_YEARS)
         main_roles = [
             role
             for index, role in enumerate(self.roles)
-            if index == 0 or not (_is_internship(role) or (role.end or oldest_end) < oldest_end)
+            if index == 0 or not (is_internship(role) or (role.end or oldest_end) < oldest_end)
         ]
-        return [item for item in work if item.role in main_roles] or work
+        work = [item for item in work if item.role in main_roles] or work
+        detailed = [
+            item
+            for item in work
+            if item.has_quantity or len(item.line.split()) > MAX_TERSE_WORD_COUNT
+        ]
+        if sum(map(self.is_in_field, detailed)) >= MIN_MAIN_LINE_COUNT:
+            return detailed
+        return [*work, *self.projects]
 
     @cached_property
     def families(self) -> frozenset[str]:
@@ -134,7 +85,7 @@ class Career:
     def projects(self) -> list[Achievement]:
         lines = read_section(self.applicant.resume_text, SectionKind.PROJECTS)
         sentences = list_sentences("\n".join(lines[:MAX_ACHIEVEMENT_COUNT]))
-        return list(filter(None, map(_read_project_line, sentences)))
+        return list(filter(None, map(read_project_line, sentences)))
 
     @cached_property
     def summary_sentences(self) -> list[str]:
@@ -209,59 +160,8 @@ class Career:
         return is_named and not is_basic and self.has_used_skill(name)
 
 
-def _is_internship(role: WorkEntry) -> bool:
+def is_internship(role: WorkEntry) -> bool:
     return bool(INTERNSHIP_PATTERN.search(role.title))
-
-
-def list_sentences(text: str) -> list[str]:
-    lines = map(remove_bullet, text.splitlines())
-    return [sentence for line in lines for sentence in split_sentences(line)]
-
-
-def _read_role(role: WorkEntry) -> Iterator[Achievement]:
-    for line in role.summary.splitlines():
-        follows_past_tense = False
-        for sentence in list_sentences(line):
-            first_word = sentence.split()[0]
-            # In "Built a portal. Serves 40 clinics.", the portal does the serving.
-            if follows_past_tense and has_form(first_word, VerbForm.THIRD_PERSON):
-                continue
-            follows_past_tense = has_form(first_word, VerbForm.PAST)
-            if clause := convert_line(sentence, is_current=role.current):
-                yield _mark_ongoing_duty(Achievement(sentence, clause, role))
-
-
-def _mark_ongoing_duty(achievement: Achievement) -> Achievement:
-    """Write "I have handled claims" for a duty of the current role that is listed as past."""
-    clause, role = achievement.clause, achievement.role
-    if not (role and role.current and clause.verb) or achievement.is_accomplishment:
-        return achievement
-    words = clause.predicate.split()
-    # Only the past tense of a regular verb is certain to be its participle too.
-    is_regular = all(
-        word.rstrip(",").endswith("ed") for word in words if has_form(word, VerbForm.PAST)
-    )
-    if (
-        not has_form(words[0], VerbForm.PAST)
-        or not is_regular
-        or PAST_TIME_PATTERN.search(achievement.line)
-    ):
-        return achievement
-    return replace(achievement, clause=replace(clause, predicate=f"have {clause.predicate}"))
-
-
-def _read_project_line(line: str) -> Achievement | None:
-    """Read "Built a tool that…" and "Tool that…". Present tense describes the project itself."""
-    text = line
-    if not has_form(line.split()[0], VerbForm.PAST):
-        description = line.partition(";")[0]
-        if " that " not in description and " for " not in description:
-            return None
-        text = f"Developed {lower_opening_word(description)}"
-    clause = convert_line(text, is_current=False)
-    if clause is None or (text != line and clause.predicate.split()[1] not in {"a", "an"}):
-        return None
-    return Achievement(line, clause, None)
 
 
 def _is_usable_skill(skill: str) -> bool:

@@ -9,6 +9,7 @@ import structlog
 from rolelane.ai.applicant import JobContext
 from rolelane.ai.drafting.career import Career
 from rolelane.ai.drafting.classification import classify_intent, posting_forbids_ai
+from rolelane.ai.drafting.context import DraftContext
 from rolelane.ai.drafting.facts import degrees, years
 from rolelane.ai.drafting.follow_ups import has_unanswerable_follow_up
 from rolelane.ai.drafting.grammar.sentences import is_english
@@ -27,7 +28,7 @@ from rolelane.ai.drafting.request import (
     NoDraftReason,
 )
 from rolelane.ai.drafting.saved_answers import outline_saved_answer
-from rolelane.ai.drafting.selection import DraftContext, has_new_example
+from rolelane.ai.drafting.selection import has_new_example
 from rolelane.ai.drafting.themes import Theme
 from rolelane.ai.drafting.writing import (
     background_answers,

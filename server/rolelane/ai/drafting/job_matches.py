@@ -2,14 +2,14 @@
 
 from dataclasses import dataclass
 
-from rolelane.ai.drafting.career import Achievement
-from rolelane.ai.drafting.postings.duties import Duty
-from rolelane.ai.drafting.selection import (
-    DraftContext,
-    rank_achievements,
-    rotate_items,
-    score_achievement,
+from rolelane.ai.drafting.achievements import Achievement
+from rolelane.ai.drafting.area_selection import (
+    ACHIEVEMENT_WEIGHT,
+    GENERAL_AREA_SCORE,
 )
+from rolelane.ai.drafting.context import DraftContext
+from rolelane.ai.drafting.postings.duties import Duty
+from rolelane.ai.drafting.selection import rank_achievements, rotate_items, score_achievement
 from rolelane.ai.drafting.terms import find_specific_stems
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.drafting.work_areas import find_work_areas, is_general_area
@@ -22,10 +22,8 @@ MINOR_DUTY_SCORE = -1.5
 # A pair below this is about different work that happens to share a phrase.
 MIN_SIMILARITY = 1.5
 DUTY_SECTION_SCORE = 1.0
-# Mentoring is part of many jobs, and the point of few.
-GENERAL_AREA_SCORE = -3.0
-ACHIEVEMENT_WEIGHT = 0.6
 MIN_SHARED_WORD_COUNT = 2
+MIN_MAIN_DUTY_WORD_COUNT = 5
 
 
 @dataclass(frozen=True)
@@ -73,13 +71,16 @@ def find_main_duty(context: DraftContext) -> Duty | None:
         return (
             SHARED_AREA_SCORE * any(not is_general_area(area) for area in areas[:1])
             + SHARED_WORD_SCORE * min(len(known_stems & duty.specific_stems), MIN_SHARED_WORD_COUNT)
+            + GENERAL_AREA_SCORE * any(map(is_general_area, areas[:1]))
             + DUTY_SECTION_SCORE * duty.is_explicit
         )
 
     duties = [
         duty
         for duty in _list_citable_duties(context)
-        if not _is_minor(duty) and score_duty(duty) >= MIN_SIMILARITY
+        if len(duty.text.split()) >= MIN_MAIN_DUTY_WORD_COUNT
+        and not _is_minor(duty)
+        and score_duty(duty) >= MIN_SIMILARITY
     ]
     return max(duties, key=score_duty, default=None)
 

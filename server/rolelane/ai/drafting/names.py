@@ -8,6 +8,8 @@ from rolelane.ai.applicant import WorkEntry
 from rolelane.ai.drafting.grammar.articles import add_indefinite_article
 from rolelane.ai.drafting.grammar.nouns import is_person_noun
 from rolelane.ai.drafting.grammar.sentences import lower_common_words
+from rolelane.ai.text import tokenize_text
+from rolelane.ai.vocabulary.roles import load_head_nouns
 
 REMARK_PATTERN = re.compile(r" ?(\([^()]*\)|\[[^\[\]]*\]|[®™])")
 LEGAL_SUFFIX_PATTERN = re.compile(
@@ -15,8 +17,10 @@ LEGAL_SUFFIX_PATTERN = re.compile(
 )
 SLOGAN_PATTERN = re.compile(r"(?<=\w): .*")
 TITLE_SEPARATOR_PATTERN = re.compile(r" [-–—] ?|[-–—] | / |[|,:;!]|\.$")
-WORK_ARRANGEMENT_PATTERN = re.compile(
-    r"^((remote|hybrid|full.time|part.time|20\d\d\S*) )+", re.IGNORECASE
+ADVERTISING_PATTERN = re.compile(
+    r"^((remote|hybrid|full.time|part.time|20\d\d\S*|urgent|now|hiring( for)?) )+"
+    r"| (job|role|position|vacancy|opportunity|required|wanted|needed)$",
+    re.IGNORECASE,
 )
 SELF_EMPLOYED_PATTERN = re.compile(
     r"(self.?employed|freelancer?|independent|various)$", re.IGNORECASE
@@ -42,8 +46,9 @@ def shorten_organization(name: str) -> str:
 
 def shorten_title(title: str) -> str:
     """Return the part of `title` that names a person, or "" if there is none."""
-    for part in TITLE_SEPARATOR_PATTERN.split(REMARK_PATTERN.sub("", title)):
-        words = WORK_ARRANGEMENT_PATTERN.sub("", part.strip()).split()
+    parts = TITLE_SEPARATOR_PATTERN.split(REMARK_PATTERN.sub("", title))
+    for part in sorted(parts, key=lambda part: load_head_nouns().isdisjoint(tokenize_text(part))):
+        words = ADVERTISING_PATTERN.sub("", part.strip()).split()
         if len(words) <= MAX_TITLE_WORDS and any(is_person_noun(word.lower()) for word in words):
             is_upper_case = part.isupper()
             words = words if is_upper_case else _remove_site_code(words)

@@ -3,21 +3,21 @@
 import re
 
 from rolelane.ai.drafting.grammar.articles import add_indefinite_article, restore_articles
-from rolelane.ai.drafting.grammar.nouns import is_person_noun
+from rolelane.ai.drafting.grammar.nouns import is_person_noun, lower_opening_word
 from rolelane.ai.drafting.grammar.sentences import finish_sentence, is_english, lower_first_letter
 from rolelane.ai.drafting.grammar.shorthand import expand_shorthand
+from rolelane.ai.drafting.names import REMARK_PATTERN
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.resume_parser.headings import SectionKind, match_heading
-from rolelane.ai.vocabulary import find_skills
 
 SELF_DESCRIPTION_PATTERN = re.compile(
     r"(?:I am |I['’]m )?(?:[Aa]n? )?(?P<phrase>(?P<head>.{3,80}?) "
     r"(?:with|speciali[sz]ing in|focused on|experienced in|skilled in) .+)"
 )
 EXPERIENCE_PATTERN = re.compile(
-    r"(^| with )(?P<experience>([Oo]ver |[Mm]ore than )?\S+ years['’]? (of )?(\S+ )?experience .+)"
+    r"(^|^Having |^I have | with )"
+    r"(?P<experience>([Oo]ver |[Mm]ore than )?\S+ years['’]? (of )?(\S+ )?experience .+)"
 )
-ADJECTIVE_PATTERN = re.compile(r"[A-Z][a-z]+(-[a-z]+|ed|en|ly|ic|ive|ate|ous|le),?")
 THIRD_PERSON_WORDS = {"is", "has", "he", "she", "his", "her"}
 # These open an objective or a clause, or name a course of study.
 NON_OCCUPATION_WORDS = {"i", "a", "an", "seeking", "looking", "major"}
@@ -27,7 +27,7 @@ CELL_SEPARATOR = " | "
 
 def convert_self_description(sentence: str) -> str | None:
     """Turn "Staff nurse with five years of…" into "I'm a staff nurse with five years of…"."""
-    sentence = expand_shorthand(sentence)
+    sentence = REMARK_PATTERN.sub("", expand_shorthand(sentence))
     words = sentence.lower().split()
     is_third_person = not THIRD_PERSON_WORDS.isdisjoint(words)
     if len(words) > MAX_DESCRIPTION_WORDS or is_third_person or not is_english(sentence):
@@ -38,15 +38,6 @@ def convert_self_description(sentence: str) -> str | None:
     if match := EXPERIENCE_PATTERN.search(sentence):
         return finish_sentence(f"I have {lower_first_letter(match['experience'])}")
     return None
-
-
-def lower_opening_word(phrase: str) -> str:
-    """Lower the case of the first word, unless it belongs to a name or a capitalized title."""
-    first_word, second_word, *_ = phrase.split()
-    is_name = not first_word[1:].islower() or first_word in find_skills(first_word)
-    is_in_title = second_word.istitle() and not find_skills(second_word)
-    is_common_word = ADJECTIVE_PATTERN.fullmatch(first_word) or not (is_name or is_in_title)
-    return lower_first_letter(phrase) if is_common_word else phrase
 
 
 def read_section(resume_text: str, kind: SectionKind) -> list[str]:

@@ -3,9 +3,9 @@
 from collections.abc import Iterable
 
 from rolelane.ai.drafting.classification import Intent, classify_intent
+from rolelane.ai.drafting.context import parse_open_subject
 from rolelane.ai.drafting.grammar.sentences import is_english, split_sentences
 from rolelane.ai.drafting.request import SavedAnswer
-from rolelane.ai.drafting.selection import parse_open_subject
 from rolelane.ai.drafting.terms import build_text_keys
 from rolelane.ai.drafting.themes import Theme
 from rolelane.ai.drafting.writing.outline import Part, Priority, Statement

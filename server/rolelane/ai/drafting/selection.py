@@ -1,32 +1,14 @@
 """Chooses the achievements and skills that suit one question and one job."""
 
-import hashlib
-from collections import Counter
-from collections.abc import Container, Iterable
-from dataclasses import dataclass
-from functools import cached_property
+from collections.abc import Iterable
 from typing import TypeVar
 
-from rolelane.ai.applicant import WorkEntry
-from rolelane.ai.drafting.career import Achievement, Career
-from rolelane.ai.drafting.classification import Intent
-from rolelane.ai.drafting.names import format_organization, shorten_title
-from rolelane.ai.drafting.postings.posting import Posting
+from rolelane.ai.drafting.achievements import Achievement
+from rolelane.ai.drafting.context import DraftContext
 from rolelane.ai.drafting.request import Draft
-from rolelane.ai.drafting.subjects import Subject, parse_subject
 from rolelane.ai.drafting.terms import find_content_stems
 from rolelane.ai.drafting.themes import Theme
-from rolelane.ai.drafting.word_lists import get_words
-from rolelane.ai.drafting.work_areas import find_families, find_work_areas, is_general_area
 
-IGNORED_LISTS_BY_THEME: dict[Theme, tuple[str, ...]] = {
-    # "Yes" affirms every word of the question.
-    Theme.HAS_EXPERIENCE: (),
-    Theme.EXPERIENCE: ("generic_words",),
-    Theme.EXAMPLE: ("generic_words",),
-    Theme.STRENGTHS: ("generic_words", "project_words", "strength_words"),
-    Theme.SIDE_PROJECT: ("generic_words", "project_words", "side_project_words"),
-}
 SHARED_SKILL_SCORE = 1.5
 SECOND_SHARED_SKILL_SCORE = 0.5
 SHARED_WORDS_SCORE = 3.0
@@ -45,76 +27,6 @@ MAX_HASH = 255
 MIN_REPEATED_WORD_RATIO = 0.8
 
 Item = TypeVar("Item")
-
-
-@dataclass(frozen=True)
-class DraftContext:
-    intent: Intent
-    career: Career
-    posting: Posting
-    other_drafts: tuple[str, ...]
-    variant: int = 0
-
-    @cached_property
-    def subject(self) -> Subject:
-        return parse_open_subject(self.intent)
-
-    @cached_property
-    def company(self) -> str:
-        """The employer's name, or "" if the question calls the employer something else."""
-        if self.intent.names_other_company:
-            return ""
-        return format_organization(self.posting.job.company)
-
-    @cached_property
-    def role_phrase(self) -> str:
-        title = shorten_title(self.posting.job.title)
-        return f"the {title} role" if title else "this role"
-
-    @cached_property
-    def vacancy_phrase(self) -> str:
-        return f"{self.role_phrase} at {self.company}" if self.company else self.role_phrase
-
-    @cached_property
-    def similar_roles(self) -> list[WorkEntry]:
-        """The applicant's roles in the job's occupation."""
-        return list(filter(self.posting.is_same_occupation, self.career.roles))
-
-    @cached_property
-    def shared_skills(self) -> list[str]:
-        """The applicant's skills that the posting mentions."""
-        return list(filter(self.posting.mentions_skill, self.career.established_skill_names))
-
-    @cached_property
-    def job_families(self) -> frozenset[str]:
-        return self.posting.families or self.career.families
-
-    @cached_property
-    def job_area_counts(self) -> Counter[str]:
-        return self.posting.count_work_areas(self.job_families)
-
-    @cached_property
-    def work_areas(self) -> dict[Achievement, list[str]]:
-        """A line of a project or of an unknown title is read as one of the applicant's field."""
-        default_families = self.career.families or self.posting.families
-        return {
-            item: find_work_areas(
-                item.text, find_families(item.role.title if item.role else "") or default_families
-            )
-            for item in [*self.career.achievements, *self.career.projects]
-        }
-
-    def hash_text(self, text: str) -> int:
-        """Return a byte that is stable for `text`, and differs between applicants and questions."""
-        key = f"{self.career.applicant.last_name}{self.intent.text}{text}"
-        return hashlib.sha256(key.encode()).digest()[0]
-
-
-def parse_open_subject(intent: Intent) -> Subject:
-    list_names = IGNORED_LISTS_BY_THEME.get(intent.theme, ("generic_words", "project_words"))
-    return parse_subject(
-        intent.sentence, get_words("function_words", "experience_words", *list_names)
-    )
 
 
 def select_achievements(context: DraftContext) -> list[Achievement]:
@@ -159,36 +71,6 @@ def rank_skills(context: DraftContext, names: Iterable[str]) -> list[str]:
         return is_in_title, sum(item.shows_skill(name) for item in achievements)
 
     return sorted(names, key=build_sort_key, reverse=True)
-
-
-def list_strongest_areas(context: DraftContext) -> list[str]:
-    """Return the areas of the applicant's own field, those that the most lines show first."""
-    career = context.career
-    achievements = rank_achievements(context, filter(career.is_in_field, career.main_achievements))
-    line_counts = Counter(area for item in achievements for area in context.work_areas[item])
-    return sorted((area for area, _ in line_counts.most_common()), key=is_general_area)
-
-
-def list_job_areas(context: DraftContext) -> list[str]:
-    """Return the areas of the job, those that its posting mentions most often first."""
-    return sorted((area for area, _ in context.job_area_counts.most_common()), key=is_general_area)
-
-
-def choose_area_examples(
-    context: DraftContext, areas: Iterable[str], count: int, excluded: Container[Achievement] = ()
-) -> dict[str, Achievement]:
-    """Return the first `count` of `areas` that a line shows, each with a different line."""
-    achievements = [
-        item
-        for item in rank_achievements(context, context.career.main_achievements)
-        if item not in excluded and not item.has_verb_in("minor_verbs")
-    ]
-    examples: dict[str, Achievement] = {}
-    for area in areas:
-        lines = [item for item in achievements if area in context.work_areas[item]]
-        if unused_lines := [item for item in lines if item not in examples.values()]:
-            examples[area] = unused_lines[0]
-    return dict(rotate_items(list(examples.items()), context.variant)[:count])
 
 
 def score_achievement(context: DraftContext, achievement: Achievement) -> float:

@@ -3,7 +3,7 @@ from hypothesis import given
 from hypothesis import strategies as st
 
 from rolelane.ai.drafting.grammar.articles import add_indefinite_article
-from rolelane.ai.drafting.grammar.clauses import convert_line
+from rolelane.ai.drafting.grammar.lines import convert_line
 from rolelane.ai.drafting.grammar.sentences import split_sentences
 from rolelane.ai.drafting.grammar.shorthand import expand_shorthand
 from rolelane.ai.drafting.names import format_organization, format_title
@@ -42,6 +42,16 @@ from rolelane.ai.drafting.resume_sections import convert_self_description
         ("Opened two shops; hired 9 people", "I opened two shops and hired 9 people"),
         ("Lead nurse on the night shift", "I served as lead nurse on the night shift"),
         ("Served guests, dealt with refunds", "I served guests and dealt with refunds"),
+        (
+            "Answers calls, greets guests, sorts mail",
+            "I answered calls, greeted guests and sorted mail",
+        ),
+        (
+            "Weekly cash reporting to owners",
+            "my responsibilities included weekly cash reporting to owners",
+        ),
+        ("Administered 90 Linux VMs", "I administered 90 Linux VMs"),
+        ("Written 12 test plans", "I wrote 12 test plans"),
         ("Self-published 3 guides", "I self-published 3 guides"),
         ("Cut waste 20% in a year", "I cut waste by 20% in a year"),
         ("Grew sales with 20% fewer ads", "I grew sales with 20% fewer ads"),
@@ -94,6 +104,7 @@ def test_article_is_added_only_where_one_is_missing(line, expected_text):
         (" – 30% fewer queues", " (30% fewer queues)"),
         ("; audit them weekly with 2 clerks", ""),
         ("; oversee their upkeep", ", and I oversee their upkeep"),
+        ("; serves 40 guests an hour", ""),
         ("; good feedback from staff", ""),
     ],
 )
@@ -125,6 +136,7 @@ def test_shorthand_is_written_out(text, expected_text):
         "Monthly reports for the board",
         "Teaching Assistant for Algebra",
         "Stack: Python, Django",
+        "Nonprofit organization for young carers",
         "Used by 300 schools",
         "Founded in 1990, the firm makes valves",
         "Experienced in handling complaints",
@@ -164,6 +176,7 @@ def test_conversion_keeps_every_number(words):
             "Over 4 years of retail experience in Leeds",
             "I have over 4 years of retail experience in Leeds.",
         ),
+        ("Having 8 years of experience in tax", "I have 8 years of experience in tax."),
         ("Ana is a chef with a love of bread.", None),
         ("Seeking a position with a growing firm.", None),
     ],

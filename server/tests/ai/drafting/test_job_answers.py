@@ -68,9 +68,9 @@ def test_supporting_work_is_no_evidence_for_a_leadership_duty():
 
 
 def test_duty_without_a_line_is_a_reason_but_no_claim():
-    draft = request_draft("Why this role?", job=build_job("You'll design our public API."))
+    draft = request_draft("Why this role?", job=build_job("You'll design our public freight API."))
 
-    assert "the chance to design your public API. The job would build on my six years" in draft.text
+    assert "design your public freight API. The job would build on my six years" in draft.text
 
 
 def test_duty_of_any_job_is_not_the_first_reason():

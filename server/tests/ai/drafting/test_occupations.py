@@ -41,6 +41,12 @@ def test_years_are_stated_once_in_an_introduction_with_a_reason():
     assert draft.text.count("six years") == 1
 
 
+def test_graduate_is_introduced_by_degree_and_not_by_years_of_any_work():
+    applicant = build_applicant_with_titles("Software Intern", "Barista")
+
+    assert request_draft("Give us a short bio", applicant).text.startswith("I hold a BSc")
+
+
 def test_years_in_matching_roles_are_stated_without_claiming_a_field():
     draft = request_draft("Describe your experience in software engineering")
 

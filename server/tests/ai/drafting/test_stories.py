@@ -19,6 +19,14 @@ from tests.support.drafting import build_applicant_with_lines, request_draft
             "Built a reading app used by 90,000 pupils",
             "I built a reading app. What sets it apart for me is its scale: 90,000 pupils.",
         ),
+        (
+            "Built a rota tool to simplify shift swaps",
+            "I built a rota tool. The aim was to simplify shift swaps.",
+        ),
+        (
+            "Built a tool that saved 9 hours and trained its users",
+            "I built a tool that saved 9 hours and trained its users.",
+        ),
     ],
 )
 def test_proudest_work_gives_its_outcome_a_sentence(line, expected_ending):

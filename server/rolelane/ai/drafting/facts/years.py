@@ -5,7 +5,8 @@ from collections.abc import Callable, Sequence
 from dataclasses import dataclass
 
 from rolelane.ai.applicant import WorkEntry
-from rolelane.ai.drafting.career import Career, list_sentences
+from rolelane.ai.drafting.achievements import list_sentences
+from rolelane.ai.drafting.career import Career
 from rolelane.ai.drafting.facts.options import answer_yes, choose_duration_option
 from rolelane.ai.drafting.facts.usage import remove_partial_use, remove_training
 from rolelane.ai.drafting.grammar.sentences import replace_number_words

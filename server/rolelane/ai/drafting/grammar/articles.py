@@ -11,7 +11,7 @@ INITIALISM_PATTERN = re.compile(r"[A-Z]{1,3}s?\b|[^\Wa-z\dAEIOU]{2}")
 VOWEL_SOUND_LETTERS = "AEFHILMNORSX"
 COUNT_PATTERN = re.compile(r"(?!20\d\d$)[~<>]?\d[\d,.]*[kKMB]?\+?")
 INDEFINITE_MODIFIER_PATTERN = re.compile(r"new|busy|small|large|high-\w+|[\d,]+-[a-z]+|[$€£]\S+")
-ARTICLE_PREPOSITIONS = {"for", "with", "of", "on", "in", "into", "across", "as"}
+ARTICLE_PREPOSITIONS = {"for", "with", "of", "on", "in", "into", "across", "as", "by"}
 
 
 def add_indefinite_article(phrase: str) -> str:
@@ -53,23 +53,21 @@ def _choose_missing_article(words: list[str], index: int) -> str | None:
     precedes_of = next_words == ["of"]
     is_described = verb_base in get_words("leadership_verbs") and next_words == ["that"]
     is_introduced = is_described or INDEFINITE_MODIFIER_PATTERN.fullmatch(phrase[0])
-    if _is_always_indefinite(phrase, precedes_of) or (is_introduced and _is_count_noun(phrase[-1])):
+    if _is_always_indefinite(phrase, precedes_of) or (is_introduced and _is_countable(phrase)):
         return "a"
     if verb_base:
         return _choose_object_article(verb_base, phrase, precedes_of)
     # One noun after a preposition is often an idiom: "on budget", "on site".
     is_specific = (len(phrase) > 1 or phrase == ["team"]) and words[index - 1] != "in"
-    return "the" if is_specific and _is_count_noun(phrase[-1]) else None
+    return "the" if is_specific and _is_countable(phrase) else None
 
 
 def _choose_object_article(verb_base: str, phrase: list[str], precedes_of: bool) -> str | None:
     if precedes_of and is_activity_noun(phrase[-1]):
-        is_single_event = len(phrase) == 1 or _is_count_noun(phrase[-1])
+        is_single_event = len(phrase) == 1 or _is_countable(phrase)
         return "the" if is_single_event and verb_base not in {"take", "provide"} else None
     is_created = verb_base in get_words("creation_verbs") - {"deliver"}
-    if not (
-        _is_count_noun(phrase[-1]) or (is_created and phrase[-1] in get_words("created_nouns"))
-    ):
+    if not (_is_countable(phrase) or (is_created and phrase[-1] in get_words("created_nouns"))):
         return None
     is_new = verb_base in get_words("indefinite_object_verbs") and "first" not in phrase
     is_described_group = len(phrase) > 1 and phrase[-1] in get_words("collective_nouns")
@@ -86,8 +84,11 @@ def _is_always_indefinite(phrase: list[str], precedes_of: bool) -> bool:
     )
 
 
-def _is_count_noun(word: str) -> bool:
-    return (word.lower() if word.isupper() else word) in get_words("count_nouns")
+def _is_countable(phrase: list[str]) -> bool:
+    *modifiers, head = phrase
+    if head == "service":
+        return any(word.lower() in get_words("service_modifiers") for word in modifiers[-1:])
+    return (head.lower() if head.isupper() else head) in get_words("count_nouns")
 
 
 def _find_governing_verb(words: list[str], index: int) -> str | None:

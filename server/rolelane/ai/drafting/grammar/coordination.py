@@ -19,11 +19,9 @@ def lower_opening_verbs(words: list[str]) -> list[str]:
 
 def join_clauses(words: list[str], form: VerbForm) -> list[str]:
     """Supply the "and" of "managed the budget, trained 4 clerks"."""
-    indexes = [
-        index
-        for index, verb in _list_coordinated_verbs(words, form)
-        if form is VerbForm.PAST or not verb.is_ambiguous
-    ]
+    verbs = _list_coordinated_verbs(words, form)
+    is_verb_list = form is VerbForm.PAST or _has_second_verb(words, verbs)
+    indexes = [index for index, _ in verbs if is_verb_list and not words[index].endswith(",")]
     index = max(indexes, default=0)
     if not 1 < index < len(words) - 1 or words[index - 1] in {"and", "or"}:
         return words
@@ -51,8 +49,8 @@ def conjugate_verbs(words: list[str], form: VerbForm, *, to_past: bool) -> list[
             if verb.is_ambiguous and (index == len(words) - 1 or words[index].endswith(",")):
                 # Without an object it is a noun, as in "prepares budgets and reports".
                 continue
-            # In "answers phones, schedules visits and greets guests", the last verb settles it.
-            is_in_verb_list = words[index - 1].endswith(",") and not verbs[-1][1].is_ambiguous
+            # In "answers phones, schedules visits and greets guests", "greets" settles it.
+            is_in_verb_list = words[index - 1].endswith(",") and _has_second_verb(words, verbs)
             has_object = not get_words("determiners").isdisjoint(words[index + 1 : index + 2])
             is_certain = not verb.is_ambiguous or is_in_verb_list or has_object
             if not is_certain or subordinators.intersection(words[:index]):
@@ -65,6 +63,12 @@ def conjugate_verbs(words: list[str], form: VerbForm, *, to_past: bool) -> list[
 def has_coordinated_gerund(text: str) -> bool:
     """Recognize the verb that `conjugate_verbs` does not know in "cut waste and upcycling"."""
     return bool(COORDINATED_GERUND_PATTERN.search(text))
+
+
+def _has_second_verb(words: list[str], verbs: list[tuple[int, Verb]]) -> bool:
+    return any(
+        index >= count_opening_words(words) and not verb.is_ambiguous for index, verb in verbs
+    )
 
 
 def _list_coordinated_verbs(words: list[str], form: VerbForm) -> list[tuple[int, Verb]]:

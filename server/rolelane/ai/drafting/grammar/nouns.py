@@ -1,8 +1,13 @@
 """Kinds of nouns, and the extent of a noun phrase."""
 
+import re
+
+from rolelane.ai.drafting.grammar.sentences import lower_first_letter
 from rolelane.ai.drafting.grammar.verbs import VerbForm, has_form
 from rolelane.ai.drafting.word_lists import get_words
+from rolelane.ai.vocabulary import find_skills
 
+ADJECTIVE_PATTERN = re.compile(r"[A-Z][a-z]+(-[a-z]+|ed|en|ly|ic|ive|ate|ous|le),?")
 MAX_NOUN_PHRASE_WORDS = 6
 
 
@@ -17,6 +22,15 @@ def is_person_noun(word: str) -> bool:
     ):
         return False
     return word in get_words("person_nouns") or word.endswith(tuple(get_words("person_suffixes")))
+
+
+def lower_opening_word(phrase: str) -> str:
+    """Lower the case of the first word, unless it belongs to a name or a capitalized title."""
+    first_word, second_word, *_ = phrase.split()
+    is_name = not first_word[1:].islower() or first_word in find_skills(first_word)
+    is_in_title = second_word.istitle() and not find_skills(second_word)
+    is_common_word = ADJECTIVE_PATTERN.fullmatch(first_word) or not (is_name or is_in_title)
+    return lower_first_letter(phrase) if is_common_word else phrase
 
 
 def read_noun_phrase(words: list[str]) -> list[str]:

@@ -25,7 +25,9 @@ CHANGE_PATTERN = re.compile(
 )
 PURPOSE_PATTERN = re.compile(r",? (?:in order )?to (?=\w)")
 SECOND_CLAUSE_PATTERN = re.compile(r";|, and I ")
-MIN_ACTION_WORD_COUNT = 4
+COORDINATED_WORD_PATTERN = re.compile(r"(?:, and|,| and) ([a-z]+)")
+OUTCOME_VERB_LISTS = ("result_verbs", "purpose_verbs", "movement_verbs")
+MIN_ACTION_WORD_COUNT = 3
 
 
 @dataclass(frozen=True)
@@ -70,11 +72,7 @@ def split_result(clause: Clause) -> Outcome | None:
     for match in TRAILING_RESULT_PATTERN.finditer(predicate):
         verb = find_verb(match["result"].split()[0])
         expected_form = VerbForm.GERUND if match["link"] == ", " else VerbForm.PAST
-        if (
-            verb
-            and verb.form is expected_form
-            and verb.base in get_words("result_verbs", "purpose_verbs")
-        ):
+        if verb and verb.form is expected_form and verb.base in get_words(*OUTCOME_VERB_LISTS):
             is_gerund = verb.form is VerbForm.GERUND
             result = _convert_gerunds(match["result"]) if is_gerund else match["result"]
             return _build_outcome(clause, predicate[: match.start()], result)
@@ -93,7 +91,9 @@ def split_scale(clause: Clause) -> Outcome | None:
 def split_method(clause: Clause) -> Outcome | None:
     """Split "cut waste by 9% through daily counts" into its result and "through daily counts"."""
     match = METHOD_PATTERN.fullmatch(clause.predicate)
-    if not (match and clause.is_past and clause.verb in get_words("result_verbs") | {"bring"}):
+    if not (
+        match and clause.is_past and clause.verb in get_words("result_verbs", "movement_verbs")
+    ):
         return None
     return _build_outcome(clause, match["result"], re.sub("^via ", "through ", match["method"]))
 
@@ -135,7 +135,18 @@ def _build_outcome(clause: Clause, action: str, text: str) -> Outcome | None:
     is_complete = len(action.split()) >= MIN_ACTION_WORD_COUNT and action.count(
         "("
     ) == action.count(")")
-    return Outcome(replace(clause, predicate=action), text) if text and is_complete else None
+    if not (text and is_complete) or _has_second_action(text):
+        return None
+    return Outcome(replace(clause, predicate=action), text)
+
+
+def _has_second_action(text: str) -> bool:
+    """In "built a tool that saved a day and trained its users", the tool trained nobody."""
+    verbs = filter(None, map(find_verb, COORDINATED_WORD_PATTERN.findall(text)))
+    return any(
+        verb.form is VerbForm.PAST and verb.base not in get_words(*OUTCOME_VERB_LISTS)
+        for verb in verbs
+    )
 
 
 def _convert_gerunds(phrase: str) -> str:

@@ -24,6 +24,7 @@ from rolelane.ai.vocabulary import find_skills
 LABEL_PATTERN = re.compile(r"^[^:.]{3,45}(:| [–—-]) (?=[A-Z])")
 ADVERB_PATTERN = re.compile(r"^[A-Z][a-z]+(ive|ate|ent|ul)ly ")
 MAIN_CLAUSE_PATTERN = re.compile(r", (we|you|the|this|our|[A-Z]\w+)\b|\b(is|will)\b")
+SECOND_ITEM_PATTERN = re.compile(r"\w+(?:,| and| or) (\S+)")
 AUXILIARY_PATTERN = re.compile(r"\b(is|has|being)\b")
 THIRD_PERSON_PATTERN = re.compile(r"(,| and| or) (\w+ly )?\w+s (?!(and|or|for|of|in|to)\b)\w")
 MAX_DUTY_WORD_COUNT = 18
@@ -108,10 +109,12 @@ def _find_duty_verb(words: list[str], section: Section | None) -> Verb | None:
 
 def _convert_to_infinitive(phrase: str, verb: Verb) -> str:
     """Return "" if a verb of `phrase` may be left in its old form."""
+    second_item = SECOND_ITEM_PATTERN.match(phrase)
+    # "Present, alert and polite" and "Onboarding and induction" are no verbs.
+    if second_item and not find_verb(second_item[1]):
+        return ""
     if verb.form is VerbForm.BASE:
-        first_word, second_word, *_ = phrase.split()
-        # "Present, alert and polite" is a list of adjectives.
-        return "" if first_word.endswith(",") and not find_verb(second_word) else phrase
+        return phrase
     if AUXILIARY_PATTERN.search(phrase):
         return ""
     infinitive = " ".join(conjugate_verbs(phrase.split(), verb.form, to_past=False) or [])

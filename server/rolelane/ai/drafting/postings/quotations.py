@@ -5,9 +5,9 @@ from functools import cache
 
 from rolelane.ai.drafting.grammar.sentences import is_english
 from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
+from rolelane.ai.drafting.names import REMARK_PATTERN
 from rolelane.ai.drafting.word_lists import get_words, load_drafting_data
 
-REMARK_PATTERN = re.compile(r" ?\([^()]*\)|[®™]")
 NEXT_VERB_PATTERN = re.compile(r"(?:,? (?P<link>to|that|and)|,) (?=(?P<word>\w+) )")
 OWNER_PATTERN = re.compile(r"\b[Oo]ur\b")
 SHARED_OWNER_PATTERN = re.compile(r"\bour(?= (planet|world|nation|country|economy|oceans)\b)")

@@ -5,7 +5,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from enum import StrEnum, auto
 
-from rolelane.ai.drafting.career import list_sentences
+from rolelane.ai.drafting.achievements import list_sentences
 from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb
 from rolelane.ai.drafting.postings.quotations import load_posting_pattern
 from rolelane.ai.drafting.word_lists import get_words

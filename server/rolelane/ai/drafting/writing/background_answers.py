@@ -4,13 +4,15 @@ import re
 from dataclasses import replace
 
 from rolelane.ai.applicant import WorkEntry
-from rolelane.ai.drafting.career import Achievement
+from rolelane.ai.drafting.achievements import Achievement
+from rolelane.ai.drafting.area_selection import (
+    find_strongest_areas,
+    keep_first_areas,
+)
+from rolelane.ai.drafting.context import DraftContext
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.names import cite_role, format_position
 from rolelane.ai.drafting.selection import (
-    DraftContext,
-    choose_area_examples,
-    list_strongest_areas,
     rank_achievements,
     rank_skills,
 )
@@ -80,9 +82,7 @@ def outline_strengths(context: DraftContext) -> list[Part]:
     if context.subject.requirements:
         return []
     is_singular = bool(SINGLE_STRENGTH_PATTERN.search(context.intent.sentence))
-    work = choose_area_examples(
-        context, list_strongest_areas(context), 1 if is_singular else STRENGTH_COUNT
-    )
+    work = keep_first_areas(find_strongest_areas(context), 1 if is_singular else STRENGTH_COUNT)
     names = _choose_skills(context, career.established_skill_names)
     if len(work) < (1 if is_singular else 2):
         return _outline_skills(context, "My core skills are", names)
@@ -98,13 +98,15 @@ def outline_strengths(context: DraftContext) -> list[Part]:
     other_names = [
         name for name in names if career.skill_names[name].lower() not in areas.text.lower()
     ]
-    tools = _outline_skills(context, "My skills also include", other_names)[:1]
+    closing = _outline_skills(context, "My skills also include", other_names)[:1]
+    if "teach" in context.intent.text.split():
+        closing = [Statement(f"I'd be glad to share what I know about {next(iter(work))}.")]
     return [
         Statement(finish_sentence(f"{opening} {areas.text}"), areas.evidence),
         *list_examples(lines, Priority.HIGH, Priority.NORMAL, Priority.NORMAL),
         *(
             replace(part, priority=Priority.EXTRA if is_singular else Priority.NORMAL)
-            for part in tools
+            for part in closing
         ),
     ]
 

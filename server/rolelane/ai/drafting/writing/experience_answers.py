@@ -2,13 +2,14 @@
 
 import re
 
-from rolelane.ai.drafting.career import Achievement
+from rolelane.ai.drafting.achievements import Achievement
+from rolelane.ai.drafting.context import DraftContext
 from rolelane.ai.drafting.facts.usage import remove_training
 from rolelane.ai.drafting.follow_ups import asks_for
 from rolelane.ai.drafting.grammar.sentences import finish_sentence, join_phrases
 from rolelane.ai.drafting.names import cite_role, format_position
 from rolelane.ai.drafting.postings.posting import is_same_occupation
-from rolelane.ai.drafting.selection import DraftContext, select_achievements
+from rolelane.ai.drafting.selection import select_achievements
 from rolelane.ai.drafting.subjects import Subject
 from rolelane.ai.drafting.terms import build_text_keys, build_title_keys
 from rolelane.ai.drafting.themes import Theme

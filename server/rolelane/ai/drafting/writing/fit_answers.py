@@ -4,14 +4,14 @@ import re
 from collections.abc import Sequence
 from dataclasses import replace
 
+from rolelane.ai.drafting.area_selection import (
+    find_shared_areas,
+    find_strongest_areas,
+    keep_first_areas,
+)
+from rolelane.ai.drafting.context import DraftContext
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.job_matches import find_main_duty, match_duties
-from rolelane.ai.drafting.selection import (
-    DraftContext,
-    choose_area_examples,
-    list_job_areas,
-    list_strongest_areas,
-)
 from rolelane.ai.drafting.writing.job_statements import (
     answer_needs,
     describe_employer,
@@ -29,14 +29,17 @@ from rolelane.ai.drafting.writing.statements import (
 
 EARLY_IMPACT_PATTERN = re.compile(r"\b(first \w+|immediate\w*|day 1|right away|quickly)\b")
 FIT_EXAMPLE_PRIORITIES = (Priority.HIGH, Priority.NORMAL)
-LETTER_EXAMPLE_PRIORITIES = (Priority.HIGH, Priority.NORMAL, Priority.NORMAL)
+LETTER_EXAMPLE_PRIORITIES = (*FIT_EXAMPLE_PRIORITIES, Priority.NORMAL)
+STATEMENT_EXAMPLE_PRIORITIES = (*LETTER_EXAMPLE_PRIORITIES, Priority.NORMAL)
 
 
 def outline_fit(context: DraftContext) -> list[Part]:
     examples = answer_needs(context)
     if not examples and context.posting.is_career_change(context.career.roles):
         return []
-    examples += list_other_work(context, examples, *FIT_EXAMPLE_PRIORITIES[len(examples) :])
+    is_statement = "statement" in context.intent.sentence
+    priorities = STATEMENT_EXAMPLE_PRIORITIES if is_statement else FIT_EXAMPLE_PRIORITIES
+    examples += list_other_work(context, examples, *priorities[len(examples) :])
     if not examples:
         return []
     # Within a tight limit, an example answers the question and the introduction does not.
@@ -46,6 +49,8 @@ def outline_fit(context: DraftContext) -> list[Part]:
         closing = [
             Statement(f"I'd bring that experience to {context.role_phrase}.", (), Priority.NORMAL)
         ]
+    if is_statement:
+        closing += describe_employer(context, Priority.NORMAL)
     return [*introduction, *_require_best_example(examples), *closing]
 
 
@@ -56,10 +61,8 @@ def outline_contribution(context: DraftContext) -> list[Part]:
     matches = [match for match in match_duties(context) if match.area][:count]
     work = {match.area: match.achievement for match in matches}
     if not work:
-        own_areas = list_strongest_areas(context) if context.similar_roles else []
-        work = choose_area_examples(
-            context, dict.fromkeys([*list_job_areas(context), *own_areas]), count
-        )
+        own_areas = find_strongest_areas(context) if context.similar_roles else {}
+        work = keep_first_areas(find_shared_areas(context) or own_areas, count)
     if not work:
         return []
     examples = [
@@ -84,7 +87,7 @@ def outline_contribution(context: DraftContext) -> list[Part]:
         Statement(finish_sentence(f"{opening} {areas.text}"), areas.evidence),
         *examples,
         *closing,
-        *list_other_work(context, examples),
+        *list_other_work(context, examples, *FIT_EXAMPLE_PRIORITIES[len(examples) : count]),
     ]
 
 

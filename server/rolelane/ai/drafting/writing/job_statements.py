@@ -3,27 +3,24 @@
 from collections.abc import Mapping, Sequence
 from dataclasses import replace
 
-from rolelane.ai.drafting.career import Achievement
-from rolelane.ai.drafting.grammar.articles import add_indefinite_article
+from rolelane.ai.drafting.achievements import Achievement
+from rolelane.ai.drafting.area_selection import (
+    find_shared_areas,
+    keep_first_areas,
+)
+from rolelane.ai.drafting.context import DraftContext
 from rolelane.ai.drafting.job_matches import DutyMatch, match_duties
-from rolelane.ai.drafting.names import cite_role, format_title, name_common_occupation, remove_grade
 from rolelane.ai.drafting.postings.quotations import cite_posting
 from rolelane.ai.drafting.selection import (
-    DraftContext,
-    choose_area_examples,
-    list_job_areas,
     rank_achievements,
     rank_skills,
 )
 from rolelane.ai.drafting.terms import find_specific_stems
-from rolelane.ai.drafting.work_areas import is_general_area
 from rolelane.ai.drafting.writing.outline import Example, Priority, Statement
 from rolelane.ai.drafting.writing.statements import (
-    Phrase,
     choose_phrase,
     choose_wording,
     list_examples,
-    name_duration,
     name_skills,
     name_work_areas,
 )
@@ -87,9 +84,12 @@ def answer_needs(context: DraftContext) -> list[Example]:
         )
         for index, match in enumerate(matches)
     ]
-    areas = [area for area in list_job_areas(context) if all(area != m.area for m in matches)]
-    cited = [match.achievement for match in matches]
-    if work := choose_area_examples(context, areas, CITED_NEED_COUNT - len(matches), cited):
+    uncited_work = {
+        area: item
+        for area, item in find_shared_areas(context).items()
+        if all(area != match.area and item != match.achievement for match in matches)
+    }
+    if work := keep_first_areas(uncited_work, CITED_NEED_COUNT - len(matches)):
         first, *others = work.values()
         examples += [
             Example(first, preface=_describe_areas(context, work, bool(matches))),
@@ -102,19 +102,6 @@ def answer_needs(context: DraftContext) -> list[Example]:
     ]
 
 
-def find_overlap(context: DraftContext) -> tuple[Phrase, list[Example]] | None:
-    """Return what the job would use, such as "my experience in payroll", and its examples."""
-    priorities = (Priority.HIGH, Priority.NORMAL)
-    work = choose_area_examples(context, list_job_areas(context), len(priorities))
-    examples = list_examples(list(work.values()), *priorities)
-    examples += list_other_work(context, examples, *priorities[len(examples) :])
-    if not all(map(is_general_area, work)):
-        areas = name_work_areas(work)
-        return Phrase(f"my experience in {areas.text}", areas.evidence), examples
-    overlap = _name_shared_tools(context, examples) or _name_shared_occupation(context)
-    return (overlap, examples) if overlap and examples else None
-
-
 def list_other_work(
     context: DraftContext, examples: Sequence[Example], *priorities: Priority
 ) -> list[Example]:
@@ -122,13 +109,13 @@ def list_other_work(
     career = context.career
     relevant = [item for item in career.main_achievements if _is_relevant(context, item)]
     cited = [example.achievement for example in examples]
-    others = [item for item in relevant or career.projects if item not in cited]
+    others = [item for item in relevant if item not in cited]
     return list_examples(rank_achievements(context, others), *priorities)
 
 
 def name_shared_skills(context: DraftContext, examples: Sequence[Example]) -> list[Statement]:
     """Name the skills of the posting that `examples` do not show. One alone is not worth it."""
-    shown = _list_default_achievements(examples)
+    shown = [example.achievement for example in examples if example.priority < Priority.EXTRA]
     names = [
         name
         for name in rank_skills(context, context.shared_skills)
@@ -157,38 +144,6 @@ def _describe_areas(
         f"This role involves {areas.text}, where I have hands-on experience",
     )
     return Statement(text, areas.evidence)
-
-
-def _name_shared_tools(context: DraftContext, examples: Sequence[Example]) -> Phrase | None:
-    """One shared tool alone, or one that no example shows, is too thin to be a reason."""
-    shown = _list_default_achievements(examples)
-    tools = filter(context.career.is_tool, context.shared_skills)
-    names = [name for name in tools if any(item.shows_skill(name) for item in shown)]
-    if len(names) < MIN_NAMED_SKILL_COUNT or not context.similar_roles:
-        return None
-    skills = name_skills(context.career, names[:MAX_NAMED_SKILL_COUNT])
-    return Phrase(f"my experience with {skills.text}", skills.evidence)
-
-
-def _list_default_achievements(examples: Sequence[Example]) -> list[Achievement]:
-    return [example.achievement for example in examples if example.priority < Priority.EXTRA]
-
-
-def _name_shared_occupation(context: DraftContext) -> Phrase | None:
-    """Return "my six years of experience as a nurse" for a job in nursing."""
-    roles = context.similar_roles
-    if not roles:
-        return None
-    occupation = name_common_occupation(roles)
-    if not occupation:
-        title = format_title(remove_grade(roles[0].title))
-        return Phrase(f"my experience as {title}", (cite_role(roles[0]),))
-    experience = f"experience as {add_indefinite_article(occupation)}"
-    citations = tuple(map(cite_role, roles))
-    duration = name_duration(context.career, roles)
-    if duration and roles[0] == context.career.roles[0]:
-        return Phrase(f"my {duration.text} of {experience}", citations + duration.evidence)
-    return Phrase(f"my {experience}", citations)
 
 
 def _is_relevant(context: DraftContext, achievement: Achievement) -> bool:

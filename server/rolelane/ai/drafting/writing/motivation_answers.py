@@ -2,19 +2,21 @@
 
 from dataclasses import replace
 
+from rolelane.ai.drafting.context import DraftContext
+from rolelane.ai.drafting.grammar.articles import add_indefinite_article
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.job_matches import DutyMatch, find_main_duty, match_duties
+from rolelane.ai.drafting.names import shorten_title
 from rolelane.ai.drafting.postings.duties import Duty
-from rolelane.ai.drafting.selection import DraftContext
 from rolelane.ai.drafting.themes import Theme, load_pattern
 from rolelane.ai.drafting.work_areas import is_general_area
 from rolelane.ai.drafting.writing.job_statements import (
     choose_link,
     describe_employer,
-    find_overlap,
     list_other_work,
 )
 from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
+from rolelane.ai.drafting.writing.overlap import find_overlap
 from rolelane.ai.drafting.writing.statements import (
     choose_phrase,
     choose_wording,
@@ -81,23 +83,24 @@ def outline_next_role(context: DraftContext) -> list[Part]:
     """The application itself shows the goal, but only for a job in the applicant's occupation."""
     overlap = find_overlap(context)
     is_same_field = context.career.families & context.posting.families
-    if overlap is None or not (is_same_field or context.career.roles[0] in context.similar_roles):
+    is_same_occupation = any(map(context.posting.is_same_occupation, context.career.roles[:1]))
+    if overlap is None or not (is_same_field or is_same_occupation):
         return []
     experience, examples = overlap
+    title = shorten_title(context.posting.job.title)
+    role = add_indefinite_article(f"{title} role".strip())
     opening = choose_wording(
         context,
-        f"I'm looking for a role where I can keep building on {experience.text}",
-        f"I'd like my next role to make full use of {experience.text}",
+        f"I'm looking for {role} where I can keep building on {experience.text}",
+        f"I'd like my next step to be {role} that makes full use of {experience.text}",
     )
-    closing = Statement(f"{context.vacancy_phrase} looks like a natural next step")
+    closing = Statement("That's why this opening caught my attention.")
     if duty := _find_appealing_duty(context):
-        closing = Statement(
-            f"{context.role_phrase} fits because it offers the chance to {duty.text}", duty.evidence
-        )
+        closing = Statement(f"This opening fits because I'd get to {duty.text}.", duty.evidence)
     return [
         Statement(opening, experience.evidence),
         *examples,
-        Statement(finish_sentence(closing.text), closing.evidence, Priority.NORMAL),
+        replace(closing, priority=Priority.NORMAL),
     ]
 
 

@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from enum import IntEnum, auto
 
 from rolelane.ai.applicant import WorkEntry
-from rolelane.ai.drafting.career import Achievement
+from rolelane.ai.drafting.achievements import Achievement
 from rolelane.ai.drafting.grammar.sentences import finish_sentence, split_sentences
 from rolelane.ai.drafting.names import cite_role, format_position, format_title, format_workplace
 from rolelane.ai.drafting.request import Draft
@@ -117,6 +117,8 @@ def _name_workplace(example: Example, earlier_parts: Sequence[Part], earlier_tex
         return "on one of my projects"
     if not (earlier_parts or example.preface):
         return format_position(role)
+    if not (example.link or example.preface) and earlier_parts[-1].role == role:
+        return "in the same job"
     is_named = any(part.role == role for part in earlier_parts)
     is_repetitive = "my current role" in earlier_text or " in " in example.link
     return (
@@ -143,8 +145,9 @@ def _choose_transition(example: Example, earlier_parts: Sequence[Part]) -> str:
     if not earlier_parts:
         return format_position(role)
     if earlier_parts[-1].role == role:
-        is_same_paragraph = earlier_parts[-1].paragraph == example.paragraph
-        return "in that role" if is_same_paragraph else format_workplace(role)
+        if earlier_parts[-1].paragraph == example.paragraph:
+            return "in that role"
+        return "in my current role" if role.current else format_workplace(role)
     if not named_roles and role.current and format_workplace(role).startswith("at "):
         return f"in my current role {format_workplace(role)}"
     previous_part = earlier_parts[-1]

@@ -4,7 +4,9 @@ from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
 from rolelane.ai.applicant import EducationEntry, WorkEntry
-from rolelane.ai.drafting.career import Achievement, Career
+from rolelane.ai.drafting.achievements import Achievement
+from rolelane.ai.drafting.career import Career, is_internship
+from rolelane.ai.drafting.context import DraftContext
 from rolelane.ai.drafting.facts.degrees import cite_education, find_degree_level, is_completed
 from rolelane.ai.drafting.facts.years import cite_duration
 from rolelane.ai.drafting.grammar.articles import add_indefinite_article
@@ -23,7 +25,7 @@ from rolelane.ai.drafting.names import (
     shorten_title,
 )
 from rolelane.ai.drafting.resume_sections import convert_self_description
-from rolelane.ai.drafting.selection import DraftContext, rotate_items
+from rolelane.ai.drafting.selection import rotate_items
 from rolelane.ai.drafting.writing.outline import Example, Priority, Statement
 from rolelane.ai.experience import MONTHS_PER_YEAR, count_experience_months, has_date_passed
 from rolelane.ai.vocabulary import find_roles
@@ -105,6 +107,8 @@ def introduce_applicant(context: DraftContext) -> list[Statement]:
         text = convert_self_description(sentence)
         if text and not any(text in draft for draft in context.other_drafts):
             return [Statement(text, (sentence,))]
+    if career.roles and is_internship(career.roles[0]):
+        return [*describe_education(career)[:1], describe_position(career.roles[0])]
     if career.roles:
         return [_describe_career(career)]
     return describe_education(career)[:1]

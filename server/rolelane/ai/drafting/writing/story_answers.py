@@ -3,7 +3,8 @@
 import re
 from dataclasses import replace
 
-from rolelane.ai.drafting.career import Achievement
+from rolelane.ai.drafting.achievements import Achievement
+from rolelane.ai.drafting.context import DraftContext
 from rolelane.ai.drafting.follow_ups import asks_for
 from rolelane.ai.drafting.grammar.outcomes import (
     Outcome,
@@ -15,7 +16,7 @@ from rolelane.ai.drafting.grammar.outcomes import (
 )
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.names import cite_role, format_position
-from rolelane.ai.drafting.selection import DraftContext, rank_achievements, select_achievements
+from rolelane.ai.drafting.selection import rank_achievements, select_achievements
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
 from rolelane.ai.drafting.writing.statements import choose_phrase, choose_wording, list_examples
@@ -42,8 +43,6 @@ def outline_proudest_work(context: DraftContext) -> list[Part]:
     result = split_result(first.clause)
     if result and asks_for(context.intent, "reason"):
         story = _add_ending(story, result, f"What makes it count for me is that it {result.text}")
-    elif not story.ending and (scale := split_scale(first.clause)):
-        story = _add_ending(story, scale, f"What sets it apart for me is its scale: {scale.text}")
     second = [] if story.ending else others[:1]
     return [story, *list_examples(second, Priority.NORMAL), *list_examples(others[len(second) :])]
 
@@ -52,16 +51,18 @@ def outline_something_built(context: DraftContext) -> list[Part]:
     """A change to something that existed is a project or something shipped, but not built."""
     sentence = context.intent.sentence
     projects = list(filter(_is_project, _select_stories(context)))
+    if RECENT_PATTERN.search(sentence) and projects:
+        latest_role = min((item.role for item in projects), key=[*context.career.roles, None].index)
+        projects = [item for item in projects if item.role == latest_role]
     if asks_for(context.intent, "reason"):
         projects = [
-            item for item in projects if find_aim(item.clause) or split_purpose(item.clause)
+            item
+            for item in projects
+            if find_aim(item.clause) or split_result(item.clause) or split_purpose(item.clause)
         ]
     creations = [item for item in projects if item.has_verb_in("creation_verbs")]
     if not CHANGE_PATTERN.search(sentence) or (creations and not RECENT_PATTERN.search(sentence)):
         projects = creations
-    if RECENT_PATTERN.search(sentence):
-        roles = [*context.career.roles, None]
-        projects.sort(key=lambda item: roles.index(item.role))
     if not projects:
         return []
     if asks_for(context.intent, "reason") and find_aim(projects[0].clause):
@@ -143,13 +144,14 @@ def outline_additional_information(context: DraftContext) -> list[Part]:
 def _select_stories(context: DraftContext) -> list[Achievement]:
     """Return the lines that have each detail that the question asks for."""
     intent, career = context.intent, context.career
+    tools = list(filter(career.is_tool, career.skill_names))
     needs_result, needs_tools = asks_for(intent, "result"), asks_for(intent, "tools")
     return [
         item
         for item in select_achievements(context)
         if len(item.line.split()) >= MIN_STORY_WORD_COUNT
         and (not needs_result or _has_outcome(item))
-        and (any(map(career.is_tool, item.skills)) or not needs_tools)
+        and (any(map(item.shows_skill, tools)) or not needs_tools)
     ]
 
 
@@ -165,12 +167,14 @@ def _is_project(achievement: Achievement) -> bool:
 
 
 def _tell_story(achievement: Achievement, link: str) -> Example:
-    """Give the method, the result or the purpose of `achievement` a sentence of its own."""
+    """Give the method, result, scale or purpose of `achievement` a sentence of its own."""
     story = Example(achievement, link=link)
     if method := split_method(achievement.clause):
         return _add_ending(story, method, f"I did that {method.text}")
     if result := split_result(achievement.clause):
         return _add_ending(story, result, f"That work {result.text}")
+    if scale := split_scale(achievement.clause):
+        return _add_ending(story, scale, f"What sets it apart for me is its scale: {scale.text}")
     if purpose := split_purpose(achievement.clause):
         return _add_ending(story, purpose, f"The aim was to {purpose.text}")
     return story

@@ -1,0 +1,52 @@
+"""Chooses the work areas that a draft names, each with a different line that shows it."""
+
+from collections import Counter
+from collections.abc import Mapping
+
+from rolelane.ai.drafting.achievements import Achievement
+from rolelane.ai.drafting.context import DraftContext
+from rolelane.ai.drafting.selection import rank_achievements, rotate_items, score_achievement
+from rolelane.ai.drafting.work_areas import is_general_area
+
+MAX_SCORED_MENTION_COUNT = 4
+ACHIEVEMENT_WEIGHT = 0.6
+# A line is mostly about the area that it names first.
+LATER_AREA_SCORE = -0.8
+# Mentoring is part of many jobs, and the point of few.
+GENERAL_AREA_SCORE = -3.0
+
+
+def find_strongest_areas(context: DraftContext) -> dict[str, Achievement]:
+    """Return the areas of the applicant's own field, the best shown first."""
+    achievements = filter(context.career.is_in_field, context.career.main_achievements)
+    return _pair_areas(
+        context, Counter(area for item in achievements for area in context.work_areas[item])
+    )
+
+
+def find_shared_areas(context: DraftContext) -> dict[str, Achievement]:
+    """Return the areas of the job that the applicant has worked in, the best match first."""
+    return _pair_areas(context, context.job_area_counts)
+
+
+def keep_first_areas(work: Mapping[str, Achievement], count: int) -> dict[str, Achievement]:
+    return dict(list(work.items())[:count])
+
+
+def _pair_areas(context: DraftContext, mention_counts: Counter[str]) -> dict[str, Achievement]:
+    scores = {}
+    for item in rank_achievements(context, context.career.main_achievements):
+        item_score = ACHIEVEMENT_WEIGHT * score_achievement(context, item)
+        for index, area in enumerate(context.work_areas[item]):
+            if area in mention_counts and not item.has_verb_in("minor_verbs"):
+                scores[area, item] = (
+                    item_score
+                    + min(mention_counts[area], MAX_SCORED_MENTION_COUNT)
+                    + LATER_AREA_SCORE * index
+                    + GENERAL_AREA_SCORE * is_general_area(area)
+                )
+    work: dict[str, Achievement] = {}
+    for area, item in sorted(scores, key=lambda pair: -scores[pair]):
+        if item not in work.values():
+            work.setdefault(area, item)
+    return dict(rotate_items(list(work.items()), context.variant))
