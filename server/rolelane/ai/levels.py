@@ -123,6 +123,7 @@ def is_manager_role(role: str) -> bool:
     return is_named_manager or get_role_level(role) is Level.LEAD
 
 
+@lru_cache(maxsize=TITLE_CACHE_SIZE)
 def is_flat_role(role: str) -> bool:
     """Return whether newcomers and veterans of `role` apply to the same jobs, as nurses do."""
     if role_level := get_role_level(role):

@@ -29,7 +29,7 @@ from rolelane.matches.preselection import (
 )
 
 # At most this many jobs are compared with the applicant's background in one preview.
-MAX_REVIEWED_JOB_COUNT = 1000
+MAX_REVIEWED_JOB_COUNT = 600
 
 
 @dataclass(frozen=True)
@@ -60,7 +60,7 @@ def find_batch_candidates(
     """Return one job per company and title: the selected ones first, then by fit."""
     today = get_current_time().date()
     facts = derive_applicant_facts(applicant, today)
-    background = derive_background(applicant, facts, today, criteria.roles)
+    background = derive_background(applicant, facts, today, criteria.roles, criteria.levels)
     with force_bitmap_scans():
         rows = db.session.execute(_build_query(user_id, applicant, criteria, facts)).all()
 

@@ -26,7 +26,6 @@ from rolelane.matches.preselection import (
 from rolelane.profiles.models import Profile
 from rolelane.profiles.service import load_applicant
 
-MATCHES_PER_RUN = 10
 REMEMBERED_RUN_COUNT = 5
 CANDIDATE_COUNT = 300
 AI_SEARCH_RETENTION = timedelta(days=1)
@@ -41,8 +40,7 @@ def create_match_run(user_id: uuid.UUID, excluded_job_ids: Sequence[uuid.UUID]) 
     applicant = load_applicant(user_id)
     today = get_current_time().date()
     candidates = _load_candidates(user_id, derive_applicant_facts(applicant, today), shown_job_ids)
-    ranked_matches = get_collaborators().ai_service.rank_matches(applicant, candidates, today)
-    matches = ranked_matches[:MATCHES_PER_RUN]
+    matches = get_collaborators().ai_service.rank_matches(applicant, candidates, today)
     if not matches:
         return None
     new_run = MatchRun(

@@ -221,12 +221,29 @@ def test_british_mental_health_nurse_is_not_ticked_for_a_general_ward(user):
     ],
 )
 def test_other_rank_of_the_same_role_starts_unticked(user, own_title, title, note):
-    create_mid_level_job(title=title)
+    create_job(title=title)
     applicant = replace(DESIGNER, work_items=(WorkEntry(own_title, start="2020", end="2024"),))
 
-    (candidate,) = find_candidates(user, applicant=applicant, roles=[own_title]).items
+    (candidate,) = find_candidates(user, applicant=applicant, roles=[own_title], levels=[]).items
 
     assert candidate.note == note
+
+
+def test_level_that_the_user_adds_starts_ticked(user):
+    create_job(title="Junior Product Designer")
+    applicant = replace(DESIGNER, work_items=(WorkEntry("Senior Product Designer"),))
+
+    titles = find_selected_titles(user, applicant=applicant, levels=["junior"])
+
+    assert titles == ["Junior Product Designer"]
+
+
+def test_years_in_another_career_do_not_count(user):
+    create_mid_level_job(description="3+ years of experience")
+
+    (candidate,) = find_candidates(user, applicant=NURSE).items
+
+    assert candidate.note == "Asks for 3+ years of experience"
 
 
 def test_unticked_job_does_not_take_the_place_of_a_ticked_one(user):

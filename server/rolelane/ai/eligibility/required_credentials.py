@@ -31,7 +31,8 @@ AFTERTHOUGHT_PATTERN = re.compile(
 
 def find_required_credentials(title: str, description: str, roles: Sequence[str]) -> list[str]:
     """Return the requirements, such as `["RN license|LPN license", "Spanish"]`."""
-    stated_groups = _merge_licenses([*_read_title(title, roles), *_read_description(description)])
+    clause_groups = [*_read_title(title, roles), *_read_description(description)]
+    stated_groups = _merge_licenses(_merge_degrees(clause_groups))
     groups = [_list_role_alternatives(title, roles, stated_groups), *stated_groups]
     if language := find_foreign_language(description):
         groups.append([language])
@@ -52,6 +53,17 @@ def _list_role_alternatives(
     names = list(dict.fromkeys(name for role_names in names_by_role for name in role_names))
     is_stated = any(add_included_credentials(group).intersection(names) for group in stated_groups)
     return [] if is_stated or not all(names_by_role) or is_trainee_title(title) else names
+
+
+def _merge_degrees(groups: list[list[str]]) -> list[list[str]]:
+    """A posting that names degrees in separate clauses asks for fewer years with the higher one."""
+    degree_groups = [
+        group
+        for group in groups
+        if all(load_credentials()[name].kind is CredentialKind.DEGREE for name in group)
+    ]
+    names = dict.fromkeys(name for group in degree_groups for name in group)
+    return [*(group for group in groups if group not in degree_groups), list(names)]
 
 
 def _merge_licenses(groups: list[list[str]]) -> list[list[str]]:

@@ -20,8 +20,9 @@ from rolelane.ai.ranking.role_evidence import RoleEvidence
 ENTRY_LEVELS = (Level.INTERN, Level.JUNIOR)
 # From this many years in a line of work, the next level is a target too.
 PROMOTION_YEARS = {Level.JUNIOR: MIN_MID_YEARS, Level.MID: MIN_SENIOR_YEARS - 1}
-# Below this many years, the previous level is a target too, unless the title is above it.
-SETTLED_YEARS = {Level.MID: MIN_MID_YEARS + 1, Level.SENIOR: 10}
+# Below this many years, the previous level is a target too, unless the title states the level.
+# An executive title is no such statement: at a bank, "Vice President" is a middle rank.
+SETTLED_YEARS = {Level.MID: MIN_MID_YEARS + 1, Level.SENIOR: 10, Level.EXECUTIVE: 10}
 
 
 def derive_applicant_level(
@@ -63,7 +64,9 @@ def list_target_levels(evidence: RoleEvidence, level: Level, year_count: int) ->
     # A deputy also applies to run the team, and a principal engineer also to be a senior one.
     if level is (Level.SENIOR if get_role_level(evidence.role) is Level.LEAD else Level.LEAD):
         return [Level.SENIOR, Level.LEAD]
-    adds_previous = not is_stated and year_count < SETTLED_YEARS.get(level, 0)
+    adds_previous = (level is Level.EXECUTIVE or not is_stated) and year_count < SETTLED_YEARS.get(
+        level, 0
+    )
     adds_next = level in PROMOTION_YEARS and year_count >= PROMOTION_YEARS[level]
     rank = LEVEL_RANKS[level]
     return list(Level)[rank - int(adds_previous) : rank + int(adds_next) + 1]

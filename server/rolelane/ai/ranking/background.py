@@ -7,6 +7,7 @@ from datetime import date
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.eligibility import find_held_credentials
 from rolelane.ai.eligibility.industry_experience import list_history_industries
+from rolelane.ai.levels import Level
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts, join_history_text
 from rolelane.ai.text import stem_word, tokenize_text
 from rolelane.ai.vocabulary import find_roles
@@ -28,6 +29,8 @@ from rolelane.ai.vocabulary.specialties import find_title_specialties
 class Background:
     # The applicant's own and chosen roles, and their broader roles.
     roles: frozenset[str]
+    # The chosen levels that the applicant's history would not suggest.
+    added_levels: frozenset[Level]
     credentials: frozenset[str]
     # The licenses that the applicant's line of work leads to, whether held yet or not.
     expected_credentials: frozenset[str]
@@ -43,7 +46,11 @@ class Background:
 
 
 def derive_background(
-    applicant: Applicant, facts: ApplicantFacts, today: date, chosen_roles: Sequence[str] = ()
+    applicant: Applicant,
+    facts: ApplicantFacts,
+    today: date,
+    chosen_roles: Sequence[str] = (),
+    chosen_levels: Sequence[Level] = (),
 ) -> Background:
     own_roles = [evidence.role for evidence in facts.role_evidence]
     roles = [*own_roles, *(role for title in chosen_roles for role in find_roles(title))]
@@ -60,6 +67,7 @@ def derive_background(
     country = facts.home.country if facts.home else None
     return Background(
         roles=frozenset(name for role in roles for name in list_role_lineage(role)),
+        added_levels=frozenset(chosen_levels).difference(facts.target_levels),
         credentials=credentials,
         expected_credentials=add_included_credentials(role_credentials),
         sole_fields=[item for item in held if country in item.sole_field_countries],

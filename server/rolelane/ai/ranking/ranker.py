@@ -18,6 +18,7 @@ from rolelane.ai.ranking.scoring import (
     score_candidate,
 )
 
+MATCHES_PER_RUN = 10
 # A reason is not repeated within this many rows while the job has another one.
 REASON_REPEAT_DISTANCE = 2
 MOVING_PREFIX = "Outside your area. "
@@ -26,7 +27,7 @@ MOVING_PREFIX = "Outside your area. "
 def rank_matches(
     applicant: Applicant, candidates: Sequence[Candidate], today: date
 ) -> list[RankedMatch]:
-    """Return the suitable `candidates`, best first, and one for each company and title.
+    """Return the best `MATCHES_PER_RUN` of `candidates`, one for each company and title.
 
     Jobs that require moving are returned only if there are no others.
     """
@@ -39,7 +40,7 @@ def rank_matches(
     recent_reasons: deque[str] = deque(maxlen=REASON_REPEAT_DISTANCE)
     for candidate in reachable or [item for item in suitable if is_worth_moving_for(facts, item)]:
         key = (candidate.company_key, candidate.title_key)
-        if key not in matches:
+        if key not in matches and len(matches) < MATCHES_PER_RUN:
             reason = min(list_reasons(facts, background, candidate), key=recent_reasons.count)
             recent_reasons.append(reason)
             matches[key] = RankedMatch(candidate.job_id, prefix + reason)

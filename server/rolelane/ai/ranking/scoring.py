@@ -1,6 +1,7 @@
 """Scores a job for an applicant by role, location, level and skills."""
 
 from collections.abc import Sequence
+from functools import lru_cache
 
 from rolelane.ai.keywords import STOP_WORDS
 from rolelane.ai.levels import Level, is_entry_role, is_flat_role
@@ -15,7 +16,7 @@ from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.applicant_roles import SAME_KIND_WEIGHT
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps import Gap
-from rolelane.ai.vocabulary.roles import find_named_roles, tokenize_title
+from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_named_roles, tokenize_title
 
 ROLE_WEIGHT = 5.0
 LOCATION_WEIGHT = 3.5
@@ -56,7 +57,7 @@ def count_doubts(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap
         is_other_role,
         is_other_role and is_comparable and _score_skills(facts, candidate) == 0,
         not _may_have_level(candidate, facts.target_levels),
-        not candidate.remote and bool(facts.commute_keys) and _score_location(facts, candidate) < 1,
+        _is_distant(facts, candidate),
     ]
     return sum(gap.severity for gap in gaps) + sum(doubts)
 
@@ -86,8 +87,20 @@ def is_worth_moving_for(facts: ApplicantFacts, candidate: Candidate) -> bool:
 
 
 def has_title_words(title: str, own_title: str) -> bool:
-    own_words = set(tokenize_title(own_title)) - STOP_WORDS
-    return bool(own_words) and own_words <= set(tokenize_title(title))
+    own_words = _collect_title_words(own_title)
+    return bool(own_words) and own_words <= _collect_title_words(title)
+
+
+@lru_cache(maxsize=TITLE_CACHE_SIZE)
+def _collect_title_words(title: str) -> frozenset[str]:
+    return frozenset(tokenize_title(title)) - STOP_WORDS
+
+
+def _is_distant(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    is_long_commute = _score_location(facts, candidate) == LONG_COMMUTE_SCORE
+    return requires_moving(facts, candidate) or (
+        is_long_commute and is_flat_role(facts.main_evidence.role)
+    )
 
 
 def _may_have_level(candidate: Candidate, levels: Sequence[Level]) -> bool:
@@ -105,9 +118,8 @@ def _score_role(facts: ApplicantFacts, candidate: Candidate) -> float:
 
 def _score_title(facts: ApplicantFacts, candidate: Candidate) -> float:
     """Favor the applicant's specialty within a role, such as the "Pediatric" of a nurse."""
-    own_titles = [item.work_item.title for item in facts.role_evidence[:1] if item.work_item]
-    own_words = set(tokenize_title(" ".join(own_titles))) - STOP_WORDS
-    return len(own_words.intersection(tokenize_title(candidate.title))) / max(len(own_words), 1)
+    own_words = _collect_title_words(facts.main_evidence.title)
+    return len(own_words & _collect_title_words(candidate.title)) / max(len(own_words), 1)
 
 
 def _score_location(facts: ApplicantFacts, candidate: Candidate) -> float:

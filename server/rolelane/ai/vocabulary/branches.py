@@ -26,8 +26,8 @@ def list_branch_phrases(names: Collection[str]) -> list[str]:
 
 def find_branches(text: str, roles: Iterable[str]) -> set[str]:
     """Return the branches of `roles` that `text` names."""
-    words = tokenize_title(text)
     groups = _select_groups(roles)
+    words = tokenize_title(text) if groups else []
     return {match.value for group in groups for match in group.matcher.find_matches(words)}
 
 

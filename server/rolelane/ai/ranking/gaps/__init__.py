@@ -22,7 +22,7 @@ def list_gaps(facts: ApplicantFacts, background: Background, candidate: Candidat
         *list_credential_gaps(background, candidate),
         *list_title_gaps(facts, background, candidate),
         *list_experience_gaps(facts, candidate),
-        *list_rank_gaps(facts, candidate),
+        *list_rank_gaps(facts, background, candidate),
         *list_industry_gaps(facts, background, candidate),
         *list_skill_gaps(facts, candidate),
     ]

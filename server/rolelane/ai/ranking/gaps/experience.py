@@ -8,6 +8,7 @@ from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.background import Background
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps.gap import Gap, Severity, create_gap
+from rolelane.ai.ranking.role_relations import are_related
 from rolelane.ai.vocabulary.credentials import list_role_credentials
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.specialties import find_specialties
@@ -22,26 +23,27 @@ MIN_SHARED_TECHNOLOGY_SHARE = 0.25
 
 
 def list_experience_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap]:
+    year_count = facts.year_count if _is_own_line_of_work(facts, candidate) else 0
     required_years = candidate.required_years or 0
-    missing_years = required_years - facts.year_count
+    missing_years = required_years - year_count
     if missing_years > TOLERATED_MISSING_YEARS:
         is_far_short = (
             facts.has_dated_history
             and missing_years >= DISQUALIFYING_MISSING_YEARS
-            and required_years > DISQUALIFYING_YEARS_RATIO * facts.year_count
+            and required_years > DISQUALIFYING_YEARS_RATIO * year_count
         )
         note = f"Asks for {required_years}+ years of experience"
         yield create_gap(note, is_disqualifying=is_far_short)
-    elif (
-        missing_years > 0
-        and facts.year_count == 0
-        and list_role_credentials(facts.main_evidence.role)
-    ):
+    elif required_years > year_count == 0 and any(map(list_role_credentials, candidate.roles)):
         yield Gap(Severity.SLIGHT, "Asks for a year of experience")
 
 
-def list_rank_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap]:
+def list_rank_gaps(
+    facts: ApplicantFacts, background: Background, candidate: Candidate
+) -> Iterator[Gap]:
     """Compare the ranks that the six levels do not tell apart."""
+    if candidate.level in background.added_levels or not _is_own_line_of_work(facts, candidate):
+        return
     own = facts.main_evidence
     is_established = not (
         facts.is_entry_level or is_flat_role(own.role) or is_support_title(own.title)
@@ -63,14 +65,20 @@ def list_industry_gaps(
     # Such a job shares only title words with the applicant's, such as "Design Engineer".
     is_unrelated = background.roles.union(facts.role_weights).isdisjoint(lineage)
     is_bound = is_unrelated or depends_on_industry(candidate.roles, "bound_roles")
-    note = f"Your profile shows no work in {candidate.industry}"
-    if candidate.industry is None:
-        if background.industries and all(map(is_role_of_any_industry, candidate.roles)):
-            yield Gap(Severity.DOUBTFUL, "Doesn't say which industry it's in")
-    elif is_bound:
-        yield create_gap(note, is_disqualifying=bool(background.industries))
-    elif depends_on_industry(candidate.roles, "preferring_roles") and not facts.is_entry_level:
-        yield Gap(Severity.DOUBTFUL, note)
+    is_preferred = (
+        depends_on_industry(candidate.roles, "preferring_roles") and not facts.is_entry_level
+    )
+    if not (is_bound or is_preferred):
+        return
+    if candidate.industry:
+        note = f"Your profile shows no work in {candidate.industry}"
+        yield create_gap(note, is_disqualifying=is_bound and bool(background.industries))
+    elif background.industries and (
+        is_preferred or all(map(is_role_of_any_industry, candidate.roles))
+    ):
+        yield Gap(
+            Severity.DOUBTFUL if is_bound else Severity.SLIGHT, "May be outside your industry"
+        )
 
 
 def list_skill_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap]:
@@ -82,3 +90,13 @@ def list_skill_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap
         shared_count = len(technologies & facts.specialties)
         if facts.specialties and shared_count < MIN_SHARED_TECHNOLOGY_SHARE * len(technologies):
             yield Gap(Severity.DOUBTFUL, "Uses technologies that aren't in your profile")
+
+
+def _is_own_line_of_work(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    """False for a role that the applicant chose without having worked near it."""
+    own_roles = [item.role for item in facts.role_evidence]
+    return not candidate.roles or any(
+        role in facts.role_weights or are_related(own_role, role)
+        for role in candidate.roles
+        for own_role in own_roles
+    )
