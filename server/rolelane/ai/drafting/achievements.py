@@ -21,6 +21,7 @@ from rolelane.ai.drafting.terms import (
     build_text_keys,
     build_title_keys,
     find_content_stems,
+    list_stems,
 )
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.text import tokenize_text
@@ -28,6 +29,11 @@ from rolelane.ai.vocabulary import find_skills
 
 QUANTITY_PATTERN = re.compile(r"(?<![\w.-])(?!(19|20)\d\d\b)\d")
 MEASURE_PATTERN = re.compile(r"\d ?(%|percent|x\b)|[$€£]\d|from \S*\d.* to \S*\d")
+# These open like a project, and describe routine work.
+SERVICE_PATTERN = re.compile(
+    r"delivered (to|(\D+ )?(customer service|care|lessons|support|training))\b"
+    r"|(built|developed|established) (\D+ )?(relationships|rapport|trust)\b"
+)
 PAST_TIME_PATTERN = re.compile(r"\b((19|20)\d\d|last|during|until|when)\b")
 
 
@@ -72,16 +78,23 @@ class Achievement:
         is_measured = self.clause.is_past and bool(MEASURE_PATTERN.search(self.text))
         return is_measured or (has_result_verb and self.has_quantity)
 
+    @cached_property
+    def is_vague(self) -> bool:
+        is_specific = self.has_quantity or self.skills
+        return not (is_specific or get_words("vague_words").isdisjoint(tokenize_text(self.text)))
+
     @property
     def is_project(self) -> bool:
-        return self.clause.is_past and self.has_verb_in("creation_verbs", "change_verbs")
+        is_change = self.clause.is_past and self.has_verb_in("creation_verbs", "change_verbs")
+        return is_change and not SERVICE_PATTERN.match(self.text)
 
     @property
     def is_accomplishment(self) -> bool:
         return self.has_measured_result or self.is_project or self.has_verb_in("distinction_verbs")
 
     def shows_skill(self, name: str) -> bool:
-        return name in self.skills or parse_phrase(name).is_covered_by(self.keys)
+        is_named = name.islower() and self.content_stems.issuperset(list_stems(name))
+        return is_named or name in self.skills or parse_phrase(name).is_covered_by(self.keys)
 
     def has_verb_in(self, *list_names: str) -> bool:
         return self.clause.verb.replace("-", "") in get_words(*list_names)

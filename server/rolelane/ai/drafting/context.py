@@ -48,7 +48,9 @@ class DraftContext:
     @cached_property
     def role_phrase(self) -> str:
         title = shorten_title(self.posting.job.title)
-        return f"the {title} role" if title else "this role"
+        # "Manager" is all that is left of "Manager, Payroll".
+        is_bare_rank = title.lower() in get_words("rank_nouns") and title != self.posting.job.title
+        return f"the {title} role" if title and not is_bare_rank else "this role"
 
     @cached_property
     def vacancy_phrase(self) -> str:
@@ -95,5 +97,6 @@ class DraftContext:
 def parse_open_subject(intent: Intent) -> Subject:
     list_names = IGNORED_LISTS_BY_THEME.get(intent.theme, ("generic_words", "project_words"))
     return parse_subject(
-        intent.sentence, get_words("function_words", "experience_words", *list_names)
+        intent.sentence,
+        get_words("function_words", "experience_words", "length_words", *list_names),
     )

@@ -98,7 +98,7 @@ def _remove_phrases(text: str, phrases: list[str]) -> str:
 def _list_work_areas(evidence: str, applicant: Applicant, posting: Posting) -> list[str]:
     """A line about Jenkins supports "CI/CD"."""
     families = posting.families.union(*(find_families(role.title) for role in applicant.work_items))
-    return find_work_areas(evidence, families)
+    return find_work_areas(expand_shorthand(evidence), families)
 
 
 def _find_forbidden_phrase(claims: str, evidence: str) -> GroundingFault | None:

@@ -15,13 +15,15 @@ from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.drafting.work_areas import find_work_areas, is_general_area
 
 SHARED_AREA_SCORE = 2.0
+UNSHARED_AREA_SCORE = -1.0
+CREATIVE_DUTY_SCORE = 1.0
 MAIN_AREA_SCORE = 1.0
 SHARED_WORD_SCORE = 1.0
 UNSHARED_WORD_SCORE = -0.2
 MINOR_DUTY_SCORE = -1.5
 # A pair below this is about different work that happens to share a phrase.
 MIN_SIMILARITY = 1.5
-DUTY_SECTION_SCORE = 1.0
+EXPLICIT_DUTY_SCORE = 1.0
 MIN_SHARED_WORD_COUNT = 2
 MIN_MAIN_DUTY_WORD_COUNT = 5
 
@@ -50,7 +52,7 @@ def match_duties(context: DraftContext) -> list[DutyMatch]:
         return (
             match.similarity
             + scores[match.achievement]
-            + DUTY_SECTION_SCORE * match.duty.is_explicit
+            + EXPLICIT_DUTY_SCORE * match.duty.is_explicit
             + GENERAL_AREA_SCORE * is_general_area(match.area)
         )
 
@@ -62,24 +64,30 @@ def match_duties(context: DraftContext) -> list[DutyMatch]:
 
 
 def find_main_duty(context: DraftContext) -> Duty | None:
-    """Return the duty that is most typical of the occupation, whether or not a line shows it."""
+    """Return the duty that is nearest to the applicant's work, even if no line shows it."""
+    achievements = context.career.main_achievements
+    own_areas = {area for item in achievements for area in context.work_areas[item]}
     known_stems = find_specific_stems(context.posting.job.title)
-    known_stems.update(*(item.content_stems for item in context.career.main_achievements))
+    known_stems.update(*(item.content_stems for item in achievements))
+
+    def score_area(area: str) -> float:
+        if is_general_area(area):
+            return GENERAL_AREA_SCORE
+        return SHARED_AREA_SCORE if area in own_areas else UNSHARED_AREA_SCORE
 
     def score_duty(duty: Duty) -> float:
-        areas = find_work_areas(duty.text, context.job_families)
         return (
-            SHARED_AREA_SCORE * any(not is_general_area(area) for area in areas[:1])
+            sum(map(score_area, find_work_areas(duty.text, context.job_families)[:1]))
             + SHARED_WORD_SCORE * min(len(known_stems & duty.specific_stems), MIN_SHARED_WORD_COUNT)
-            + GENERAL_AREA_SCORE * any(map(is_general_area, areas[:1]))
-            + DUTY_SECTION_SCORE * duty.is_explicit
+            + CREATIVE_DUTY_SCORE * (duty.verb in get_words("creation_verbs"))
+            + EXPLICIT_DUTY_SCORE * duty.is_explicit
         )
 
     duties = [
         duty
         for duty in _list_citable_duties(context)
         if len(duty.text.split()) >= MIN_MAIN_DUTY_WORD_COUNT
-        and not _is_minor(duty)
+        and not is_minor_duty(duty)
         and score_duty(duty) >= MIN_SIMILARITY
     ]
     return max(duties, key=score_duty, default=None)
@@ -115,7 +123,7 @@ def _match_duty(
             + MAIN_AREA_SCORE * (duty_areas[:1] == line_areas[:1] == [area])
             + SHARED_WORD_SCORE * shared_word_count
             + UNSHARED_WORD_SCORE * len(duty.specific_stems - achievement.content_stems)
-            + MINOR_DUTY_SCORE * _is_minor(duty)
+            + MINOR_DUTY_SCORE * is_minor_duty(duty)
         )
         if similarity >= MIN_SIMILARITY:
             matches.append(DutyMatch(duty, achievement, area, similarity))
@@ -134,5 +142,5 @@ def _list_citable_duties(context: DraftContext) -> list[Duty]:
     ]
 
 
-def _is_minor(duty: Duty) -> bool:
+def is_minor_duty(duty: Duty) -> bool:
     return duty.verb in get_words("minor_verbs", "minor_duty_verbs")

@@ -1,5 +1,6 @@
 """Job titles, employers and schools as they read inside a sentence."""
 
+import html
 import re
 from collections.abc import Sequence
 from itertools import takewhile
@@ -13,9 +14,11 @@ from rolelane.ai.vocabulary.roles import load_head_nouns
 
 REMARK_PATTERN = re.compile(r" ?(\([^()]*\)|\[[^\[\]]*\]|[®™])")
 LEGAL_SUFFIX_PATTERN = re.compile(
-    r",? (Inc|LLC|LLP|Ltd|Limited|GmbH|PLC|Pty|Pvt)\b.*| (?-i:A[BG]|B\.?V\.?)$|(?<=Corp)\.$", re.I
+    r",? (Inc|LLC|LLP|Ltd|Limited|GmbH|PLC|Pty|Pvt)\b.*"
+    r"| (?-i:A[BG]|B\.?V\.?|s\.r\.o\.)$|(?<=Corp)\.$",
+    re.I,
 )
-SLOGAN_PATTERN = re.compile(r"(?<=\w): .*")
+SLOGAN_PATTERN = re.compile(r"(?<=\w)(: |, an? ).*")
 TITLE_SEPARATOR_PATTERN = re.compile(r" [-–—] ?|[-–—] | / |[|,:;!]|\.$")
 ADVERTISING_PATTERN = re.compile(
     r"^((remote|hybrid|full.time|part.time|20\d\d\S*|urgent|now|hiring( for)?) )+"
@@ -46,7 +49,7 @@ def shorten_organization(name: str) -> str:
 
 def shorten_title(title: str) -> str:
     """Return the part of `title` that names a person, or "" if there is none."""
-    parts = TITLE_SEPARATOR_PATTERN.split(REMARK_PATTERN.sub("", title))
+    parts = TITLE_SEPARATOR_PATTERN.split(REMARK_PATTERN.sub("", html.unescape(title)))
     for part in sorted(parts, key=lambda part: load_head_nouns().isdisjoint(tokenize_text(part))):
         words = ADVERTISING_PATTERN.sub("", part.strip()).split()
         if len(words) <= MAX_TITLE_WORDS and any(is_person_noun(word.lower()) for word in words):

@@ -27,7 +27,7 @@ CELL_SEPARATOR = " | "
 
 def convert_self_description(sentence: str) -> str | None:
     """Turn "Staff nurse with five years of…" into "I'm a staff nurse with five years of…"."""
-    sentence = REMARK_PATTERN.sub("", expand_shorthand(sentence))
+    sentence = REMARK_PATTERN.sub("", expand_shorthand(sentence)).partition(";")[0]
     words = sentence.lower().split()
     is_third_person = not THIRD_PERSON_WORDS.isdisjoint(words)
     if len(words) > MAX_DESCRIPTION_WORDS or is_third_person or not is_english(sentence):

@@ -18,6 +18,7 @@ OWNERSHIP_SCORE = 1.0
 MINOR_PART_SCORE = -1.5
 SAME_OCCUPATION_SCORE = 1.5
 EARLIER_ROLE_SCORE = -1.0
+VAGUE_LINE_SCORE = -3.0
 SHORT_LINE_SCORE = -1.5
 SHORT_LINE_WORD_COUNT = 5
 # At most this is added at random, so that different questions draw on different good lines.
@@ -92,6 +93,7 @@ def _score_significance(context: DraftContext, achievement: Achievement) -> floa
         + OWNERSHIP_SCORE * is_owner
         + MINOR_PART_SCORE * is_minor
         + SHORT_LINE_SCORE * (len(achievement.line.split()) <= SHORT_LINE_WORD_COUNT)
+        + VAGUE_LINE_SCORE * achievement.is_vague
         + SAME_OCCUPATION_SCORE * (achievement.role in context.similar_roles)
         + EARLIER_ROLE_SCORE * (roles.index(achievement.role) if achievement.role else len(roles))
     )

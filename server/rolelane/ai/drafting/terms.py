@@ -23,13 +23,15 @@ def build_text_keys(text: str) -> frozenset[str]:
     keys.update(_list_verb_keys(tokenize_text(text)))
     for length in range(1, MAX_PHRASE_WORDS + 1):
         keys.update(" ".join(stems[start : start + length]) for start in range(len(stems)))
-    concept_keys = [key for key, term in _load_concept_evidence().items() if term & keys]
+    concept_keys = [key for key, term in _load_concept_terms("evidence").items() if term & keys]
     return frozenset(keys.union(concept_keys))
 
 
 def build_title_keys(title: str) -> frozenset[str]:
     role_keys = {f"role:{role}" for role in find_roles(title)}
-    return build_text_keys(title) | role_keys | {f"title:{stem}" for stem in list_stems(title)}
+    keys = build_text_keys(title)
+    concept_keys = {key for key, term in _load_concept_terms("titles").items() if term & keys}
+    return keys | concept_keys | role_keys | {f"title:{stem}" for stem in list_stems(title)}
 
 
 def is_single_word_key(key: str) -> bool:
@@ -141,11 +143,11 @@ def _load_concept_names() -> dict[str, str]:
 
 
 @cache
-def _load_concept_evidence() -> dict[str, Term]:
+def _load_concept_terms(list_name: str) -> dict[str, Term]:
     return {
         f"concept:{name}": frozenset(
             _join_stems(tokenize_text(phrase)) if phrase.islower() else f"skill:{phrase}"
-            for phrase in split_list(concept["evidence"])
+            for phrase in split_list(concept.get(list_name, ""))
         )
         for name, concept in load_drafting_data("concepts").items()
     }

@@ -35,6 +35,11 @@ def test_draft_keeps_to_a_sentence_limit():
     assert len(split_sentences(request_draft("In two sentences, why this role?").text)) == 2
 
 
+@pytest.mark.parametrize("question", ["why should we pick you?", "what are you proudest of?"])
+def test_example_is_condensed_to_one_sentence(question):
+    assert len(split_sentences(request_draft(f"In one sentence, {question}").text)) == 1
+
+
 @given(st.integers(min_value=1, max_value=700))
 def test_draft_fits_max_length_without_a_cut_sentence(max_length):
     result = request_draft("Why us?", max_length=max_length)

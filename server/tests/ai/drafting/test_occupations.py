@@ -47,6 +47,16 @@ def test_graduate_is_introduced_by_degree_and_not_by_years_of_any_work():
     assert request_draft("Give us a short bio", applicant).text.startswith("I hold a BSc")
 
 
+def test_earlier_occupation_is_not_called_the_most_recent():
+    role = replace(EARLIER_ROLE, title="Sales Manager", start="2022-07")
+
+    draft = request_draft(
+        "Describe your sales experience", build_applicant(work_items=(CURRENT_ROLE, role))
+    )
+
+    assert draft.text.startswith("I previously worked as a Sales Manager")
+
+
 def test_years_in_matching_roles_are_stated_without_claiming_a_field():
     draft = request_draft("Describe your experience in software engineering")
 

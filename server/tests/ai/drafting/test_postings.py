@@ -42,6 +42,7 @@ def test_list_without_line_breaks_is_split(separator):
 @pytest.mark.parametrize(
     "description",
     [
+        "Routes have many stops in town.",
         "Join a friendly team.",
         "Help us choose what you bake.",
         "Build Your Future Here.",
@@ -92,6 +93,7 @@ def test_employer_description_is_reworded_as_a_reason(description, expected_fact
 @pytest.mark.parametrize(
     "description",
     [
+        "Everyone at Halden is a builder of useful barges.",
         "Halden is a growing company.",
         "We provide innovative solutions.",
         "We provide dental cover and paid leave to employees.",

@@ -169,6 +169,7 @@ def test_experience_answer_uses_only_lines_about_the_subject():
         ("leading projects", "Cut lead time on 4 projects"),
         ("prompt engineering", "Sent prompt replies"),
         ("having to learn a tool or system", "Built a billing system"),
+        ("managing a team", "Advised supervisors on discipline"),
         ("Python in banking", "Wrote Python scripts"),
     ],
 )
@@ -178,6 +179,14 @@ def test_similar_words_are_no_evidence_of_experience(subject, line):
     result = request_draft(f"Describe your experience with {subject}", applicant)
 
     assert result is NoDraftReason.NO_EVIDENCE
+
+
+def test_experience_with_a_work_area_is_shown_by_its_lines():
+    applicant = build_applicant_with_lines("Posted 90 accruals each month", title="Accountant")
+
+    draft = request_draft("Describe your experience with month-end close", applicant)
+
+    assert "posted 90 accruals" in draft.text
 
 
 def test_yes_or_no_question_is_answered_before_its_example():
@@ -197,8 +206,16 @@ def test_ai_use_names_the_listed_tools():
     )
 
 
-def test_routine_duty_is_not_offered_as_an_achievement():
-    applicant = build_applicant_with_lines("Answered the phone")
+@pytest.mark.parametrize(
+    "line",
+    [
+        "Answered the phone",
+        "Delivered friendly customer service to guests",
+        "Built strong relationships with local clients",
+    ],
+)
+def test_routine_duty_is_not_offered_as_an_achievement(line):
+    applicant = build_applicant_with_lines(line)
 
     assert request_draft("Share a career highlight", applicant) is NoDraftReason.NO_EVIDENCE
 

@@ -66,7 +66,7 @@ def test_question_about_the_tools_gets_a_line_that_names_one():
         "Describe a project. Which tools did you use?", build_applicant_with_lines(*lines)
     )
 
-    assert lines[0] not in draft.evidence
+    assert "where I built a stock report in Python." in draft.text
 
 
 @pytest.mark.parametrize(

@@ -11,7 +11,8 @@ INITIALISM_PATTERN = re.compile(r"[A-Z]{1,3}s?\b|[^\Wa-z\dAEIOU]{2}")
 VOWEL_SOUND_LETTERS = "AEFHILMNORSX"
 COUNT_PATTERN = re.compile(r"(?!20\d\d$)[~<>]?\d[\d,.]*[kKMB]?\+?")
 INDEFINITE_MODIFIER_PATTERN = re.compile(r"new|busy|small|large|high-\w+|[\d,]+-[a-z]+|[$€£]\S+")
-ARTICLE_PREPOSITIONS = {"for", "with", "of", "on", "in", "into", "across", "as", "by"}
+SUPERLATIVE_PATTERN = re.compile(r"\b(first|main|core|entire|(larg|bigg|slow|busi|high|old)est)\b")
+ARTICLE_PREPOSITIONS = {"for", "with", "of", "on", "in", "into", "across", "as"}
 
 
 def add_indefinite_article(phrase: str) -> str:
@@ -39,7 +40,9 @@ def restore_articles(words: list[str]) -> str:
 
 def _choose_missing_article(words: list[str], index: int) -> str | None:
     verb_base = _find_governing_verb(words, index)
-    follows_preposition = words[index - 1] in ARTICLE_PREPOSITIONS
+    follows_preposition = words[index - 1] in ARTICLE_PREPOSITIONS or (
+        words[index - 1] == "by" and "team" in words[index : index + 3]
+    )
     # "Of invoicing flow" names a thing, and "for managing budget" an action.
     is_action = has_form(words[index], VerbForm.GERUND) and words[index] not in get_words(
         "gerund_modifiers"
@@ -63,13 +66,19 @@ def _choose_missing_article(words: list[str], index: int) -> str | None:
 
 
 def _choose_object_article(verb_base: str, phrase: list[str], precedes_of: bool) -> str | None:
+    if verb_base in {"assure", "demonstrate", "ensure"}:
+        return None
     if precedes_of and is_activity_noun(phrase[-1]):
         is_single_event = len(phrase) == 1 or _is_countable(phrase)
-        return "the" if is_single_event and verb_base not in {"take", "provide"} else None
+        return (
+            "the" if is_single_event and verb_base not in {"maintain", "provide", "take"} else None
+        )
     is_created = verb_base in get_words("creation_verbs") - {"deliver"}
     if not (_is_countable(phrase) or (is_created and phrase[-1] in get_words("created_nouns"))):
         return None
-    is_new = verb_base in get_words("indefinite_object_verbs") and "first" not in phrase
+    is_new = verb_base in get_words("indefinite_object_verbs") and not SUPERLATIVE_PATTERN.search(
+        " ".join(phrase)
+    )
     is_described_group = len(phrase) > 1 and phrase[-1] in get_words("collective_nouns")
     return "a" if is_new or is_described_group else "the"
 
@@ -95,10 +104,15 @@ def _find_governing_verb(words: list[str], index: int) -> str | None:
     """Return the base form of the verb whose object certainly starts at `index`."""
     verb_index = index - 2 if words[index - 1] in get_words("particles") else index - 1
     verb = find_verb(words[verb_index])
-    if verb is None or words[index - 1].endswith(","):
+    is_modifier = verb_index > 0 and words[verb_index] in get_words("gerund_modifiers")
+    if verb is None or is_modifier or words[index - 1].endswith(","):
         return None
     if verb_index == 0:
         return verb.base
+    # In "a clean and organized floor", the participle is an adjective.
+    *_, article, word, _ = ["", "", *words[:verb_index]]
+    if article in {"a", "an"} and not _is_countable([word]):
+        return None
     preceding_words = {
         VerbForm.PAST: {"and"},
         VerbForm.BASE: set() if verb.is_ambiguous else {"and", "to"},

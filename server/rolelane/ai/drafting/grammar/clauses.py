@@ -86,14 +86,11 @@ def convert_action(words: list[str], is_current: bool) -> Clause | None:
 
 
 def conjugate_line(words: list[str], verb: Verb, is_current: bool) -> Clause | None:
-    conjugated_words = conjugate_verbs(
-        join_clauses(words, verb.form), verb.form, to_past=not is_current
-    )
+    conjugated_words = conjugate_verbs(words, verb.form, to_past=not is_current)
     if conjugated_words is None:
         return None
-    return Clause(
-        "I", punctuate_result(restore_articles(conjugated_words)), verb.base, not is_current
-    )
+    joined_words = join_clauses(conjugated_words, VerbForm.BASE if is_current else VerbForm.PAST)
+    return Clause("I", punctuate_result(restore_articles(joined_words)), verb.base, not is_current)
 
 
 def opens_object(word: str) -> bool:
@@ -124,7 +121,13 @@ def _reads_as_verb(words: list[str], verb: Verb) -> bool:
     if words[1] in {"with", "closely", "directly"}:
         return True
     boundary_words = get_words("prepositions", "conjunctions")
-    end = next((index for index, word in enumerate(words) if word in boundary_words), len(words))
+    ends = (
+        index
+        for index, word in enumerate(words)
+        if word in boundary_words
+        or (index and words[index - 1].endswith(",") and has_form(word, verb.form))
+    )
+    end = next(ends, len(words))
     head = words[end - 1].lower().rstrip(",")
     if words[end:][:1] == ["of"] and head in get_words("collective_nouns"):
         return True

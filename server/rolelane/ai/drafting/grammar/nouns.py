@@ -44,7 +44,7 @@ def read_noun_phrase(words: list[str]) -> list[str]:
             return words[:index] if index > 1 or has_form(next_word, VerbForm.PAST) else []
         if word in boundary_words or word.startswith("(") or _opens_participle_phrase(words, index):
             return words[:index]
-        if index and word.isdigit() and words[index - 1] in get_words("count_nouns"):
+        if index and word[0].isdigit() and words[index - 1] in get_words("count_nouns"):
             return words[:index]
         if word.endswith(",") and not starts_clause:
             return []
@@ -58,5 +58,7 @@ def _opens_participle_phrase(words: list[str], index: int) -> bool:
     if not 0 < index < len(words) - 1 or not has_form(words[index], VerbForm.PAST, VerbForm.GERUND):
         return False
     next_word = words[index + 1]
-    is_function_word = next_word in get_words("prepositions", "determiners", "quantity_words")
-    return is_function_word or not next_word[0].isalpha()
+    if next_word in get_words("prepositions"):
+        # "Audit logging for" is a compound noun.
+        return has_form(words[index], VerbForm.PAST) or words[index] in {"resulting", "running"}
+    return next_word in get_words("determiners", "quantity_words") or not next_word[0].islower()

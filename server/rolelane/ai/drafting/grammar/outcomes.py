@@ -16,9 +16,10 @@ METHOD_PATTERN = re.compile(
     r"(?P<result>[^;]*?\d[^;]*?),? (?P<method>(?:with an?|through|via|using|by [a-z-]+ing) [^;]+)"
 )
 SCALE_PATTERN = re.compile(
-    r"(?P<action>[^,;]+?),? (?:used by|serving|handling|processing) (?P<scale>[$€£]?\d[^;(]+)"
+    r"(?P<action>[^,;]+?),? (?:used by|adopted by|serving|handling|processing) "
+    r"(?P<scale>[$€£]?\d[^;(]+)"
 )
-LARGE_NUMBER_PATTERN = re.compile(r"\d(,\d{3}|[kKMB]\b| ?[TP]B| million| billion)")
+LARGE_NUMBER_PATTERN = re.compile(r"\d(\d\d|,\d{3}|[kKMB]\b| ?[TP]B| million| billion)")
 CHANGE_PATTERN = re.compile(
     r"\b(?=(?P<verb>[a-z]+) (?P<measure>(?:[A-Za-z][\w/'-]* ){1,5}?)"
     r"(?:by|from|to|[\d.]+ ?(?:%|percent|x))(?!\w))"

@@ -4,10 +4,12 @@ import re
 from dataclasses import dataclass
 from functools import cached_property
 
+from rolelane.ai.drafting.grammar.articles import restore_articles
 from rolelane.ai.drafting.grammar.clauses import find_opening_verb
 from rolelane.ai.drafting.grammar.coordination import (
     conjugate_verbs,
     has_coordinated_gerund,
+    join_clauses,
     lower_opening_verbs,
 )
 from rolelane.ai.drafting.grammar.verbs import Verb, VerbForm, find_verb, has_form
@@ -84,7 +86,10 @@ def parse_duties(sentence: PostingSentence) -> list[Duty]:
     phrase = quote_phrase(" ".join(lower_opening_verbs(words)), MAX_DUTY_WORD_COUNT)
     duties = _split_duty_list(_convert_to_infinitive(phrase, verb)) if phrase else []
     is_explicit = bool(prefix_count) or sentence.section is Section.DUTIES
-    return [Duty(text, sentence, is_explicit) for text in filter(_is_worth_citing, duties)]
+    return [
+        Duty(restore_articles(join_clauses(text.split(), VerbForm.BASE)), sentence, is_explicit)
+        for text in filter(_is_worth_citing, duties)
+    ]
 
 
 def _is_worth_citing(duty: str) -> bool:

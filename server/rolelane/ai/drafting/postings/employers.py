@@ -152,7 +152,7 @@ def _read_workplace(sentence: str) -> str | None:
     if not match or load_posting_pattern("non_workplace_subject").search(match["subject"]):
         return None
     phrase = _quote_identity(match["predicate"], "employer_noun")
-    return phrase and f"the chance to join {phrase}"
+    return f"the chance to join {phrase}" if phrase and " who " not in phrase else None
 
 
 def _quote_identity(predicate: str, noun_pattern_name: str) -> str | None:

@@ -9,9 +9,9 @@ from rolelane.ai.drafting.follow_ups import asks_for
 from rolelane.ai.drafting.grammar.sentences import finish_sentence, join_phrases
 from rolelane.ai.drafting.names import cite_role, format_position
 from rolelane.ai.drafting.postings.posting import is_same_occupation
-from rolelane.ai.drafting.selection import select_achievements
+from rolelane.ai.drafting.selection import rank_achievements, select_achievements
 from rolelane.ai.drafting.subjects import Subject
-from rolelane.ai.drafting.terms import build_text_keys, build_title_keys
+from rolelane.ai.drafting.terms import build_text_keys, build_title_keys, list_stems
 from rolelane.ai.drafting.themes import Theme
 from rolelane.ai.drafting.work_areas import find_work_areas
 from rolelane.ai.drafting.writing.background_answers import outline_about_yourself
@@ -32,6 +32,8 @@ def outline_experience(context: DraftContext) -> list[Part]:
     if _asks_about_own_occupation(context):
         return outline_about_yourself(context)
     achievements = [item for item in select_achievements(context) if remove_training(item.line)]
+    if context.intent.theme is Theme.EXPERIENCE or achievements:
+        achievements += [item for item in _list_area_work(context) if item not in achievements]
     if asks_for(context.intent, "result"):
         achievements = [item for item in achievements if item.has_quantity]
     if not subject.requirements or not achievements:
@@ -71,6 +73,21 @@ def _asks_about_own_occupation(context: DraftContext) -> bool:
     )
 
 
+def _list_area_work(context: DraftContext) -> list[Achievement]:
+    """Return the lines of a work area whose name is the question's whole subject."""
+    question_stems = set(list_stems(context.intent.sentence))
+
+    def is_subject(area: str) -> bool:
+        return question_stems.issuperset(list_stems(area)) and context.subject.is_covered_by(
+            build_text_keys(area)
+        )
+
+    achievements = context.career.main_achievements
+    return rank_achievements(
+        context, (item for item in achievements if any(map(is_subject, context.work_areas[item])))
+    )
+
+
 def _list_named_tools(context: DraftContext, achievement: Achievement) -> list[str]:
     """Return the tools of `achievement` that are the question's subject."""
     return [
@@ -85,7 +102,7 @@ def _name_source(context: DraftContext, achievement: Achievement, tools: list[st
     if role is None:
         return []
     names = join_phrases([context.career.skill_names[name] for name in tools])
-    opening = f"I've worked with {names}" if tools else "I have hands-on experience from my work"
+    opening = f"I've worked with {names}" if tools else "I've gained this experience"
     text = finish_sentence(f"{opening} {format_position(role)}")
     return [Statement(text, (cite_role(role), achievement.line), Priority.HIGH, role=role)]
 

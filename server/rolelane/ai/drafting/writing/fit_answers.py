@@ -17,6 +17,7 @@ from rolelane.ai.drafting.writing.job_statements import (
     describe_employer,
     list_other_work,
     name_shared_skills,
+    offer_duty,
 )
 from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
 from rolelane.ai.drafting.writing.statements import (
@@ -133,8 +134,8 @@ def _describe_appeal(context: DraftContext) -> list[Statement]:
     duty = None if match_duties(context) else find_main_duty(context)
     if duty is None:
         return []
-    text = f"The role appeals to me because it offers the chance to {duty.text}."
-    return [Statement(text, duty.evidence, Priority.NORMAL)]
+    reason = offer_duty(context, "The role appeals to me because it", duty)
+    return [replace(reason, priority=Priority.NORMAL)]
 
 
 def _require_best_example(examples: Sequence[Example]) -> list[Example]:

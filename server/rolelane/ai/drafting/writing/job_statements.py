@@ -9,7 +9,9 @@ from rolelane.ai.drafting.area_selection import (
     keep_first_areas,
 )
 from rolelane.ai.drafting.context import DraftContext
+from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.job_matches import DutyMatch, match_duties
+from rolelane.ai.drafting.postings.duties import Duty
 from rolelane.ai.drafting.postings.quotations import cite_posting
 from rolelane.ai.drafting.selection import (
     rank_achievements,
@@ -26,6 +28,7 @@ from rolelane.ai.drafting.writing.statements import (
 )
 
 CITED_NEED_COUNT = 2
+MIN_CLOSE_SIMILARITY = 3.5
 MAX_NAMED_SKILL_COUNT = 4
 MIN_NAMED_SKILL_COUNT = 2
 
@@ -51,6 +54,14 @@ def describe_employer(context: DraftContext, priority: Priority) -> list[Stateme
     ]
 
 
+def offer_duty(context: DraftContext, opening: str, duty: Duty) -> Statement:
+    """Continue `opening`, which ends with the role, with `duty` as something that it offers."""
+    offer = choose_phrase(
+        context, "offers the chance to", "would give me the chance to", "is an opportunity to"
+    )
+    return Statement(finish_sentence(f"{opening} {offer} {duty.text}"), duty.evidence)
+
+
 def choose_link(context: DraftContext, match: DutyMatch) -> str:
     """Return the words between a sentence about a duty and the workplace of its achievement."""
     if match.area and find_specific_stems(match.area).isdisjoint(match.duty.specific_stems):
@@ -59,12 +70,9 @@ def choose_link(context: DraftContext, match: DutyMatch) -> str:
             f"That builds on my experience in {match.area}",
             f"I'd draw on my experience in {match.area}",
         )
-    return choose_phrase(
-        context,
-        "I've done related work",
-        "I've done similar work",
-        "That's close to what I've done",
-    )
+    if match.similarity < MIN_CLOSE_SIMILARITY:
+        return "I've done related work"
+    return choose_phrase(context, "I've done similar work", "That's close to what I've done")
 
 
 def answer_needs(context: DraftContext) -> list[Example]:
@@ -141,7 +149,7 @@ def _describe_areas(
     text = choose_wording(
         context,
         f"My experience in {areas.text} matches what this role involves",
-        f"This role involves {areas.text}, where I have hands-on experience",
+        f"I have hands-on experience in {areas.text}, which this role calls for",
     )
     return Statement(text, areas.evidence)
 

@@ -5,7 +5,7 @@ from dataclasses import replace
 from rolelane.ai.drafting.context import DraftContext
 from rolelane.ai.drafting.grammar.articles import add_indefinite_article
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
-from rolelane.ai.drafting.job_matches import DutyMatch, find_main_duty, match_duties
+from rolelane.ai.drafting.job_matches import DutyMatch, find_main_duty, is_minor_duty, match_duties
 from rolelane.ai.drafting.names import shorten_title
 from rolelane.ai.drafting.postings.duties import Duty
 from rolelane.ai.drafting.themes import Theme, load_pattern
@@ -14,6 +14,7 @@ from rolelane.ai.drafting.writing.job_statements import (
     choose_link,
     describe_employer,
     list_other_work,
+    offer_duty,
 )
 from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
 from rolelane.ai.drafting.writing.overlap import find_overlap
@@ -34,7 +35,7 @@ def outline_why_company(context: DraftContext) -> list[Part]:
         return []
     role, employer = context.role_phrase, context.company or "your team"
     if facts := describe_employer(context, Priority.REQUIRED):
-        opening = choose_phrase(context, f"{role} also", f"On top of that, {role}")
+        opening = choose_phrase(context, f"I also like that {role}", f"On top of that, {role}")
         reasons = _outline_reasons(context, opening, cited_count=1)
         parts = reasons and [*facts, replace(reasons[0], priority=Priority.HIGH), *reasons[1:]]
     else:
@@ -113,7 +114,7 @@ def _can_answer_about_employer(context: DraftContext) -> bool:
 
 def _match_appealing_duties(context: DraftContext) -> list[DutyMatch]:
     """A duty of any job, such as mentoring, is no first reason to want this one."""
-    matches = match_duties(context)
+    matches = [match for match in match_duties(context) if not is_minor_duty(match.duty)]
     if all(is_general_area(match.area) for match in matches):
         return []
     return sorted(matches, key=lambda match: is_general_area(match.area))
@@ -142,9 +143,8 @@ def _outline_reasons(context: DraftContext, opening: str, cited_count: int) -> l
         )
         preface = Statement(reason, match.duty.evidence)
         examples.append(Example(match.achievement, Priority.NORMAL, preface=preface))
-    reason = finish_sentence(f"{opening} offers the chance to {first.duty.text}")
     return [
-        Statement(reason, first.duty.evidence),
+        offer_duty(context, opening, first.duty),
         *examples,
         *list_other_work(context, examples, *[Priority.NORMAL] * (cited_count - len(examples))),
     ]
@@ -161,7 +161,7 @@ def _outline_overlap(context: DraftContext, opening: str) -> list[Part]:
         reason = finish_sentence(f"{opening} builds on {experience.text}")
         return [Statement(reason, experience.evidence), *examples]
     return [
-        Statement(finish_sentence(f"{opening} offers the chance to {duty.text}"), duty.evidence),
+        offer_duty(context, opening, duty),
         Statement(f"The job would build on {experience.text}.", experience.evidence, Priority.HIGH),
         *examples,
     ]

@@ -2,11 +2,12 @@
 
 import re
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from enum import IntEnum, auto
 
 from rolelane.ai.applicant import WorkEntry
 from rolelane.ai.drafting.achievements import Achievement
+from rolelane.ai.drafting.grammar.clauses import Clause
 from rolelane.ai.drafting.grammar.sentences import finish_sentence, split_sentences
 from rolelane.ai.drafting.names import cite_role, format_position, format_title, format_workplace
 from rolelane.ai.drafting.request import Draft
@@ -35,6 +36,14 @@ class Statement:
 
 
 @dataclass(frozen=True)
+class Ending:
+    """A sentence for the end of a resume line. `action` is the rest of that line."""
+
+    action: Clause
+    text: str
+
+
+@dataclass(frozen=True)
 class Example:
     """An achievement. Its wording depends on the parts before it.
 
@@ -47,7 +56,7 @@ class Example:
     paragraph: int = 0
     link: str = ""
     preface: Statement | None = None
-    ending: str = ""
+    ending: Ending | None = None
 
     @property
     def role(self) -> WorkEntry | None:
@@ -64,13 +73,14 @@ Part = Statement | Example
 
 
 def render_all_lengths(parts: Sequence[Part]) -> list[Draft]:
-    """Return one draft for each number of optional parts, shortest first."""
+    """Return a condensed draft, then one for each number of optional parts."""
     indexes = sorted(range(len(parts)), key=lambda index: parts[index].priority)
     required_count = sum(part.priority is Priority.REQUIRED for part in parts)
-    return [
-        render_parts([parts[index] for index in sorted(indexes[:count])])
+    selections = [
+        [parts[index] for index in sorted(indexes[:count])]
         for count in range(max(required_count, 1), len(parts) + 1)
     ]
+    return [render_parts(items) for items in ([*map(_condense_part, selections[0])], *selections)]
 
 
 def render_default_length(parts: Sequence[Part]) -> Draft:
@@ -87,12 +97,21 @@ def render_parts(parts: Sequence[Part]) -> Draft:
         else:
             sentence = finish_sentence(_write_example(part, parts[:index], text))
             preface = part.preface.text if part.preface else ""
-            text += " ".join(filter(None, (preface, sentence, part.ending)))
+            ending = part.ending.text if part.ending else ""
+            text += " ".join(filter(None, (preface, sentence, ending)))
     return Draft(text, tuple(dict.fromkeys(line for part in parts for line in part.evidence)))
 
 
+def _condense_part(part: Part) -> Part:
+    """Return an example as one sentence."""
+    if isinstance(part, Statement):
+        return part
+    return replace(part, preface=None, ending=None, link="" if part.preface else part.link)
+
+
 def _write_example(example: Example, earlier_parts: Sequence[Part], earlier_text: str) -> str:
-    clause, role = example.achievement.clause, example.role
+    role = example.role
+    clause = example.ending.action if example.ending else example.achievement.clause
     if example.link:
         workplace = _name_workplace(example, earlier_parts, earlier_text)
         return f"{example.link} {workplace}, where {clause.text}"

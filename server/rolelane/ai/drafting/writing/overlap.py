@@ -30,10 +30,13 @@ from rolelane.ai.drafting.writing.statements import (
 def find_overlap(context: DraftContext) -> tuple[Phrase, list[Example]] | None:
     """Return what the job would use, such as "my experience in payroll", and its examples."""
     priorities = (Priority.HIGH, Priority.NORMAL)
-    work = keep_first_areas(find_shared_areas(context), len(priorities))
+    work = {
+        area: item for area, item in find_shared_areas(context).items() if not is_general_area(area)
+    }
+    work = keep_first_areas(work, len(priorities))
     examples = list_examples(list(work.values()), *priorities)
     examples += list_other_work(context, examples, *priorities[len(examples) :])
-    if not all(map(is_general_area, work)):
+    if work:
         areas = name_work_areas(work)
         return Phrase(f"my experience in {areas.text}", areas.evidence), examples
     if tool_overlap := _find_shared_tools(context):

@@ -135,14 +135,15 @@ def describe_experience(career: Career, roles: Sequence[WorkEntry], noun: str) -
     latest_role = roles[0]
     duration = name_duration(career, roles)
     if duration is None:
-        return describe_position(latest_role)
+        return describe_position(latest_role, is_latest=latest_role == career.roles[0])
     link = " and currently work" if latest_role.current else ", most recently"
     text = finish_sentence(f"I have {duration.text} of {noun}{link} {format_position(latest_role)}")
     return Statement(text, (*duration.evidence, cite_role(latest_role)), role=latest_role)
 
 
-def describe_position(role: WorkEntry) -> Statement:
-    opening = "I currently work" if role.current else "I most recently worked"
+def describe_position(role: WorkEntry, *, is_latest: bool = True) -> Statement:
+    past_opening = "I most recently worked" if is_latest else "I previously worked"
+    opening = "I currently work" if role.current else past_opening
     return Statement(
         finish_sentence(f"{opening} {format_position(role)}"), (cite_role(role),), role=role
     )

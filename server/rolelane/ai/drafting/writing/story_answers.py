@@ -18,7 +18,7 @@ from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.names import cite_role, format_position
 from rolelane.ai.drafting.selection import rank_achievements, select_achievements
 from rolelane.ai.drafting.word_lists import get_words
-from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
+from rolelane.ai.drafting.writing.outline import Ending, Example, Part, Priority, Statement
 from rolelane.ai.drafting.writing.statements import choose_phrase, choose_wording, list_examples
 
 CHANGE_PATTERN = re.compile(r"project|shipped")
@@ -28,7 +28,10 @@ MIN_STORY_WORD_COUNT = 5
 
 
 def outline_proudest_work(context: DraftContext) -> list[Part]:
-    achievements = [item for item in _select_stories(context) if item.is_accomplishment]
+    stories = _select_stories(context)
+    achievements = [item for item in stories if item.is_accomplishment] or [
+        item for item in stories if item.clause.is_past and item.has_quantity
+    ]
     if PROJECT_PATTERN.search(context.intent.sentence):
         achievements = list(filter(_is_project, achievements)) or achievements
     if asks_for(context.intent, "reason"):
@@ -43,7 +46,7 @@ def outline_proudest_work(context: DraftContext) -> list[Part]:
     result = split_result(first.clause)
     if result and asks_for(context.intent, "reason"):
         story = _add_ending(story, result, f"What makes it count for me is that it {result.text}")
-    second = [] if story.ending else others[:1]
+    second = [] if story.ending else (others or _list_other_role_work(context, first))[:1]
     return [story, *list_examples(second, Priority.NORMAL), *list_examples(others[len(second) :])]
 
 
@@ -74,13 +77,9 @@ def outline_something_built(context: DraftContext) -> list[Part]:
 def outline_solved_problem(context: DraftContext) -> list[Part]:
     """Prefer a line that names what was wrong. A project at scale is a challenge too."""
     achievements = [item for item in _select_stories(context) if item.clause.is_past]
-    is_technical_career = context.career.families & get_words("technical_families")
-    if (
-        "technical" in context.intent.sentence
-        and context.career.families
-        and not is_technical_career
-    ):
-        return []
+    achievements = [
+        item for item in achievements if not item.has_verb_in("teaching_verbs", "minor_verbs")
+    ] or achievements
     noun = "goals" if "goal" in context.intent.sentence else "challenges"
     opening = f"one of the biggest {noun} I took on"
     if improvements := [item for item in achievements if find_aim(item.clause)]:
@@ -144,6 +143,9 @@ def outline_additional_information(context: DraftContext) -> list[Part]:
 def _select_stories(context: DraftContext) -> list[Achievement]:
     """Return the lines that have each detail that the question asks for."""
     intent, career = context.intent, context.career
+    is_other_field = career.families and career.families.isdisjoint(get_words("technical_families"))
+    if "technical" in intent.sentence and is_other_field:
+        return []
     tools = list(filter(career.is_tool, career.skill_names))
     needs_result, needs_tools = asks_for(intent, "result"), asks_for(intent, "tools")
     return [
@@ -152,6 +154,14 @@ def _select_stories(context: DraftContext) -> list[Achievement]:
         if len(item.line.split()) >= MIN_STORY_WORD_COUNT
         and (not needs_result or _has_outcome(item))
         and (any(map(item.shows_skill, tools)) or not needs_tools)
+    ]
+
+
+def _list_other_role_work(context: DraftContext, achievement: Achievement) -> list[Achievement]:
+    return [
+        item
+        for item in select_achievements(context)
+        if item.role == achievement.role and item != achievement
     ]
 
 
@@ -181,8 +191,7 @@ def _tell_story(achievement: Achievement, link: str) -> Example:
 
 
 def _add_ending(story: Example, outcome: Outcome, ending: str) -> Example:
-    achievement = replace(story.achievement, clause=outcome.action)
-    return replace(story, achievement=achievement, ending=finish_sentence(ending))
+    return replace(story, ending=Ending(outcome.action, finish_sentence(ending)))
 
 
 def _outline_story(context: DraftContext, achievements: list[Achievement], link: str) -> list[Part]:
@@ -192,7 +201,11 @@ def _outline_story(context: DraftContext, achievements: list[Achievement], link:
     areas = set(context.work_areas[first])
     same_role = [item for item in others if item.role == first.role]
     related = [item for item in same_role if areas.intersection(context.work_areas[item])]
-    second = (related if story.ending else related or same_role or others)[:1]
+    second = (
+        related
+        if story.ending
+        else related or same_role or others or _list_other_role_work(context, first)
+    )[:1]
     remaining = [item for item in others if item not in second]
     return [story, *list_examples(second, Priority.NORMAL), *list_examples(remaining)]
 
