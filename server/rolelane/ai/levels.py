@@ -60,7 +60,7 @@ def find_position_level(title: str, role: str) -> Level | None:
     if is_leader_role or (level is Level.LEAD and _is_working_team_leader(words, role)):
         return Level.SENIOR
     if level in (None, Level.SENIOR, Level.LEAD) and (not role or _is_team_manager(words, role)):
-        if _precedes_noun(DEPUTY_WORDS, words, MANAGER_WORDS):
+        if _is_deputy_manager(title):
             return Level.SENIOR
         return Level.LEAD if role else level
     return level
@@ -181,6 +181,11 @@ def _is_working_team_leader(words: list[str], role: str) -> bool:
     if get_role_level(role) is Level.LEAD:
         return "supervisor" in words or ("team", "leader") in pairwise(words)
     return is_flat_role(role) and not TEAM_LEADER_WORDS.isdisjoint(words)
+
+
+def _is_deputy_manager(title: str) -> bool:
+    words = tokenize_title(split_title(title)[0])
+    return not DEPUTY_WORDS.isdisjoint(words[:-1]) and not MANAGER_WORDS.isdisjoint(words[1:])
 
 
 def _precedes_noun(modifiers: frozenset[str], words: list[str], nouns: frozenset[str]) -> bool:

@@ -19,7 +19,8 @@ from rolelane.ai.places.keys import (
 )
 from rolelane.ai.text import stem_text, tokenize_text
 from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
-from rolelane.ai.vocabulary.branches import find_branches
+from rolelane.ai.vocabulary.branches import find_branches, find_main_branch
+from rolelane.ai.vocabulary.credentials import list_role_credentials
 from rolelane.ai.vocabulary.industries import find_industries
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import find_named_roles, load_roles, split_title, tokenize_title
@@ -79,6 +80,7 @@ def build_job_values(posting: Posting) -> dict[str, Any]:
         "place_keys": place_keys,
         "required_years": required_years,
         "required_credentials": find_required_credentials(title, description, roles),
+        "branch": find_main_branch(work_words, roles),
         "industry": find_main_industry([*tokenize_text(f"{title} {posting.company}"), *work_words]),
         "title_vector": " ".join(title_lexemes),
         "search_vector": " ".join(search_lexemes),
@@ -116,6 +118,7 @@ def _build_role_lexemes(title: str) -> list[str]:
         *format_lexemes(LexemeKind.ROLE, roles),
         *format_lexemes(LexemeKind.FAMILY, {load_roles()[role].family for role in roles}),
         *([] if find_named_roles(title) else [lexemes.NO_NAMED_ROLE]),
+        *([lexemes.LICENSED_ROLE] if any(map(list_role_credentials, roles)) else []),
         *(specialties or [lexemes.NO_SPECIALTY]),
         *format_lexemes(LexemeKind.BRANCH, find_branches(title, find_roles(title))),
     ]

@@ -49,6 +49,7 @@ class Job(Entity):
     required_years: Mapped[int | None]
     required_credentials: Mapped[list[str]] = mapped_column(ARRAY(Text), server_default="{}")
     industry: Mapped[str | None]
+    branch: Mapped[str | None]
     # The lexemes of `search_vector` other than the description's words.
     title_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)
     search_vector: Mapped[str] = mapped_column(TSVECTOR, deferred=True)

@@ -14,6 +14,7 @@ from rolelane.ai.ranking import Candidate
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts, derive_applicant_facts
 from rolelane.ai.ranking.background import derive_background
 from rolelane.ai.ranking.gaps import list_gaps
+from rolelane.ai.ranking.gaps.title import SIMILAR_ROLE_NOTE
 from rolelane.ai.ranking.scoring import score_candidate
 from rolelane.database import db, get_current_time
 from rolelane.jobs import text_queries
@@ -153,5 +154,5 @@ def _build_preference_note(
             Job.level.not_in(criteria.levels or facts.acceptable_levels),
             "Far from your current level",
         ),
-        (~match_title(join_any(*role_queries)), "Similar to your roles, but not the same"),
+        (~match_title(join_any(*role_queries)), SIMILAR_ROLE_NOTE),
     )

@@ -88,6 +88,7 @@ def test_job_with_an_underivable_fact_starts_unticked(user, overrides, note):
         ("Owner", "Product Owner"),
         ("Manager", "Aquarium Manager"),
         ("Oncology nurse", "School Nurse"),
+        ("Design Engineer", "Electrical Design Engineer"),
         ("Software engineer", "COBOL Programmer"),
     ],
 )
@@ -182,6 +183,10 @@ def test_choosing_a_regulated_role_does_not_stand_in_for_its_license(user):
         ("Must be fluent in Spanish.", "Required, but not in your profile: Spanish"),
         ("Fluent Spanish preferred.", None),
         ("A valid driver's license", "Required, but not in your profile: driver's license"),
+        (
+            "Our dialysis unit needs renal and dialysis skills.",
+            "Your profile doesn't mention “dialysis”",
+        ),
         ("6+ years of experience", "Asks for 6+ years of experience"),
         ("5+ years of experience", None),
     ],
@@ -216,6 +221,7 @@ def test_british_mental_health_nurse_is_not_ticked_for_a_general_ward(user):
     ("own_title", "title", "note"),
     [
         ("Recruiter", "Recruiting Coordinator", "Below your current level"),
+        ("Sous Chef", "Chef de Partie", "Below your current level"),
         ("Electrician", "Apprentice Electrician", "Meant for beginners"),
         ("Marketing Director", "Chief Marketing Officer", "Far from your current level"),
     ],

@@ -7,6 +7,7 @@ from datetime import date
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.eligibility import find_held_credentials
 from rolelane.ai.eligibility.industry_experience import list_history_industries
+from rolelane.ai.keywords import parse_keywords
 from rolelane.ai.levels import Level
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts, join_history_text
 from rolelane.ai.text import stem_word, tokenize_text
@@ -53,7 +54,7 @@ def derive_background(
     chosen_levels: Sequence[Level] = (),
 ) -> Background:
     own_roles = [evidence.role for evidence in facts.role_evidence]
-    roles = [*own_roles, *(role for title in chosen_roles for role in find_roles(title))]
+    roles = [*own_roles, *(role for title in chosen_roles for role in _read_chosen_roles(title))]
     text = "\n".join([join_history_text(applicant), *chosen_roles, *own_roles])
     branches = find_branches(text, [*roles, *facts.role_weights])
     spellings = load_skill_spellings().items()
@@ -76,6 +77,11 @@ def derive_background(
         industries=list_history_industries(tokenize_text(text)),
         stems=frozenset(map(_stem_title_word, set(words))),
     )
+
+
+def _read_chosen_roles(text: str) -> list[str]:
+    """`text` is a title, or a sector such as "marketing"."""
+    return [*find_roles(text), *parse_keywords(text).roles]
 
 
 def _stem_title_word(word: str) -> str:

@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from rolelane.ai.levels import Level
+from rolelane.ai.vocabulary.lineage import list_role_lineage
 
 
 @dataclass(frozen=True)
@@ -21,9 +22,15 @@ class Candidate:
     required_years: int | None
     required_credentials: Sequence[str]
     industry: str | None
+    branch: str | None
     location: str
     remote: bool
     place_keys: Sequence[str]
+
+    @property
+    def role_lineage(self) -> list[str]:
+        """`roles` and their broader roles."""
+        return [name for role in self.roles for name in list_role_lineage(role)]
 
 
 @dataclass(frozen=True)

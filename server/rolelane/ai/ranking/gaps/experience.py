@@ -3,14 +3,20 @@
 from collections.abc import Iterator
 
 from rolelane.ai.eligibility.industry_experience import depends_on_industry, is_role_of_any_industry
-from rolelane.ai.levels import get_executive_rank, is_beginner_title, is_flat_role, is_support_title
+from rolelane.ai.levels import (
+    Level,
+    find_title_level,
+    get_executive_rank,
+    is_beginner_title,
+    is_flat_role,
+    is_support_title,
+)
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.background import Background
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps.gap import Gap, Severity, create_gap
 from rolelane.ai.ranking.role_relations import are_related
 from rolelane.ai.vocabulary.credentials import list_role_credentials
-from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.specialties import find_specialties
 
 TOLERATED_MISSING_YEARS = 1
@@ -19,7 +25,8 @@ DISQUALIFYING_MISSING_YEARS = 3
 DISQUALIFYING_YEARS_RATIO = 1.5
 # A posting with fewer skills than this says too little about the work to be compared.
 MIN_COMPARABLE_SKILL_COUNT = 4
-MIN_SHARED_TECHNOLOGY_SHARE = 0.25
+MIN_LIKELY_TECHNOLOGY_SHARE = 0.25
+MIN_CERTAIN_TECHNOLOGY_SHARE = 0.5
 
 
 def list_experience_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap]:
@@ -48,7 +55,9 @@ def list_rank_gaps(
     is_established = not (
         facts.is_entry_level or is_flat_role(own.role) or is_support_title(own.title)
     )
-    if is_established and is_support_title(candidate.title):
+    if (is_established and is_support_title(candidate.title)) or _is_lower_grade(
+        candidate.title, own.title
+    ):
         yield Gap(Severity.DOUBTFUL, "Below your current level")
     if not facts.is_entry_level and is_beginner_title(candidate.title):
         yield Gap(Severity.DISQUALIFYING, "Meant for beginners")
@@ -61,9 +70,8 @@ def list_industry_gaps(
 ) -> Iterator[Gap]:
     if candidate.industry in background.industries:
         return
-    lineage = [name for role in candidate.roles for name in list_role_lineage(role)]
     # Such a job shares only title words with the applicant's, such as "Design Engineer".
-    is_unrelated = background.roles.union(facts.role_weights).isdisjoint(lineage)
+    is_unrelated = background.roles.union(facts.role_weights).isdisjoint(candidate.role_lineage)
     is_bound = is_unrelated or depends_on_industry(candidate.roles, "bound_roles")
     is_preferred = (
         depends_on_industry(candidate.roles, "preferring_roles") and not facts.is_entry_level
@@ -85,11 +93,12 @@ def list_skill_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap
     counts = (len(candidate.skills), len(facts.skill_companies))
     if min(counts) >= MIN_COMPARABLE_SKILL_COUNT and not facts.list_shared_skills(candidate.skills):
         yield Gap(Severity.DOUBTFUL, "Asks for skills that aren't in your profile")
-    elif any("Software engineer" in list_role_lineage(role) for role in candidate.roles):
+    elif "Software engineer" in candidate.role_lineage and facts.specialties:
         technologies = find_specialties("", candidate.skills)
-        shared_count = len(technologies & facts.specialties)
-        if facts.specialties and shared_count < MIN_SHARED_TECHNOLOGY_SHARE * len(technologies):
-            yield Gap(Severity.DOUBTFUL, "Uses technologies that aren't in your profile")
+        share = len(technologies & facts.specialties) / len(technologies) if technologies else 1
+        if share < MIN_CERTAIN_TECHNOLOGY_SHARE:
+            severity = Severity.DOUBTFUL if share < MIN_LIKELY_TECHNOLOGY_SHARE else Severity.SLIGHT
+            yield Gap(severity, "Uses technologies that aren't in your profile")
 
 
 def _is_own_line_of_work(facts: ApplicantFacts, candidate: Candidate) -> bool:
@@ -100,3 +109,8 @@ def _is_own_line_of_work(facts: ApplicantFacts, candidate: Candidate) -> bool:
         for role in candidate.roles
         for own_role in own_roles
     )
+
+
+def _is_lower_grade(title: str, own_title: str) -> bool:
+    level, own_level = find_title_level(title), find_title_level(own_title)
+    return level in (Level.JUNIOR, Level.MID) and own_level is Level.SENIOR

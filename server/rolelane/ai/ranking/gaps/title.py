@@ -1,4 +1,4 @@
-"""The parts of a job title that an applicant's background does not show."""
+"""The specialty, qualifiers and branch of a job that an applicant's background does not show."""
 
 import re
 from collections.abc import Iterator
@@ -18,6 +18,7 @@ from rolelane.ai.vocabulary.qualifiers import Qualifier, find_qualifiers, load_d
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE
 from rolelane.ai.vocabulary.specialties import find_title_specialties
 
+SIMILAR_ROLE_NOTE = "Similar to your roles, but not the same"
 MIN_TRANSFERABLE_SKILL_COUNT = 3
 ALTERNATIVES_PATTERN = re.compile(r"/| or ", re.IGNORECASE)
 
@@ -31,6 +32,14 @@ def list_title_gaps(
     elif qualifier := _find_missing_qualifier(background, candidate):
         note = f"Your profile doesn't mention “{qualifier}”"
         yield create_gap(note, is_disqualifying=_is_other_occupation(facts, background, candidate))
+    elif candidate.branch and candidate.branch not in background.branches:
+        # Employers train the holders of an entry role for their branch.
+        severity = (
+            Severity.SLIGHT if all(map(is_entry_role, candidate.roles)) else Severity.DOUBTFUL
+        )
+        yield Gap(severity, f"Your profile doesn't mention “{candidate.branch}”")
+    if candidate.roles and background.roles.isdisjoint(candidate.role_lineage):
+        yield Gap(Severity.SLIGHT, SIMILAR_ROLE_NOTE)
 
 
 def _is_other_occupation(
