@@ -1,9 +1,14 @@
 from dataclasses import replace
+from datetime import date
 
 import pytest
 
+from rolelane.ai import ranking
 from rolelane.ai.applicant import Applicant, EducationEntry, WorkEntry
-from rolelane.ai.ranking import suggest_roles
+
+
+def suggest_roles(applicant):
+    return ranking.suggest_roles(applicant, date(2027, 1, 15))
 
 
 def create_applicant(current_title, earlier_title, education=()):
@@ -121,3 +126,19 @@ def test_degree_names_the_role_of_an_unlisted_title():
     roles = suggest_roles(create_applicant("Valve Engineer", "Engineer", (degree,)))
 
     assert roles == ["Mechanical engineer", "Valve Engineer"]
+
+
+@pytest.mark.parametrize(
+    ("title", "end"), [("Cashier", "2023"), ("Sales development representative", "2026")]
+)
+def test_degree_does_not_outrank_a_settled_or_graduate_job(title, end):
+    degree = EducationEntry(field="Psychology", end=end)
+
+    assert suggest_roles(create_applicant(title, title, (degree,))) == [title]
+
+
+def test_title_with_a_slash_names_both_roles():
+    assert suggest_roles(create_applicant("Bartender / Waitress", "Chef"))[:2] == [
+        "Bartender",
+        "Server",
+    ]

@@ -54,10 +54,14 @@ def test_distant_job_does_not_pad_the_nearby_ones(client):
     assert find_values(client, "location") == ["San Francisco, CA"]
 
 
-def test_without_a_nearby_job_a_distant_one_is_offered_as_such(client):
-    create_job(location="Boston, MA")
+def test_without_a_nearby_job_a_distant_one_of_the_region_is_offered_as_such(client):
+    create_job(location="Boston, MA", company="East")
+    create_job(location="Los Angeles, CA", company="South")
 
-    assert find_matches(client)[0]["reason"].startswith("Outside your area. ")
+    (match,) = find_matches(client)
+
+    assert match["job"]["company"] == "South"
+    assert match["reason"].startswith("Outside your area. ")
 
 
 def test_without_a_country_only_remote_jobs_are_offered(client):
@@ -131,7 +135,7 @@ def test_project_manager_is_matched_only_within_their_industry(client):
 
 def test_distant_job_is_not_offered_for_an_entry_role(client):
     save_profile(client, workItems=[{**FOUR_YEAR_WORK_ITEM, "title": "Cashier"}])
-    create_job(title="Cashier", location="Boston, MA")
+    create_job(title="Cashier", location="Los Angeles, CA")
 
     assert find_matches(client) == []
 

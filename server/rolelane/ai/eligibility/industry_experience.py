@@ -9,7 +9,7 @@ from functools import cache
 from typing import Literal
 
 from rolelane.ai.data_files import load_data_file, split_list
-from rolelane.ai.text import PhraseMatcher, tokenize_text
+from rolelane.ai.text import PhraseMatcher
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import tokenize_title
 
@@ -23,10 +23,12 @@ MIN_HISTORY_MENTION_COUNT = 2
 MIN_HISTORY_SHARE = 0.4
 
 
-def find_main_industry(words: Sequence[str]) -> str | None:
-    """Return the industry with the most mentions in `words`; None if there are too few."""
+def find_main_industry(
+    words: Sequence[str], min_count: int = MIN_POSTING_MENTION_COUNT
+) -> str | None:
+    """Return the industry with the most mentions in `words`; None if below `min_count`."""
     counts = _count_mentions(words).most_common(1)
-    return next((name for name, count in counts if count >= MIN_POSTING_MENTION_COUNT), None)
+    return next((name for name, count in counts if count >= min_count), None)
 
 
 def list_history_industries(words: Sequence[str]) -> list[str]:
@@ -36,14 +38,15 @@ def list_history_industries(words: Sequence[str]) -> list[str]:
     return [name for name, count in counts.most_common() if count >= min_count]
 
 
-def find_industry_roles(title: str, work_text: str) -> list[str]:
-    """Return "Store manager" for an "Assistant Manager" whose `work_text` is about retail."""
-    general_title = " ".join(word for word in tokenize_title(title) if word not in RANK_WORDS)
-    for titles, roles in load_data_file(DATA_FILE)["general_titles"].items():
-        if general_title in split_list(titles):
-            counts = _count_mentions(tokenize_text(work_text)).most_common(1)
-            return [roles[name] for name, _ in counts if name in roles]
-    return []
+def list_industry_roles(title: str, industry: str | None) -> list[str]:
+    """Return "Store manager" for an "Assistant Manager" in retail; none for a specific title."""
+    words = [word for word in tokenize_title(title) if word not in RANK_WORDS]
+    tables = load_data_file(DATA_FILE)["general_titles"].items()
+    return [
+        roles[industry]
+        for titles, roles in tables
+        if " ".join(words) in split_list(titles) and industry in roles
+    ]
 
 
 def depends_on_industry(

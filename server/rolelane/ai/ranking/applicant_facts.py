@@ -73,7 +73,7 @@ class ApplicantFacts:
 
 
 def derive_applicant_facts(applicant: Applicant, today: date) -> ApplicantFacts:
-    evidence = list_role_evidence(applicant)
+    evidence = list_role_evidence(applicant, today)
     career_items = list_career_items(applicant, evidence[0]) if evidence else []
     year_count = count_experience_months(career_items, today) // MONTHS_PER_YEAR
     home = find_home(applicant)

@@ -7,7 +7,6 @@ from rolelane.ai.experience import has_date_passed
 from rolelane.ai.levels import (
     LEVEL_RANKS,
     MIN_MID_YEARS,
-    MIN_SENIOR_YEARS,
     Level,
     find_position_level,
     get_level_for_years,
@@ -18,8 +17,6 @@ from rolelane.ai.levels import (
 from rolelane.ai.ranking.role_evidence import RoleEvidence
 
 ENTRY_LEVELS = (Level.INTERN, Level.JUNIOR)
-# From this many years in a line of work, the next level is a target too.
-PROMOTION_YEARS = {Level.JUNIOR: MIN_MID_YEARS, Level.MID: MIN_SENIOR_YEARS - 1}
 # Below this many years, the previous level is a target too, unless the title states the level.
 # An executive title is no such statement: at a bank, "Vice President" is a middle rank.
 SETTLED_YEARS = {Level.MID: MIN_MID_YEARS + 1, Level.SENIOR: 10, Level.EXECUTIVE: 10}
@@ -67,7 +64,7 @@ def list_target_levels(evidence: RoleEvidence, level: Level, year_count: int) ->
     adds_previous = (level is Level.EXECUTIVE or not is_stated) and year_count < SETTLED_YEARS.get(
         level, 0
     )
-    adds_next = level in PROMOTION_YEARS and year_count >= PROMOTION_YEARS[level]
+    adds_next = level is Level.JUNIOR and year_count >= MIN_MID_YEARS
     rank = LEVEL_RANKS[level]
     return list(Level)[rank - int(adds_previous) : rank + int(adds_next) + 1]
 

@@ -1,5 +1,7 @@
 """The roles to suggest to an applicant, their weights, and the work that counts toward them."""
 
+from datetime import UTC, date, datetime
+
 from rolelane.ai.applicant import Applicant, WorkEntry
 from rolelane.ai.levels import is_entry_role, is_manager_role
 from rolelane.ai.ranking.role_evidence import (
@@ -19,9 +21,15 @@ RELATED_ROLE_WEIGHT = 0.75
 RELATED_ROLE_WEIGHT_STEP = 0.05
 
 
-def suggest_roles(applicant: Applicant) -> list[str]:
+def suggest_roles(applicant: Applicant, today: date | None = None) -> list[str]:
     """Return the roles to target, the most relevant first."""
-    return [evidence.role for evidence in list_role_evidence(applicant)]
+    evidence = list_role_evidence(applicant, today or datetime.now(UTC).date())
+    return [item.role for item in evidence]
+
+
+def list_equal_roles(role: str) -> list[str]:
+    """Return the roles that employers use for much the same work as `role`, at the same rank."""
+    return [name for name in load_roles() if are_interchangeable(role, name)]
 
 
 def list_current_roles(evidence: list[RoleEvidence]) -> list[str]:

@@ -1,20 +1,33 @@
 """The roles that an applicant has held, studied for or aims at."""
 
+import re
 from dataclasses import dataclass
+from datetime import date
 
 from rolelane.ai.applicant import Applicant, EducationEntry, WorkEntry
 from rolelane.ai.eligibility.held_credentials import find_stated_credentials
-from rolelane.ai.eligibility.industry_experience import find_industry_roles
+from rolelane.ai.eligibility.industry_experience import find_main_industry, list_industry_roles
 from rolelane.ai.levels import Level, find_title_level, is_entry_role, is_level_word
 from rolelane.ai.ranking.introduction import list_career_change_roles, list_stated_roles
 from rolelane.ai.ranking.role_relations import are_related, is_still_wanted
+from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary import find_roles
 from rolelane.ai.vocabulary.credentials import list_role_credentials
 from rolelane.ai.vocabulary.qualifiers import find_qualifiers
-from rolelane.ai.vocabulary.roles import load_head_nouns, load_roles, split_title, tokenize_title
+from rolelane.ai.vocabulary.roles import (
+    find_named_roles,
+    load_head_nouns,
+    load_roles,
+    split_title,
+    tokenize_title,
+)
 from rolelane.ai.vocabulary.studies import find_study_roles
 
 MAX_ROLE_COUNT = 5
+RECENT_STUDY_YEARS = 2
+SCHOOL_PATTERN = re.compile(r"high school|\bgcse|\ba.levels?\b", re.IGNORECASE)
+# Graduates take these entry roles to start a career, and not to get by.
+GRADUATE_ROLES = ("Sales development representative", "HR assistant")
 NO_OCCUPATION_WORDS = frozenset({"owner", "founder", "co", "partner", "volunteer", "student"})
 
 
@@ -31,7 +44,7 @@ class RoleEvidence:
         return self.work_item.title if self.work_item else ""
 
 
-def list_role_evidence(applicant: Applicant) -> list[RoleEvidence]:
+def list_role_evidence(applicant: Applicant, today: date) -> list[RoleEvidence]:
     """Return the current or intended line of work. An earlier career or student job is left out."""
     held_roles = [
         RoleEvidence(role, item)
@@ -39,7 +52,7 @@ def list_role_evidence(applicant: Applicant) -> list[RoleEvidence]:
         for role in read_work_roles(item)
         if not _is_vague_title(role)
     ]
-    leading_roles = _list_leading_roles(applicant, held_roles)
+    leading_roles = _list_leading_roles(applicant, held_roles, today)
     evidence = [*leading_roles, *held_roles]
     main_roles = [item.role for item in evidence[:1]]
     main_roles += [item.role for item in evidence if item.role in load_roles()][:1]
@@ -66,23 +79,27 @@ def sort_work_items(applicant: Applicant) -> list[WorkEntry]:
 
 def read_work_roles(item: WorkEntry) -> list[str]:
     """A title such as "Assistant Manager" gets its role from the industry of the work."""
-    industry_roles = find_industry_roles(item.title, f"{item.company} {item.summary}")
+    industry = find_main_industry(tokenize_text(f"{item.company} {item.summary}"), min_count=1)
+    roles = [*list_industry_roles(item.title, industry), *find_roles(item.title)]
+    roles += [role for part in item.title.split("/") for role in find_named_roles(part)]
     words = [word for word in split_title(item.title)[0].split() if not is_level_word(word)]
     own_titles = [" ".join(words).removeprefix("of ")] if words else []
-    return [*industry_roles, *find_roles(item.title)] or own_titles
+    return list(dict.fromkeys(roles)) or own_titles
 
 
 def is_internship(title: str) -> bool:
     return find_title_level(title) is Level.INTERN
 
 
-def _list_leading_roles(applicant: Applicant, held_roles: list[RoleEvidence]) -> list[RoleEvidence]:
+def _list_leading_roles(
+    applicant: Applicant, held_roles: list[RoleEvidence], today: date
+) -> list[RoleEvidence]:
     """Return the roles that come before the latest job's; none if that job says enough."""
     latest_role = held_roles[0].role if held_roles else ""
     for role in list_career_change_roles(applicant.resume_text):
         if not is_still_wanted(latest_role, role):
             return [_find_held_role(role, held_roles) or RoleEvidence(role)]
-    study_roles = _list_recent_study_roles(applicant)
+    study_roles = _list_recent_study_roles(applicant, today)
     for role in list_stated_roles(applicant.resume_text):
         if not is_still_wanted(latest_role, role):
             if any(are_related(role, item.role) for item in study_roles):
@@ -102,16 +119,17 @@ def _find_held_role(role: str, held_roles: list[RoleEvidence]) -> RoleEvidence |
     return next((RoleEvidence(role, work_item) for work_item in items), None)
 
 
-def _list_recent_study_roles(applicant: Applicant) -> list[RoleEvidence]:
-    """Return the roles of studies that ended after the latest job began.
+def _list_recent_study_roles(applicant: Applicant, today: date) -> list[RoleEvidence]:
+    """Return the roles of recent studies, or of any if the applicant has had no job.
 
     A regulated role is left out until the applicant has its license, unless they have no job.
     """
-    latest_start_year = max(((item.start or "")[:4] for item in applicant.work_items), default="")
-    for entry in sorted(applicant.education, key=_get_end_year, reverse=True):
+    min_end_year = str(today.year - RECENT_STUDY_YEARS) if applicant.work_items else ""
+    studies = [item for item in applicant.education if not SCHOOL_PATTERN.search(item.degree)]
+    for entry in sorted(studies, key=_get_end_year, reverse=True):
         subject = entry.field if find_study_roles(entry.field) else entry.degree
         roles = find_study_roles(subject)
-        if roles and _get_end_year(entry) >= latest_start_year:
+        if roles and _get_end_year(entry) >= min_end_year:
             licenses = set(list_role_credentials(roles[0])) if applicant.work_items else set()
             if not licenses or licenses & set(find_stated_credentials(applicant.resume_text)):
                 return [RoleEvidence(role, None, subject) for role in roles]
@@ -134,7 +152,8 @@ def _name_role_by_degree(applicant: Applicant, latest: RoleEvidence) -> list[Rol
 
 def _is_student_job(item: RoleEvidence) -> bool:
     is_campus_job = item.role not in load_roles() and "assistant" in tokenize_title(item.title)
-    return is_campus_job or is_entry_role(item.role) or is_internship(item.title)
+    is_casual_job = is_entry_role(item.role) and item.role not in GRADUATE_ROLES
+    return is_campus_job or is_casual_job or is_internship(item.title)
 
 
 def _is_vague_title(title: str) -> bool:

@@ -80,10 +80,9 @@ def requires_moving(facts: ApplicantFacts, candidate: Candidate) -> bool:
 
 
 def is_worth_moving_for(facts: ApplicantFacts, candidate: Candidate) -> bool:
-    """Few move for an entry role, or leave their region for a flat one."""
-    role = facts.main_evidence.role
+    """Few move for an entry role, or leave their region unasked."""
     is_in_home_region = _score_location(facts, candidate) >= SAME_REGION_SCORE
-    return not is_flat_role(role) or (is_in_home_region and not is_entry_role(role))
+    return is_in_home_region and not is_entry_role(facts.main_evidence.role)
 
 
 def has_title_words(title: str, own_title: str) -> bool:
