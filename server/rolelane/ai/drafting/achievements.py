@@ -86,7 +86,7 @@ class Achievement:
     @property
     def is_project(self) -> bool:
         is_change = self.clause.is_past and self.has_verb_in("creation_verbs", "change_verbs")
-        return is_change and not SERVICE_PATTERN.match(self.text)
+        return is_change and not SERVICE_PATTERN.match(self.text.removeprefix("have "))
 
     @property
     def is_accomplishment(self) -> bool:

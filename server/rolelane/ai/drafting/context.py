@@ -14,7 +14,7 @@ from rolelane.ai.drafting.postings.posting import Posting
 from rolelane.ai.drafting.subjects import Subject, parse_subject
 from rolelane.ai.drafting.themes import Theme
 from rolelane.ai.drafting.word_lists import get_words
-from rolelane.ai.drafting.work_areas import find_families, find_work_areas
+from rolelane.ai.drafting.work_areas import find_families, find_work_areas, is_general_area
 
 IGNORED_LISTS_BY_THEME: dict[Theme, tuple[str, ...]] = {
     # "Yes" affirms every word of the question.
@@ -46,11 +46,16 @@ class DraftContext:
         return format_organization(self.posting.job.company)
 
     @cached_property
-    def role_phrase(self) -> str:
+    def job_title(self) -> str:
+        """The title as it reads before "role", or "" if it does not."""
         title = shorten_title(self.posting.job.title)
         # "Manager" is all that is left of "Manager, Payroll".
         is_bare_rank = title.lower() in get_words("rank_nouns") and title != self.posting.job.title
-        return f"the {title} role" if title and not is_bare_rank else "this role"
+        return "" if is_bare_rank or {"for", "or", "in", "with"} & set(title.split()) else title
+
+    @cached_property
+    def role_phrase(self) -> str:
+        return f"the {self.job_title} role" if self.job_title else "this role"
 
     @cached_property
     def vacancy_phrase(self) -> str:
@@ -90,7 +95,11 @@ class DraftContext:
         families = find_families(title) or self.career.families or self.posting.families
         areas = find_work_areas(achievement.text, families)
         if achievement.is_project:
-            areas += [area for area in find_work_areas(title, families) if area not in areas]
+            areas += [
+                area
+                for area in find_work_areas(title, families)
+                if area not in areas and not is_general_area(area)
+            ]
         return areas
 
 

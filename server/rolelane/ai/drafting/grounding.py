@@ -20,7 +20,7 @@ from rolelane.ai.vocabulary import find_skills
 
 NUMBER_PATTERN = re.compile(r"([$€£]?)(\d+(?:[.,]\d+)*)\+? ?(%|[kmbx]\b|year|month)?")
 ONE_PATTERN = re.compile(r"\bone\b(?! year)")
-NAME_PATTERN = re.compile(r"\b[^\W\d_]*[A-ZÀ-Þ]\w*")
+NAME_PATTERN = re.compile(r"(\B\.)?\b[^\W\d_]*[A-ZÀ-Þ]\w*(\+\+|#|['’]s\b)?")
 SALUTATION_PATTERN = re.compile(r"^Dear Hiring (Team|Manager),")
 DUTY_LEAD_INS = ("chance to", "opportunity to", "get to", "someone to")
 
@@ -53,11 +53,15 @@ def find_grounding_fault(
     supported_words = [evidence, applicant.first_name, applicant.last_name]
     supported_words += _list_work_areas(evidence, applicant, posting)
     evidence_stems = set(list_stems(" ".join(supported_words)))
-    new_skills = set(find_skills(claims)) - set(find_skills(evidence))
+    new_skills = set(find_skills(claims)) - set(find_skills("\n".join(supported_words)))
     if any(not evidence_stems.issuperset(list_stems(skill)) for skill in new_skills):
         return GroundingFault.SKILL
     new_names = [
-        name for name in _find_names(claims) if not evidence_stems.issuperset(list_stems(name))
+        name
+        for name in _find_names(claims)
+        if not any(
+            evidence_stems.issuperset(list_stems(form)) for form in (name, name.removesuffix("'s"))
+        )
     ]
     if not all(_is_implied(name, evidence) for name in new_names):
         return GroundingFault.NAME
@@ -124,7 +128,8 @@ def _find_names(text: str) -> list[str]:
         match[0]
         for sentence in split_sentences(text)
         for match in NAME_PATTERN.finditer(sentence)
-        if match[0].lower() not in common_words and not (match.start() == 0 and find_verb(match[0]))
+        if match[0].lower().removesuffix("'s") not in common_words
+        and not (match.start() == 0 and find_verb(match[0]))
     ]
 
 

@@ -67,6 +67,12 @@ def test_supporting_work_is_no_evidence_for_a_leadership_duty():
     assert "own your invoice pipeline" not in draft.text
 
 
+def test_junior_title_is_no_evidence_of_mentoring():
+    applicant = build_applicant_with_lines("Built 9 stock reports", title="Junior Developer")
+
+    assert "mentor" not in request_draft("Why you?", applicant, build_job(MENTORING_DUTY)).text
+
+
 def test_duty_without_a_line_is_a_reason_but_no_claim():
     draft = request_draft(
         "Why this role?", job=build_job("You'll design our freight routing rules.")

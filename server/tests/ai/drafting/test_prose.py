@@ -228,6 +228,13 @@ def test_item_that_lists_two_skills_names_each_once():
     assert draft.text.startswith("I work with Python, Kubernetes and React.")
 
 
+@pytest.mark.parametrize("name", ["C++", "C#", ".NET", "NASA's toolkit"])
+def test_name_with_punctuation_passes_the_grounding_check(name):
+    applicant = build_applicant_with_lines(f"Built a flight planner with {name}")
+
+    assert name in request_draft("Describe a system you designed", applicant).text
+
+
 def test_introduction_uses_the_resumes_summary():
     applicant = build_applicant(resume_text="Summary\nBackend engineer with a taste for billing.")
 

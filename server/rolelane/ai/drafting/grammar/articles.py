@@ -40,9 +40,7 @@ def restore_articles(words: list[str]) -> str:
 
 def _choose_missing_article(words: list[str], index: int) -> str | None:
     verb_base = _find_governing_verb(words, index)
-    follows_preposition = words[index - 1] in ARTICLE_PREPOSITIONS or (
-        words[index - 1] == "by" and "team" in words[index : index + 3]
-    )
+    follows_preposition = _follows_preposition(words, index)
     # "Of invoicing flow" names a thing, and "for managing budget" an action.
     is_action = has_form(words[index], VerbForm.GERUND) and words[index] not in get_words(
         "gerund_modifiers"
@@ -59,10 +57,23 @@ def _choose_missing_article(words: list[str], index: int) -> str | None:
     if _is_always_indefinite(phrase, precedes_of) or (is_introduced and _is_countable(phrase)):
         return "a"
     if verb_base:
+        # In "built tax and payroll tools", the phrase has not ended.
+        if next_words not in (["and"], ["or"]) and _is_created_thing(verb_base, phrase):
+            return _choose_count_article(verb_base, phrase)
         return _choose_object_article(verb_base, phrase, precedes_of)
     # One noun after a preposition is often an idiom: "on budget", "on site".
     is_specific = (len(phrase) > 1 or phrase == ["team"]) and words[index - 1] != "in"
     return "the" if is_specific and _is_countable(phrase) else None
+
+
+def _follows_preposition(words: list[str], index: int) -> bool:
+    previous_word = words[index - 1]
+    if previous_word == "to":
+        return words[0] in get_words("destination_verbs") and not has_form(
+            words[index], VerbForm.BASE
+        )
+    is_agent = previous_word == "by" and "team" in words[index : index + 3]
+    return is_agent or previous_word in ARTICLE_PREPOSITIONS
 
 
 def _choose_object_article(verb_base: str, phrase: list[str], precedes_of: bool) -> str | None:
@@ -73,14 +84,30 @@ def _choose_object_article(verb_base: str, phrase: list[str], precedes_of: bool)
         return (
             "the" if is_single_event and verb_base not in {"maintain", "provide", "take"} else None
         )
-    is_created = verb_base in get_words("creation_verbs") - {"deliver"}
-    if not (_is_countable(phrase) or (is_created and phrase[-1] in get_words("created_nouns"))):
-        return None
+    return _choose_count_article(verb_base, phrase) if _is_countable(phrase) else None
+
+
+def _choose_count_article(verb_base: str, phrase: list[str]) -> str:
     is_new = verb_base in get_words("indefinite_object_verbs") and not SUPERLATIVE_PATTERN.search(
         " ".join(phrase)
     )
     is_described_group = len(phrase) > 1 and phrase[-1] in get_words("collective_nouns")
     return "a" if is_new or is_described_group else "the"
+
+
+def _is_created_thing(verb_base: str, phrase: list[str]) -> bool:
+    """What was built or launched is countable, unless its noun is known not to be."""
+    head = phrase[-1]
+    if verb_base not in get_words("construction_verbs"):
+        return False
+    if head in get_words("created_nouns"):
+        return True
+    is_uncountable = (
+        is_activity_noun(head)
+        or head in get_words("mass_nouns")
+        or head.endswith(tuple(get_words("uncountable_endings")))
+    )
+    return len(phrase) > 1 and head.isalpha() and head.islower() and not is_uncountable
 
 
 def _is_always_indefinite(phrase: list[str], precedes_of: bool) -> bool:

@@ -72,7 +72,7 @@ def convert_action(words: list[str], is_current: bool) -> Clause | None:
         return None
     words = lower_opening_verbs(words)
     if verb.form is VerbForm.PAST:
-        predicate = punctuate_result(restore_articles(join_clauses(words, verb.form)))
+        predicate = _complete_predicate(words, verb.form)
         return Clause("I", adverb + predicate, verb.base)
     if clause := conjugate_line(words, verb, is_current):
         return replace(clause, predicate=adverb + clause.predicate)
@@ -89,8 +89,10 @@ def conjugate_line(words: list[str], verb: Verb, is_current: bool) -> Clause | N
     conjugated_words = conjugate_verbs(words, verb.form, to_past=not is_current)
     if conjugated_words is None:
         return None
-    joined_words = join_clauses(conjugated_words, VerbForm.BASE if is_current else VerbForm.PAST)
-    return Clause("I", punctuate_result(restore_articles(joined_words)), verb.base, not is_current)
+    predicate = _complete_predicate(
+        conjugated_words, VerbForm.BASE if is_current else VerbForm.PAST
+    )
+    return Clause("I", predicate, verb.base, not is_current)
 
 
 def opens_object(word: str) -> bool:
@@ -112,6 +114,11 @@ def find_opening_verb(words: list[str]) -> Verb | None:
         return None
     is_certain = verb.form is VerbForm.PAST or not verb.is_ambiguous or has_object
     return verb if is_certain or _reads_as_verb(words, verb) else None
+
+
+def _complete_predicate(words: list[str], form: VerbForm) -> str:
+    """Supply the conjunction, punctuation and articles that a resume leaves out."""
+    return restore_articles(punctuate_result(" ".join(join_clauses(words, form))).split())
 
 
 def _reads_as_verb(words: list[str], verb: Verb) -> bool:

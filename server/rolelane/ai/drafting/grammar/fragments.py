@@ -76,6 +76,15 @@ def convert_activity(words: list[str], is_current: bool) -> Clause | None:
     return Clause("my responsibilities", predicate, is_past=not is_current)
 
 
+def describes_organization(words: list[str]) -> bool:
+    """Recognize "Growing freight startup specializing in rail"."""
+    phrase = list(takewhile(lambda word: word not in get_words("prepositions", "pronouns"), words))
+    while phrase and phrase[-1].endswith(("ing", "ed")):
+        phrase.pop()
+    has_object = not get_words("determiners").isdisjoint(phrase[1:])
+    return bool(phrase) and phrase[-1] in get_words("organization_nouns") and not has_object
+
+
 def _is_title(words: list[str]) -> bool:
     """Recognize "Teaching Assistant for" and "Marketing lead"."""
     ends_phrase = len(words) == 2 or words[2] in get_words("prepositions")
@@ -87,8 +96,13 @@ def _opens_with_activity(words: list[str]) -> bool:
     phrase = list(takewhile(lambda word: word not in get_words("prepositions"), words))
     if not 1 < len(phrase) <= min(MAX_ACTIVITY_NAME_WORDS, len(words) - 1):
         return False
-    is_plain = all(word.islower() and not word.endswith(",") for word in phrase[1:])
-    is_thing = phrase[-1] in get_words("count_nouns", "created_nouns", "organization_nouns")
+    is_plain = all(
+        word.islower()
+        and word not in get_words("function_words") - {"and"}
+        and not word.endswith(",")
+        for word in phrase[1:]
+    )
+    is_thing = phrase[-1] in get_words("count_nouns", "created_nouns")
     has_verb = has_form(phrase[0], VerbForm.PAST, VerbForm.THIRD_PERSON, VerbForm.BASE)
     is_noun_phrase = not has_verb and phrase[0].lower() not in get_words(
         "determiners", "adjective_participles"

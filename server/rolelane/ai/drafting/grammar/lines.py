@@ -8,6 +8,7 @@ from rolelane.ai.drafting.grammar.fragments import (
     convert_activity,
     convert_gerund,
     convert_position,
+    describes_organization,
 )
 from rolelane.ai.drafting.grammar.results import convert_result_note
 from rolelane.ai.drafting.grammar.sentences import (
@@ -72,15 +73,12 @@ def describes_previous_object(text: str, previous_text: str) -> bool:
 
 def _convert_part(text: str, is_current: bool) -> Clause | None:
     words = _split_words(text)
-    converters = (
-        convert_state,
-        convert_action,
-        convert_gerund,
-        convert_position,
-        convert_activity,
-    )
-    clauses = (convert(words, is_current) for convert in converters if words)
-    return next(filter(None, clauses), None)
+    if not words:
+        return None
+    converters = [convert_state, convert_action]
+    if not describes_organization(words):
+        converters += [convert_gerund, convert_position, convert_activity]
+    return next(filter(None, (convert(words, is_current) for convert in converters)), None)
 
 
 def _convert_ending(clause: Clause, part: str, is_current: bool) -> str:

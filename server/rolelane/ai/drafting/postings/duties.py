@@ -24,7 +24,7 @@ from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.vocabulary import find_skills
 
 LABEL_PATTERN = re.compile(r"^[^:.]{3,45}(:| [–—-]) (?=[A-Z])")
-ADVERB_PATTERN = re.compile(r"^[A-Z][a-z]+(ive|ate|ent|ul)ly ")
+ADVERB_PATTERN = re.compile(r"^[A-Z][a-z]+(ive|ate|ent|ul|ous|fe|er)ly ")
 MAIN_CLAUSE_PATTERN = re.compile(r", (we|you|the|this|our|[A-Z]\w+)\b|\b(is|will)\b")
 SECOND_ITEM_PATTERN = re.compile(r"\w+(?:,| and| or) (\S+)")
 AUXILIARY_PATTERN = re.compile(r"\b(is|has|being)\b")

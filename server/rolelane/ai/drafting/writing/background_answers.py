@@ -85,7 +85,7 @@ def outline_strengths(context: DraftContext) -> list[Part]:
     work = keep_first_areas(find_strongest_areas(context), 1 if is_singular else STRENGTH_COUNT)
     names = _choose_skills(context, career.established_skill_names)
     if len(work) < (1 if is_singular else 2):
-        return _outline_skills(context, "My core skills are", names)
+        return [] if is_singular else _outline_skills(context, "My core skills are", names)
     areas = name_work_areas(work)
     opening = choose_phrase(context, "My main strengths are", "I'm strongest in")
     lines = list(work.values())

@@ -6,7 +6,6 @@ from rolelane.ai.drafting.context import DraftContext
 from rolelane.ai.drafting.grammar.articles import add_indefinite_article
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.job_matches import DutyMatch, find_main_duty, is_minor_duty, match_duties
-from rolelane.ai.drafting.names import shorten_title
 from rolelane.ai.drafting.postings.duties import Duty
 from rolelane.ai.drafting.themes import Theme, load_pattern
 from rolelane.ai.drafting.work_areas import is_general_area
@@ -88,8 +87,7 @@ def outline_next_role(context: DraftContext) -> list[Part]:
     if overlap is None or not (is_same_field or is_same_occupation):
         return []
     experience, examples = overlap
-    title = shorten_title(context.posting.job.title)
-    role = add_indefinite_article(f"{title} role".strip())
+    role = add_indefinite_article(f"{context.job_title} role".strip())
     opening = choose_wording(
         context,
         f"I'm looking for {role} where I can keep building on {experience.text}",

@@ -106,7 +106,12 @@ def _condense_part(part: Part) -> Part:
     """Return an example as one sentence."""
     if isinstance(part, Statement):
         return part
-    return replace(part, preface=None, ending=None, link="" if part.preface else part.link)
+    return replace(
+        part,
+        preface=None,
+        ending=None,
+        link="I'd bring my experience" if part.preface else part.link,
+    )
 
 
 def _write_example(example: Example, earlier_parts: Sequence[Part], earlier_text: str) -> str:

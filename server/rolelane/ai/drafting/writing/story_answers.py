@@ -118,7 +118,8 @@ def outline_additional_information(context: DraftContext) -> list[Part]:
     accomplishments = [item for item in career.main_achievements if item.is_accomplishment]
     if not accomplishments:
         return []
-    first, *others = rank_achievements(context, accomplishments)
+    results = [item for item in accomplishments if item.has_measured_result]
+    first, *others = rank_achievements(context, results if len(results) > 1 else accomplishments)
     link = choose_phrase(
         context, "I'd like to highlight my work", "one thing I'd draw your attention to is my work"
     )
