@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass, replace
+from functools import lru_cache
 from itertools import takewhile
 
 from rolelane.ai.text import PhraseMatch, tokenize_text
@@ -68,7 +69,13 @@ class Keywords:
     # "ICU nurse" has a branch, and "nurse with ICU" has none.
     branches: frozenset[str] = frozenset()
 
+    @property
+    def names_work(self) -> bool:
+        """False for keywords such as "part time", which jobs of every occupation have."""
+        return bool(self.roles) or not all(term.work_term for term in self.terms)
 
+
+@lru_cache(maxsize=1000)
 def parse_keywords(text: str) -> Keywords:
     """A minus sign before a word or a quoted phrase excludes it. "at" precedes an employer."""
     excluded_phrases = ["".join(groups) for groups in EXCLUSION_PATTERN.findall(text)]
@@ -119,9 +126,14 @@ def _find_role_span(words: list[str]) -> tuple[tuple[str, ...], int, int]:
 
 def _find_specialties(role_words: list[str], role: str) -> list[Term]:
     """Return the terms by which the title `role_words` is narrower than `role`."""
-    words = [word for word in role_words if word not in tokenize_text(role)]
-    terms = [Term((word,), skill=load_skill_matcher().get_value([word])) for word in words]
-    return [term for term in terms if term.specialties]
+    # The "Spanish" of a teacher is a subject, not a second language.
+    terms = [Term(term.words, skill=term.skill) for term in _split_terms(role_words)]
+    return [
+        term
+        for term in terms
+        if term.specialties and (term.skill or len(term.words) == 1)
+        if term.words[0] not in tokenize_text(role)
+    ]
 
 
 def _split_terms(words: list[str]) -> list[Term]:

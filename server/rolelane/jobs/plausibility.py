@@ -3,28 +3,39 @@
 from dataclasses import replace
 
 from rolelane.ai.keywords import Keywords, Term
-from rolelane.ai.levels import Level, find_title_level, is_manager_role
+from rolelane.ai.levels import Level, find_title_level, get_role_level, is_manager_role
 from rolelane.ai.places import parse_locations_near
 from rolelane.ai.query_planning import SearchQuery
+from rolelane.ai.query_planning.implied_roles import list_peer_roles
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
+from rolelane.ai.vocabulary.industries import is_implied_industry
 from rolelane.ai.vocabulary.lineage import list_role_lineage
-from rolelane.ai.vocabulary.roles import MANAGER_NOUNS, find_roles, normalize_title_word
-from rolelane.ai.vocabulary.sectors import load_sectors
+from rolelane.ai.vocabulary.roles import (
+    ASSISTANT_NOUNS,
+    MANAGER_NOUNS,
+    find_roles,
+    get_title_role,
+    list_narrower_roles,
+    load_roles,
+    normalize_title_word,
+)
 from rolelane.ai.vocabulary.title_forms import is_plain_title
 from rolelane.jobs import text_queries
 from rolelane.jobs.lexemes import (
+    LICENSED_ROLE,
     OPEN_TO_NEWCOMERS,
     PLAIN_TITLE,
     UNKNOWN_LEVEL,
     VAGUE_TITLE,
     LexemeKind,
     format_lexemes,
+    join_all,
     join_any,
     negate_query,
 )
 from rolelane.jobs.relevance import DEFAULT_LEVELS, list_likely_levels
 
-ASSISTANT_NOUNS = ("assistant", "clerk", "coordinator")
+GENERAL_SOFTWARE_ROLE = "Software engineer"
 HAS_MANAGER_TITLE = join_any(*format_lexemes(LexemeKind.TITLE_WORD, MANAGER_NOUNS))
 
 
@@ -33,7 +44,11 @@ def list_plausibility_filters(
 ) -> list[str]:
     """Leave out other occupations, and the places and levels that a user would have named."""
     return [
-        *_list_role_filters(keywords, query.level),
+        *(
+            _list_role_filters(keywords, query.level)
+            if keywords.names_work
+            else [_build_unlicensed_filter(facts)]
+        ),
         *(text_queries.build_branches_query([branch]) for branch in sorted(keywords.branches)),
         *filter(None, (_build_term_filter(term, keywords) for term in keywords.terms)),
         *_list_place_filters(query, facts),
@@ -45,13 +60,20 @@ def list_plausibility_filters(
 
 def interpret_keywords(keywords: Keywords) -> Keywords:
     """Drop an industry that the role implies, as in "insurance underwriter"."""
-    lineage = {name for role in keywords.roles for name in list_role_lineage(role)}
-    terms = [
-        term
-        for term in keywords.terms
-        if lineage.isdisjoint(load_sectors().get(term.industry or "", ()))
-    ]
-    return _infer_role(replace(keywords, terms=tuple(terms)))
+
+    def is_implied(industry: str) -> bool:
+        return any(is_implied_industry(industry, role) for role in keywords.roles[:1])
+
+    terms = [term for term in keywords.terms if not (term.industry and is_implied(term.industry))]
+    return _broaden_role(_infer_role(replace(keywords, terms=tuple(terms))))
+
+
+def _broaden_role(keywords: Keywords) -> Keywords:
+    """Let "backend engineer with Go" find a "Software Engineer" who uses Go."""
+    role = load_roles().get(get_title_role(" ".join(keywords.role_words)) or "")
+    has_technology = any(term.skill and term.specialties for term in keywords.terms)
+    is_broadened = role and role.parent == GENERAL_SOFTWARE_ROLE and has_technology
+    return replace(keywords, roles=(GENERAL_SOFTWARE_ROLE,)) if is_broadened else keywords
 
 
 def _infer_role(keywords: Keywords) -> Keywords:
@@ -85,6 +107,15 @@ def _list_role_filters(keywords: Keywords, level: Level | None) -> list[str]:
     if not keywords.roles or level is Level.INTERN:
         return []
     filters = [negate_query(VAGUE_TITLE)]
+    stated_role = get_title_role(" ".join(keywords.role_words))
+    if stated_role and stated_role != keywords.roles[0]:
+        close_roles = {
+            *list_role_lineage(stated_role),
+            *list_narrower_roles(stated_role),
+            *list_peer_roles(stated_role),
+        }
+        other_roles = set(list_narrower_roles(keywords.roles[0])) - close_roles
+        filters.append(negate_query(text_queries.build_roles_query(other_roles)))
     # One word, such as "nurse" or "sales", is in the titles of other occupations too.
     if len(keywords.roles) > 1 or len(keywords.role_words) == 1:
         return [*filters, text_queries.build_roles_query(keywords.roles)]
@@ -93,6 +124,10 @@ def _list_role_filters(keywords: Keywords, level: Level | None) -> list[str]:
     if _get_head_noun(keywords) in ASSISTANT_NOUNS and not level:
         return [*filters, negate_query(HAS_MANAGER_TITLE)]
     return filters
+
+
+def _build_unlicensed_filter(facts: ApplicantFacts) -> str:
+    return join_any(negate_query(LICENSED_ROLE), text_queries.build_roles_query(facts.role_weights))
 
 
 def _build_term_filter(term: Term, keywords: Keywords) -> str | None:
@@ -126,7 +161,12 @@ def _build_stated_level_filter(level: Level, keywords: Keywords, is_relaxed: boo
     queries = [text_queries.build_levels_query([level])]
     # A new nurse can take a nursing job that states no level, unlike a beginner in "healthcare".
     if level is Level.JUNIOR and len(keywords.roles) == 1:
-        queries.append(OPEN_TO_NEWCOMERS)
+        queries.append(join_all(OPEN_TO_NEWCOMERS, PLAIN_TITLE))
+    if level is Level.SENIOR:
+        # A "Senior Accounting Manager" and a "Senior/Staff Engineer" have the lead level.
+        is_lead_role = any(get_role_level(role) is Level.LEAD for role in keywords.roles[:1])
+        title_filters = [] if is_lead_role else [text_queries.build_title_words_query([level])]
+        queries.append(join_all(text_queries.build_levels_query([Level.LEAD]), *title_filters))
     if is_relaxed and level in DEFAULT_LEVELS:
         queries.append(UNKNOWN_LEVEL)
     return join_any(*queries)

@@ -26,9 +26,9 @@ from rolelane.jobs.text_search import (
 )
 from rolelane.pagination import DEFAULT_PAGE_SIZE, Page, fetch_page
 
-MAX_TOTAL_COUNT = 1000
+MAX_TOTAL_COUNT = 200
 WINDOW_SIZE = 2000
-MIN_SHARE_FOR_TABLE_SCAN = 0.15
+MIN_SHARE_FOR_TABLE_SCAN = 0.02
 
 
 @dataclass(frozen=True)

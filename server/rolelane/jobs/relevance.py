@@ -14,7 +14,8 @@ from rolelane.ai.places.keys import build_remote_keys
 from rolelane.ai.query_planning import SearchQuery
 from rolelane.ai.query_planning.implied_roles import list_peer_roles
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
-from rolelane.ai.vocabulary.roles import GRAMMAR_FILE
+from rolelane.ai.vocabulary.roles import ASSISTANT_NOUNS, GRAMMAR_FILE
+from rolelane.ai.vocabulary.sectors import STARTER_SECTOR, load_sectors
 from rolelane.jobs import text_queries
 from rolelane.jobs.lexemes import (
     NO_JOB,
@@ -50,11 +51,7 @@ def list_criteria(searches: dict[SearchQuery, Keywords], facts: ApplicantFacts) 
         criteria.append(join_any(*preferred_queries))
     if any(role not in main_roles for keywords in with_roles for role in keywords.roles):
         criteria.append(text_queries.build_roles_query(main_roles))
-    if not any(query.level for query in searches):
-        levels = [level for item in keyword_sets for level in list_likely_levels(item, facts)]
-        criteria.append(text_queries.build_possible_levels_query(levels))
-    elif all(query.level is Level.JUNIOR for query in searches):
-        criteria.append(text_queries.build_levels_query([Level.JUNIOR]))
+    criteria += _list_level_criteria(searches, facts)
     if with_terms and with_roles:
         criteria.append(join_any(*map(_build_heading_terms_query, with_terms)))
     if with_roles and not with_terms:
@@ -73,6 +70,8 @@ def list_likely_levels(keywords: Keywords, facts: ApplicantFacts) -> Sequence[Le
         return [Level.MID, Level.SENIOR, Level.LEAD]
     if roles and all(get_role_level(role) is Level.LEAD for role in roles):
         return [Level.LEAD]
+    if " ".join(keywords.role_words).endswith(ASSISTANT_NOUNS):
+        return [Level.JUNIOR, Level.MID]
     is_own_work = any(role in facts.role_weights for role in roles)
     return facts.acceptable_levels if is_own_work else DEFAULT_LEVELS
 
@@ -95,6 +94,20 @@ def build_higher_score_query(criteria: Sequence[str], score: int) -> str:
         elif query != NO_JOB:
             query = join_all(criterion, query)
     return query
+
+
+def _list_level_criteria(searches: dict[SearchQuery, Keywords], facts: ApplicantFacts) -> list[str]:
+    stated_levels = {query.level for query in searches}
+    if stated_levels == {Level.JUNIOR}:
+        return [text_queries.build_levels_query([Level.JUNIOR])]
+    if stated_levels != {None}:
+        return []
+    levels = [level for item in searches.values() for level in list_likely_levels(item, facts)]
+    levels_query = text_queries.build_possible_levels_query(levels)
+    if any(keywords.names_work for keywords in searches.values()):
+        return [levels_query]
+    open_roles = [*facts.role_weights, *load_sectors()[STARTER_SECTOR]]
+    return [text_queries.build_named_roles_query(open_roles), levels_query]
 
 
 def _build_strong_query(keywords: Keywords) -> str:

@@ -14,7 +14,15 @@ from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
 from rolelane.ai.query_planning.spans import NOUN_KINDS, find_spans, get_kind, has_kind, join_text
 from rolelane.ai.vocabulary.industries import load_industry_matcher
 from rolelane.ai.vocabulary.lineage import list_role_lineage
-from rolelane.ai.vocabulary.roles import MANAGER_NOUNS, find_roles, load_roles, tokenize_title
+from rolelane.ai.vocabulary.roles import (
+    MANAGER_NOUNS,
+    find_roles,
+    get_title_role,
+    list_narrower_roles,
+    load_head_nouns,
+    load_roles,
+    tokenize_title,
+)
 from rolelane.ai.vocabulary.studies import find_study_roles
 
 GOAL_KINDS = (PhraseKind.GOAL_MARKER, PhraseKind.CHANGE_MARKER)
@@ -32,7 +40,7 @@ def resolve_background(phrases: Sequence[Phrase]) -> list[Phrase]:
     goal_spans = [span for span in spans if span not in own_spans and _is_goal(phrases, span)]
     resolved = list(phrases)
     for span in goal_spans:
-        if own_roles and (role := find_sibling_role(own_roles[0], join_text(phrases, span))):
+        if own_roles and (role := _complete_goal(join_text(phrases, span), own_roles[0])):
             _replace_span(resolved, span, [role])
     for span in own_spans:
         if not goal_spans:
@@ -41,7 +49,7 @@ def resolve_background(phrases: Sequence[Phrase]) -> list[Phrase]:
         elif any(phrases[index].kind is not PhraseKind.SKILL for index in span):
             _replace_span(resolved, span, [])
     goal_roles = [
-        role for span in goal_spans for role in parse_keywords(join_text(phrases, span)).roles
+        role for span in goal_spans for role in parse_keywords(join_text(resolved, span)).roles
     ]
     is_newcomer = bool(goal_spans) and _is_newcomer(
         phrases[: goal_spans[-1].stop], own_roles, goal_roles
@@ -50,12 +58,24 @@ def resolve_background(phrases: Sequence[Phrase]) -> list[Phrase]:
     return [*resolved, NOT_SENIOR] if is_newcomer and not has_level else resolved
 
 
+def _complete_goal(text: str, own_role: str) -> str | None:
+    """To a nurse, "manager" is a nurse manager and "case management" a nurse case manager."""
+    combined_role = get_title_role(f"{text} {own_role.split()[-1]}")
+    if combined_role in list_narrower_roles(own_role):
+        return combined_role
+    return (
+        find_sibling_role(own_role, text)
+        if text in load_head_nouns() and not get_title_role(text)
+        else None
+    )
+
+
 def _is_newcomer(phrases: Sequence[Phrase], own_roles: list[str], goal_roles: list[str]) -> bool:
     """True for a move to another family of roles, unless its jobs all manage people."""
     if goal_roles and all(get_role_level(role) is Level.LEAD for role in goal_roles):
         return False
     if any(phrase.kind is PhraseKind.CHANGE_MARKER for phrase in phrases):
-        return not any(phrase.text in MANAGER_NOUNS for phrase in phrases)
+        return not any(phrase.text.endswith(MANAGER_NOUNS) for phrase in phrases)
     own_families = {load_roles()[role].family for role in own_roles}
     goal_families = {load_roles()[role].family for role in goal_roles}
     return bool(own_families and goal_families) and own_families.isdisjoint(goal_families)

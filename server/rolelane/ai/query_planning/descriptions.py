@@ -5,7 +5,7 @@ from itertools import groupby, product
 
 from rolelane.ai.keywords import parse_keywords
 from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
-from rolelane.ai.query_planning.spans import find_spans, has_kind, join_text
+from rolelane.ai.query_planning.spans import are_alternatives, find_spans, has_kind, join_text
 from rolelane.ai.vocabulary.industries import load_industry_matcher
 from rolelane.ai.vocabulary.roles import get_title_role, load_head_nouns, load_roles, tokenize_title
 from rolelane.ai.vocabulary.skills import find_skills
@@ -46,24 +46,27 @@ def list_descriptions(title: str, phrases: Sequence[Phrase]) -> list[str]:
 
 def _list_modifiers(title: str, phrases: Sequence[Phrase]) -> list[str]:
     """Return the "ICU" of "nurse in the ICU", and the "retail" of "manager in retail"."""
-    branches = parse_keywords(title).branches
-    modifiers = []
-    for span in find_spans(phrases) if title else []:
-        text = join_text(phrases, span)
-        is_department = title in load_head_nouns() and has_kind(
-            phrases, span, PhraseKind.ROLE, PhraseKind.FIELD
-        )
-        is_narrower_title = get_title_role(f"{text} {title}") not in (None, get_title_role(title))
-        if (
-            is_department
-            or is_narrower_title
-            or parse_keywords(f"{text} {title}").branches > branches
-        ):
-            modifiers.append(text)
+    spans = find_spans(phrases) if title else []
+    modifier_spans = [span for span in spans if _is_modifier(title, phrases, span)]
+    # In "nurse, ICU or recovery", the second alternative must not be filtered out.
+    has_other_alternative = any(
+        are_alternatives(phrases, span, other)
+        for span, other in product(modifier_spans, spans)
+        if other not in modifier_spans
+    )
+    return [] if has_other_alternative else [join_text(phrases, span) for span in modifier_spans]
+
+
+def _is_modifier(title: str, phrases: Sequence[Phrase], span: range) -> bool:
+    text = join_text(phrases, span)
     # "Developer with Go and Docker" keeps its skills together.
-    return [
-        text for text in dict.fromkeys(modifiers) if not find_specialties("", find_skills(text))
-    ]
+    if find_specialties("", find_skills(text)):
+        return False
+    return (
+        (title in load_head_nouns() and has_kind(phrases, span, PhraseKind.ROLE, PhraseKind.FIELD))
+        or get_title_role(f"{text} {title}") not in (None, get_title_role(title))
+        or parse_keywords(f"{text} {title}").branches > parse_keywords(title).branches
+    )
 
 
 def _list_industry_options(phrases: Sequence[Phrase], prefix: str) -> list[str]:

@@ -4,19 +4,21 @@ from collections.abc import Sequence
 from itertools import chain, product, zip_longest
 
 from rolelane.ai.applicant import Applicant
+from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.keywords import parse_keywords
-from rolelane.ai.levels import Level, find_position_level, find_title_level
+from rolelane.ai.levels import Level, find_position_level, find_title_level, is_flat_role
 from rolelane.ai.query_planning.background import resolve_background
 from rolelane.ai.query_planning.descriptions import list_descriptions
 from rolelane.ai.query_planning.exclusions import list_exclusions
 from rolelane.ai.query_planning.implied_roles import list_peer_roles
 from rolelane.ai.query_planning.locations import find_location_options
-from rolelane.ai.query_planning.phrases import Phrase, PhraseKind, is_tolerated
+from rolelane.ai.query_planning.phrases import DATA_FILE, Phrase, PhraseKind, is_tolerated
 from rolelane.ai.query_planning.scanning import scan_sentence
 from rolelane.ai.query_planning.search_query import SearchQuery
 from rolelane.ai.query_planning.subjects import Subject, find_subjects
 from rolelane.ai.ranking import find_home, suggest_roles
-from rolelane.ai.vocabulary.roles import get_title_role
+from rolelane.ai.vocabulary.roles import MANAGER_NOUNS, get_title_role
+from rolelane.ai.vocabulary.sectors import STARTER_SECTOR
 
 MAX_QUERY_COUNT = 5
 MAX_KEYWORDS_LENGTH = 500
@@ -82,6 +84,12 @@ def _list_free_phrases(
 
 def _choose_default_subjects(phrases: Sequence[Phrase], applicant: Applicant) -> list[Subject]:
     """A sentence that names no job means the applicant's own roles, unless it asks for any."""
+    beginner_phrases = split_list(load_data_file(DATA_FILE)["beginner_phrases"])
+    if any(
+        phrase.text in beginner_phrases or (phrase.negated and phrase.kind is PhraseKind.EDUCATION)
+        for phrase in phrases
+    ):
+        return [Subject(STARTER_SECTOR, 0, 0)]
     asks_for_any = any(
         phrase.text in ANY_JOB_PHRASES or phrase.kind in ANY_JOB_KINDS for phrase in phrases
     )
@@ -104,8 +112,12 @@ def _find_levels(
     previous_end = max((item.end for item in subjects if item.end <= subject.start), default=0)
     shared_phrases = [*phrases[: subjects[0].start], *phrases[subjects[-1].end :]]
     levels = list_levels(phrases[previous_end : subject.start]) or list_levels(shared_phrases)
+    role = get_title_role(subject.title) or ""
+    if is_flat_role(role):
+        # The "C-suite" of an executive assistant is somebody else's level.
+        levels = [level for level in levels if level is not Level.EXECUTIVE]
     # A "Lead Cook" has another level than a "Lead Engineer".
-    lead_level = find_position_level(f"lead {subject.title}", get_title_role(subject.title) or "")
+    lead_level = find_position_level(f"lead {subject.title}", role)
     return [lead_level if level is Level.LEAD else level for level in levels] or [None]
 
 
@@ -122,5 +134,6 @@ def _expand_abbreviation(title: str) -> str:
 def _list_peers(title: str, query: SearchQuery) -> list[str]:
     """A title that is narrower than its role, such as "head chef", has no peers."""
     role = get_title_role(title)
-    is_plain = parse_keywords(query.keywords).roles == (role,) and not find_title_level(title)
+    has_rank = find_title_level(title) or title.endswith(MANAGER_NOUNS)
+    is_plain = parse_keywords(query.keywords).roles == (role,) and not has_rank
     return list_peer_roles(role) if role and is_plain else []

@@ -22,6 +22,20 @@ CLAUSE_SEPARATOR_PATTERN = re.compile(r"[,;:!?()]|\.(?:\s|$)|\s[-–—]\s")
 US_PATTERN = re.compile(r"\bUS\b|\b(?i:the us|the states|us(?= only| based)|(?<=remote )us)\b")
 IT_PATTERN = re.compile(r"\bIT\b|(?i:(^|\b(in|into|level|remote) )it\b|\bit (job|role|intern))")
 WORD_PAIR_PATTERN = re.compile(r"(\b[\w+#]+) ?([/&]) ?(?=(\w+))")
+SHORT_WEEK_PATTERN = re.compile(
+    r"\b(?!12|24)[12]\d ?(hours|hrs)\b(?! shift)|\b[1-3] days (a|per) week", re.IGNORECASE
+)
+ELDERLY_PATTERN = re.compile(r"\bsenior(s| citizens)\b", re.IGNORECASE)
+OPERATING_ROOM_PATTERN = re.compile(r"(^|(?<=\ban )|(?<=travel ))OR(?= (nurse|RN|tech))")
+ARROW_PATTERN = re.compile(r"[-=]+>|→")
+# The synonyms that depend on a capital, a plural, a number or a symbol, which phrases ignore.
+REPLACEMENTS = {
+    US_PATTERN: "USA",
+    SHORT_WEEK_PATTERN: "part time",
+    ELDERLY_PATTERN: "elderly",
+    OPERATING_ROOM_PATTERN: "operating room",
+    ARROW_PATTERN: " turned ",
+}
 ADJECTIVE_ENDINGS = ("able", "ed", "ful", "ible", "ive", "less", "ly", "ous")
 AMBIGUOUS_STATE_CODES = ("ma", "pa")
 COMMA = ","
@@ -49,7 +63,9 @@ def scan_sentence(sentence: str, home_country: str) -> list[Phrase]:
 
 
 def _split_words(sentence: str) -> list[str]:
-    text = US_PATTERN.sub("USA", join_initials(sentence))
+    text = join_initials(sentence)
+    for pattern, replacement in REPLACEMENTS.items():
+        text = pattern.sub(replacement, text)
     text = WORD_PAIR_PATTERN.sub(_spell_out_pair, text)
     clauses = CLAUSE_SEPARATOR_PATTERN.split(text)
     return [word for clause in clauses for word in (*tokenize_text(clause), COMMA)]
@@ -91,7 +107,13 @@ def _read_phrase(
     label, place_length = _read_place(words, home_country, follows_marker, follows_job)
     # "PA" is a state in "nurse in PA", and a role in "PA jobs".
     is_state_code = length == 1 and words[0] in AMBIGUOUS_STATE_CODES
-    if place_length > length or (is_state_code and (follows_marker or follows_job)):
+    is_listed_job = [phrase.kind for phrase in earlier_phrases[-2:]] == [
+        PhraseKind.ROLE,
+        PhraseKind.ALTERNATIVE,
+    ]
+    if place_length > length or (
+        is_state_code and (follows_marker or follows_job) and not is_listed_job
+    ):
         return Phrase(PhraseKind.PLACE, " ".join(words[:place_length]), label), place_length
     is_employer = preceding_kind is PhraseKind.EMPLOYER_MARKER
     if length and not (is_employer and matches[0].value.kind is PhraseKind.SKILL):
@@ -128,7 +150,9 @@ def _read_place(
         if qualified_place:
             return format_place(qualified_place), length + qualifier_length
         is_domestic = any(place.country == home_country for place in places)
-        is_likely = is_domestic and follows_job and length == len(clause)
+        is_likely = (
+            is_domestic and follows_job and length == len(clause) and not is_known_word(name)
+        )
         if follows_marker or is_likely or _is_unmistakable(name, places[0], is_domestic):
             return format_place(next(iter(parse_locations(name)), places[0])), length
     return "", 0

@@ -1,7 +1,7 @@
 """Runs of adjacent phrases that can name a job, such as "pediatric nurse"."""
 
 from collections.abc import Sequence
-from itertools import groupby
+from itertools import groupby, takewhile
 
 from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
 
@@ -12,6 +12,15 @@ MODIFIER_KINDS = (
     PhraseKind.INDUSTRY,
     PhraseKind.SKILL,
     PhraseKind.UNKNOWN,
+)
+LIST_KINDS = (
+    *NOUN_KINDS,
+    *MODIFIER_KINDS,
+    PhraseKind.ALTERNATIVE,
+    PhraseKind.ARTICLE,
+    PhraseKind.BOUNDARY,
+    PhraseKind.JOB_NOUN,
+    PhraseKind.LEVEL,
 )
 
 
@@ -42,7 +51,7 @@ def join_text(phrases: Sequence[Phrase], span: range) -> str:
 
 def are_alternatives(phrases: Sequence[Phrase], first: range, second: range) -> bool:
     """True if the spans are items of one list with "or" or "and"."""
-    between = phrases[min(first.stop, second.stop) : max(first.start, second.start)]
-    ignored_kinds = {PhraseKind.BOUNDARY, PhraseKind.ARTICLE, PhraseKind.JOB_NOUN, PhraseKind.LEVEL}
-    kinds = {phrase.kind for phrase in between} - {*NOUN_KINDS, *MODIFIER_KINDS, *ignored_kinds}
-    return kinds == {PhraseKind.ALTERNATIVE}
+    start, stop = min(first.stop, second.stop), max(first.start, second.start)
+    list_phrases = list(takewhile(lambda phrase: phrase.kind in LIST_KINDS, phrases[start:]))
+    has_conjunction = any(phrase.kind is PhraseKind.ALTERNATIVE for phrase in list_phrases)
+    return has_conjunction and start < stop < start + len(list_phrases)

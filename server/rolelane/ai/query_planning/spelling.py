@@ -10,6 +10,7 @@ from rolelane.ai.places.countries import get_country_name, list_group_names, loa
 from rolelane.ai.places.gazetteer import load_areas, load_cities, load_regions
 from rolelane.ai.query_planning.phrases import load_phrases
 from rolelane.ai.text import singularize_word, tokenize_text
+from rolelane.ai.vocabulary.roles import normalize_title_word
 
 MIN_WORD_LENGTH = 4
 MIN_LENGTH_FOR_SUBSTITUTION = 6
@@ -20,7 +21,7 @@ MIN_CITY_POPULATION = 250_000
 def correct_word(word: str) -> str:
     """Return the closest vocabulary word with the same first letter, or else `word`."""
     candidates = _load_words_by_initial().get(word[0], [])
-    if is_known_word(word) or len(word) < MIN_WORD_LENGTH:
+    if is_known_word(word) or word in load_cities() or len(word) < MIN_WORD_LENGTH:
         return word
     max_distance = 2 if len(word) >= MIN_LENGTH_FOR_TWO_EDITS else 1
     for spelling in (word, singularize_word(word)):
@@ -35,7 +36,7 @@ def correct_word(word: str) -> str:
 
 def is_known_word(word: str) -> bool:
     words = _load_words_by_initial().get(word[0], [])
-    return word in words or singularize_word(word) in words or word in load_cities()
+    return any(form in words for form in (word, singularize_word(word), normalize_title_word(word)))
 
 
 def _is_likely_typo(word: str, candidate: str) -> bool:

@@ -2,10 +2,11 @@
 
 from collections import Counter
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from rolelane.ai.query_planning.implied_roles import (
     find_field_roles,
+    guess_roles,
     list_last_resort_roles,
     list_skill_roles,
 )
@@ -20,10 +21,12 @@ from rolelane.ai.query_planning.spans import (
 )
 from rolelane.ai.query_planning.titles import complete_title, read_titles
 from rolelane.ai.vocabulary.industries import load_industry_matcher
-from rolelane.ai.vocabulary.roles import tokenize_title
+from rolelane.ai.vocabulary.roles import get_title_role, load_head_nouns, tokenize_title
 
 # Between two spans, these make the second one describe the first.
 OBJECT_MARKERS = ("to", "for", "hiring", "with", "under", "in", "at", "on", "supporting")
+JOB_PRONOUNS = ("anything", "something", "whatever")
+JOB_MARKERS = ("as", "in", "at", "involving", "work with", "working with")
 
 
 @dataclass(frozen=True)
@@ -52,7 +55,18 @@ def find_subjects(phrases: Sequence[Phrase], country: str) -> list[Subject]:
         elif span in main_spans or _is_listed_job(phrases, span, neighbors):
             titles, end = read_titles(phrases, span, country)
             subjects += [Subject(title, span.start, end) for title in titles]
-    return subjects or _find_skill_subjects(phrases) or _find_unlisted_subjects(phrases, spans)
+    skill_roles = _list_roles_of_skills(phrases)
+    return (
+        [_narrow_head_noun(subject, skill_roles) for subject in subjects]
+        or [Subject(role, 0, 0) for role in skill_roles]
+        or _find_unlisted_subjects(phrases, spans)
+    )
+
+
+def _narrow_head_noun(subject: Subject, skill_roles: Sequence[str]) -> Subject:
+    """The "engineer" of "engineer with Python" is a software engineer."""
+    roles = (role for role in skill_roles if role.endswith(f" {subject.title}"))
+    return replace(subject, title=next(roles, subject.title))
 
 
 def _names_work(phrases: Sequence[Phrase], span: range) -> bool:
@@ -79,7 +93,9 @@ def _is_object(phrases: Sequence[Phrase], span: range, work_span: range) -> bool
     gap = range(work_span.stop, span.start)
     marker_indexes = [index for index in gap if phrases[index].text in OBJECT_MARKERS]
     if not marker_indexes:
-        return False
+        return not are_alternatives(phrases, work_span, span) and _is_department(
+            join_text(phrases, span), join_text(phrases, work_span)
+        )
     is_title = has_kind(phrases, span, *NOUN_KINDS)
     if is_title and not has_kind(phrases, work_span, *NOUN_KINDS):
         return False
@@ -89,14 +105,20 @@ def _is_object(phrases: Sequence[Phrase], span: range, work_span: range) -> bool
     return not has_kind(phrases, checked_gap, PhraseKind.ALTERNATIVE, PhraseKind.BOUNDARY)
 
 
+def _is_department(text: str, title: str) -> bool:
+    """True for the second part of "engineer, backend" and "manager, call center"."""
+    head_noun = title.rpartition(" ")[2]
+    return head_noun in load_head_nouns() and get_title_role(f"{text} {head_noun}") is not None
+
+
 def _is_listed_job(phrases: Sequence[Phrase], span: range, neighbors: Sequence[range]) -> bool:
     """True for "retail" in "cashier or retail", but not in "accountant, healthcare or retail"."""
     if not neighbors:
         return False
-    follows_or = any(
+    follows_or = phrases[span.start - 1].text == "or" and any(
         other.stop < span.start
-        and phrases[span.start - 1].text == "or"
         and not find_spans(phrases[other.stop : span.start])
+        and _names_work(phrases, other[-1:])
         for other in neighbors
     )
     is_work = _names_work(phrases, span) or has_kind(phrases, span, PhraseKind.FIELD)
@@ -104,20 +126,33 @@ def _is_listed_job(phrases: Sequence[Phrase], span: range, neighbors: Sequence[r
     return follows_or or is_first or (is_work and not _is_industry(phrases, span))
 
 
-def _find_skill_subjects(phrases: Sequence[Phrase]) -> list[Subject]:
-    """Return the roles that use most of the skills. The skills stay free to describe them."""
+def _list_roles_of_skills(phrases: Sequence[Phrase]) -> list[str]:
+    """Return the roles that use most of the skills."""
     skills = [item.value for item in phrases if item.kind is PhraseKind.SKILL and not item.negated]
     counts = Counter(role for skill in skills for role in list_skill_roles(skill))
-    return [Subject(role, 0, 0) for role, count in counts.items() if count == max(counts.values())]
+    return [role for role, count in counts.items() if count == max(counts.values())]
+
+
+def _can_name_job(phrases: Sequence[Phrase], span: range) -> bool:
+    """True for "sommelier" in "job as a sommelier", but not for "rent" in "job that pays rent"."""
+    earlier = [item for item in phrases[: span.start] if item.kind is not PhraseKind.ARTICLE]
+    if not any(item.kind is PhraseKind.JOB_NOUN or item.text in JOB_PRONOUNS for item in earlier):
+        return True
+    earlier_text = " " + " ".join(phrase.text for phrase in earlier)
+    return earlier_text.endswith(tuple(f" {marker}" for marker in JOB_MARKERS))
 
 
 def _find_unlisted_subjects(phrases: Sequence[Phrase], spans: Sequence[range]) -> list[Subject]:
     skill_spans = [span for span in spans if has_kind(phrases, span, PhraseKind.SKILL)]
     word_spans = [
-        span for span in spans if has_kind(phrases, span, PhraseKind.UNKNOWN, PhraseKind.FIELD)
+        span
+        for span in spans
+        if has_kind(phrases, span, PhraseKind.UNKNOWN, PhraseKind.FIELD)
+        and _can_name_job(phrases, span)
     ]
     alternatives = [span for span in word_spans if are_alternatives(phrases, word_spans[0], span)]
     return [
-        Subject(join_text(phrases, span), span.start, span.stop)
+        Subject(title, span.start, span.stop)
         for span in skill_spans or [*word_spans[:1], *alternatives]
+        for title in guess_roles(join_text(phrases, span)) or [join_text(phrases, span)]
     ]

@@ -6,6 +6,7 @@ from rolelane.ai.data_files import split_list
 from rolelane.ai.query_planning.implied_roles import (
     find_field_roles,
     find_sibling_role,
+    guess_roles,
     list_last_resort_roles,
 )
 from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
@@ -46,7 +47,11 @@ def complete_title(
 ) -> str | None:
     """Return the title of a span that shares words with its alternatives `neighbors`."""
     earlier = [join_text(phrases, other) for other in neighbors if other.start < span.start]
-    later = [join_text(phrases, other) for other in neighbors if other.start > span.start]
+    later = [
+        join_text(phrases, range(other.start, _find_title_end(phrases, other)))
+        for other in neighbors
+        if other.start > span.start
+    ]
     text = join_text(phrases, span)
     titles = [
         *(_share_modifier(text, title) for title in reversed(earlier) if len(span) == 1),
@@ -121,4 +126,6 @@ def _list_implied_roles(noun: Phrase, country: str) -> list[str]:
         return split_list(noun.value)
     if noun.kind in (PhraseKind.ROLE, PhraseKind.SECTOR):
         return []
-    return find_field_roles(noun.text) or list_last_resort_roles(noun.text, country)
+    roles = find_field_roles(noun.text) or list_last_resort_roles(noun.text, country)
+    is_guessable = noun.kind in (PhraseKind.SKILL, PhraseKind.UNKNOWN)
+    return roles or (guess_roles(noun.text) if is_guessable else [])

@@ -6,7 +6,8 @@ from functools import cache
 
 from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.text import PhraseMatcher
-from rolelane.ai.vocabulary.roles import normalize_title_word, tokenize_title
+from rolelane.ai.vocabulary.lineage import list_role_lineage
+from rolelane.ai.vocabulary.roles import load_roles, normalize_title_word, tokenize_title
 
 DATA_FILE = "vocabulary/industries.toml"
 MIN_TOPIC_COUNT = 2
@@ -21,6 +22,12 @@ def find_industries(title: str, company: str, description_tokens: Sequence[str])
         *_list_mentions(words, ("statements",)),
         *(name for name, count in topic_counts.items() if count >= MIN_TOPIC_COUNT),
     }
+
+
+def is_implied_industry(industry: str, role: str) -> bool:
+    """True for "insurance" and an underwriter."""
+    names = split_list(load_data_file(DATA_FILE)[industry].get("roles", ""))
+    return any(name in names for name in (*list_role_lineage(role), load_roles()[role].family))
 
 
 def load_industry_words() -> dict[str, str]:

@@ -17,6 +17,7 @@ VICE_PRESIDENT_PATTERN = re.compile(r"\bvice[ -]president\b", re.IGNORECASE)
 COORDINATOR_PATTERN = re.compile(r"\bco[ -](?=ordinat)", re.IGNORECASE)
 # A nursing license at the end of a title's part, unless it is one of two alternatives.
 LICENSE_PATTERN = re.compile(r"(?<![/\w])(?<!or )(RN|LPN|LVN|CNA)(?= *(?:$|[-–,(|]))")
+ASSISTANT_NOUNS = ("assistant", "clerk", "coordinator")
 MANAGER_NOUNS = ("manager", "director", "head", "lead", "leader", "supervisor", "vp")
 TITLE_CACHE_SIZE = 20_000
 WORD_CACHE_SIZE = 100_000

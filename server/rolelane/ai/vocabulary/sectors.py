@@ -6,6 +6,9 @@ from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.text import PhraseMatcher
 from rolelane.ai.vocabulary.roles import GRAMMAR_FILE, load_roles, tokenize_title
 
+# The roles that need no degree, license or experience.
+STARTER_SECTOR = "starter jobs"
+
 
 @cache
 def load_sectors() -> dict[str, tuple[str, ...]]:
