@@ -59,8 +59,8 @@ def find_position_level(title: str, role: str) -> Level | None:
     is_leader_role = level in (None, Level.LEAD) and role in _load_list("team_leader_roles")
     if is_leader_role or (level is Level.LEAD and _is_working_team_leader(words, role)):
         return Level.SENIOR
-    if level in (None, Level.SENIOR, Level.LEAD) and (not role or _is_team_manager(words, role)):
-        if _is_deputy_manager(title):
+    if level in (None, Level.SENIOR, Level.LEAD) and (not role or is_team_manager(title, role)):
+        if is_deputy_manager(title):
             return Level.SENIOR
         return Level.LEAD if role else level
     return level
@@ -134,6 +134,19 @@ def is_flat_role(role: str) -> bool:
     )
 
 
+def is_team_manager(title: str, role: str) -> bool:
+    is_managed_role = not _load_list("managed_roles").isdisjoint(list_role_lineage(role))
+    role_level = get_role_level(role)
+    has_team = is_managed_role or role_level is Level.JUNIOR
+    return role_level is Level.LEAD or (has_team and "manager" in tokenize_title(title))
+
+
+@lru_cache(maxsize=TITLE_CACHE_SIZE)
+def is_deputy_manager(title: str) -> bool:
+    words = tokenize_title(split_title(title)[0])
+    return not DEPUTY_WORDS.isdisjoint(words[:-1]) and not MANAGER_WORDS.isdisjoint(words[1:])
+
+
 def is_level_word(word: str) -> bool:
     return load_title_level_matcher().get_value(tokenize_title(word)) is not None
 
@@ -164,14 +177,9 @@ def _estimate_level(
         return Level.JUNIOR if (required_years or 0) <= MIN_MID_YEARS else Level.MID
     if required_years is not None:
         return get_level_for_years(required_years, role)
-    return Level.MID if is_flat and source_level is not Level.JUNIOR else source_level
-
-
-def _is_team_manager(words: list[str], role: str) -> bool:
-    is_managed_role = not _load_list("managed_roles").isdisjoint(list_role_lineage(role))
-    role_level = get_role_level(role)
-    has_team = is_managed_role or role_level is Level.JUNIOR
-    return role_level is Level.LEAD or (has_team and "manager" in words)
+    # "Staff Accountant" names the ordinary grade, as a plain title does in a flat role.
+    is_ordinary = is_flat or "staff" in tokenize_title(title)
+    return Level.MID if is_ordinary and source_level is not Level.JUNIOR else source_level
 
 
 def _is_working_team_leader(words: list[str], role: str) -> bool:
@@ -181,11 +189,6 @@ def _is_working_team_leader(words: list[str], role: str) -> bool:
     if get_role_level(role) is Level.LEAD:
         return "supervisor" in words or ("team", "leader") in pairwise(words)
     return is_flat_role(role) and not TEAM_LEADER_WORDS.isdisjoint(words)
-
-
-def _is_deputy_manager(title: str) -> bool:
-    words = tokenize_title(split_title(title)[0])
-    return not DEPUTY_WORDS.isdisjoint(words[:-1]) and not MANAGER_WORDS.isdisjoint(words[1:])
 
 
 def _precedes_noun(modifiers: frozenset[str], words: list[str], nouns: frozenset[str]) -> bool:

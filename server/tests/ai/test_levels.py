@@ -50,6 +50,7 @@ def test_find_title_level(title, expected):
         ("Restaurant Supervisor", "", None, "senior"),
         ("Paralegal", "", 7, "mid"),
         ("Marketing Coordinator", "", None, "junior"),
+        ("Staff Accountant", "", None, "mid"),
         ("Lead Cook", "", None, "senior"),
         ("Renewal Manager", "Entry level", None, "mid"),
         ("Account Executive", "Entry level", 2, "mid"),

@@ -19,6 +19,8 @@ TODAY = date(2027, 1, 15)
         ("Staff Nurse", 12, ["junior", "mid"]),
         ("Lead Teacher", 4, ["junior", "mid"]),
         ("Assistant Store Manager", 3, ["senior", "lead"]),
+        ("Tax Manager", 8, ["lead"]),
+        ("Customer Service Representative II", 7, ["junior", "mid"]),
         ("Store Manager", 6, ["lead"]),
         ("Director of Marketing", 14, ["executive"]),
     ],

@@ -74,7 +74,9 @@ def test_general_title_gets_its_role_from_the_work(title, summary, expected):
     assert suggest_roles(applicant)[0] == expected
 
 
-@pytest.mark.parametrize("title", ["Associate", "Senior Consultant", "Co-Founder"])
+@pytest.mark.parametrize(
+    "title", ["Associate", "Senior Consultant", "Co-Founder", "Stay-at-Home Parent", "Career Break"]
+)
 def test_title_that_names_no_occupation_is_skipped(title):
     assert suggest_roles(create_applicant(title, "Accountant")) == ["Accountant"]
 

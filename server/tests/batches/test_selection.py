@@ -27,6 +27,7 @@ def test_default_preferences_come_from_the_profile(applicant_client):
     body = applicant_client.get("/apply-prefs").json
 
     assert body["roles"][0].casefold() == "product designer"
+    assert "mid" in body["levels"]
     assert body["locations"] == ["Oakland, California"]
     assert body["excludedCompanies"] == ["Northwind Labs"]
     assert (body["acceptPrivacyNotices"], body["confirmedAt"]) == (False, None)

@@ -221,6 +221,7 @@ def test_british_mental_health_nurse_is_not_ticked_for_a_general_ward(user):
     ("own_title", "title", "note"),
     [
         ("Recruiter", "Recruiting Coordinator", "Below your current level"),
+        ("Property Manager", "Assistant Property Manager", "Below your current level"),
         ("Sous Chef", "Chef de Partie", "Below your current level"),
         ("Electrician", "Apprentice Electrician", "Meant for beginners"),
         ("Marketing Director", "Chief Marketing Officer", "Far from your current level"),

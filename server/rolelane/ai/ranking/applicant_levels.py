@@ -10,9 +10,10 @@ from rolelane.ai.levels import (
     Level,
     find_position_level,
     get_level_for_years,
-    get_role_level,
     is_beginner_title,
+    is_entry_role,
     is_flat_role,
+    is_team_manager,
 )
 from rolelane.ai.ranking.role_evidence import RoleEvidence
 
@@ -56,10 +57,11 @@ def list_target_levels(evidence: RoleEvidence, level: Level, year_count: int) ->
     if is_flat_role(evidence.role) and level is Level.SENIOR:
         return [Level.MID, Level.SENIOR]
     if is_flat_role(evidence.role) and level in (Level.JUNIOR, Level.MID):
-        has_one_level = is_stated if level is Level.MID else year_count == 0
+        is_graded = is_stated and not is_entry_role(evidence.role)
+        has_one_level = is_graded if level is Level.MID else year_count == 0
         return [level] if has_one_level else [Level.JUNIOR, Level.MID]
     # A deputy also applies to run the team, and a principal engineer also to be a senior one.
-    if level is (Level.SENIOR if get_role_level(evidence.role) is Level.LEAD else Level.LEAD):
+    if level is (Level.SENIOR if is_team_manager(evidence.title, evidence.role) else Level.LEAD):
         return [Level.SENIOR, Level.LEAD]
     adds_previous = (level is Level.EXECUTIVE or not is_stated) and year_count < SETTLED_YEARS.get(
         level, 0

@@ -28,7 +28,11 @@ RECENT_STUDY_YEARS = 2
 SCHOOL_PATTERN = re.compile(r"high school|\bgcse|\ba.levels?\b", re.IGNORECASE)
 # Graduates take these entry roles to start a career, and not to get by.
 GRADUATE_ROLES = ("Sales development representative", "HR assistant")
-NO_OCCUPATION_WORDS = frozenset({"owner", "founder", "co", "partner", "volunteer", "student"})
+NO_OCCUPATION_WORDS = frozenset(
+    {"owner", "founder", "co", "partner", "self", "employed", "volunteer", "student"}
+    | {"stay", "home", "parent", "mom", "mum", "dad", "homemaker"}
+    | {"break", "sabbatical", "gap", "parental", "maternity", "leave", "unemployed", "retired"}
+)
 
 
 @dataclass(frozen=True)

@@ -56,7 +56,7 @@ def count_doubts(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap
     doubts = [
         is_other_role,
         is_other_role and is_comparable and _score_skills(facts, candidate) == 0,
-        not _may_have_level(candidate, facts.target_levels),
+        _is_other_level(facts, candidate),
         _is_distant(facts, candidate),
     ]
     return sum(gap.severity for gap in gaps) + sum(doubts)
@@ -66,7 +66,7 @@ def is_suitable(facts: ApplicantFacts, candidate: Candidate) -> bool:
     return (
         _score_role(facts, candidate) >= MIN_ROLE_SCORE
         and _score_location(facts, candidate) > 0
-        and _may_have_level(candidate, facts.acceptable_levels)
+        and (candidate.level or Level.MID) in facts.acceptable_levels
         and candidate.company_key not in facts.current_company_keys
     )
 
@@ -102,10 +102,12 @@ def _is_distant(facts: ApplicantFacts, candidate: Candidate) -> bool:
     )
 
 
-def _may_have_level(candidate: Candidate, levels: Sequence[Level]) -> bool:
+def _is_other_level(facts: ApplicantFacts, candidate: Candidate) -> bool:
     """A job without a level is most likely a mid or senior one."""
+    if candidate.level is Level.JUNIOR and is_flat_role(facts.main_evidence.role):
+        return False
     likely_levels = [candidate.level] if candidate.level else [Level.MID, Level.SENIOR]
-    return any(level in levels for level in likely_levels)
+    return not any(level in facts.target_levels for level in likely_levels)
 
 
 def _score_role(facts: ApplicantFacts, candidate: Candidate) -> float:

@@ -32,8 +32,9 @@ SEPARATOR_COSTS = {
     re.compile(r" [-–] | ?— ?"): 0.6,
     re.compile(r"[,:] | / |(?<=\w{5})\. "): 0.8,
     re.compile(r" (?:en|na|no) (?=[A-Z])"): 1.3,
-    re.compile(r" (?:for|with|in) | \("): 1.6,
+    re.compile(r" (?:for|with|in) | \((?=[^()]*\)?$)"): 1.6,
 }
+STRONG_SEPARATOR_PATTERN = re.compile(r" at | — ")
 STYLE_CHANGE_COST = 0.3
 COMPANY_DETAIL_PATTERN = re.compile(r", | [-–—] |(?<=\w{5})\. ")
 DEPARTMENT_PATTERN = re.compile(r"^(?:Department|Dept\.|Faculty) of [^,]+, (?=.*Univ)")
@@ -42,6 +43,9 @@ MAX_PART_LENGTH = 250
 # Each name that a reading explains adds to its score, and each line that it skips subtracts.
 NAME_SCORE = 1.5
 LINE_COST = 0.3
+# For reading "Manager, Client Services | Acme" as a manager at Client Services.
+SKIPPED_NAME_COST = 1.6
+MAX_NAME_WORD_COUNT = 6
 
 
 @dataclass(frozen=True)
@@ -60,7 +64,9 @@ def list_positions(header: list[Line]) -> list[Position]:
     positions = [Position()]
     for part in parts:
         positions += [_build_position(part, None), _build_position(None, part)]
-        for first, second, cost in _divide_part(part, header[part.line_index]):
+        skips_name = any(_is_likely_name(other.text) for other in parts if other is not part)
+        for first, second, division_cost in _divide_part(part, header[part.line_index]):
+            cost = division_cost + SKIPPED_NAME_COST * skips_name
             positions.append(_build_position(first, second, cost, is_title_first=True))
             positions.append(_build_position(second, first, cost, is_title_first=False))
     for (title_index, title), (company_index, company) in permutations(enumerate(parts), 2):
@@ -73,6 +79,14 @@ def list_positions(header: list[Line]) -> list[Position]:
 def _can_be_name(text: str) -> bool:
     is_detail = is_contract_detail(text) or is_term(text, "legal_forms")
     return len(text) <= MAX_PART_LENGTH and not is_detail and not is_unambiguous_location(text)
+
+
+def _is_likely_name(text: str) -> bool:
+    words = [
+        word for word in remove_trailing_location(text).split() if not is_term(word, "connectors")
+    ]
+    is_capitalized = len(words) <= MAX_NAME_WORD_COUNT and not any(map(str.islower, words))
+    return is_capitalized and not is_location(text) and not has_role_word(text)
 
 
 def _divide_part(part: Part, line: Line) -> Iterator[tuple[Part, Part, float]]:
@@ -88,8 +102,10 @@ def _divide_part(part: Part, line: Line) -> Iterator[tuple[Part, Part, float]]:
         divisions.append((lead_text, remainder, STYLE_CHANGE_COST))
     for first, second, cost in divisions:
         first, second = trim_part(first), trim_part(second)
+        skips_name = any(map(_is_likely_name, STRONG_SEPARATOR_PATTERN.split(second)[1:]))
         if _can_be_name(first) and _can_be_name(second):
-            yield Part(first, part.line_index), Part(second, part.line_index), cost
+            total_cost = cost + SKIPPED_NAME_COST * skips_name
+            yield Part(first, part.line_index), Part(second, part.line_index), total_cost
 
 
 def _build_position(
@@ -118,7 +134,7 @@ def _score_title(text: str) -> float:
         # An English title ends in its role word, and "Baker Hughes" does not.
         + 0.7 * has_role_word(first_phrase.rpartition(" ")[2])
         + 0.7 * bool(find_roles(first_phrase))
-        + 1 * has_term(text, "seniority_words")
+        + 1 * has_term(first_phrase, "seniority_words")
         - 3 * has_legal_form(text)
         - 1 * any(map(_is_organization, other_phrases if is_role else [text]))
         - 2 * is_location(text)
@@ -133,13 +149,19 @@ def _score_company(name: str, full_text: str) -> float:
         + 0.5 * is_organization
         + 0.3 * (remove_trailing_location(full_text) != full_text)
         - 0.8 * has_role_word(name)
+        - 2 * _is_department(name)
         - 0.9 * is_location(name)
         - 1 * name.islower()
     )
 
 
 def _is_organization(text: str) -> bool:
-    return has_term(text, "organization_words") or has_school_word(text)
+    has_word = has_term(text, "organization_words") or has_school_word(text)
+    return has_word and not _is_department(text)
+
+
+def _is_department(text: str) -> bool:
+    return has_term(text, "department_words")
 
 
 def _remove_company_details(text: str) -> str:

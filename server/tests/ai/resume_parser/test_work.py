@@ -53,6 +53,14 @@ def test_company_that_resembles_a_role_or_a_place_is_kept(company):
     assert list_positions(applicant) == [("Office Manager", company)]
 
 
+@pytest.mark.parametrize("title", ["Manager, Client Services", "Analyst (Capital Markets)", "CNA"])
+@pytest.mark.parametrize("separator", [" | ", "\n", " at ", " — "])
+def test_title_keeps_its_department_and_acronym(title, separator):
+    applicant = parse_experience(f"**{title}{separator}Brightline\n2019 - 2021")
+
+    assert list_positions(applicant) == [(title, "Brightline")]
+
+
 def test_unknown_title_follows_the_order_of_the_other_jobs():
     applicant = parse_experience("""
         **Harbor Books\t2021 - 2023

@@ -8,6 +8,7 @@ from rolelane.ai.levels import (
     find_title_level,
     get_executive_rank,
     is_beginner_title,
+    is_deputy_manager,
     is_flat_role,
     is_support_title,
 )
@@ -17,6 +18,7 @@ from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps.gap import Gap, Severity, create_gap
 from rolelane.ai.ranking.role_relations import are_related
 from rolelane.ai.vocabulary.credentials import list_role_credentials
+from rolelane.ai.vocabulary.roles import tokenize_title
 from rolelane.ai.vocabulary.specialties import find_specialties
 
 TOLERATED_MISSING_YEARS = 1
@@ -112,5 +114,7 @@ def _is_own_line_of_work(facts: ApplicantFacts, candidate: Candidate) -> bool:
 
 
 def _is_lower_grade(title: str, own_title: str) -> bool:
+    if is_deputy_manager(title):
+        return "manager" in tokenize_title(own_title) and not is_deputy_manager(own_title)
     level, own_level = find_title_level(title), find_title_level(own_title)
     return level in (Level.JUNIOR, Level.MID) and own_level is Level.SENIOR
