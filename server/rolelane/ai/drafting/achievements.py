@@ -33,6 +33,7 @@ MEASURE_PATTERN = re.compile(r"\d ?(%|percent|x\b)|[$€£]\d|from \S*\d.* to \S
 SERVICE_PATTERN = re.compile(
     r"delivered (to|(\D+ )?(customer service|care|lessons|support|training))\b"
     r"|(built|developed|established) (\D+ )?(relationships|rapport|trust)\b"
+    r"|(authored|wrote) (\D{,25} )?(docs|documentation|RFCs)\b"
 )
 PAST_TIME_PATTERN = re.compile(r"\b((19|20)\d\d|last|during|until|when)\b")
 
@@ -75,6 +76,8 @@ class Achievement:
     def has_measured_result(self) -> bool:
         verbs = filter(None, map(find_verb, self.text.split()))
         has_result_verb = any(verb.base in get_words("result_verbs") for verb in verbs)
+        if self.has_verb_in("minor_verbs") and not has_result_verb:
+            return False
         is_measured = self.clause.is_past and bool(MEASURE_PATTERN.search(self.text))
         return is_measured or (has_result_verb and self.has_quantity)
 

@@ -10,6 +10,8 @@ from rolelane.ai.drafting.work_areas import is_general_area
 
 MAX_SCORED_MENTION_COUNT = 4
 ACHIEVEMENT_WEIGHT = 0.6
+# A line that is this much weaker than the best one is not worth naming an area for.
+MAX_SCORE_GAP = 4.0
 # A line is mostly about the area that it names first.
 LATER_AREA_SCORE = -0.8
 # Mentoring is part of many jobs, and the point of few.
@@ -34,11 +36,17 @@ def keep_first_areas(work: Mapping[str, Achievement], count: int) -> dict[str, A
 
 
 def _pair_areas(context: DraftContext, mention_counts: Counter[str]) -> dict[str, Achievement]:
+    achievements = rank_achievements(context, context.career.main_achievements)
+    item_scores = {
+        item: ACHIEVEMENT_WEIGHT * score_achievement(context, item) for item in achievements
+    }
+    minimum_score = max(item_scores.values(), default=0) - MAX_SCORE_GAP
     scores = {}
-    for item in rank_achievements(context, context.career.main_achievements):
-        item_score = ACHIEVEMENT_WEIGHT * score_achievement(context, item)
+    for item, item_score in item_scores.items():
+        if item_score < minimum_score or item.has_verb_in("minor_verbs"):
+            continue
         for index, area in enumerate(context.work_areas[item]):
-            if area in mention_counts and not item.has_verb_in("minor_verbs"):
+            if area in mention_counts:
                 scores[area, item] = (
                     item_score
                     + min(mention_counts[area], MAX_SCORED_MENTION_COUNT)

@@ -26,6 +26,7 @@ from rolelane.ai.drafting.work_areas import find_families
 from rolelane.ai.resume_parser.headings import SectionKind
 from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary import find_skills
+from rolelane.ai.vocabulary.skills import load_skill_matcher
 
 INTERNSHIP_PATTERN = re.compile(
     r"\b(intern(ship)?|co-op|student|trainee|volunteer)\b", re.IGNORECASE
@@ -66,11 +67,7 @@ class Career:
             if index == 0 or not (is_internship(role) or (role.end or oldest_end) < oldest_end)
         ]
         work = [item for item in work if item.role in main_roles] or work
-        detailed = [
-            item
-            for item in work
-            if item.has_quantity or len(item.line.split()) > MAX_TERSE_WORD_COUNT
-        ]
+        detailed = [item for item in work if len(item.line.split()) > MAX_TERSE_WORD_COUNT]
         if sum(map(self.is_in_field, detailed)) >= MIN_MAIN_LINE_COUNT:
             return detailed
         return [*work, *self.projects]
@@ -175,10 +172,13 @@ def _format_skill(listed_skill: str, vocabulary_name: str, work_text: str) -> st
     """Lower the case of "Vendor Management", but not of "SAP Ariba"."""
     words = listed_skill.split()
     is_used_in_lower_case = words[-1].islower() or f" {listed_skill.lower()}" in work_text
-    is_common_phrase = vocabulary_name[0].islower() or (
-        not find_skills(listed_skill)
-        and (is_used_in_lower_case or is_activity_noun(words[-1].lower()))
-    )
+    if load_skill_matcher().get_value(tokenize_text(listed_skill)):
+        is_common_phrase = vocabulary_name[0].islower()
+    else:
+        has_name = vocabulary_name != listed_skill and not vocabulary_name[0].islower()
+        is_common_phrase = not has_name and (
+            is_used_in_lower_case or is_activity_noun(words[-1].lower())
+        )
     if is_common_phrase or listed_skill.lower() in get_words("activity_modifiers"):
         return lower_common_words(listed_skill)
     return listed_skill

@@ -4,6 +4,7 @@ import hashlib
 from collections import Counter
 from dataclasses import dataclass
 from functools import cached_property
+from itertools import filterfalse
 
 from rolelane.ai.applicant import WorkEntry
 from rolelane.ai.drafting.achievements import Achievement
@@ -90,16 +91,12 @@ class DraftContext:
         return hashlib.sha256(key.encode()).digest()[0]
 
     def _find_work_areas(self, achievement: Achievement) -> list[str]:
-        """A project of an iOS Engineer is mobile development, even if its line does not say so."""
+        """A project of an iOS Engineer is mobile development, unless its line names an area."""
         title = achievement.role.title if achievement.role else ""
         families = find_families(title) or self.career.families or self.posting.families
         areas = find_work_areas(achievement.text, families)
-        if achievement.is_project:
-            areas += [
-                area
-                for area in find_work_areas(title, families)
-                if area not in areas and not is_general_area(area)
-            ]
+        if achievement.is_project and not areas:
+            return list(filterfalse(is_general_area, find_work_areas(title, families)))
         return areas
 
 

@@ -22,9 +22,12 @@ SHARED_WORD_SCORE = 1.0
 UNSHARED_WORD_SCORE = -0.2
 MINOR_DUTY_SCORE = -1.5
 # A pair below this is about different work that happens to share a phrase.
-MIN_SIMILARITY = 1.5
+MIN_SIMILARITY = 1.7
+MIN_CLOSE_SIMILARITY = 3.0
 EXPLICIT_DUTY_SCORE = 1.0
 MIN_SHARED_WORD_COUNT = 2
+# With fewer other lines, one such as "Assisted customers" is the applicant's main work.
+MIN_OWN_WORK_COUNT = 3
 MIN_MAIN_DUTY_WORD_COUNT = 5
 
 
@@ -37,10 +40,17 @@ class DutyMatch:
     area: str
     similarity: float
 
+    @property
+    def is_close(self) -> bool:
+        return self.similarity >= MIN_CLOSE_SIMILARITY
+
 
 def match_duties(context: DraftContext) -> list[DutyMatch]:
-    """Return the best match first. No achievement, duty or area occurs twice."""
+    """Return the best match, then the other close ones. No line, duty or area occurs twice."""
     achievements = rank_achievements(context, context.career.main_achievements)
+    own_work = [item for item in achievements if not item.has_verb_in("minor_verbs")]
+    if len(own_work) >= MIN_OWN_WORK_COUNT:
+        achievements = own_work
     scores = {item: ACHIEVEMENT_WEIGHT * score_achievement(context, item) for item in achievements}
     candidates = [
         match
@@ -58,7 +68,8 @@ def match_duties(context: DraftContext) -> list[DutyMatch]:
 
     matches: list[DutyMatch] = []
     for candidate in sorted(candidates, key=score_match, reverse=True):
-        if not any(_is_overlapping(candidate, match) for match in matches):
+        is_convincing = candidate.is_close or all(is_general_area(match.area) for match in matches)
+        if is_convincing and not any(_is_overlapping(candidate, match) for match in matches):
             matches.append(candidate)
     return rotate_items(matches, context.variant)
 

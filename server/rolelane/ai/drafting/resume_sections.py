@@ -12,12 +12,14 @@ from rolelane.ai.resume_parser.headings import SectionKind, match_heading
 
 SELF_DESCRIPTION_PATTERN = re.compile(
     r"(?:I am |I['’]m )?(?:[Aa]n? )?(?P<phrase>(?P<head>.{3,80}?) "
-    r"(?:with|speciali[sz]ing in|focused on|experienced in|skilled in) .+)"
+    r"(?:with|who|speciali[sz]ing in|focused on|experienced in|skilled in) .+)"
 )
 EXPERIENCE_PATTERN = re.compile(
     r"(^|^Having |^I have | with )"
     r"(?P<experience>([Oo]ver |[Mm]ore than )?\S+ years['’]? (of )?(\S+ )?experience .+)"
 )
+DURATION_PATTERN = re.compile(r"(?P<duration>(?:Over )?\S+ years) (?P<field>(?:in|as|across) .+)")
+OFFER_PATTERN = re.compile(r" (?:offering|bringing) (?=(?:\S+ ){1,3}years)")
 THIRD_PERSON_WORDS = {"is", "has", "he", "she", "his", "her"}
 # These open an objective or a clause, or name a course of study.
 NON_OCCUPATION_WORDS = {"i", "a", "an", "seeking", "looking", "major"}
@@ -28,6 +30,7 @@ CELL_SEPARATOR = " | "
 def convert_self_description(sentence: str) -> str | None:
     """Turn "Staff nurse with five years of…" into "I'm a staff nurse with five years of…"."""
     sentence = REMARK_PATTERN.sub("", expand_shorthand(sentence)).partition(";")[0]
+    sentence = OFFER_PATTERN.sub(" with ", sentence)
     words = sentence.lower().split()
     is_third_person = not THIRD_PERSON_WORDS.isdisjoint(words)
     if len(words) > MAX_DESCRIPTION_WORDS or is_third_person or not is_english(sentence):
@@ -37,6 +40,8 @@ def convert_self_description(sentence: str) -> str | None:
         return finish_sentence(f"I'm {add_indefinite_article(phrase)}")
     if match := EXPERIENCE_PATTERN.search(sentence):
         return finish_sentence(f"I have {lower_first_letter(match['experience'])}")
+    if match := DURATION_PATTERN.fullmatch(sentence):
+        return finish_sentence(f"I have {match['duration'].lower()} of experience {match['field']}")
     return None
 
 

@@ -22,7 +22,7 @@ VAGUE_LINE_SCORE = -3.0
 SHORT_LINE_SCORE = -1.5
 SHORT_LINE_WORD_COUNT = 5
 # At most this is added at random, so that different questions draw on different good lines.
-VARIETY_SCORE = 2.0
+VARIETY_SCORE = 2.5
 MAX_HASH = 255
 # A reworded sentence still shares most of its words with its source.
 MIN_REPEATED_WORD_RATIO = 0.8
@@ -77,10 +77,12 @@ def rank_skills(context: DraftContext, names: Iterable[str]) -> list[str]:
 def score_achievement(context: DraftContext, achievement: Achievement) -> float:
     score = _score_significance(context, achievement)
     # The applicant's best work depends on neither the posting nor the question's wording.
-    if context.intent.theme is Theme.PROUDEST_WORK:
+    if context.intent.theme in (Theme.PROUDEST_WORK, Theme.STRENGTHS):
         return score
-    variety = VARIETY_SCORE * context.hash_text(achievement.line) / MAX_HASH
-    return score + variety + _score_posting_overlap(context, achievement)
+    score += _score_posting_overlap(context, achievement)
+    if context.intent.theme is Theme.SOMETHING_BUILT and "most" in context.intent.sentence.split():
+        return score
+    return score + VARIETY_SCORE * context.hash_text(achievement.line) / MAX_HASH
 
 
 def _score_significance(context: DraftContext, achievement: Achievement) -> float:

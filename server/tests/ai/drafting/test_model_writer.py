@@ -14,7 +14,7 @@ from rolelane.ai.service import create_ai_service
 from rolelane.config import Settings
 from tests.support.drafting import ENGINEER, JOB, TODAY, request_draft
 
-QUESTION = "Why us?"
+QUESTION = "Share a career highlight"
 GROUNDED_TEXT = "At Tidewater Labs, my Python rebuild of the invoice service cut errors by 40%."
 
 

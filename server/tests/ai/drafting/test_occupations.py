@@ -57,6 +57,12 @@ def test_earlier_occupation_is_not_called_the_most_recent():
     assert draft.text.startswith("I previously worked as a Sales Manager")
 
 
+def test_internship_does_not_count_toward_stated_years():
+    applicant = build_applicant_with_titles("Software Engineer", "Software Intern")
+
+    assert request_draft("Give us a short bio", applicant).text.startswith("I have three years")
+
+
 def test_years_in_matching_roles_are_stated_without_claiming_a_field():
     draft = request_draft("Describe your experience in software engineering")
 

@@ -43,6 +43,7 @@ def test_list_without_line_breaks_is_split(separator):
     "description",
     [
         "Routes have many stops in town.",
+        "Order forms for outbound goods are checked daily.",
         "Join a friendly team.",
         "Help us choose what you bake.",
         "Build Your Future Here.",

@@ -198,6 +198,20 @@ def test_yes_or_no_question_is_answered_before_its_example():
     )
 
 
+def test_coaching_in_another_occupation_is_not_mentoring_engineers():
+    applicant = build_applicant_with_lines("Coached 9 waiters", title="Restaurant Manager")
+
+    result = request_draft("Have you mentored junior engineers? Give an example.", applicant)
+
+    assert result is NoDraftReason.NO_EVIDENCE
+
+
+def test_brand_in_a_listed_skill_keeps_its_capital():
+    applicant = build_applicant(skills=("Quill POS", "Python"))
+
+    assert "Quill POS" in request_draft("What is your tech stack?", applicant).text
+
+
 def test_ai_use_names_the_listed_tools():
     applicant = build_applicant(skills=("Python", "GitHub Copilot"))
 
@@ -298,8 +312,7 @@ def test_second_question_of_a_form_uses_other_examples():
 
     second = request_draft("Why this role?", other_drafts=(first.text,))
 
-    assert "invoice service" in first.text
-    assert "invoice service" not in second.text
+    assert RESUME_LINES.intersection(first.evidence).isdisjoint(second.evidence)
 
 
 @given(text=st.text(max_size=60), question=st.sampled_from(COMMON_QUESTIONS))

@@ -12,7 +12,18 @@ VOWEL_SOUND_LETTERS = "AEFHILMNORSX"
 COUNT_PATTERN = re.compile(r"(?!20\d\d$)[~<>]?\d[\d,.]*[kKMB]?\+?")
 INDEFINITE_MODIFIER_PATTERN = re.compile(r"new|busy|small|large|high-\w+|[\d,]+-[a-z]+|[$€£]\S+")
 SUPERLATIVE_PATTERN = re.compile(r"\b(first|main|core|entire|(larg|bigg|slow|busi|high|old)est)\b")
-ARTICLE_PREPOSITIONS = {"for", "with", "of", "on", "in", "into", "across", "as"}
+CAPACITY_PATTERN = re.compile(r"\d+-(bed|employee|member|person|room|seat|store|unit)")
+INSTRUMENT_PREPOSITIONS = {"through", "using", "via"}
+ARTICLE_PREPOSITIONS = INSTRUMENT_PREPOSITIONS | {
+    "for",
+    "with",
+    "of",
+    "on",
+    "in",
+    "into",
+    "across",
+    "as",
+}
 
 
 def add_indefinite_article(phrase: str) -> str:
@@ -40,30 +51,22 @@ def restore_articles(words: list[str]) -> str:
 
 def _choose_missing_article(words: list[str], index: int) -> str | None:
     verb_base = _find_governing_verb(words, index)
-    follows_preposition = _follows_preposition(words, index)
-    # "Of invoicing flow" names a thing, and "for managing budget" an action.
-    is_action = has_form(words[index], VerbForm.GERUND) and words[index] not in get_words(
-        "gerund_modifiers"
-    )
-    if not verb_base and (not follows_preposition or is_action):
+    if not verb_base and (not _follows_preposition(words, index) or _is_action(words[index])):
         return None
     phrase = read_noun_phrase(words[index:])
     if not phrase or _is_determined(phrase):
         return None
-    next_words = words[index + len(phrase) :][:1]
-    precedes_of = next_words == ["of"]
-    is_described = verb_base in get_words("leadership_verbs") and next_words == ["that"]
-    is_introduced = is_described or INDEFINITE_MODIFIER_PATTERN.fullmatch(phrase[0])
-    if _is_always_indefinite(phrase, precedes_of) or (is_introduced and _is_countable(phrase)):
+    next_word = next(iter(words[index + len(phrase) :]), "")
+    if _is_always_indefinite(phrase, next_word):
         return "a"
     if verb_base:
-        # In "built tax and payroll tools", the phrase has not ended.
-        if next_words not in (["and"], ["or"]) and _is_created_thing(verb_base, phrase):
-            return _choose_count_article(verb_base, phrase)
-        return _choose_object_article(verb_base, phrase, precedes_of)
-    # One noun after a preposition is often an idiom: "on budget", "on site".
-    is_specific = (len(phrase) > 1 or phrase == ["team"]) and words[index - 1] != "in"
-    return "the" if is_specific and _is_countable(phrase) else None
+        return _choose_object_article(verb_base, phrase, next_word)
+    return _choose_prepositional_article(words[index - 1], phrase)
+
+
+def _is_action(word: str) -> bool:
+    """Tell "for managing budget" from "of invoicing flow"."""
+    return has_form(word, VerbForm.GERUND) and word not in get_words("gerund_modifiers")
 
 
 def _follows_preposition(words: list[str], index: int) -> bool:
@@ -72,25 +75,33 @@ def _follows_preposition(words: list[str], index: int) -> bool:
         return words[0] in get_words("destination_verbs") and not has_form(
             words[index], VerbForm.BASE
         )
+    if previous_word == "of" and words[index - 2] in {"end", "point", "proof"}:
+        return False
     is_agent = previous_word == "by" and "team" in words[index : index + 3]
     return is_agent or previous_word in ARTICLE_PREPOSITIONS
 
 
-def _choose_object_article(verb_base: str, phrase: list[str], precedes_of: bool) -> str | None:
+def _choose_prepositional_article(preposition: str, phrase: list[str]) -> str | None:
+    # One noun after a preposition is often an idiom: "on budget", "on site".
+    is_idiom = (len(phrase) == 1 and phrase != ["team"]) or preposition == "in"
+    if is_idiom or not _is_countable(phrase):
+        return None
+    return "a" if preposition in INSTRUMENT_PREPOSITIONS else "the"
+
+
+def _choose_object_article(verb_base: str, phrase: list[str], next_word: str) -> str | None:
     if verb_base in {"assure", "demonstrate", "ensure"}:
         return None
-    if precedes_of and is_activity_noun(phrase[-1]):
-        is_single_event = len(phrase) == 1 or _is_countable(phrase)
-        return (
-            "the" if is_single_event and verb_base not in {"maintain", "provide", "take"} else None
-        )
-    return _choose_count_article(verb_base, phrase) if _is_countable(phrase) else None
-
-
-def _choose_count_article(verb_base: str, phrase: list[str]) -> str:
-    is_new = verb_base in get_words("indefinite_object_verbs") and not SUPERLATIVE_PATTERN.search(
-        " ".join(phrase)
-    )
+    if next_word == "of" and is_activity_noun(phrase[-1]):
+        is_event = len(phrase) == 1 or _is_countable(phrase)
+        return "the" if is_event and verb_base not in {"maintain", "provide", "take"} else None
+    # In "built sales tax and payroll tools", the phrase has not ended.
+    is_created = next_word not in {"and", "or"} and _is_created_thing(verb_base, phrase)
+    if not (is_created or _is_countable(phrase)):
+        return None
+    if SUPERLATIVE_PATTERN.search(" ".join(phrase)):
+        return "the"
+    is_new = verb_base in get_words("indefinite_object_verbs") or next_word == "that"
     is_described_group = len(phrase) > 1 and phrase[-1] in get_words("collective_nouns")
     return "a" if is_new or is_described_group else "the"
 
@@ -110,12 +121,14 @@ def _is_created_thing(verb_base: str, phrase: list[str]) -> bool:
     return len(phrase) > 1 and head.isalpha() and head.islower() and not is_uncountable
 
 
-def _is_always_indefinite(phrase: list[str], precedes_of: bool) -> bool:
-    """Recognize "team of 5", "30% increase" and "fast-paced environment"."""
+def _is_always_indefinite(phrase: list[str], next_word: str) -> bool:
+    """Recognize "team of 5", "30% increase", "9-bed ICU" and "fast-paced environment"."""
     head = phrase[-1]
     return (
-        (precedes_of and head in get_words("collective_nouns"))
+        (next_word == "of" and head in get_words("collective_nouns"))
         or (phrase[0].endswith("%") and head in get_words("change_nouns"))
+        or (bool(CAPACITY_PATTERN.fullmatch(phrase[0])) and not head.endswith("s"))
+        or (bool(INDEFINITE_MODIFIER_PATTERN.fullmatch(phrase[0])) and _is_countable(phrase))
         or (len(phrase) > 1 and head in get_words("indefinite_nouns"))
     )
 
@@ -134,22 +147,30 @@ def _find_governing_verb(words: list[str], index: int) -> str | None:
     is_modifier = verb_index > 0 and words[verb_index] in get_words("gerund_modifiers")
     if verb is None or is_modifier or words[index - 1].endswith(","):
         return None
-    if verb_index == 0:
+    if verb.base == "help" and has_form(words[index], VerbForm.BASE, VerbForm.PAST):
+        return None
+    if verb_index == 0 or words[verb_index - 1] in {"help", "helped"}:
         return verb.base
     # In "a clean and organized floor", the participle is an adjective.
     *_, article, word, _ = ["", "", *words[:verb_index]]
     if article in {"a", "an"} and not _is_countable([word]):
         return None
     preceding_words = {
-        VerbForm.PAST: {"and"},
+        VerbForm.PAST: {"and", "that", "which"},
         VerbForm.BASE: set() if verb.is_ambiguous else {"and", "to"},
         VerbForm.GERUND: {"for", "by"},
     }
+    is_result = verb.form is VerbForm.GERUND and verb.base in get_words(
+        "result_verbs", "purpose_verbs"
+    )
+    if is_result and words[verb_index - 1].endswith(","):
+        return verb.base
     return verb.base if words[verb_index - 1] in preceding_words.get(verb.form, ()) else None
 
 
 def _is_determined(phrase: list[str]) -> bool:
     return bool(COUNT_PATTERN.fullmatch(phrase[0])) or any(
-        word.lower() in get_words("determiners", "quantity_words") or word.endswith(("'s", "’s"))
+        word.lower() in get_words("determiners", "quantity_words", "pronouns")
+        or word.endswith(("'s", "’s"))
         for word in phrase
     )

@@ -19,6 +19,7 @@ COMPLEMENT_PATTERN = re.compile(
     r"((solely |fully )?(responsible|accountable) for|in charge of|part of|instrumental in) ",
     re.IGNORECASE,
 )
+RESPONSIBILITY_PATTERN = re.compile(r"((full|sole|overall) (\S+ )?)?responsibility for ")
 # Such a line describes the employer or a product, not the applicant.
 DESCRIPTION_PATTERN = re.compile(
     r"\w+ (by|of) |(founded|established|located) in |(designed|built|created|developed|used) to ",
@@ -54,6 +55,8 @@ def convert_state(words: list[str], is_current: bool) -> Clause | None:
         return Clause("I", text, is_past=first_word == "was")
     if COMPLEMENT_PATTERN.match(text):
         return Clause("I", f"{'am' if is_current else 'was'} {text}", is_past=not is_current)
+    if RESPONSIBILITY_PATTERN.match(text):
+        return Clause("I", f"{'have' if is_current else 'had'} {text}", "own", not is_current)
     is_passive = first_word in get_words("passive_participles") or (
         first_word in get_words("sometimes_passive_participles")
         and words[1] in get_words("passive_prepositions")

@@ -33,9 +33,9 @@ def convert_gerund(words: list[str], is_current: bool) -> Clause | None:
     following_words = words[count_opening_words(words) :]
     if not (verb and verb.form is VerbForm.GERUND and following_words) or _is_title(words):
         return None
-    is_verb = opens_object(following_words[0]) or not (
-        verb.is_ambiguous or following_words[0] == "of"
-    )
+    opening_verbs = filter(None, map(find_verb, words[: count_opening_words(words)]))
+    is_certain = following_words[0] != "of" and not all(item.is_ambiguous for item in opening_verbs)
+    is_verb = is_certain or opens_object(following_words[0])
     clause = conjugate_line(lower_opening_verbs(words), verb, is_current) if is_verb else None
     return None if clause is None or has_coordinated_gerund(clause.predicate) else clause
 

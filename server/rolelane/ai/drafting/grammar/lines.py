@@ -20,6 +20,10 @@ from rolelane.ai.drafting.word_lists import get_words
 
 BULLET_PATTERN = re.compile(r"^([^\w$€£\"“(]+|\d\d?[.)] )")
 LABEL_PATTERN = re.compile(r"(\S+ ){0,4}?\S+(:| [–—-]) ")
+# A resume can be years old, so "last year" is left out.
+TIMED_SENTENCE_PATTERN = re.compile(
+    r"(?:(?:Last|This) year|In (?:\d{4}|this \w+)|Recently|Here|There),? (?P<statement>I .+)"
+)
 SUBJECT_PATTERN = re.compile(r"^((I|He|She) (also )?|Currently )")
 UNUSABLE_CHARACTER_PATTERN = re.compile(r"[|•·→\[\]{}]|https?://|:$")
 # The ampersand of a name, as in "Pine & Co", stays.
@@ -39,7 +43,23 @@ def remove_bullet(line: str) -> str:
 
 def convert_line(line: str, *, is_current: bool) -> Clause | None:
     """Convert one sentence of a resume. `is_current` says whether its role is still held."""
-    text = SUBJECT_PATTERN.sub("", expand_shorthand(line).rstrip(".;,! "))
+    sentence = expand_shorthand(line).rstrip(".;,! ")
+    if timed := TIMED_SENTENCE_PATTERN.fullmatch(sentence):
+        sentence = timed["statement"]
+    text = SUBJECT_PATTERN.sub("", sentence)
+    return _convert_text(text, is_current) or _read_first_person(sentence, is_current)
+
+
+def _read_first_person(sentence: str, is_current: bool) -> Clause | None:
+    """Keep "I look after 40 accounts" as it is, although its verb is in no list."""
+    subject, *words = _split_words(sentence) or [""]
+    if subject != "I" or not words[0].islower():
+        return None
+    predicate = " ".join(words).removeprefix("also ")
+    return Clause("I", predicate, predicate.split()[0], is_past=not is_current)
+
+
+def _convert_text(text: str, is_current: bool) -> Clause | None:
     label = LABEL_PATTERN.match(text)
     if label and not has_form(text.split()[0], VerbForm.PAST):
         words = _split_words(text[label.end() :])

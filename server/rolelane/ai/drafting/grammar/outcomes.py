@@ -6,6 +6,7 @@ from dataclasses import dataclass, replace
 from rolelane.ai.drafting.grammar.articles import restore_articles
 from rolelane.ai.drafting.grammar.clauses import Clause
 from rolelane.ai.drafting.grammar.coordination import conjugate_verbs, has_coordinated_gerund
+from rolelane.ai.drafting.grammar.results import punctuate_result
 from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.text import singularize_word
@@ -13,7 +14,8 @@ from rolelane.ai.text import singularize_word
 TRAILING_RESULT_PATTERN = re.compile(r"(?P<link>, which |, | that )(?=(?P<result>[a-z]+ .+))")
 MEANS_PATTERN = re.compile(r"(?P<result>.+?),? by (?P<action>[a-z]+ing .+)")
 METHOD_PATTERN = re.compile(
-    r"(?P<result>[^;]*?\d[^;]*?),? (?P<method>(?:with an?|through|via|using|by [a-z-]+ing) [^;]+)"
+    r"(?P<result>[^;]*?\d[^;]*?),? "
+    r"(?P<method>(?:with(?! (?:zero|no|\d))|through|via|using|by [a-z-]+ing) [^;]+)"
 )
 SCALE_PATTERN = re.compile(
     r"(?P<action>[^,;]+?),? (?:used by|adopted by|serving|handling|processing) "
@@ -69,7 +71,7 @@ def split_result(clause: Clause) -> Outcome | None:
     if clause.verb in get_words("result_verbs"):
         means = MEANS_PATTERN.fullmatch(predicate)
         action = _convert_gerunds(means["action"]) if means else ""
-        return _build_outcome(clause, action, means["result"]) if means else None
+        return _build_outcome(clause, action, punctuate_result(means["result"])) if means else None
     for match in TRAILING_RESULT_PATTERN.finditer(predicate):
         verb = find_verb(match["result"].split()[0])
         expected_form = VerbForm.GERUND if match["link"] == ", " else VerbForm.PAST
@@ -96,7 +98,9 @@ def split_method(clause: Clause) -> Outcome | None:
         match and clause.is_past and clause.verb in get_words("result_verbs", "movement_verbs")
     ):
         return None
-    return _build_outcome(clause, match["result"], re.sub("^via ", "through ", match["method"]))
+    return _build_outcome(
+        clause, punctuate_result(match["result"]), re.sub("^via ", "through ", match["method"])
+    )
 
 
 def split_purpose(clause: Clause) -> Outcome | None:

@@ -44,8 +44,10 @@ def convert_result_note(note: str) -> str | None:
 
 
 def _is_figure_note(note: str) -> bool:
-    """Recognize "120 covers a night" and "average order $40"."""
+    """Recognize "120 covers a night", "average order $40" and "now 9k readers"."""
     words = note.split()
+    if words[0] in {"now", "currently"} and words[1:] and words[1][0].isdigit():
+        return True
     return (
         bool(FIGURE_NOTE_PATTERN.fullmatch(note))
         and _is_noun_phrase(words[:1])

@@ -85,7 +85,7 @@ def outline_strengths(context: DraftContext) -> list[Part]:
     work = keep_first_areas(find_strongest_areas(context), 1 if is_singular else STRENGTH_COUNT)
     names = _choose_skills(context, career.established_skill_names)
     if len(work) < (1 if is_singular else 2):
-        return [] if is_singular else _outline_skills(context, "My core skills are", names)
+        return [] if is_singular else _outline_core_skills(context, names)
     areas = name_work_areas(work)
     opening = choose_phrase(context, "My main strengths are", "I'm strongest in")
     lines = list(work.values())
@@ -129,6 +129,15 @@ def _describe_earlier_role(role: WorkEntry, achievements: list[Achievement]) -> 
             return Example(achievement)
     opening = "I also work" if role.current else "I previously worked"
     return Statement(finish_sentence(f"{opening} {format_position(role)}"), (cite_role(role),))
+
+
+def _outline_core_skills(context: DraftContext, names: list[str]) -> list[Part]:
+    """Add the applicant's best work if no line names one of the skills."""
+    parts = _outline_skills(context, "My core skills are", names)
+    if len(parts) != 1:
+        return parts
+    achievements = rank_achievements(context, context.career.main_achievements)
+    return [*parts, *list_examples(achievements, Priority.HIGH, Priority.NORMAL)]
 
 
 def _outline_skills(context: DraftContext, opening: str, names: list[str]) -> list[Part]:

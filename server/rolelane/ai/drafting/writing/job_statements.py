@@ -28,7 +28,6 @@ from rolelane.ai.drafting.writing.statements import (
 )
 
 CITED_NEED_COUNT = 2
-MIN_CLOSE_SIMILARITY = 3.5
 MAX_NAMED_SKILL_COUNT = 4
 MIN_NAMED_SKILL_COUNT = 2
 
@@ -70,7 +69,7 @@ def choose_link(context: DraftContext, match: DutyMatch) -> str:
             f"That builds on my experience in {match.area}",
             f"I'd draw on my experience in {match.area}",
         )
-    if match.similarity < MIN_CLOSE_SIMILARITY:
+    if not match.is_close:
         return "I've done related work"
     return choose_phrase(context, "I've done similar work", "That's close to what I've done")
 

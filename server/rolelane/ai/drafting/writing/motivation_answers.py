@@ -160,7 +160,9 @@ def _outline_overlap(context: DraftContext, opening: str) -> list[Part]:
         return [Statement(reason, experience.evidence), *examples]
     return [
         offer_duty(context, opening, duty),
-        Statement(f"The job would build on {experience.text}.", experience.evidence, Priority.HIGH),
+        Statement(
+            f"The job would build on {experience.text}.", experience.evidence, Priority.NORMAL
+        ),
         *examples,
     ]
 

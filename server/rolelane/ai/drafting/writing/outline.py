@@ -120,9 +120,10 @@ def _write_example(example: Example, earlier_parts: Sequence[Part], earlier_text
     if example.link:
         workplace = _name_workplace(example, earlier_parts, earlier_text)
         return f"{example.link} {workplace}, where {clause.text}"
+    last_sentences = " ".join(split_sentences(earlier_text)[-2:])
+    follows_addition = bool(ADDITIVE_PATTERN.search(last_sentences))
     if _continues_role(example, earlier_parts) and not example.preface:
-        last_sentences = " ".join(split_sentences(earlier_text)[-2:])
-        if not ADDITIVE_PATTERN.search(last_sentences):
+        if not follows_addition:
             return clause.additive_text
         return clause.text if "In addition" in last_sentences else f"in addition, {clause.text}"
     is_second_example = any(
@@ -131,7 +132,8 @@ def _write_example(example: Example, earlier_parts: Sequence[Part], earlier_text
     if role is None or not (example.preface or is_second_example):
         return f"{_choose_transition(example, earlier_parts)}, {clause.text}"
     workplace = _name_workplace(example, earlier_parts, earlier_text)
-    return f"{workplace}, {clause.text if example.preface else clause.additive_text}"
+    is_addition = not (example.preface or follows_addition)
+    return f"{workplace}, {clause.additive_text if is_addition else clause.text}"
 
 
 def _name_workplace(example: Example, earlier_parts: Sequence[Part], earlier_text: str) -> str:

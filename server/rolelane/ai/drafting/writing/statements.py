@@ -2,6 +2,7 @@
 
 from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
+from itertools import filterfalse
 
 from rolelane.ai.applicant import EducationEntry, WorkEntry
 from rolelane.ai.drafting.achievements import Achievement
@@ -16,6 +17,7 @@ from rolelane.ai.drafting.grammar.sentences import (
     join_phrases,
     spell_number,
 )
+from rolelane.ai.drafting.grammar.shorthand import expand_shorthand
 from rolelane.ai.drafting.names import (
     cite_role,
     format_organization,
@@ -93,9 +95,11 @@ def name_work_areas(work: Mapping[str, Achievement]) -> Phrase:
 
 def name_duration(career: Career, roles: Sequence[WorkEntry]) -> Phrase | None:
     """Return "six years", or None if it could contradict a count in the resume's summary."""
-    month_count = count_experience_months(roles, career.today)
+    month_count = count_experience_months(filterfalse(is_internship, roles), career.today)
     year_count = month_count // MONTHS_PER_YEAR
-    if year_count < MIN_STATED_YEARS or any("years" in text for text in career.summary_sentences):
+    if year_count < MIN_STATED_YEARS or any(
+        "years" in expand_shorthand(text) for text in career.summary_sentences
+    ):
         return None
     return Phrase(f"{spell_number(year_count)} years", (cite_duration(month_count),))
 
@@ -103,7 +107,7 @@ def name_duration(career: Career, roles: Sequence[WorkEntry]) -> Phrase | None:
 def introduce_applicant(context: DraftContext) -> list[Statement]:
     """Say who the applicant is, in the words of the resume's summary if it has one."""
     career = context.career
-    for sentence in career.summary_sentences[:1]:
+    for sentence in career.summary_sentences[:2]:
         text = convert_self_description(sentence)
         if text and not any(text in draft for draft in context.other_drafts):
             return [Statement(text, (sentence,))]
@@ -116,7 +120,7 @@ def introduce_applicant(context: DraftContext) -> list[Statement]:
 
 def _describe_career(career: Career) -> Statement:
     """Name the occupation only if every role is in it, because the years count every role."""
-    roles = career.roles
+    roles = list(filterfalse(is_internship, career.roles))
     occupation, duration = name_common_occupation(roles), name_duration(career, roles)
     if duration is None or not find_roles(occupation):
         return describe_experience(career, roles, "professional experience")
