@@ -40,14 +40,18 @@ def select_job_ids(
 ) -> list[uuid.UUID]:
     """Apply the user's choices to the preview, and remember the unticked jobs.
 
-    No other job replaces an unticked one, because the user has not seen it.
+    No other job replaces an unticked one, because the user has not seen it. A copy that was
+    imported since the preview counts as unticked too.
     """
+    keys = select(Job.company_key, Job.title_key).where(Job.id.in_(unticked_job_ids))
+    unticked_keys = set(map(tuple, db.session.execute(keys)))
     job_ids = []
     for candidate in list_candidates(user_id, preferences).items:
-        if candidate.job.id in unticked_job_ids:
-            db.session.add(UntickedJob(user_id=user_id, job_id=candidate.job.id))
-        elif candidate.selected or candidate.job.id in ticked_job_ids:
-            job_ids.append(candidate.job.id)
+        job = candidate.job
+        if (job.company_key, job.title_key) in unticked_keys:
+            db.session.add(UntickedJob(user_id=user_id, job_id=job.id))
+        elif candidate.selected or job.id in ticked_job_ids:
+            job_ids.append(job.id)
     return job_ids
 
 

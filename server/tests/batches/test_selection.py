@@ -107,6 +107,16 @@ def test_unticked_job_and_its_copy_stay_skipped(premium_client, worker):
     assert (worker.browser.count_submissions(), list_preview_ids(premium_client)) == (1, set())
 
 
+def test_copy_imported_after_the_preview_stays_unticked(premium_client, worker):
+    unticked_job = create_fitting_job(worker, company="Lumen Health")
+    create_fitting_job(worker)
+    create_fitting_job(worker, company="Lumen Health")
+
+    batch = BatchClient(premium_client, untickedJobIds=[unticked_job.id])
+
+    assert batch.fetch()["target"] == 1
+
+
 def test_removed_job_stays_skipped(premium_client, worker):
     queue_job(premium_client, create_fitting_job(worker)).remove()
 

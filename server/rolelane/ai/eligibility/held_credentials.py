@@ -19,7 +19,9 @@ from rolelane.ai.vocabulary.credentials import (
 from rolelane.ai.vocabulary.roles import find_named_roles
 
 # Splits "Spanish (basic), Hindi", but not "CPA, expected 2027" or "CPA (3 sections, pending)".
-ITEM_SEPARATOR_PATTERN = re.compile(r",(?= [A-Z])(?![^(]*\))(?! (?:Expected|Anticipated|In )) ")
+ITEM_SEPARATOR_PATTERN = re.compile(
+    r",(?= [A-Z])(?![^(]{0,80}\))(?! (?:Expected|Anticipated|In )) "
+)
 
 
 def find_held_credentials(applicant: Applicant, today: date) -> frozenset[str]:

@@ -25,7 +25,7 @@ MAX_HEADING_WORD_COUNT = 6
 MAX_LABEL_WORD_COUNT = 3
 # What follows is optional even if the start of the clause is required.
 AFTERTHOUGHT_PATTERN = re.compile(
-    r"\b(?:preferably|ideally)\b.*|(?<=required)[, ].*preferred", re.I
+    r"\b(?:preferably|ideally)\b.*|(?<=required)[, ].{0,100}preferred", re.I
 )
 
 
