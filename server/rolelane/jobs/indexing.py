@@ -3,7 +3,7 @@
 from typing import Any
 
 from rolelane.ai.eligibility import find_required_credentials, find_required_years
-from rolelane.ai.eligibility.industry_experience import find_main_industry
+from rolelane.ai.eligibility.industry_experience import find_main_industry, list_industry_roles
 from rolelane.ai.job_facts import (
     WorkLocation,
     derive_work_location,
@@ -25,7 +25,7 @@ from rolelane.ai.vocabulary.industries import find_industries
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import find_named_roles, load_roles, split_title, tokenize_title
 from rolelane.ai.vocabulary.specialties import find_title_specialties
-from rolelane.ai.vocabulary.title_forms import is_plain_title, is_vague_title
+from rolelane.ai.vocabulary.title_forms import is_mixed_title, is_plain_title, is_vague_title
 from rolelane.ai.vocabulary.work_terms import find_work_terms
 from rolelane.jobs import lexemes
 from rolelane.jobs.lexemes import LexemeKind, format_lexeme, format_lexemes
@@ -40,7 +40,8 @@ def build_job_values(posting: Posting) -> dict[str, Any]:
     work_text, boilerplate = split_boilerplate(description)
     work_words = tokenize_text(work_text)
     all_words = [*work_words, *tokenize_text(boilerplate)]
-    roles = find_roles(title)
+    industry = find_main_industry([*tokenize_text(f"{title} {posting.company}"), *work_words])
+    roles = list(dict.fromkeys([*find_roles(title), *list_industry_roles(title, industry)]))
     required_years = find_required_years(description)
     level = derive_level(title, roles, posting.level, required_years)
     location = derive_work_location(title, posting.location, description, posting.remote)
@@ -51,18 +52,23 @@ def build_job_values(posting: Posting) -> dict[str, Any]:
     skills = [skill for skill in dict.fromkeys(mentioned_skills) if skill not in company_skills]
     bare_title = _remove_locations(title, location)
     states_seniority = bool(posting.level or required_years or find_title_level(title))
-    is_open_to_newcomers = level is Level.MID and not states_seniority
+    flags = {
+        lexemes.PLAIN_TITLE: is_plain_title(bare_title),
+        lexemes.MIXED_TITLE: is_mixed_title(bare_title),
+        lexemes.VAGUE_TITLE: is_vague_title(bare_title) and roles == find_roles(title),
+        lexemes.NO_NAMED_ROLE: not find_named_roles(title),
+        lexemes.LICENSED_ROLE: any(map(list_role_credentials, roles)),
+        lexemes.OPEN_TO_NEWCOMERS: level is Level.MID and not states_seniority,
+    }
     title_lexemes = [
         *_build_heading_lexemes(posting, level, location),
-        *_build_role_lexemes(title),
-        *([lexemes.PLAIN_TITLE] if is_plain_title(bare_title) else []),
-        *([lexemes.VAGUE_TITLE] if is_vague_title(bare_title) and is_vague_title(title) else []),
+        *_build_role_lexemes(title, roles),
+        *(lexeme for lexeme, is_set in flags.items() if is_set),
         *format_lexemes(LexemeKind.SKILL, skills),
         *format_lexemes(LexemeKind.WORK_TERM, find_work_terms(title, all_words)),
         *format_lexemes(LexemeKind.INDUSTRY, find_industries(title, posting.company, all_words)),
         *format_lexemes(LexemeKind.PLACE, place_keys),
         format_lexeme(LexemeKind.LEVEL, level) if level else lexemes.UNKNOWN_LEVEL,
-        *([lexemes.OPEN_TO_NEWCOMERS] if is_open_to_newcomers else []),
         lexemes.REMOTE if location.remote else lexemes.NOT_REMOTE,
         lexemes.ANY_JOB,
     ]
@@ -81,7 +87,7 @@ def build_job_values(posting: Posting) -> dict[str, Any]:
         "required_years": required_years,
         "required_credentials": find_required_credentials(title, description, roles),
         "branch": find_main_branch(work_words, roles),
-        "industry": find_main_industry([*tokenize_text(f"{title} {posting.company}"), *work_words]),
+        "industry": industry,
         "title_vector": " ".join(title_lexemes),
         "search_vector": " ".join(search_lexemes),
     }
@@ -111,16 +117,14 @@ def _build_heading_lexemes(
     ]
 
 
-def _build_role_lexemes(title: str) -> list[str]:
-    roles = {name for role in find_roles(title) for name in list_role_lineage(role)}
+def _build_role_lexemes(title: str, roles: list[str]) -> list[str]:
+    lineage = {name for role in roles for name in list_role_lineage(role)}
     specialties = format_lexemes(LexemeKind.SPECIALTY, find_title_specialties(title))
     return [
-        *format_lexemes(LexemeKind.ROLE, roles),
+        *format_lexemes(LexemeKind.ROLE, lineage),
         *format_lexemes(LexemeKind.FAMILY, {load_roles()[role].family for role in roles}),
-        *([] if find_named_roles(title) else [lexemes.NO_NAMED_ROLE]),
-        *([lexemes.LICENSED_ROLE] if any(map(list_role_credentials, roles)) else []),
         *(specialties or [lexemes.NO_SPECIALTY]),
-        *format_lexemes(LexemeKind.BRANCH, find_branches(title, find_roles(title))),
+        *format_lexemes(LexemeKind.BRANCH, find_branches(title, roles)),
     ]
 
 

@@ -119,6 +119,8 @@ def _list_role_filters(keywords: Keywords, level: Level | None) -> list[str]:
     # One word, such as "nurse" or "sales", is in the titles of other occupations too.
     if len(keywords.roles) > 1 or len(keywords.role_words) == 1:
         return [*filters, text_queries.build_roles_query(keywords.roles)]
+    if _get_head_noun(keywords) == "director" and not level:
+        return [*filters, text_queries.build_title_words_query(["director"])]
     if _get_head_noun(keywords) in MANAGER_NOUNS and not is_manager_role(keywords.roles[0]):
         return [*filters, HAS_MANAGER_TITLE]
     if _get_head_noun(keywords) in ASSISTANT_NOUNS and not level:
@@ -153,7 +155,10 @@ def _list_place_filters(query: SearchQuery, facts: ApplicantFacts) -> list[str]:
     if facts.countries and not places:
         filters.append(text_queries.build_countries_query(facts.countries))
     if facts.home and facts.home.region:
-        filters.append(text_queries.build_open_regions_query([facts.home, *places]))
+        # "Remote in Ohio" in a title is a limit. A region as the location may be just an office.
+        regions_query = text_queries.build_open_regions_query([facts.home, *places])
+        title_query = text_queries.build_title_words_query(["remote"])
+        filters.append(join_any(regions_query, negate_query(title_query)))
     return filters
 
 

@@ -7,21 +7,19 @@ from collections.abc import Sequence
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, case, literal
 
-from rolelane.ai.data_files import load_data_file
 from rolelane.ai.keywords import Keywords
 from rolelane.ai.levels import Level, get_role_level
 from rolelane.ai.places.keys import build_remote_keys
 from rolelane.ai.query_planning import SearchQuery
 from rolelane.ai.query_planning.implied_roles import list_peer_roles
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
-from rolelane.ai.vocabulary.roles import ASSISTANT_NOUNS, GRAMMAR_FILE
+from rolelane.ai.vocabulary.roles import ASSISTANT_NOUNS
 from rolelane.ai.vocabulary.sectors import STARTER_SECTOR, load_sectors
 from rolelane.jobs import text_queries
 from rolelane.jobs.lexemes import (
+    MIXED_TITLE,
     NO_JOB,
     PLAIN_TITLE,
-    LexemeKind,
-    format_lexemes,
     join_all,
     join_any,
     negate_query,
@@ -30,10 +28,6 @@ from rolelane.jobs.text_search import match_vector
 
 # For a search outside the applicant's line of work, whose level is therefore unknown.
 DEFAULT_LEVELS = (Level.JUNIOR, Level.MID, Level.SENIOR)
-LANGUAGE_WORDS = load_data_file(GRAMMAR_FILE)["language_words"].split()
-NO_LANGUAGE_IN_TITLE = negate_query(
-    join_any(*format_lexemes(LexemeKind.TITLE_WORD, LANGUAGE_WORDS))
-)
 
 
 def list_criteria(searches: dict[SearchQuery, Keywords], facts: ApplicantFacts) -> list[str]:
@@ -47,15 +41,15 @@ def list_criteria(searches: dict[SearchQuery, Keywords], facts: ApplicantFacts) 
     criteria = [join_any(*map(_build_strong_query, keyword_sets))]
     if uses_home:
         criteria.append(text_queries.build_place_keys_query(build_remote_keys(facts.countries)))
-    if preferred_queries := _list_preferred_term_queries(keyword_sets):
-        criteria.append(join_any(*preferred_queries))
     if any(role not in main_roles for keywords in with_roles for role in keywords.roles):
         criteria.append(text_queries.build_roles_query(main_roles))
+    if preferred_queries := _list_preferred_term_queries(keyword_sets):
+        criteria.append(join_any(*preferred_queries))
     criteria += _list_level_criteria(searches, facts)
     if with_terms and with_roles:
         criteria.append(join_any(*map(_build_heading_terms_query, with_terms)))
-    if with_roles and not with_terms:
-        criteria.append(NO_LANGUAGE_IN_TITLE)
+    if with_roles:
+        criteria.append(negate_query(MIXED_TITLE))
     if uses_home:
         criteria.append(text_queries.build_reachable_query(facts.home, facts.commute_keys))
     if with_roles:

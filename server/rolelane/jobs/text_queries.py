@@ -13,6 +13,7 @@ from rolelane.ai.places.keys import (
     build_remote_keys,
 )
 from rolelane.ai.text import stem_word
+from rolelane.ai.vocabulary.branches import find_branches
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import (
     list_roles_by_title_end,
@@ -50,6 +51,11 @@ def list_keyword_queries(keywords: Keywords) -> list[str]:
     if keywords.roles:
         queries.append(_build_role_or_title_query(keywords))
     exclusions = [item for item in keywords.exclusions if item.roles or item.terms]
+    excluded_text = " ".join(
+        word for item in exclusions for term in item.terms for word in term.words
+    )
+    if excluded_branches := find_branches(excluded_text, keywords.roles):
+        queries.append(negate_query(build_branches_query(excluded_branches)))
     return [*queries, *map(_build_exclusion_query, exclusions)]
 
 

@@ -4,6 +4,7 @@ from hypothesis import strategies as st
 
 from rolelane.ai.applicant import Applicant, WorkEntry
 from rolelane.ai.query_planning import SearchQuery, plan_queries
+from rolelane.ai.query_planning.phrases import PhraseKind, load_phrase_matcher, load_phrases
 
 WELDER = Applicant(city="Oakland", country="US", work_items=(WorkEntry("Welder"),))
 SENTENCE_WORDS = [
@@ -47,7 +48,7 @@ def test_broad_title_gives_one_query_for_each_role():
 
 
 def test_related_roles_follow_the_stated_role():
-    assert plan_labels("chef") == ["Chef", "Cook"]
+    assert plan_labels("janitor") == ["Janitor", "Housekeeper"]
 
 
 def test_filler_words_are_dropped():
@@ -198,6 +199,16 @@ def test_self_description_leads_to_the_next_job(sentence, expected):
         ("paralegal for a software company", "Paralegal in software"),
         ("marketing in healthcare", "Marketing in healthcare"),
         ("HGV class 1 driver", "Class 1 driver"),
+        ("security guard, armed", "Armed security guard"),
+        ("I want to drive for a living", "Driver"),
+        ("leasing", "Leasing consultant"),
+        ("welder, vegas", "Welder · Las Vegas, NV"),
+        ("anything that pays the rent", "Any job"),
+        ("any job, never worked", "Starter jobs · Junior"),
+        ("executive assistant supporting the C-suite", "Executive assistant"),
+        ("vice president of sales", "Sales VP · Executive"),
+        ("brand analyst", "Brand analyst"),
+        ("nurse navigator", "Nurse navigator"),
         ("plumbing jobs", "Plumber"),
         ("entry level IT", "Information technology · Junior"),
         ("MA jobs", "Medical assistant"),
@@ -228,6 +239,14 @@ def test_field_of_study_alone_gives_its_first_roles():
 
 def test_sentence_without_a_job_or_place_uses_the_profile():
     assert plan_labels("something near me")[0] == "Welder · Oakland, CA"
+
+
+def test_no_synonym_contains_a_phrase_that_is_replaced_again():
+    replacements = [item.value for item in load_phrases() if item.kind is PhraseKind.SYNONYM]
+
+    phrases = [item for text in replacements for item in load_phrase_matcher().find_values(text)]
+
+    assert [item.text for item in phrases if item.kind is PhraseKind.SYNONYM] == []
 
 
 @given(st.text(max_size=200) | st.lists(st.sampled_from(SENTENCE_WORDS)).map(" ".join))

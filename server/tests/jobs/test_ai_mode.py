@@ -32,10 +32,10 @@ def test_job_that_several_queries_find_appears_once(client):
 
 
 def test_stated_role_outranks_a_newer_related_role(client):
-    create_job(title="Chef")
-    create_job(title="Cook")
+    create_job(title="Janitor")
+    create_job(title="Housekeeper")
 
-    assert search_titles(client, "chef") == ["Chef", "Cook"]
+    assert search_titles(client, "janitor") == ["Janitor", "Housekeeper"]
 
 
 @pytest.mark.parametrize(
@@ -82,6 +82,9 @@ def test_certain_part_is_kept_if_nothing_matches(client, sentence):
         ("retail job", "Cashier", "Store Manager"),
         ("pediatric nurse", "Children's Nurse", "Pediatric Licensed Practical Nurse"),
         ("newly qualified midwife", "Midwife", "Senior Midwife"),
+        ("any part time job", "Part-Time Cashier", "Part-Time Pharmacist"),
+        ("backend engineer with python", "Software Engineer", "Frontend Engineer"),
+        ("senior accounting manager", "Senior Accounting Manager", "Senior Accountant"),
         ("sommelier", "Sommelier", "Server"),
     ],
 )

@@ -196,10 +196,17 @@ def test_plain_title_outranks_a_newer_narrower_one(client):
     assert search_titles(client, q="project manager")[0] == "Project Manager"
 
 
-def test_title_that_needs_a_second_language_ranks_last(client):
-    create_jobs("Clinic Receptionist", "Bilingual Receptionist")
+@pytest.mark.parametrize("title", ["Bilingual Receptionist", "Payroll and Front Desk Receptionist"])
+def test_title_that_needs_a_language_or_another_field_ranks_last(client, title):
+    create_jobs("Clinic Receptionist", title)
 
-    assert search_titles(client, q="receptionist")[-1] == "Bilingual Receptionist"
+    assert search_titles(client, q="receptionist")[-1] == title
+
+
+def test_excluding_a_branch_excludes_its_other_names(client):
+    create_jobs("Staff Nurse", "Children's Nurse")
+
+    assert search_titles(client, q="nurse -pediatric") == ["Staff Nurse"]
 
 
 def test_job_shows_only_the_users_own_application(client, other_client):

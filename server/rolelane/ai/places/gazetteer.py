@@ -53,6 +53,10 @@ def find_region_name(name: str, country: str) -> str | None:
     return load_regions(country).get(build_name_key(name))
 
 
+def is_city_alias(name: str) -> bool:
+    return build_name_key(name) in map(build_name_key, load_data_file(DATA_FILE)["city_aliases"])
+
+
 def find_local_name(name: str, country: str) -> str | None:
     """Return the location that "north west" or "Kent" means to a resident of `country`."""
     names: dict[str, str] = load_data_file(DATA_FILE)["local_names"].get(country, {})

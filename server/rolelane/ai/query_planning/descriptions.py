@@ -7,7 +7,13 @@ from rolelane.ai.keywords import parse_keywords
 from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
 from rolelane.ai.query_planning.spans import are_alternatives, find_spans, has_kind, join_text
 from rolelane.ai.vocabulary.industries import load_industry_matcher
-from rolelane.ai.vocabulary.roles import get_title_role, load_head_nouns, load_roles, tokenize_title
+from rolelane.ai.vocabulary.roles import (
+    get_title_role,
+    load_head_nouns,
+    load_roles,
+    load_specialty_words,
+    tokenize_title,
+)
 from rolelane.ai.vocabulary.skills import find_skills
 from rolelane.ai.vocabulary.specialties import find_specialties
 from rolelane.ai.vocabulary.work_terms import get_work_term_group
@@ -65,6 +71,7 @@ def _is_modifier(title: str, phrases: Sequence[Phrase], span: range) -> bool:
     return (
         (title in load_head_nouns() and has_kind(phrases, span, PhraseKind.ROLE, PhraseKind.FIELD))
         or get_title_role(f"{text} {title}") not in (None, get_title_role(title))
+        or (text in load_specialty_words() and get_title_role(f"{text} {title}") is not None)
         or parse_keywords(f"{text} {title}").branches > parse_keywords(title).branches
     )
 

@@ -5,7 +5,13 @@ from dataclasses import replace
 
 from rolelane.ai.levels import find_title_level
 from rolelane.ai.places.countries import join_initials, load_country_names
-from rolelane.ai.places.gazetteer import Place, build_name_key, find_local_name, format_place
+from rolelane.ai.places.gazetteer import (
+    Place,
+    build_name_key,
+    find_local_name,
+    format_place,
+    is_city_alias,
+)
 from rolelane.ai.places.parsing import (
     MAJOR_CITY_POPULATION,
     find_area_places,
@@ -16,7 +22,12 @@ from rolelane.ai.query_planning.negation import JOB_KINDS, mark_negations
 from rolelane.ai.query_planning.phrases import Phrase, PhraseKind, load_phrase_matcher
 from rolelane.ai.query_planning.spelling import correct_word, is_known_word
 from rolelane.ai.text import tokenize_text
-from rolelane.ai.vocabulary.roles import normalize_title_word, tokenize_title
+from rolelane.ai.vocabulary.roles import (
+    COORDINATOR_PATTERN,
+    VICE_PRESIDENT_PATTERN,
+    normalize_title_word,
+    tokenize_title,
+)
 
 CLAUSE_SEPARATOR_PATTERN = re.compile(r"[,;:!?()]|\.(?:\s|$)|\s[-–—]\s")
 US_PATTERN = re.compile(r"\bUS\b|\b(?i:the us|the states|us(?= only| based)|(?<=remote )us)\b")
@@ -28,9 +39,11 @@ SHORT_WEEK_PATTERN = re.compile(
 ELDERLY_PATTERN = re.compile(r"\bsenior(s| citizens)\b", re.IGNORECASE)
 OPERATING_ROOM_PATTERN = re.compile(r"(^|(?<=\ban )|(?<=travel ))OR(?= (nurse|RN|tech))")
 ARROW_PATTERN = re.compile(r"[-=]+>|→")
-# The synonyms that depend on a capital, a plural, a number or a symbol, which phrases ignore.
+# The synonyms that cannot be phrases, which ignore capitals, plurals and symbols.
 REPLACEMENTS = {
     US_PATTERN: "USA",
+    VICE_PRESIDENT_PATTERN: "vp",
+    COORDINATOR_PATTERN: "co",
     SHORT_WEEK_PATTERN: "part time",
     ELDERLY_PATTERN: "elderly",
     OPERATING_ROOM_PATTERN: "operating room",
@@ -38,6 +51,7 @@ REPLACEMENTS = {
 }
 ADJECTIVE_ENDINGS = ("able", "ed", "ful", "ible", "ive", "less", "ly", "ous")
 AMBIGUOUS_STATE_CODES = ("ma", "pa")
+NOUN_MARKER_KINDS = (PhraseKind.ORGANIZATION, PhraseKind.EXPERIENCE)
 COMMA = ","
 MAX_WORD_COUNT = 80
 MAX_PHRASE_LENGTH = 6
@@ -59,7 +73,13 @@ def scan_sentence(sentence: str, home_country: str) -> list[Phrase]:
         words[:length] = typed_words[:length] = phrase.value.split() if is_synonym else []
         if not is_synonym:
             phrases.append(phrase)
-    return mark_negations(phrases)
+    return mark_negations([*map(_reread_modifier, phrases, phrases[1:]), *phrases[-1:]])
+
+
+def _reread_modifier(phrase: Phrase, next_phrase: Phrase) -> Phrase:
+    """The "brand" of "brand analyst" is part of a title, unlike that of "for a brand"."""
+    is_modifier = phrase.kind in NOUN_MARKER_KINDS and next_phrase.kind is PhraseKind.HEAD_NOUN
+    return replace(phrase, kind=PhraseKind.UNKNOWN) if is_modifier else phrase
 
 
 def _split_words(sentence: str) -> list[str]:
@@ -182,5 +202,5 @@ def _is_unmistakable(name: str, place: Place, is_domestic: bool) -> bool:
     if place.city:
         is_own_name = len(name) <= MAX_CODE_LENGTH or build_name_key(place.city)[:3] == name[:3]
         min_population = MIN_DOMESTIC_POPULATION if is_domestic else MAJOR_CITY_POPULATION
-        return is_own_name and place.population >= min_population
+        return (is_own_name or is_city_alias(name)) and place.population >= min_population
     return len(name) > MAX_CODE_LENGTH or place.country == "US" or name in load_country_names()

@@ -15,6 +15,7 @@ from rolelane.ai.vocabulary.branches import find_branches
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import find_named_roles, get_title_role, load_head_nouns
 
+PERSON_NOUN_ENDINGS = ("er", "or", "ist", "ian", "advocate", "associate", "coach", "liaison")
 DESCRIPTIVE_KINDS = (PhraseKind.INDUSTRY, PhraseKind.SKILL, PhraseKind.SECTOR)
 
 
@@ -32,13 +33,10 @@ def read_titles(phrases: Sequence[Phrase], span: range, country: str) -> tuple[l
     if len(titles) > 1:
         return list(titles.values()), end
     is_described = all(phrase.kind in DESCRIPTIVE_KINDS for phrase in modifiers)
-    if modifiers and noun.kind in NOUN_KINDS and (named_roles or not is_described):
+    is_broad = noun.kind is PhraseKind.BROAD_TITLE and is_described and not named_roles
+    if modifiers and _is_noun(noun) and not is_broad:
         return [text], end
-    roles = (
-        _list_implied_roles(noun, country)
-        if not modifiers or noun.kind is not PhraseKind.HEAD_NOUN
-        else []
-    )
+    roles = _list_implied_roles(noun, country)
     return [" ".join([*prefix, role.lower() if prefix else role]) for role in roles] or [text], end
 
 
@@ -112,13 +110,19 @@ def _invert_title(text: str) -> str | None:
 
 
 def _find_title_end(phrases: Sequence[Phrase], span: range) -> int:
-    noun_indexes = [index for index in span if phrases[index].kind in NOUN_KINDS]
+    noun_indexes = [index for index in span if _is_noun(phrases[index])]
     field_indexes = [
         index
         for index in span
         if phrases[index].kind is PhraseKind.SECTOR or find_field_roles(phrases[index].text)
     ]
     return (noun_indexes or field_indexes or span)[-1] + 1
+
+
+def _is_noun(phrase: Phrase) -> bool:
+    """True also for a noun outside the vocabulary, such as the "injector" of "nurse injector"."""
+    is_word = phrase.kind in (PhraseKind.UNKNOWN, PhraseKind.FIELD)
+    return phrase.kind in NOUN_KINDS or (is_word and phrase.text.endswith(PERSON_NOUN_ENDINGS))
 
 
 def _list_implied_roles(noun: Phrase, country: str) -> list[str]:

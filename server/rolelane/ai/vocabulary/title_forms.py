@@ -8,6 +8,7 @@ from rolelane.ai.vocabulary.roles import (
     find_roles,
     load_field_matcher,
     load_roles,
+    load_title_matcher,
     tokenize_title,
 )
 
@@ -25,13 +26,30 @@ def is_plain_title(title: str) -> bool:
     )
 
 
+def is_mixed_title(title: str) -> bool:
+    """True if `title` also asks for another field or a language, as "HR Project Manager" does."""
+    roles = find_roles(title)[:1]
+    text = " ".join(word for words in find_qualifiers(title, frozenset(roles)) for word in words)
+    other_roles = [
+        *load_title_matcher().find_values(text),
+        *load_field_matcher().find_values(text),
+    ]
+    language_words = load_data_file(GRAMMAR_FILE)["language_words"].split()
+    needs_language = any(word in language_words for word in tokenize_title(title))
+    return needs_language or len({load_roles()[role].family for role in roles + other_roles}) > 1
+
+
 def is_vague_title(title: str) -> bool:
     """True if `title` has no role, or one inferred from a word that many occupations use.
 
-    "Product Launch Manager" is vague, and "Network Operations Engineer" is not.
+    "Product Launch Manager" and "VP, Security Operations" are vague, and "Network Operations
+    Engineer" is not.
     """
-    if find_named_roles(title) or is_plain_title(title):
+    if is_plain_title(title):
         return False
+    if find_named_roles(title):
+        is_inverted = not load_title_matcher().find_values(title)
+        return is_inverted and is_mixed_title(title)
     ambiguous_words = load_data_file(GRAMMAR_FILE)["ambiguous_words"].split()
     other_words = [word for word in tokenize_title(title) if word not in ambiguous_words]
     roles = find_roles(title)
