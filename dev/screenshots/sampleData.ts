@@ -155,6 +155,7 @@ export function buildDetail(
 
 export const OPEN_QUESTIONS: OpenQuestionList = {
   applicationCount: 1,
+  unblockedCount: 1,
   items: MISSING_FIELDS.map(field => ({
     ...field,
     id: field.label,

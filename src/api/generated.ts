@@ -1427,6 +1427,7 @@ export type OpenQuestion = {
 export type OpenQuestionList = {
   items: OpenQuestion[];
   applicationCount: number;
+  unblockedCount: number;
 };
 export type OpenQuestionAnswer = {
   questionId: string;
@@ -1602,7 +1603,9 @@ export type PlanStatus = {
   hasAiAccess: boolean;
   premiumUntil: string | null;
   subscription: Subscription | null;
+  price: string | null;
   checkoutUrl: string | null;
+  portalUrl: string | null;
 };
 export type BillingNotification = {
   userId: string;

@@ -30,7 +30,9 @@ export function buildPlan(overrides: Partial<PlanStatus> = {}): PlanStatus {
     hasAiAccess: true,
     premiumUntil: null,
     subscription: null,
+    price: null,
     checkoutUrl: null,
+    portalUrl: null,
     ...overrides,
   };
 }

@@ -31,6 +31,8 @@ class QuestionGroup:
 class QuestionList:
     items: list[QuestionGroup]
     application_count: int
+    # The applications that have no other problem than the questions of `items`.
+    unblocked_count: int
 
 
 def list_open_questions(user_id: uuid.UUID) -> QuestionList:
@@ -65,7 +67,19 @@ def list_open_questions(user_id: uuid.UUID) -> QuestionList:
         if application not in groups[question_key].applications:
             groups[question_key].applications.append(application)
     total_count = db.session.scalars(select(APPLICATION_COUNT).where(is_owned)).one()
-    return QuestionList(list(groups.values()), total_count)
+    return QuestionList(list(groups.values()), total_count, _count_unblocked(user_id, list(groups)))
+
+
+def _count_unblocked(user_id: uuid.UUID, question_keys: list[str]) -> int:
+    unblocked_ids = (
+        select(Application.id)
+        .join(OpenQuestion)
+        .where(OpenQuestion.user_id == user_id, OpenQuestion.question_key.in_(question_keys))
+        .group_by(Application.id)
+        .having(func.count() == Application.missing_count)
+        .subquery()
+    )
+    return db.session.scalars(select(func.count()).select_from(unblocked_ids)).one()
 
 
 def _describe_field(application: Application, field_id: str) -> FormField:

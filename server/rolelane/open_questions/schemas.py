@@ -29,6 +29,7 @@ class OpenQuestionSchema(ResponseSchema):
 class OpenQuestionListSchema(ResponseSchema):
     items = fields.List(fields.Nested(OpenQuestionSchema))
     application_count = fields.Integer()
+    unblocked_count = fields.Integer()
 
 
 class OpenQuestionAnswerSchema(RequestSchema):

@@ -5,11 +5,13 @@ import pytest
 from rolelane.autofill.fields import ControlType, FieldKind, FormField
 from tests.support.applications import (
     NOTICE_PERIOD,
+    RESUME,
     SALARY,
     SOCIAL_SECURITY_NUMBER,
     fill_form,
     list_applications,
 )
+from tests.support.users import save_profile
 
 REWORDED_NOTICE_PERIOD = FormField("question_7", "Notice period", required=True)
 HUMAN_TEST = FormField("sum", "To prove that you are human, what is 3 + 4?", required=True)
@@ -37,7 +39,27 @@ def test_equivalent_questions_are_grouped_largest_first(applicant_client, worker
 
     assert [question["applicationCount"] for question in body["items"]] == [2, 1]
     assert body["items"][1]["applications"][0]["company"] == application.job.company
-    assert body["applicationCount"] == 2
+    assert (body["applicationCount"], body["unblockedCount"]) == (2, 2)
+
+
+def test_application_that_also_lacks_a_resume_is_not_unblocked(client, worker):
+    save_profile(client)
+    fill_form(client, worker, NOTICE_PERIOD)
+    fill_form(client, worker, NOTICE_PERIOD, RESUME)
+
+    body = client.get("/open-questions").json
+
+    assert (body["applicationCount"], body["unblockedCount"]) == (2, 1)
+
+
+def test_application_with_an_unlisted_question_is_not_unblocked(
+    applicant_client, worker, monkeypatch
+):
+    monkeypatch.setattr("rolelane.open_questions.listing.MAX_QUESTION_COUNT", 1)
+    fill_form(applicant_client, worker, NOTICE_PERIOD)
+    fill_form(applicant_client, worker, NOTICE_PERIOD, SALARY)
+
+    assert applicant_client.get("/open-questions").json["unblockedCount"] == 1
 
 
 def test_one_answer_moves_every_application_on(applicant_client, worker):
@@ -46,7 +68,7 @@ def test_one_answer_moves_every_application_on(applicant_client, worker):
 
     response = answer_question(applicant_client, list_questions(applicant_client)[0], "Two weeks")
 
-    assert response.json == {"items": [], "applicationCount": 0}
+    assert response.json == {"items": [], "applicationCount": 0, "unblockedCount": 0}
     assert list_states(applicant_client) == ["ready", "ready"]
 
 

@@ -150,6 +150,8 @@ export const queue = {
     title: 'Answer once',
     summary_one: '{{count}} answer unblocks {{applications}}',
     summary_other: '{{count}} answers unblock {{applications}}',
+    questions_one: '{{count}} question needs your answer',
+    questions_other: '{{count}} questions need your answer',
     applications_one: '{{count}} application',
     applications_other: '{{count}} applications',
     explanation:
@@ -160,7 +162,7 @@ export const queue = {
     saved_one: 'Saved and added to {{count}} application',
     saved_other: 'Saved and added to {{count}} applications',
     doneTitle: 'All answered',
-    doneMessage: 'No application is waiting on you.',
+    doneMessage: 'No question is waiting on you.',
   },
   receipt: {
     title: 'Application',

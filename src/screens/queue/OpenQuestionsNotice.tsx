@@ -7,10 +7,14 @@ import { usePollingInterval } from '../../hooks/usePollingInterval';
 import { i18n } from '../../i18n';
 
 export function summarizeOpenQuestions(list: OpenQuestionList): string {
+  const count = list.items.length;
+  if (!list.unblockedCount) {
+    return i18n.t('queue.openQuestions.questions', { count });
+  }
   return i18n.t('queue.openQuestions.summary', {
-    count: list.items.length,
+    count,
     applications: i18n.t('queue.openQuestions.applications', {
-      count: list.applicationCount,
+      count: list.unblockedCount,
     }),
   });
 }

@@ -23,7 +23,11 @@ async function renderQueue(applications: Application[], routes?: Routes) {
   const context = await renderScreen(SyncedQueueScreen, {
     routes: {
       'GET /applications': buildApplicationPage(applications),
-      'GET /open-questions': { items: [], applicationCount: 0 },
+      'GET /open-questions': {
+        items: [],
+        applicationCount: 0,
+        unblockedCount: 0,
+      },
       ...routes,
     },
   });
