@@ -3,8 +3,8 @@
 from rolelane.applications.error_codes import EMPLOYER_SITE_CODES, ErrorCode
 from rolelane.applications.models import Application, ApplicationState, SubmitMode
 from rolelane.applications.readiness import find_field_error
-from rolelane.applications.scheduling import enqueue_application, revoke_claim
-from rolelane.applications.state_machine import transition_application
+from rolelane.applications.scheduling import dequeue_application, enqueue_application, revoke_claim
+from rolelane.applications.state_machine import publish_application, transition_application
 from rolelane.applications.submit_press import clear_press, record_press
 from rolelane.browser.forms import FormOutcome, FormResult
 from rolelane.files.models import StoredFile
@@ -45,8 +45,8 @@ def record_interruption(application: Application) -> None:
     application.interruption_count += 1
     if application.submit_pressed_at:
         transition_application(application, ApplicationState.FAILED, ErrorCode.UNCONFIRMED)
-    elif _is_in_visit(application) and application.interruption_count >= MAX_INTERRUPTION_COUNT:
-        transition_application(application, ApplicationState.FAILED, ErrorCode.INTERRUPTED)
+    elif application.interruption_count >= MAX_INTERRUPTION_COUNT:
+        _stop_retrying(application)
     elif application.state is ApplicationState.FILLING:
         transition_application(application, ApplicationState.QUEUED)
     else:
@@ -54,8 +54,16 @@ def record_interruption(application: Application) -> None:
         enqueue_application(application)
 
 
-def _is_in_visit(application: Application) -> bool:
-    return application.state in (ApplicationState.FILLING, ApplicationState.SUBMITTING)
+def _stop_retrying(application: Application) -> None:
+    """A visit that fails before its first commit leaves the state `queued` or `ready`."""
+    if application.state is ApplicationState.READY:
+        application.auto_submit = False
+        dequeue_application(application)
+        publish_application(application)
+        return
+    if application.state is ApplicationState.QUEUED:
+        transition_application(application, ApplicationState.FILLING)
+    transition_application(application, ApplicationState.FAILED, ErrorCode.INTERRUPTED)
 
 
 def _record_confirmation(application: Application, screenshot: bytes | None) -> None:

@@ -31,8 +31,17 @@ def ready_application(worker, application):
     return application
 
 
-def raise_error():
+def raise_error(*_arguments):
     raise RuntimeError
+
+
+def test_visit_that_cannot_start_fails_after_three_tries(worker, application, monkeypatch):
+    monkeypatch.setattr("rolelane.worker.visit.FieldResolver", raise_error)
+
+    processed_ids = [worker.process_next() for _ in range(4)]
+
+    assert processed_ids == [application.id] * 3 + [None]
+    assert application.fetch()["errorCode"] == "interrupted"
 
 
 def test_fill_of_a_dead_worker_is_repeated(worker, application):
