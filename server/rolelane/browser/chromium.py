@@ -18,8 +18,11 @@ DISABLED_FEATURES = [
     "SpareRendererForSitePerProcess",
     "WebUIOmniboxAimPopup",
     "WebUIOmniboxPopup",
+    # Chromium would send the signature of each form to Google.
+    "AutofillServerCommunication",
     # Chromium reads only the last --disable-features, so these repeat Playwright's own.
     "AimEnabled",
+    "AvoidCorsURLLoaderRestartOnRedirect",
     "AvoidUnnecessaryBeforeUnloadCheckSync",
     "DestroyProfileOnBrowserClose",
     "HttpsFirstBalancedModeAutoEnable",
@@ -89,7 +92,7 @@ class Chromium:
         page = task.result()
         try:
             await page.evaluate("true")
-        except PlaywrightError:
+        except (PlaywrightError, asyncio.CancelledError):
             await self.release_page(page)
             raise
         return page

@@ -122,6 +122,25 @@ def test_public_looking_name_that_resolves_to_loopback_is_blocked(
     assert (result.outcome, private_server.connection_count) == ("blocked_address", 0)
 
 
+def test_form_is_not_reported_to_the_autofill_service_of_chromium(
+    page_server, fill_form, monkeypatch
+):
+    resolve_host = socket.getaddrinfo
+    hosts = []
+
+    def record_host(host, *args, **kwargs):
+        hosts.append(host)
+        return resolve_host("127.0.0.1", *args, **kwargs)
+
+    monkeypatch.setattr(socket, "getaddrinfo", record_host)
+
+    for _ in range(3):
+        fill_form(page_server.add_form())
+
+    assert "127.0.0.1" in hosts
+    assert "content-autofill.googleapis.com" not in hosts
+
+
 def test_file_url_is_blocked(tmp_path, fill_form):
     page_path = tmp_path / "form.html"
     page_path.write_text("<label>Email <input type=email></label>")
