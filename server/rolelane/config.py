@@ -10,6 +10,7 @@ from sqlalchemy import URL, make_url
 
 from rolelane.applications.settings import QueueSettings
 
+MAX_PRICE_LENGTH = 60
 MIN_SECRET_LENGTH = 32
 
 
@@ -43,7 +44,9 @@ class Settings(QueueSettings, BaseSettings):
     model_server_api_key: SecretStr | None = None
     model_server_timeout_seconds: float = Field(default=8, gt=0)
 
+    premium_price: str | None = Field(default=None, max_length=MAX_PRICE_LENGTH)
     checkout_url: HttpUrl | None = None
+    billing_portal_url: HttpUrl | None = None
     billing_notification_secret: SecretStr | None = Field(
         default=None, min_length=MIN_SECRET_LENGTH
     )

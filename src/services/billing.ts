@@ -31,11 +31,13 @@ export function createStoreBilling({
       return 'pending';
     },
 
-    openManage: () =>
-      Linking.openURL(
+    async openManage() {
+      const { portalUrl } = await getPlan();
+      const storeUrl =
         Platform.OS === 'ios'
           ? APP_STORE_SUBSCRIPTIONS_URL
-          : PLAY_STORE_SUBSCRIPTIONS_URL,
-      ),
+          : PLAY_STORE_SUBSCRIPTIONS_URL;
+      await Linking.openURL(portalUrl ?? storeUrl);
+    },
   };
 }

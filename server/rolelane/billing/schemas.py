@@ -27,7 +27,9 @@ class PlanStatusSchema(ResponseSchema):
     has_ai_access = fields.Boolean()
     premium_until = fields.DateTime(allow_none=True)
     subscription = fields.Nested(SubscriptionSchema, allow_none=True)
+    price = fields.String(allow_none=True)
     checkout_url = fields.String(allow_none=True)
+    portal_url = fields.String(allow_none=True)
 
 
 class BillingNotificationSchema(RequestSchema):

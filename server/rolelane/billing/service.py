@@ -36,10 +36,13 @@ class PlanStatus:
     has_ai_access: bool
     premium_until: datetime | None
     subscription: Subscription | None
+    price: str | None
     checkout_url: str | None
+    portal_url: str | None
 
 
 def get_plan_status(user: User) -> PlanStatus:
+    settings = get_settings()
     return PlanStatus(
         plan=user.effective_plan,
         ai_apps_used=user.ai_apps_used,
@@ -47,7 +50,9 @@ def get_plan_status(user: User) -> PlanStatus:
         has_ai_access=has_ai_access(user),
         premium_until=user.premium_until,
         subscription=_find_subscription(user.id),
+        price=settings.premium_price,
         checkout_url=_build_checkout_url(user.id),
+        portal_url=str(settings.billing_portal_url) if settings.billing_portal_url else None,
     )
 
 

@@ -109,6 +109,15 @@ def test_checkout_url_identifies_the_user(client, user, override_settings):
     assert checkout_url == f"https://pay.example.com/start?offer=1&userId={user.id}"
 
 
+def test_plan_has_the_operators_price_and_portal(client, override_settings):
+    portal_url = "https://pay.example.com/account"
+    override_settings(premium_price="€9 a month", billing_portal_url=HttpUrl(portal_url))
+
+    body = client.get("/plan").json
+
+    assert (body["price"], body["portalUrl"]) == ("€9 a month", portal_url)
+
+
 def test_operator_command_sets_the_plan(app, client, user):
     arguments = ["billing", "set-subscription", user.email, "--period-end", "2100-01-01"]
 

@@ -6,6 +6,8 @@ export const plan = {
   usageSummary: '{{used}} of {{limit}} AI applications used',
   usageExplanation:
     'An application counts once it is sent, and only if AI found the job or drafted an answer.',
+  price: 'Premium is {{price}}',
+  priceAtCheckout: "You'll see the price before you pay.",
   upgrade: 'Upgrade',
   manage: 'Manage',
   restore: 'Restore purchase',
@@ -40,7 +42,7 @@ export const plan = {
     ai: 'AI-assisted applications',
     applyForMe: 'Apply For Me',
     unlimited: 'Unlimited',
-    batchLimit: '200/month',
+    batchLimit: '200 jobs a\u00A0month',
     included: 'Included',
     notIncluded: 'Not included',
     rowLabel: '{{feature}}. Free: {{free}}. Premium: {{premium}}.',

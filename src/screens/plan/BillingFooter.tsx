@@ -1,7 +1,22 @@
 import { useTranslation } from 'react-i18next';
-import { Button, FooterBar, Notice } from '../../components';
+import { useGetPlanQuery } from '../../api/plan';
+import { Button, FooterBar, Notice, Text } from '../../components';
 import { useIsOffline } from '../../hooks/connection';
 import { useBilling } from './useBilling';
+
+function PremiumPrice() {
+  const { t } = useTranslation();
+  const { data: plan } = useGetPlanQuery();
+  return plan?.price ? (
+    <Text variant="label" align="center">
+      {t('plan.price', { price: plan.price })}
+    </Text>
+  ) : (
+    <Text variant="caption" color="secondaryText" align="center">
+      {t('plan.priceAtCheckout')}
+    </Text>
+  );
+}
 
 export function BillingFooter({
   primaryAction,
@@ -19,6 +34,7 @@ export function BillingFooter({
           message={t(`plan.outcomes.${outcome}`)}
         />
       )}
+      {primaryAction === 'upgrade' && !outcome && <PremiumPrice />}
       <Button
         label={t(`plan.${primaryAction}`)}
         disabled={isOffline || pendingAction === 'restore'}

@@ -56,9 +56,9 @@ export function PaywallScreen({ navigation }: ScreenProps<'Paywall'>) {
           <IconTile icon="crown" tone="header" size={56} />
           <Text role="heading" variant="display" color="onPrimary">
             {t(
-              plan?.hasAiAccess
-                ? 'plan.paywall.title'
-                : 'plan.paywall.cappedTitle',
+              plan?.hasAiAccess === false
+                ? 'plan.paywall.cappedTitle'
+                : 'plan.paywall.title',
             )}
           </Text>
           {plan && <AiUsage plan={plan} surface="header" />}

@@ -87,8 +87,6 @@ export function PlanComparison({ freeAiLimit }: { freeAiLimit: number }) {
             {t('plan.names.premium')}
           </Text>
         </Row>
-        <FeatureRow feature={t('plan.comparison.autofill')} free premium />
-        <FeatureRow feature={t('plan.comparison.queue')} free premium />
         <FeatureRow
           feature={t('plan.comparison.ai')}
           free={String(freeAiLimit)}
@@ -99,6 +97,8 @@ export function PlanComparison({ freeAiLimit }: { freeAiLimit: number }) {
           free={false}
           premium={t('plan.comparison.batchLimit')}
         />
+        <FeatureRow feature={t('plan.comparison.autofill')} free premium />
+        <FeatureRow feature={t('plan.comparison.queue')} free premium />
       </RowGroup>
       <Text variant="caption" color="secondaryText" align="center">
         {t('plan.paywall.footnote')}

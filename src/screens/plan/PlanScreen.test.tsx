@@ -38,6 +38,17 @@ test.each([
   },
 );
 
+test.each([
+  ['€9 a month', 'Premium is €9 a month'],
+  [null, "You'll see the price before you pay."],
+])('with the price %s, the offer reads "%s"', async (price, expected) => {
+  await renderScreen(PlanScreen, {
+    routes: { 'GET /plan': buildPlan({ price }) },
+  });
+
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
 test('a purchase reloads the plan from the server', async () => {
   const { server, services } = await renderScreen(PlanScreen);
   services.billing.startUpgrade = async () => {
