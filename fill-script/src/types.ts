@@ -138,6 +138,10 @@ export interface PageSnapshot {
   values: CurrentValues;
   /** A rendered challenge that the user has not passed. */
   hasVisibleCaptcha: boolean;
+  /** False when `dismissCookieDialog` would press nothing. */
+  hasCookieDialog: boolean;
+  /** False when `addEntries` would have no effect. */
+  hasRepeatedSection: boolean;
   /** A form in a cross-origin frame. Load this URL as the top document. */
   embeddedFormUrl: string | null;
   nextAction: NextAction;

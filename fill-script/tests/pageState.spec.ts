@@ -87,6 +87,18 @@ const PAGES: Record<string, [markup: string, expected: Partial<PageSnapshot>]> =
       `<p>Check your inbox.</p>${renderInput('Security code')}`,
       { asksForEmailedCode: true },
     ],
+    'a form with no cookie dialog and no rows to add': [
+      FORM,
+      { hasCookieDialog: false, hasRepeatedSection: false },
+    ],
+    'a form under a cookie dialog': [
+      `${FORM}<div role="dialog">We use cookies. <button>Reject all</button></div>`,
+      { hasCookieDialog: true },
+    ],
+    'a form with a button that adds rows': [
+      `<form>${CONTACT_FIELDS}<button type="button">Add education</button></form>`,
+      { hasRepeatedSection: true },
+    ],
     'a bot check': ['<h1>Verify that you are human</h1>', { state: 'captcha' }],
     'a form with a checkbox captcha': [
       FORM + CHECKBOX_CAPTCHA,

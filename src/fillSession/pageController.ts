@@ -105,7 +105,11 @@ export class PageController {
 
   private async readStablePage(): Promise<PageSnapshot> {
     const snapshot = await this.client.waitForStablePage();
-    if (this.hasDismissedCookieDialog || !this.isWritable()) {
+    if (
+      !snapshot.hasCookieDialog ||
+      this.hasDismissedCookieDialog ||
+      !this.isWritable()
+    ) {
       return snapshot;
     }
     this.hasDismissedCookieDialog = await this.client.dismissCookieDialog();

@@ -99,6 +99,8 @@ export const snapshotSchema: z.ZodType<PageSnapshot> = z.object({
     }),
   ),
   hasVisibleCaptcha: z.boolean(),
+  hasCookieDialog: z.boolean(),
+  hasRepeatedSection: z.boolean(),
   embeddedFormUrl: z
     .string()
     .max(MAX_URL_LENGTH)

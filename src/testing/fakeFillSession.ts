@@ -46,6 +46,8 @@ export function buildSnapshot(
     fields: [FIRST_NAME],
     values: {},
     hasVisibleCaptcha: false,
+    hasCookieDialog: false,
+    hasRepeatedSection: false,
     embeddedFormUrl: null,
     nextAction: 'submit',
     validationErrors: [],

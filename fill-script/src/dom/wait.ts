@@ -29,15 +29,18 @@ export async function waitUntil<Result>(
   }
 }
 
-/** Returns a function that reports for how many ms its argument has not changed. */
-export function createStabilityTimer(): (signature: string) => number {
+/** Returns a function that reports for how many ms, at `readTime`, `signature` has not changed. */
+export function createStabilityTimer(): (
+  signature: string,
+  readTime?: number,
+) => number {
   let lastSignature: string | undefined;
   let changeTime = 0;
-  return signature => {
+  return (signature, readTime = performance.now()) => {
     if (signature !== lastSignature) {
       lastSignature = signature;
-      changeTime = performance.now();
+      changeTime = readTime;
     }
-    return performance.now() - changeTime;
+    return readTime - changeTime;
   };
 }

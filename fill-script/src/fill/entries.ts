@@ -52,14 +52,26 @@ function findButtonSection({ element, words }: Button, fields: ScannedField[]) {
     : previousField && getHistoryType(previousField.fieldKind);
 }
 
+function listAddButtons(): Button[] {
+  return listButtons().filter(({ words }) =>
+    BUTTON_PHRASES.addEntry.occursIn(words),
+  );
+}
+
+export function hasRepeatedSection(fields: ScannedField[]): boolean {
+  return (
+    listAddButtons().length > 0 ||
+    HISTORY_TYPES.some(type => findEntryEditor(fields, type))
+  );
+}
+
 function findAddButton(
   type: HistoryType,
   fields: ScannedField[],
 ): HTMLElement | undefined {
   return withReadCache(
     () =>
-      listButtons()
-        .filter(button => BUTTON_PHRASES.addEntry.occursIn(button.words))
+      listAddButtons()
         .filter(
           button =>
             !button.element.matches(':disabled, a[href^=http], a[href^="/"]'),

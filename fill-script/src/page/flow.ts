@@ -143,13 +143,15 @@ export async function waitForStablePage({
     if (document.readyState === 'loading') {
       return false;
     }
+    // The page's timers expire during an inspection too, and run before the next poll.
+    const readTime = performance.now();
     const inspection = inspectIfChanged();
     const { snapshot } = inspection;
     if (pendingPress && !hasReacted(pendingPress, inspection)) {
       return false;
     }
     return (
-      measureStability(buildPageSignature(snapshot)) >=
+      measureStability(buildPageSignature(snapshot), readTime) >=
         selectQuietPeriod(snapshot) && snapshot
     );
   }, timeoutMs);

@@ -1,5 +1,6 @@
 import { withReadCache } from '../dom/cache';
 import { listDocuments } from '../dom/tree';
+import { hasRepeatedSection } from '../fill/entries';
 import { readValues, serializeForm } from '../fill/formFields';
 import { trackUserEdits } from '../fill/provenance';
 import { scanPage } from '../scan/scanPage';
@@ -12,6 +13,7 @@ import {
   NO_ACTION,
   type PageAction,
 } from './actions';
+import { findCookieDialogs } from './cookies';
 import { findEmbeddedFormUrl, hasUnsolvedCaptchaWidget } from './frames';
 import { findStatements, hasMessage } from './messages';
 import { detectState } from './state';
@@ -106,6 +108,8 @@ export function inspectPage(): Inspection {
           state === 'captcha' ||
           scan.hasCaptchaInput ||
           hasUnsolvedCaptchaWidget(),
+        hasCookieDialog: findCookieDialogs().length > 0,
+        hasRepeatedSection: isForm && hasRepeatedSection(scan.fields),
         embeddedFormUrl: state === 'no_form' ? findEmbeddedFormUrl() : null,
         nextAction: action.type,
         // A form that resets itself after sending can flag its emptied fields.

@@ -3,6 +3,7 @@
 import asyncio
 import time
 from collections.abc import Coroutine
+from concurrent.futures import Future
 from typing import Any, TypeVar
 
 from rolelane.browser.forms import FormOutcome, FormStoppedError
@@ -20,9 +21,15 @@ class DeadlineRunner:
     def reset_deadline(self, timeout_seconds: float) -> None:
         self._deadline = time.monotonic() + timeout_seconds
 
+    def start(self, coroutine: Coroutine[Any, Any, Result]) -> Future[Result]:
+        return asyncio.run_coroutine_threadsafe(self._await_until_deadline(coroutine), self._loop)
+
     def run(self, coroutine: Coroutine[Any, Any, Result]) -> Result:
-        limited_coroutine = asyncio.wait_for(coroutine, self._deadline - time.monotonic())
+        return self.start(coroutine).result()
+
+    async def _await_until_deadline(self, coroutine: Coroutine[Any, Any, Result]) -> Result:
         try:
-            return asyncio.run_coroutine_threadsafe(limited_coroutine, self._loop).result()
+            async with asyncio.timeout(self._deadline - time.monotonic()):
+                return await coroutine
         except TimeoutError as error:
             raise FormStoppedError(FormOutcome.TIMEOUT) from error

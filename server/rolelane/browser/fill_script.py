@@ -83,6 +83,8 @@ class PageSnapshot:
     fields: list[FormField]
     values: dict[str, FieldValue]
     has_visible_captcha: bool
+    has_cookie_dialog: bool
+    has_repeated_section: bool
     embedded_form_url: str | None
     next_action: NextAction
     # Messages by field ID. The key of a message about the whole form is None.
@@ -122,6 +124,8 @@ class PageSnapshotSchema(RequestSchema):
     state = fields.Enum(PageState, by_value=True, required=True)
     values = fields.Dict(values=fields.Nested(CurrentValueSchema), required=True)
     has_visible_captcha = fields.Boolean(required=True)
+    has_cookie_dialog = fields.Boolean(required=True)
+    has_repeated_section = fields.Boolean(required=True)
     embedded_form_url = Text(MAX_URL_LENGTH, required=True, allow_none=True)
     next_action = fields.Enum(NextAction, by_value=True, required=True)
     validation_errors = fields.List(fields.Nested(ValidationErrorSchema), required=True)

@@ -4,7 +4,7 @@ import asyncio
 import base64
 import json
 from collections.abc import Mapping
-from contextlib import suppress
+from contextlib import AsyncExitStack, suppress
 from http import HTTPStatus
 from typing import Any, cast
 from urllib.parse import urlsplit
@@ -16,7 +16,7 @@ from playwright.async_api import FloatRect, Page, Request
 
 from rolelane.autofill.fields import FieldValue
 from rolelane.browser import fill_script
-from rolelane.browser.chromium import VIEWPORT
+from rolelane.browser.chromium import VIEWPORT, Chromium
 from rolelane.browser.fill_script import FillStatus, PageSnapshot
 from rolelane.browser.forms import Attachment, FormOutcome, FormStoppedError
 from rolelane.browser.page_monitor import PageMonitor
@@ -41,13 +41,30 @@ class PageNavigatedError(Exception):
 
 
 class FormPage:
-    def __init__(self, page: Page, proxy: FilteringProxy) -> None:
+    _page: Page
+    _monitor: PageMonitor
+
+    def __init__(self, chromium: Chromium, proxy: FilteringProxy) -> None:
+        self._chromium = chromium
         self._proxy = proxy
-        self._use_page(page)
+        self._resources = AsyncExitStack()
 
     @property
     def http_status(self) -> int:
         return self._monitor.http_status
+
+    async def open(self, url: str) -> PageSnapshot:
+        try:
+            page = await self._chromium.acquire_page()
+        except PlaywrightError as error:
+            logger.exception("chromium_launch_failed")
+            raise FormStoppedError(FormOutcome.BROWSER_CRASH) from error
+        self._resources.push_async_callback(self._chromium.release_page, page)
+        self._use_page(page)
+        return await self.load_url(url)
+
+    async def close(self) -> None:
+        await self._resources.aclose()
 
     async def load_url(self, url: str) -> PageSnapshot:
         # Other schemes, such as file:, never reach the proxy.

@@ -42,8 +42,9 @@ class FormStep:
         return [field for field in self.snapshot.fields if self._is_deferred_file(field)]
 
     def add_entries(self) -> None:
-        counts = (self._request.work_entry_count, self._request.education_entry_count)
-        self.snapshot = self._run(self._page.add_entries(*counts))
+        if self.snapshot.has_repeated_section:
+            counts = (self._request.work_entry_count, self._request.education_entry_count)
+            self.snapshot = self._run(self._page.add_entries(*counts))
 
     def fill_fields(self) -> None:
         for _ in range(MAX_PASS_COUNT):

@@ -2,6 +2,7 @@
 
 import time
 from collections.abc import Callable
+from concurrent.futures import Future
 from contextlib import suppress
 from dataclasses import replace
 
@@ -47,9 +48,9 @@ class FormVisit:
         self._results: dict[str, FieldResult] = {}
         self._has_unread_steps = False
 
-    def run(self) -> FormResult:
+    def run(self, first_snapshot: Future[PageSnapshot]) -> FormResult:
         try:
-            step = self._fill_steps(self._open_form())
+            step = self._fill_steps(self._open_form(first_snapshot.result()))
             outcome = FormOutcome.COMPLETE
             if self._record_press:
                 self._runner.run(self._page.prevent_resending())
@@ -62,10 +63,9 @@ class FormVisit:
             outcome, tuple(self._results.values()), self._has_unread_steps, screenshot
         )
 
-    def _open_form(self) -> PageSnapshot:
-        snapshot = self._runner.run(self._page.load_url(self._request.url))
+    def _open_form(self, snapshot: PageSnapshot) -> PageSnapshot:
         for _ in range(MAX_ENTRY_PAGE_COUNT):
-            if self._runner.run(self._page.dismiss_cookie_dialog()):
+            if snapshot.has_cookie_dialog and self._runner.run(self._page.dismiss_cookie_dialog()):
                 snapshot = self._runner.run(self._page.wait_for_stable_page())
             if snapshot.state is PageState.FORM:
                 return snapshot

@@ -22,13 +22,11 @@ class FormRequest:
     later. It returns values by field ID and omits the fields that have none.
     """
 
-    url: str
     get_values: Callable[[list[FormField]], Mapping[str, FieldValue]]
     get_file: Callable[[FormField], Attachment | None]
     report_progress: Callable[[int, int], None] = lambda filled_count, total_count: None
     work_entry_count: int = 0
     education_entry_count: int = 0
-    timeout_seconds: float = 90
     confirmation_timeout_seconds: float = 30
 
 

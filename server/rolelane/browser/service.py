@@ -2,22 +2,37 @@
 
 import asyncio
 import threading
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
+from concurrent.futures import Future
+from contextlib import contextmanager
+from dataclasses import dataclass
 from functools import cache
-
-import structlog
-from playwright.async_api import Error as PlaywrightError
-from playwright.async_api import Page
 
 from rolelane.browser.address_policy import AddressPolicy
 from rolelane.browser.chromium import Chromium
 from rolelane.browser.deadline import DeadlineRunner
+from rolelane.browser.fill_script import PageSnapshot
 from rolelane.browser.form_page import FormPage
 from rolelane.browser.form_visit import FormVisit
-from rolelane.browser.forms import FormOutcome, FormRequest, FormResult, FormStoppedError
+from rolelane.browser.forms import FormRequest, FormResult
 from rolelane.browser.proxy import FilteringProxy
 
-logger = structlog.get_logger()
+
+@dataclass(frozen=True)
+class OpenPosting:
+    """A posting whose page may still be loading. Call one of its methods, once."""
+
+    page: FormPage
+    runner: DeadlineRunner
+    first_snapshot: Future[PageSnapshot]
+
+    def fill_form(self, request: FormRequest) -> FormResult:
+        """Read and fill every step of the form without submitting it."""
+        return FormVisit(request, self.page, self.runner, None).run(self.first_snapshot)
+
+    def submit_form(self, request: FormRequest, record_press: Callable[[], None]) -> FormResult:
+        """Fill the form, call `record_press`, and press submit once unless that call raises."""
+        return FormVisit(request, self.page, self.runner, record_press).run(self.first_snapshot)
 
 
 class FormBrowser:
@@ -33,37 +48,21 @@ class FormBrowser:
         """Launch Chromium in the background, so that the first form does not wait for it."""
         self._loop.call_soon_threadsafe(self._chromium.prepare_next_page)
 
-    def fill_form(self, request: FormRequest) -> FormResult:
-        """Read and fill every step of the form without submitting it."""
-        return self._visit_form(request, record_press=None)
-
-    def submit_form(self, request: FormRequest, record_press: Callable[[], None]) -> FormResult:
-        """Fill the form, call `record_press`, and press submit once unless that call raises."""
-        return self._visit_form(request, record_press)
+    @contextmanager
+    def open_posting(self, url: str, timeout_seconds: float) -> Iterator[OpenPosting]:
+        """Load `url` in the background. `timeout_seconds` covers loading and filling."""
+        runner = DeadlineRunner(self._loop, timeout_seconds)
+        page = FormPage(self._chromium, self._proxy)
+        first_snapshot = runner.start(page.open(url))
+        try:
+            yield OpenPosting(page, runner, first_snapshot)
+        finally:
+            first_snapshot.cancel()
+            asyncio.run_coroutine_threadsafe(page.close(), self._loop)
 
     def close(self) -> None:
         asyncio.run_coroutine_threadsafe(self._chromium.close(), self._loop).result()
         self._loop.call_soon_threadsafe(self._loop.stop)
-
-    def _visit_form(
-        self, request: FormRequest, record_press: Callable[[], None] | None
-    ) -> FormResult:
-        runner = DeadlineRunner(self._loop, request.timeout_seconds)
-        try:
-            page, form_page = runner.run(self._open_page())
-        except FormStoppedError as error:
-            return FormResult(error.outcome)
-        except PlaywrightError:
-            logger.exception("chromium_launch_failed")
-            return FormResult(FormOutcome.BROWSER_CRASH)
-        try:
-            return FormVisit(request, form_page, runner, record_press).run()
-        finally:
-            asyncio.run_coroutine_threadsafe(self._chromium.release_page(page), self._loop)
-
-    async def _open_page(self) -> tuple[Page, FormPage]:
-        page = await self._chromium.acquire_page()
-        return page, FormPage(page, self._proxy)
 
 
 @cache

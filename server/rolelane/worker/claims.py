@@ -10,6 +10,7 @@ from datetime import timedelta
 import structlog
 from sqlalchemy import Engine, and_, select, update
 from sqlalchemy.exc import DBAPIError
+from sqlalchemy.orm import joinedload
 
 from rolelane.applications.models import Application
 from rolelane.applications.refresh import lock_current_application
@@ -17,6 +18,7 @@ from rolelane.applications.scheduling import wake_worker
 from rolelane.config import get_settings
 from rolelane.database import db, get_current_time
 from rolelane.errors import NotFoundError
+from rolelane.jobs.models import Job
 from rolelane.worker.pacing import reserve_host, select_paced_hosts
 
 logger = structlog.get_logger()
@@ -35,6 +37,7 @@ class Claim:
     user_id: uuid.UUID
     application_id: uuid.UUID
     token: uuid.UUID
+    apply_url: str
 
 
 class ClaimLostError(Exception):
@@ -48,12 +51,15 @@ def claim_next_application() -> Claim | None:
             .where(IS_CLAIMABLE, Application.employer_host.not_in(select_paced_hosts()))
             .order_by(Application.queue_priority, Application.queue_round, Application.created_at)
             .limit(1)
-            .with_for_update(skip_locked=True, key_share=True)
+            .options(joinedload(Application.job, innerjoin=True).load_only(Job.apply_url))
+            .with_for_update(skip_locked=True, key_share=True, of=Application)
         )
         if application is None:
             return None
         if reserve_host(application.employer_host):
-            claim = Claim(application.user_id, application.id, uuid.uuid4())
+            claim = Claim(
+                application.user_id, application.id, uuid.uuid4(), application.job.apply_url
+            )
             application.claim_token = claim.token
             application.claim_expires_at = get_current_time() + _get_claim_timeout()
             # Another worker looks for the next application, so one task drains the whole queue.

@@ -9,7 +9,8 @@ from rolelane.applications.models import Application, ApplicationState
 from rolelane.applications.refresh import refresh_applications
 from rolelane.applications.state_machine import transition_application
 from rolelane.batches.progress import commit_applications, start_batch_submission
-from rolelane.browser.service import FormBrowser
+from rolelane.browser.service import FormBrowser, OpenPosting
+from rolelane.config import get_settings
 from rolelane.database import db
 from rolelane.worker.claims import Claim, ClaimLostError, keep_claim_alive, lock_claimed_application
 from rolelane.worker.field_results import store_field_results
@@ -22,7 +23,11 @@ logger = structlog.get_logger()
 def process_claim(claim: Claim, browser: FormBrowser) -> None:
     with keep_claim_alive(claim), suppress(ClaimLostError):
         try:
-            _visit_form(claim, browser)
+            # The page loads during the first transaction, and closes after the last.
+            with browser.open_posting(
+                claim.apply_url, get_settings().form_timeout_seconds
+            ) as posting:
+                _visit_form(claim, posting)
         except Exception as error:
             db.session.rollback()
             # Raises ClaimLostError if the cause is a removed application or a deleted account.
@@ -33,7 +38,7 @@ def process_claim(claim: Claim, browser: FormBrowser) -> None:
     db.session.rollback()
 
 
-def _visit_form(claim: Claim, browser: FormBrowser) -> None:
+def _visit_form(claim: Claim, posting: OpenPosting) -> None:
     application = lock_claimed_application(claim)
     _start_visit(application)
     visit = ApplicationVisit(claim, application) if application.claim_token else None
@@ -41,7 +46,7 @@ def _visit_form(claim: Claim, browser: FormBrowser) -> None:
     if visit is None:
         return
 
-    result = visit.run(browser)
+    result = visit.run(posting)
 
     application = lock_claimed_application(claim)
     store_field_results(application, visit, result)

@@ -8,7 +8,7 @@ from rolelane.applications.stored_fields import merge_field, read_fields
 from rolelane.applications.submit_press import record_press
 from rolelane.autofill.fields import FieldValue, FormField
 from rolelane.browser.forms import Attachment, FormRequest, FormResult
-from rolelane.browser.service import FormBrowser
+from rolelane.browser.service import OpenPosting
 from rolelane.config import get_settings
 from rolelane.database import db
 from rolelane.worker.claims import Claim, lock_claimed_application, require_claim
@@ -29,20 +29,18 @@ class ApplicationVisit:
         )
         work_entry_count, education_entry_count = self.entry_counts
         self._request = FormRequest(
-            url=application.job.apply_url,
             get_values=self._get_stored_values if self.is_submitting else self._resolve_values,
             get_file=self._load_file,
             report_progress=self._set_progress,
             work_entry_count=work_entry_count,
             education_entry_count=education_entry_count,
-            timeout_seconds=get_settings().form_timeout_seconds,
             confirmation_timeout_seconds=get_settings().confirmation_timeout_seconds,
         )
 
-    def run(self, browser: FormBrowser) -> FormResult:
+    def run(self, posting: OpenPosting) -> FormResult:
         if self.is_submitting:
-            return browser.submit_form(self._request, self._commit_press)
-        return browser.fill_form(self._request)
+            return posting.submit_form(self._request, self._commit_press)
+        return posting.fill_form(self._request)
 
     def _get_stored_values(self, fields: list[FormField]) -> dict[str, FieldValue]:
         stored_fields = [merge_field(self.stored_fields, field) for field in fields]

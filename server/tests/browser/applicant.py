@@ -1,9 +1,10 @@
-"""An applicant's values, and requests that supply them."""
+"""An applicant's values, and visits that supply them."""
 
 import hashlib
 
 from rolelane.browser.forms import Attachment, FormRequest
 
+FORM_TIMEOUT_SECONDS = 180
 RESUME = Attachment(
     "Maya Okafor Résumé.pdf", "application/pdf", b"%PDF-1.7" + bytes(range(256)) * 40
 )
@@ -66,7 +67,7 @@ def get_value(field, answers):
     return VALUES_BY_KIND.get(field.field_kind)
 
 
-def build_request(url, answers=None, **overrides):
+def build_request(answers, overrides):
     """`answers` maps a label to a value that replaces the applicant's, or to None for no value."""
 
     def get_values(fields):
@@ -78,10 +79,19 @@ def build_request(url, answers=None, **overrides):
         "get_file": lambda field: RESUME,
         "work_entry_count": 2,
         "education_entry_count": 1,
-        "timeout_seconds": 180,
         "confirmation_timeout_seconds": 90,
     }
-    return FormRequest(url, **defaults | overrides)
+    return FormRequest(**defaults | overrides)
+
+
+def fill_posting(browser, url, answers=None, timeout_seconds=FORM_TIMEOUT_SECONDS, **overrides):
+    with browser.open_posting(url, timeout_seconds) as posting:
+        return posting.fill_form(build_request(answers, overrides))
+
+
+def submit_posting(browser, url, answers=None, record_press=lambda: None, **overrides):
+    with browser.open_posting(url, FORM_TIMEOUT_SECONDS) as posting:
+        return posting.submit_form(build_request(answers, overrides), record_press)
 
 
 def get_field_result(result, label):

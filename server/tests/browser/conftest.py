@@ -2,13 +2,14 @@ import os
 import threading
 import uuid
 from contextlib import closing, contextmanager
+from functools import partial
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 
 import pytest
 
 from rolelane.browser.address_policy import AddressPolicy
 from rolelane.browser.service import FormBrowser
-from tests.browser.applicant import build_request
+from tests.browser.applicant import fill_posting, submit_posting
 
 
 class PageHandler(BaseHTTPRequestHandler):
@@ -84,13 +85,13 @@ def form_browser(employer_site, page_server):
     policy = AddressPolicy(employer_site.endpoints | {page_server.server_address})
     with closing(FormBrowser(policy, os.environ.get("CHROMIUM_PATH"))) as browser:
         # A test with a short deadline must not spend it on the launch.
-        browser.fill_form(build_request(page_server.add_form()))
+        fill_posting(browser, page_server.add_form())
         yield browser
 
 
 @pytest.fixture
 def fill_form(form_browser):
-    return lambda *args, **kwargs: form_browser.fill_form(build_request(*args, **kwargs))
+    return partial(fill_posting, form_browser)
 
 
 @pytest.fixture
@@ -101,8 +102,8 @@ def recorded_presses():
 @pytest.fixture
 def submit_form(form_browser, recorded_presses):
     def submit(url, *args, **kwargs):
-        request = build_request(url, *args, **kwargs)
-        return form_browser.submit_form(request, lambda: recorded_presses.append(url))
+        record_press = partial(recorded_presses.append, url)
+        return submit_posting(form_browser, url, *args, record_press=record_press, **kwargs)
 
     return submit
 

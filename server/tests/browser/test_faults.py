@@ -9,7 +9,7 @@ import psutil
 import pytest
 
 from rolelane.browser.service import FormBrowser
-from tests.browser.applicant import build_request
+from tests.browser.applicant import fill_posting, submit_posting
 from tests.browser.processes import (
     DRIVER_ARGUMENT,
     MAIN_PROCESS_ARGUMENT,
@@ -23,10 +23,10 @@ WORKER_PROGRAM = """
 import os, sys
 from rolelane.browser.address_policy import AddressPolicy
 from rolelane.browser.service import FormBrowser
-from tests.browser.applicant import build_request
+from tests.browser.applicant import fill_posting
 
 policy = AddressPolicy(frozenset({("127.0.0.1", int(sys.argv[1]))}))
-FormBrowser(policy, os.environ.get("CHROMIUM_PATH")).fill_form(build_request(sys.argv[2]))
+fill_posting(FormBrowser(policy, os.environ.get("CHROMIUM_PATH")), sys.argv[2])
 """
 
 
@@ -64,6 +64,18 @@ def test_page_that_never_finishes_times_out_and_the_next_form_works(
     assert (result.outcome, next_result.outcome) == ("timeout", "complete")
 
 
+def test_posting_that_is_left_while_loading_does_not_delay_the_next_form(
+    employer_site, form_browser, fill_form
+):
+    url = employer_site.build_posting_url("basic")
+    employer_site.hold(url, "load")
+
+    with form_browser.open_posting(url, timeout_seconds=3600):
+        employer_site.wait_until_held(url, "load")
+
+    assert fill_form(employer_site.build_posting_url("basic")).outcome == "complete"
+
+
 @pytest.mark.parametrize(
     "forged_result",
     [
@@ -96,19 +108,19 @@ def test_crash_while_filling_is_reported_and_the_next_form_works(
 
     url = employer_site.build_posting_url("basic")
 
-    result = killable_browser.fill_form(build_request(url, get_values=kill_browser))
-    next_result = killable_browser.fill_form(build_request(url))
+    result = fill_posting(killable_browser, url, get_values=kill_browser)
+    next_result = fill_posting(killable_browser, url)
 
     assert (result.outcome, next_result.outcome) == ("browser_crash", "complete")
 
 
 def test_crash_while_idle_does_not_fail_the_next_form(employer_site, killable_browser):
-    request = build_request(employer_site.build_posting_url("basic"))
-    killable_browser.fill_form(request)
+    url = employer_site.build_posting_url("basic")
+    fill_posting(killable_browser, url)
 
     killable_browser.kill_processes(MAIN_PROCESS_ARGUMENT)
 
-    assert killable_browser.fill_form(request).outcome == "complete"
+    assert fill_posting(killable_browser, url).outcome == "complete"
 
 
 def test_crash_after_the_press_is_unconfirmed(employer_site, killable_browser):
@@ -116,7 +128,7 @@ def test_crash_after_the_press_is_unconfirmed(employer_site, killable_browser):
     employer_site.hold(url, "submit")
 
     with ThreadPoolExecutor() as executor:
-        future = executor.submit(killable_browser.submit_form, build_request(url), lambda: None)
+        future = executor.submit(submit_posting, killable_browser, url)
         employer_site.wait_until_held(url, "submit")
         killable_browser.kill_processes(MAIN_PROCESS_ARGUMENT)
 

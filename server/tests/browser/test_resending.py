@@ -8,7 +8,7 @@ import pytest
 from rolelane.browser import chromium, resend_guard
 from rolelane.browser.address_policy import AddressPolicy
 from rolelane.browser.service import FormBrowser
-from tests.browser.applicant import build_request
+from tests.browser.applicant import submit_posting
 from tests.browser.tls_proxy import run_tls_proxy
 
 
@@ -55,7 +55,7 @@ def test_https_post_is_not_repeated_after_its_connection_drops(
     http_url = employer_site.build_posting_url("connection-drop")
     url = http_url.replace(employer_site.url, f"https://{host}:{port}")
 
-    result = https_browser.submit_form(build_request(url), lambda: None)
+    result = submit_posting(https_browser, url)
 
     assert (result.outcome, len(employer_site.list_submissions(url))) == ("unconfirmed", 1)
 

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.browser.applicant import build_request, get_field_result
+from tests.browser.applicant import get_field_result, submit_posting
 
 JPEG_SIGNATURE = b"\xff\xd8\xff"
 
@@ -15,9 +15,10 @@ def test_press_is_recorded_once_before_the_employer_receives_anything(employer_s
     url = employer_site.build_posting_url("multi-step")
     submission_counts = []
 
-    form_browser.submit_form(
-        build_request(url),
-        lambda: submission_counts.append(len(employer_site.list_submissions(url))),
+    submit_posting(
+        form_browser,
+        url,
+        record_press=lambda: submission_counts.append(len(employer_site.list_submissions(url))),
     )
 
     assert submission_counts == [0]
@@ -30,7 +31,7 @@ def test_nothing_is_sent_when_the_press_cannot_be_recorded(employer_site, form_b
         raise ConnectionError
 
     with pytest.raises(ConnectionError):
-        form_browser.submit_form(build_request(url), fail_to_record)
+        submit_posting(form_browser, url, record_press=fail_to_record)
 
     assert employer_site.list_submissions(url) == []
 

@@ -1,6 +1,9 @@
 """A browser without Chromium, for tests of the queue's own rules."""
 
+from contextlib import contextmanager
 from dataclasses import dataclass, field
+from functools import partial
+from types import SimpleNamespace
 
 from rolelane.browser.forms import FieldResult, FieldStatus, FormOutcome, FormResult
 from tests.support.applications import CONTACT_FIELDS
@@ -43,11 +46,15 @@ class FakeBrowser:
     def call_once(self, stage, callback):
         self._callbacks[stage] = callback
 
-    def fill_form(self, request):
-        return self.submit_form(request, record_press=None)
+    @contextmanager
+    def open_posting(self, url, timeout_seconds):
+        form = self._forms.setdefault(url, FakeForm())
+        yield SimpleNamespace(
+            fill_form=partial(self._visit_form, form, record_press=None),
+            submit_form=partial(self._visit_form, form),
+        )
 
-    def submit_form(self, request, record_press):
-        form = self._forms.setdefault(request.url, FakeForm())
+    def _visit_form(self, form, request, record_press):
         self._run_callback("load")
         if form.load_outcome:
             return FormResult(form.load_outcome)
