@@ -10,6 +10,12 @@ function submitForm(tab: Page) {
   return tab.getByRole('button', { name: 'Submit application' }).click();
 }
 
+function expectBasicFormFilled(popup: Page) {
+  return expect(
+    popup.getByRole('heading', { name: '6 of 6 filled' }),
+  ).toBeVisible();
+}
+
 function expectApplication(user: ApiUser, expected: object) {
   return expect.poll(() => user.listApplications()).toMatchObject([expected]);
 }
@@ -144,9 +150,7 @@ test('records a submission after the popup closed and the service worker stopped
 }) => {
   const job = await user.addJob('description');
   const popup = await extension.autofillPage(job.applyUrl, user);
-  await expect(
-    popup.getByRole('heading', { name: '6 of 6 filled' }),
-  ).toBeVisible();
+  await expectBasicFormFilled(popup);
   await popup.close();
   await extension.stopServiceWorker();
 
@@ -161,9 +165,7 @@ test('names a job that is not on the board from its page', async ({
 }) => {
   const url = `${environment.EMPLOYER_SITE_URL}/basic/orchard-mobility/unlisted?title=UX+Designer`;
   const popup = await extension.autofillPage(url, user);
-  await expect(
-    popup.getByRole('heading', { name: '6 of 6 filled' }),
-  ).toBeVisible();
+  await expectBasicFormFilled(popup);
 
   await submitForm(extension.tab);
 
@@ -179,9 +181,7 @@ test('does not fill another posting that the tab moves on to', async ({
   const job = await user.addJob('basic');
   const otherJob = await user.addJob('basic');
   const popup = await extension.autofillPage(job.applyUrl, user);
-  await expect(
-    popup.getByRole('heading', { name: '6 of 6 filled' }),
-  ).toBeVisible();
+  await expectBasicFormFilled(popup);
 
   await extension.tab.goto(otherJob.applyUrl);
 
@@ -207,12 +207,36 @@ test('fills an embedded form once the user asks again on its site', async ({
   await popup
     .getByRole('button', { name: 'Continue this application' })
     .click();
-  await expect(
-    popup.getByRole('heading', { name: '6 of 6 filled' }),
-  ).toBeVisible();
+  await expectBasicFormFilled(popup);
   await submitForm(extension.tab);
 
   await expectApplication(user, { jobId: job.id, state: 'submitted' });
+});
+
+test("a content script reads neither the sign-in nor a tab's values", async ({
+  extension,
+  user,
+}) => {
+  const job = await user.addJob('basic');
+  const popup = await extension.autofillPage(job.applyUrl, user);
+  await expectBasicFormFilled(popup);
+
+  const [{ result }] = await popup.evaluate(async () => {
+    const [tab] = await chrome.tabs.query({
+      active: true,
+      currentWindow: true,
+    });
+    return chrome.scripting.executeScript({
+      target: { tabId: tab.id! },
+      func: async () => ({
+        local: await chrome.storage.local.get().catch(() => 'denied'),
+        session: Object.values(await chrome.storage.session.get()),
+      }),
+    });
+  });
+
+  expect(result?.local).toBe('denied');
+  expect(JSON.stringify(result?.session)).not.toContain('Okafor');
 });
 
 test('signing out leaves nothing of the user in the browser', async ({
@@ -221,9 +245,7 @@ test('signing out leaves nothing of the user in the browser', async ({
 }) => {
   const job = await user.addJob('basic');
   const popup = await extension.autofillPage(job.applyUrl, user);
-  await expect(
-    popup.getByRole('heading', { name: '6 of 6 filled' }),
-  ).toBeVisible();
+  await expectBasicFormFilled(popup);
 
   await popup.getByRole('button', { name: 'Sign out' }).click();
 

@@ -1,7 +1,7 @@
 import { FillSessionDriver } from '../../../../src/fillSession/driver';
 import type { FillSessionState } from '../../../../src/fillSession/types';
 import type { ContentScope, PageCall, PageCallResponse } from '../messages';
-import { buildTabKey, type TabRecord } from '../storage';
+import { removeTabRecord, saveTabRecord, type TabRecord } from '../tabRecords';
 import { updateBadge } from './badge';
 import { belongsToPosting } from './postingUrls';
 import { api, outbox } from './sessionClient';
@@ -141,12 +141,11 @@ export class TabSession {
   }
 
   private saveState(state: FillSessionState): void {
-    const key = buildTabKey(this.tabId);
     this.record.state = state;
     if (state.status === 'ended') {
-      chrome.storage.session.remove(key);
+      removeTabRecord(this.tabId);
     } else {
-      chrome.storage.session.set({ [key]: this.record });
+      saveTabRecord(this.tabId, this.record);
     }
     updateBadge(this.tabId, state);
   }

@@ -2,10 +2,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { parseHost } from '../../../../src/fillSession/origins';
 import type { FillSessionState } from '../../../../src/fillSession/types';
-import { buildTabKey, type TabRecord } from '../storage';
 import { CommandButton, sendCommand, TabIdContext } from './commands';
 import { Message } from './components';
-import { useStoredItem } from './hooks';
+import { useTabRecord } from './hooks';
 import { ProfileCard } from './ProfileCard';
 import { SessionView } from './SessionView';
 import { strings } from './strings';
@@ -59,7 +58,7 @@ function TabContent({
 }
 
 export function Home({ tab, tabId }: { tab: chrome.tabs.Tab; tabId: number }) {
-  const record = useStoredItem<TabRecord>('session', buildTabKey(tabId));
+  const record = useTabRecord(tabId);
 
   // Opening the popup grants access to the tab's current origin, which a session may be waiting for.
   useEffect(() => {

@@ -11,7 +11,7 @@ import { CODE_LENGTH } from '../../../../src/validation/auth';
 import { postRequest } from '../api';
 import type { LocalItems } from '../storage';
 import { Button, ErrorAlert } from './components';
-import { useStoredItem } from './hooks';
+import { useLocalItem } from './hooks';
 import { strings } from './strings';
 
 function TextField({
@@ -71,7 +71,7 @@ async function requestCode(email: string): Promise<void> {
 
 export function SignIn() {
   const { t } = useTranslation();
-  const codeEmail = useStoredItem<string>('local', 'codeEmail');
+  const codeEmail = useLocalItem('codeEmail');
   const [email, setEmail] = useState('');
   const [usesCode, setUsesCode] = useState(false);
 

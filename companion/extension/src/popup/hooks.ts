@@ -1,22 +1,32 @@
 import { useEffect, useState } from 'react';
+import { loadLocalItem } from '../storage';
+import { loadTabRecord } from '../tabRecords';
 
 /** Returns undefined until the item has been read, and null when it is absent. */
-export function useStoredItem<Value>(
+function useStoredItem<Key, Value>(
   area: 'local' | 'session',
-  key: string,
+  loadItem: (key: Key) => Promise<Value>,
+  key: Key,
 ): Value | null | undefined {
   const [value, setValue] = useState<Value | null>();
   useEffect(() => {
-    const storage = chrome.storage[area];
+    const { onChanged } = chrome.storage[area];
     async function readItem() {
-      const items = await storage.get<Record<string, Value | undefined>>(key);
-      setValue(items[key] ?? null);
+      setValue((await loadItem(key)) ?? null);
     }
     readItem();
-    storage.onChanged.addListener(readItem);
-    return () => storage.onChanged.removeListener(readItem);
-  }, [area, key]);
+    onChanged.addListener(readItem);
+    return () => onChanged.removeListener(readItem);
+  }, [area, loadItem, key]);
   return value;
+}
+
+export function useLocalItem(key: 'token' | 'codeEmail') {
+  return useStoredItem('local', loadLocalItem<typeof key>, key);
+}
+
+export function useTabRecord(tabId: number) {
+  return useStoredItem('session', loadTabRecord, tabId);
 }
 
 /** The tab's `url` is undefined when the extension has no access to its page. */

@@ -3,14 +3,14 @@ import { i18n } from '../../../../src/i18n';
 import { sendCommand } from './commands';
 import { Icon } from './components';
 import { Home } from './Home';
-import { useActiveTab, useStoredItem } from './hooks';
+import { useActiveTab, useLocalItem } from './hooks';
 import { SignIn } from './SignIn';
 import { strings } from './strings';
 import './base.css';
 import './components.css';
 
 function Popup() {
-  const token = useStoredItem<string>('local', 'token');
+  const token = useLocalItem('token');
   const tab = useActiveTab();
   const tabId = tab?.id;
   if (token === undefined || !tab || tabId === undefined) {
