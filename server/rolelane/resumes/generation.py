@@ -17,9 +17,8 @@ from rolelane.files.typesetting import (
 from rolelane.profiles.service import load_applicant
 from rolelane.resumes.models import Resume
 from rolelane.resumes.service import find_resume, save_resume
-from rolelane.resumes.uploads import Upload
+from rolelane.resumes.uploads import Upload, build_safe_stem
 
-FILE_NAME = "Resume.pdf"
 HEADING_POINTS = 14
 ENTRY_TITLE_POINTS = 12
 
@@ -37,7 +36,8 @@ def generate_resume(user_id: uuid.UUID) -> Resume:
         message = "Your profile has characters that we can't print yet. Choose a file instead."
         raise ApiError(HTTPStatus.CONFLICT, "unsupported_characters", message)
     content = render_pdf("Resume", blocks)
-    upload = Upload(file_name=FILE_NAME, mime_type=PDF_MIME_TYPE, content=content)
+    stem = build_safe_stem(f"{applicant.first_name} {applicant.last_name} Resume").replace(" ", "_")
+    upload = Upload(file_name=f"{stem}.pdf", mime_type=PDF_MIME_TYPE, content=content)
     return save_resume(user_id, upload).resume
 
 

@@ -46,7 +46,7 @@ def read_upload(file: FileStorage) -> Upload:
     mime_type = _detect_mime_type(content)
     if mime_type not in EXTENSIONS:
         raise ResumeRefusedError(HTTPStatus.UNSUPPORTED_MEDIA_TYPE)
-    return Upload(_build_safe_stem(file.filename or "") + EXTENSIONS[mime_type], mime_type, content)
+    return Upload(build_safe_stem(file.filename or "") + EXTENSIONS[mime_type], mime_type, content)
 
 
 def _detect_mime_type(content: bytes) -> str:
@@ -68,7 +68,7 @@ def _has_word_part(content: bytes) -> bool:
         return False
 
 
-def _build_safe_stem(file_name: str) -> str:
+def build_safe_stem(file_name: str) -> str:
     # React Native's FormData percent-encodes the name, and iOS decomposes its accents.
     decoded_name = unicodedata.normalize("NFC", unquote(file_name))
     base_name = PureWindowsPath(RESERVED_CHARACTER_PATTERN.sub(" ", decoded_name)).name

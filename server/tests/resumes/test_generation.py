@@ -4,7 +4,7 @@ import io
 import pdfplumber
 import pytest
 
-from tests.support.applications import RESUME, RESUME_FILE_NAME, fill_form
+from tests.support.applications import RESUME, fill_form
 from tests.support.users import save_profile
 
 
@@ -27,6 +27,12 @@ def test_generated_resume_states_the_profile(client):
     } <= set(read_resume_lines(client))
 
 
+def test_file_is_named_after_the_applicant(client):
+    save_profile(client)
+
+    assert client.post("/resume/from-profile").json["fileName"] == "Maya_Okafor_Resume.pdf"
+
+
 def test_empty_section_is_omitted(client):
     save_profile(client, workItems=[])
 
@@ -46,8 +52,12 @@ def test_generated_resume_unblocks_a_waiting_application(client, worker):
 
 
 def test_existing_resume_is_not_replaced(applicant_client):
-    assert applicant_client.post("/resume/from-profile").status_code == 409
-    assert applicant_client.get("/resume").json["resume"]["fileName"] == RESUME_FILE_NAME
+    expected_file = applicant_client.get("/resume/content").json
+
+    response = applicant_client.post("/resume/from-profile")
+
+    assert response.status_code == 409
+    assert applicant_client.get("/resume/content").json == expected_file
 
 
 def test_another_users_profile_is_not_used(client, other_client):
