@@ -35,6 +35,16 @@ export const SERVER_ERROR = new ErrorResponse(
   'internal_error',
   'Something went wrong on our side. Try again.',
 );
+export const AI_LIMIT_ERROR = new ErrorResponse(
+  402,
+  'ai_limit_reached',
+  'Upgrade to keep using AI.',
+);
+export const VERSION_CONFLICT = new ErrorResponse(
+  409,
+  'version_conflict',
+  'Updated on another device',
+);
 
 /** Keyed by method and path, with `:id` for a UUID. An object is the response body. */
 export type Stubs = Record<

@@ -40,6 +40,27 @@ export function EmptyState({
   );
 }
 
+export function FailureState({
+  title,
+  message,
+  onRetry,
+}: {
+  title: string;
+  message: string;
+  onRetry: () => void;
+}) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  return (
+    <EmptyState
+      illustration="error"
+      title={isOffline ? t('common.errors.offlineTitle') : title}
+      message={message}
+      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}
+
 export function ErrorState({
   error,
   onRetry,
@@ -50,13 +71,10 @@ export function ErrorState({
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   return (
-    <EmptyState
-      illustration="error"
-      title={t(
-        isOffline ? 'common.errors.offlineTitle' : 'common.errors.title',
-      )}
+    <FailureState
+      title={t('common.errors.title')}
       message={isOffline ? t('common.errors.offline') : getErrorMessage(error)}
-      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
+      onRetry={onRetry}
     />
   );
 }

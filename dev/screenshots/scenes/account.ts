@@ -1,9 +1,10 @@
 import { buildPlan } from '../../../src/testing/factories';
-import { PENDING, SERVER_ERROR } from '../apiStubs';
+import { AI_LIMIT_ERROR, PENDING, SERVER_ERROR } from '../apiStubs';
 import { buildPremiumPlan, CAPPED_PLAN } from '../sampleData';
 import {
   captureScene,
   defineFlows,
+  fillField,
   goBack,
   goOffline,
   launchSignedIn,
@@ -11,6 +12,7 @@ import {
   openTab,
   pressClose,
   pressControl,
+  pressEnter,
   stubApi,
 } from '../steps';
 
@@ -41,10 +43,28 @@ defineFlows('account', {
     openTab('Apply For Me'),
     pressControl('Start Apply For Me'),
     captureScene('paywall', 'Apply to more'),
-    stubApi({ 'GET /plan': CAPPED_PLAN }),
+    stubApi({
+      'GET /plan': { ...CAPPED_PLAN, price: '€9 a month' },
+      'PUT /dev/plan': PENDING,
+    }),
     captureScene('paywall-capped', 'Keep applying'),
+    pressControl('Upgrade'),
+    captureScene('paywall-upgrading', 'Keep applying'),
+    stubApi({ 'PUT /dev/plan': SERVER_ERROR }),
+    captureScene('paywall-upgrade-error', "Your plan hasn't changed"),
     goOffline,
     captureScene('paywall-offline', 'Offline'),
+  ],
+  'paywall without a plan': [
+    stubApi({ 'GET /plan': PENDING, 'POST /ai/search': AI_LIMIT_ERROR }),
+    launchSignedIn,
+    pressControl('AI Mode', 'switch'),
+    fillField('Search jobs', 'designer'),
+    pressEnter,
+    pressControl('See Premium'),
+    captureScene('paywall-loading', 'Apply to more'),
+    stubApi({ 'GET /plan': SERVER_ERROR }),
+    captureScene('paywall-error', "That didn't load"),
   ],
   settings: [
     launchSignedIn,

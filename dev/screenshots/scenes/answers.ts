@@ -1,4 +1,9 @@
-import { ErrorResponse, PASSTHROUGH, PENDING, SERVER_ERROR } from '../apiStubs';
+import {
+  PASSTHROUGH,
+  PENDING,
+  SERVER_ERROR,
+  VERSION_CONFLICT,
+} from '../apiStubs';
 import { ANSWERS } from '../sampleData';
 import {
   captureScene,
@@ -40,11 +45,7 @@ defineFlows('answers', {
   editor: [
     stubApi({
       ...ANSWER_STUBS,
-      'PUT /answers/notice': new ErrorResponse(
-        409,
-        'version_conflict',
-        'Updated on another device',
-      ),
+      'PUT /answers/notice': VERSION_CONFLICT,
     }),
     launchSignedIn,
     openTab('Answers'),

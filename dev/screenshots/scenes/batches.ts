@@ -39,12 +39,11 @@ function stubBatch(overrides: Partial<Batch> = {}, usedCount?: number) {
   return stubApi({
     'GET /batches': buildBatchPage([batch, PAST_BATCH], usedCount),
     [`GET /batches/${batch.id}`]: batch,
-    'GET /applications': buildApplicationPage([
-      filling,
-      submitted,
-      unanswered,
-      ready,
-    ]),
+    'GET /applications': buildApplicationPage(
+      batch.state === 'done'
+        ? [submitted]
+        : [filling, submitted, unanswered, ready],
+    ),
   });
 }
 
@@ -61,7 +60,14 @@ defineFlows('batches', {
     captureScene('setup-loading', 'What should we apply to?'),
     stubApi({ 'GET /apply-prefs': SERVER_ERROR }),
     captureScene('setup-error', "That didn't load"),
-    stubApi({ 'GET /apply-prefs': PASSTHROUGH }),
+    stubApi({
+      'GET /apply-prefs': PASSTHROUGH,
+      'POST /batches/preview': PENDING,
+    }),
+    captureScene('setup-count-loading', 'Counting jobs'),
+    stubApi({ 'POST /batches/preview': SERVER_ERROR }),
+    captureScene('setup-count-error', 'Something went wrong'),
+    stubApi({ 'POST /batches/preview': PASSTHROUGH }),
     captureScene('setup', 'See them'),
     pressControl('See them'),
     captureScene('setup-candidates', 'Best fit first'),

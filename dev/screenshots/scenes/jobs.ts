@@ -1,4 +1,9 @@
-import { ErrorResponse, PASSTHROUGH, PENDING, SERVER_ERROR } from '../apiStubs';
+import {
+  AI_LIMIT_ERROR,
+  PASSTHROUGH,
+  PENDING,
+  SERVER_ERROR,
+} from '../apiStubs';
 import { CAPPED_PLAN, CLOSED_JOB } from '../sampleData';
 import {
   captureScene,
@@ -52,6 +57,12 @@ defineFlows('jobs', {
     launchSignedIn,
     pressControl('AI Mode', 'switch'),
     captureScene('ai-mode-start', /^Apply to/),
+    stubApi({ 'POST /ai/search': PENDING }),
+    ...submitSearch('remote junior designer'),
+    captureScene('ai-mode-loading', 'Loading'),
+    stubApi({ 'POST /ai/search': SERVER_ERROR }),
+    captureScene('ai-mode-error', 'Something went wrong'),
+    stubApi({ 'POST /ai/search': PASSTHROUGH }),
     ...submitSearch('remote junior designer'),
     captureScene('ai-mode', /from \d searches/),
     ...submitSearch(''),
@@ -59,11 +70,7 @@ defineFlows('jobs', {
     pressControl(/^Search again/),
     stubApi({
       'GET /plan': CAPPED_PLAN,
-      'POST /ai/search': new ErrorResponse(
-        402,
-        'ai_limit_reached',
-        'Upgrade to keep using AI.',
-      ),
+      'POST /ai/search': AI_LIMIT_ERROR,
     }),
     captureScene('ai-mode-capped', '0 AI applications left'),
   ],

@@ -1,5 +1,10 @@
 import { buildProfile } from '../../../src/testing/factories';
-import { ErrorResponse, PASSTHROUGH, PENDING, SERVER_ERROR } from '../apiStubs';
+import {
+  PASSTHROUGH,
+  PENDING,
+  SERVER_ERROR,
+  VERSION_CONFLICT,
+} from '../apiStubs';
 import {
   captureScene,
   chooseResume,
@@ -13,6 +18,7 @@ import {
   pressClose,
   pressControl,
   stubApi,
+  type Step,
 } from '../steps';
 
 const LIST_SECTIONS = [
@@ -27,6 +33,7 @@ const LIST_SECTIONS = [
   { name: 'links', title: /^Links/, sheetButton: 'Add a link' },
 ];
 
+const deleteResume: Step = ({ user }) => user.http.delete('/resume');
 const openProfile = [launchSignedIn, openTab('Profile')];
 
 defineFlows('profile', {
@@ -74,13 +81,23 @@ defineFlows('profile', {
       ],
     ),
   ],
+  'generated resume': [
+    stubApi({ 'POST /resume/from-profile': PENDING }),
+    deleteResume,
+    ...openProfile,
+    pressControl(/^Resume/),
+    captureScene('resume-generate', 'Create one from my profile'),
+    pressControl('Create one from my profile'),
+    captureScene('resume-generate-loading', 'Loading'),
+    stubApi({ 'POST /resume/from-profile': SERVER_ERROR }),
+    captureScene('resume-generate-error', 'Something went wrong'),
+    stubApi({ 'POST /resume/from-profile': PASSTHROUGH }),
+    pressControl('Create one from my profile'),
+    captureScene('resume-generated', 'Replace resume'),
+  ],
   contact: [
     stubApi({
-      'PUT /profile': new ErrorResponse(
-        409,
-        'version_conflict',
-        'Updated on another device',
-      ),
+      'PUT /profile': VERSION_CONFLICT,
     }),
     ...openProfile,
     pressControl(/^Contact details/),

@@ -25,6 +25,11 @@ const QUEUE_STUBS = {
   },
   'GET /open-questions': OPEN_QUESTIONS,
 };
+const APPLICATION_WITHOUT_RESUME: Application = {
+  ...APPLICATIONS.unanswered,
+  errorCode: 'missing_resume',
+  error: 'This form needs your resume. Add it in Profile.',
+};
 
 const openQueue = [launchSignedIn, openTab('Queue')];
 
@@ -120,6 +125,19 @@ defineFlows('queue', {
     captureScene('answer-choice', 'Up to 25%'),
     goOffline,
     captureScene('answer-offline', "You're offline"),
+  ],
+  'missing resume': [
+    stubApi({
+      'GET /applications': buildApplicationPage([APPLICATION_WITHOUT_RESUME]),
+      'GET /open-questions': { ...OPEN_QUESTIONS, unblockedCount: 0 },
+      'GET /resume': PENDING,
+    }),
+    ...openQueue,
+    captureScene('list-missing-resume', 'questions need your answer'),
+    pressControl('Add your resume'),
+    captureScene('resume-loading', 'Loading'),
+    stubApi({ 'GET /resume': SERVER_ERROR }),
+    captureScene('resume-error', "That didn't load"),
   ],
   'submitted application': [
     queueJob,

@@ -119,6 +119,12 @@ export function AnswerEditor({
         readOnly={draftRequest.isLoading}
         onChange={value => onChange(applyUserInput(field, answer, value))}
       />
+      {!!draftRequest.data?.reason && (
+        <Notice tone="neutral" message={draftRequest.data.reason} />
+      )}
+      {draftRequest.isError && (
+        <Notice tone="error" message={getErrorMessage(draftRequest.error)} />
+      )}
       {canRequestDraft(field) && !hideDraftActions && !unconfirmedAction && (
         <ChipList>
           {actions.map(action => (
@@ -142,12 +148,6 @@ export function AnswerEditor({
           onConfirm={() => requestDraft(unconfirmedAction)}
           onCancel={() => setUnconfirmedAction(undefined)}
         />
-      )}
-      {!!draftRequest.data?.reason && (
-        <Notice tone="neutral" message={draftRequest.data.reason} />
-      )}
-      {draftRequest.isError && (
-        <Notice tone="error" message={getErrorMessage(draftRequest.error)} />
       )}
       <EvidenceList evidence={answer.evidence} />
     </Column>

@@ -13,6 +13,9 @@ export const jobs = {
     placeholder: 'Title or skill',
     aiPlaceholder: 'Describe the job',
     aiMode: 'AI Mode',
+    aiModeShort: 'AI',
+    aiHint:
+      'Say it in one line, like “senior nurse in Austin” or “remote junior designer”.',
     newest: 'Newest jobs',
     count_one: '{{count}} job',
     count_other: '{{count, number}} jobs',

@@ -2,7 +2,13 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, Column, FooterBar, Screen } from '../../components';
+import {
+  Button,
+  Column,
+  FailureState,
+  FooterBar,
+  Screen,
+} from '../../components';
 import { useServices } from '../../context/ServicesContext';
 import { parseHost } from '../../fillSession/origins';
 import { useIsOffline } from '../../hooks/connection';
@@ -13,12 +19,7 @@ import { ApplyHeader } from './ApplyHeader';
 import { EditAnswerSheet } from './EditAnswerSheet';
 import { PendingPressGuard } from './PendingPressGuard';
 import { SessionBar } from './SessionBar';
-import {
-  Cover,
-  FailureState,
-  FormSkeleton,
-  SessionCover,
-} from './SessionCover';
+import { Cover, FormSkeleton, SessionCover } from './SessionCover';
 import { SubmittedSummary } from './SubmittedSummary';
 import { useFillSession } from './useFillSession';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';

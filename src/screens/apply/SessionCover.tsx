@@ -6,6 +6,7 @@ import {
   Button,
   Column,
   EmptyState,
+  FailureState,
   ScrollContent,
   Skeleton,
   SkeletonGroup,
@@ -13,7 +14,6 @@ import {
 import { useTheme } from '../../context/ThemeContext';
 import type { FillSessionDriver } from '../../fillSession/driver';
 import type { FillSessionState } from '../../fillSession/types';
-import { useIsOffline } from '../../hooks/connection';
 import { spacing } from '../../theme';
 import { MarkSentButton } from './MarkSentButton';
 
@@ -50,27 +50,6 @@ export function FormSkeleton() {
         ))}
       </Column>
     </SkeletonGroup>
-  );
-}
-
-export function FailureState({
-  title,
-  message,
-  onRetry,
-}: {
-  title: string;
-  message: string;
-  onRetry: () => void;
-}) {
-  const { t } = useTranslation();
-  const isOffline = useIsOffline();
-  return (
-    <EmptyState
-      illustration="error"
-      title={isOffline ? t('common.errors.offlineTitle') : title}
-      message={message}
-      action={{ label: t('common.retry'), icon: 'refresh', onPress: onRetry }}
-    />
   );
 }
 

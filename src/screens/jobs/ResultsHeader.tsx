@@ -1,7 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import type { JobPage } from '../../api/generated';
-import { Button, Chip, Column, Row, SectionHeader } from '../../components';
+import {
+  Button,
+  Chip,
+  Column,
+  Notice,
+  Row,
+  SectionHeader,
+} from '../../components';
 import { useIsOffline } from '../../hooks/connection';
 import { i18n } from '../../i18n';
 import { useAppDispatch, useAppSelector } from '../../redux/hooks';
@@ -122,6 +129,11 @@ export function ResultsHeader({
     : '';
   return (
     <Column style={styles.header}>
+      {search.isAiMode && !search.text && (
+        <Column style={styles.hint}>
+          <Notice tone="ai" icon="creation" message={t('jobs.search.aiHint')} />
+        </Column>
+      )}
       {hasCriteria(search) ? (
         <CriteriaChips />
       ) : (
@@ -158,4 +170,5 @@ export function ResultsHeader({
 
 const styles = StyleSheet.create({
   header: { marginTop: -spacing.sm, paddingVertical: 2 },
+  hint: { paddingVertical: spacing.xs },
 });

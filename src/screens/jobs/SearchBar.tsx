@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useGetPlanQuery } from '../../api/plan';
 import {
   Icon,
@@ -15,6 +16,8 @@ import { MIN_TOUCH_TARGET, radius, spacing } from '../../theme';
 import type { SearchForm } from './useSearchForm';
 
 const MAX_SEARCH_LENGTH = 500;
+/** In a narrower window, the switch's full label leaves too little room for the search text. */
+const MIN_FULL_LABEL_WIDTH = 375;
 
 function AiModeSwitch({ form }: { form: SearchForm }) {
   const { t } = useTranslation();
@@ -22,6 +25,7 @@ function AiModeSwitch({ form }: { form: SearchForm }) {
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const { data: plan } = useGetPlanQuery();
+  const isNarrow = useWindowDimensions().width < MIN_FULL_LABEL_WIDTH;
   const color = form.isAiMode ? 'ai' : 'secondaryText';
 
   function toggleAiMode() {
@@ -53,7 +57,7 @@ function AiModeSwitch({ form }: { form: SearchForm }) {
           color={color}
           maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         >
-          {t('jobs.search.aiMode')}
+          {t(isNarrow ? 'jobs.search.aiModeShort' : 'jobs.search.aiMode')}
         </Text>
       </Row>
     </Touchable>

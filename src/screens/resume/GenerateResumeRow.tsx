@@ -11,6 +11,7 @@ export function GenerateResumeRow({ disabled }: { disabled: boolean }) {
         icon="file-document-edit-outline"
         title={t('resume.generate.action')}
         subtitle={t('resume.generate.message')}
+        subtitleLines={0}
         disabled={disabled}
         loading={isLoading}
         onPress={() =>

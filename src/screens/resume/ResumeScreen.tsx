@@ -44,7 +44,9 @@ export function ResumeScreen() {
     }
     return (
       <>
-        <Text color="secondaryText">{t('resume.introduction')}</Text>
+        {data.resume && (
+          <Text color="secondaryText">{t('resume.introduction')}</Text>
+        )}
         <ResumeStatus resume={data.resume} upload={upload} />
         {data.resume ? (
           <ResumeActions disabled={isOffline || isUploading} />
