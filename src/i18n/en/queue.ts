@@ -115,7 +115,7 @@ export const queue = {
     required: 'Required',
     placeholder: 'Your answer',
     agree: 'I agree',
-    evidence: 'From your resume',
+    evidence: 'Based on',
     saveAnswer: 'Save to my answers',
     profileUnchanged: 'This changes only this application, not your profile.',
     submit: 'Use this answer',

@@ -12,7 +12,7 @@ export const strings = {
   stop: 'Stop autofill',
   needsYou: 'Needs you',
   drafts: 'Drafted by AI',
-  evidence: 'From your resume',
+  evidence: 'Based on',
   reviewHint: "Check the form, then press the employer's button.",
   unsupportedPage: {
     title: 'Open a job application',
