@@ -87,6 +87,11 @@ class Achievement:
         return not (is_specific or get_words("vague_words").isdisjoint(tokenize_text(self.text)))
 
     @property
+    def is_minor(self) -> bool:
+        """Whether the line is about assisting or about routine, with no result."""
+        return self.has_verb_in("minor_verbs", "routine_verbs") and not self.has_measured_result
+
+    @property
     def is_project(self) -> bool:
         is_change = self.clause.is_past and self.has_verb_in("creation_verbs", "change_verbs")
         return is_change and not SERVICE_PATTERN.match(self.text.removeprefix("have "))

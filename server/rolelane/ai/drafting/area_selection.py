@@ -43,7 +43,7 @@ def _pair_areas(context: DraftContext, mention_counts: Counter[str]) -> dict[str
     minimum_score = max(item_scores.values(), default=0) - MAX_SCORE_GAP
     scores = {}
     for item, item_score in item_scores.items():
-        if item_score < minimum_score or item.has_verb_in("minor_verbs"):
+        if item_score < minimum_score or item.is_minor:
             continue
         for index, area in enumerate(context.work_areas[item]):
             if area in mention_counts:

@@ -6,6 +6,8 @@ from datetime import date
 from functools import cached_property
 from itertools import islice
 
+from babel import Locale
+
 from rolelane.ai.applicant import Applicant, WorkEntry
 from rolelane.ai.drafting.achievements import (
     Achievement,
@@ -165,7 +167,12 @@ def _is_usable_skill(skill: str) -> bool:
     tokens = tokenize_text(skill)
     if not 0 < len(tokens) <= MAX_SKILL_WORDS or (len(skill) == 1 and not find_skills(skill)):
         return False
-    return tokens[-1] not in get_words("soft_skills") and is_english(skill)
+    is_spoken_language = skill.split()[0] in Locale("en").languages.values() and not find_skills(
+        skill
+    )
+    return (
+        not is_spoken_language and tokens[-1] not in get_words("soft_skills") and is_english(skill)
+    )
 
 
 def _format_skill(listed_skill: str, vocabulary_name: str, work_text: str) -> str:

@@ -48,7 +48,7 @@ class DutyMatch:
 def match_duties(context: DraftContext) -> list[DutyMatch]:
     """Return the best match, then the other close ones. No line, duty or area occurs twice."""
     achievements = rank_achievements(context, context.career.main_achievements)
-    own_work = [item for item in achievements if not item.has_verb_in("minor_verbs")]
+    own_work = [item for item in achievements if not item.is_minor]
     if len(own_work) >= MIN_OWN_WORK_COUNT:
         achievements = own_work
     scores = {item: ACHIEVEMENT_WEIGHT * score_achievement(context, item) for item in achievements}

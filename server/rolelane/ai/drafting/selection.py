@@ -9,7 +9,7 @@ from rolelane.ai.drafting.request import Draft
 from rolelane.ai.drafting.terms import find_content_stems
 from rolelane.ai.drafting.themes import Theme
 
-SHARED_SKILL_SCORE = 1.5
+SHARED_SKILL_SCORE = 1.0
 SECOND_SHARED_SKILL_SCORE = 0.5
 SHARED_WORDS_SCORE = 3.0
 MEASURED_RESULT_SCORE = 2.0
@@ -88,7 +88,9 @@ def score_achievement(context: DraftContext, achievement: Achievement) -> float:
 def _score_significance(context: DraftContext, achievement: Achievement) -> float:
     roles = context.career.roles
     is_owner = achievement.has_verb_in("creation_verbs", "change_verbs", "leadership_verbs")
-    is_minor = achievement.has_verb_in("minor_verbs") or not achievement.clause.verb
+    is_minor = (
+        achievement.has_verb_in("minor_verbs", "routine_verbs") or not achievement.clause.verb
+    )
     return (
         MEASURED_RESULT_SCORE * achievement.has_measured_result
         + QUANTITY_SCORE * achievement.has_quantity

@@ -73,6 +73,12 @@ def test_junior_title_is_no_evidence_of_mentoring():
     assert "mentor" not in request_draft("Why you?", applicant, build_job(MENTORING_DUTY)).text
 
 
+def test_routine_line_is_no_evidence_of_a_work_area():
+    applicant = build_applicant_with_lines("Followed the cloud release checklist")
+
+    assert "cloud infrastructure" not in request_draft("Why us?", applicant).text
+
+
 def test_duty_without_a_line_is_a_reason_but_no_claim():
     draft = request_draft(
         "Why this role?", job=build_job("You'll design our freight routing rules.")

@@ -23,8 +23,8 @@ def read_posting(description):
         ("Inspect each delivery, including frozen goods.", ["inspect each delivery"]),
         ("Inspect each\ndelivery of flour.", ["inspect each delivery of flour"]),
         (
-            "Inspect each delivery of fresh fish to protect the guests who trust us.",
-            ["inspect each delivery of fresh fish"],
+            "Inspect each delivery of fresh eggs to protect the guests who trust us.",
+            ["inspect each delivery of fresh eggs"],
         ),
     ],
 )
@@ -44,6 +44,8 @@ def test_list_without_line_breaks_is_split(separator):
     [
         "Routes have many stops in town.",
         "Order forms for outbound goods are checked daily.",
+        "Inspect each delivery of fl...",
+        "Make each order form simple and easy to use for us.",
         "Join a friendly team.",
         "Help us choose what you bake.",
         "Build Your Future Here.",

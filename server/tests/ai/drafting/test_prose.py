@@ -206,6 +206,12 @@ def test_coaching_in_another_occupation_is_not_mentoring_engineers():
     assert result is NoDraftReason.NO_EVIDENCE
 
 
+def test_spoken_language_is_no_tool():
+    applicant = build_applicant(skills=("Python", "Icelandic"))
+
+    assert "Icelandic" not in request_draft("What is your tech stack?", applicant).text
+
+
 def test_brand_in_a_listed_skill_keeps_its_capital():
     applicant = build_applicant(skills=("Quill POS", "Python"))
 

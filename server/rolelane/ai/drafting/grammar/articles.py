@@ -7,12 +7,28 @@ from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
 from rolelane.ai.drafting.word_lists import get_words
 
 VOWEL_SOUND_PATTERN = re.compile(r"(?!uni|us[ae]|uti|eu|one\b)[aeiou]|hour|hono|\W?(8|1[18](?!\d))")
-INITIALISM_PATTERN = re.compile(r"[A-Z]{1,3}s?\b|[^\Wa-z\dAEIOU]{2}")
+INITIALISM_PATTERN = re.compile(r"[A-Z]{1,3}s?\b|M[AE][a-z]|[^\Wa-z\dAEIOU]{2}")
 VOWEL_SOUND_LETTERS = "AEFHILMNORSX"
 COUNT_PATTERN = re.compile(r"(?!20\d\d$)[~<>]?\d[\d,.]*[kKMB]?\+?")
-INDEFINITE_MODIFIER_PATTERN = re.compile(r"new|busy|small|large|high-\w+|[\d,]+-[a-z]+|[$€£]\S+")
+INDEFINITE_MODIFIER_PATTERN = re.compile(
+    r"new|busy|small|large|high-\w+|[\d,]+-[a-z]+|[$€£]\S+|\S+%"
+)
 SUPERLATIVE_PATTERN = re.compile(r"\b(first|main|core|entire|(larg|bigg|slow|busi|high|old)est)\b")
 CAPACITY_PATTERN = re.compile(r"\d+-(bed|employee|member|person|room|seat|store|unit)")
+ADJECTIVE_ENDINGS = (
+    "al",
+    "ble",
+    "ed",
+    "ful",
+    "ient",
+    "ing",
+    "ive",
+    "lent",
+    "less",
+    "ly",
+    "ous",
+    "tent",
+)
 INSTRUMENT_PREPOSITIONS = {"through", "using", "via"}
 ARTICLE_PREPOSITIONS = INSTRUMENT_PREPOSITIONS | {
     "for",
@@ -56,6 +72,8 @@ def _choose_missing_article(words: list[str], index: int) -> str | None:
     phrase = read_noun_phrase(words[index:])
     if not phrase or _is_determined(phrase):
         return None
+    if phrase[0] == "top" and phrase[1:] and phrase[1].isdigit():
+        return "the"
     next_word = next(iter(words[index + len(phrase) :]), "")
     if _is_always_indefinite(phrase, next_word):
         return "a"
@@ -136,8 +154,18 @@ def _is_always_indefinite(phrase: list[str], next_word: str) -> bool:
 def _is_countable(phrase: list[str]) -> bool:
     *modifiers, head = phrase
     if head == "service":
-        return any(word.lower() in get_words("service_modifiers") for word in modifiers[-1:])
+        return any(map(_names_software_service, modifiers[-1:]))
     return (head.lower() if head.isupper() else head) in get_words("count_nouns")
+
+
+def _names_software_service(modifier: str) -> bool:
+    """Tell "search service" from "customer service" and "excellent service"."""
+    is_adjective = modifier.endswith(ADJECTIVE_ENDINGS) and modifier not in get_words(
+        "gerund_modifiers"
+    )
+    return not is_adjective and modifier.lower().rpartition("-")[2] not in get_words(
+        "service_kinds"
+    )
 
 
 def _find_governing_verb(words: list[str], index: int) -> str | None:

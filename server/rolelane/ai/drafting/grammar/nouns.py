@@ -38,9 +38,11 @@ def read_noun_phrase(words: list[str]) -> list[str]:
     boundary_words = get_words("prepositions", "conjunctions", "particles")
     for index, word in enumerate(words[: MAX_NOUN_PHRASE_WORDS + 1]):
         next_word = words[index + 1] if index + 1 < len(words) else ""
-        starts_clause = has_form(
-            next_word, VerbForm.PAST, VerbForm.GERUND
-        ) or next_word in get_words("prepositions") | {"now", "which"}
+        starts_clause = (
+            has_form(next_word, VerbForm.PAST)
+            or next_word.endswith("ing")
+            or next_word in get_words("prepositions") | {"now", "which"}
+        )
         joins_names = index == 1 and not (words[0].islower() or next_word.islower())
         if word == "and" and joins_names and next_word:
             continue

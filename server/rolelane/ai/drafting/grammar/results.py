@@ -2,6 +2,7 @@
 
 import re
 
+from rolelane.ai.drafting.grammar.nouns import is_person_noun
 from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
 from rolelane.ai.drafting.word_lists import get_words
 
@@ -17,12 +18,14 @@ BARE_PERCENTAGE_PATTERN = re.compile(
     r"(?:about |over |nearly |roughly |almost |more than )?[\d.]+(?:%| percent)(?P<next> \w+)?)"
 )
 FIGURE_NOTE_PATTERN = re.compile(r"(?:[a-z-]+ ){0,3}[$€£]?\d\S*(?: [\w-]+){0,4}")
+GROUP_RESULT_PATTERN = re.compile(r"(?P<person>\w+)s, (both|all|two|three|[2-9]) (?=(?P<verb>\w+))")
 RELATIVE_CLAUSE_PATTERN = re.compile(r"(?<=\w) which (\w+)")
 
 
 def punctuate_result(predicate: str) -> str:
     """Repair "…, queue time fell by half", "…, sales up 9%" and "… which cut waste"."""
     predicate = RESULT_CLAUSE_PATTERN.sub(_join_clause, predicate)
+    predicate = GROUP_RESULT_PATTERN.sub(_relate_group_result, predicate)
     action, _, note = predicate.rpartition(", ")
     if action and (result := convert_result_note(note)):
         predicate = f"{action}, {result}"
@@ -65,6 +68,14 @@ def _restore_by(predicate: str) -> str:
             index = match.end("measure")
             predicate = f"{predicate[:index]}by {predicate[index:]}"
     return predicate
+
+
+def _relate_group_result(match: re.Match[str]) -> str:
+    """Turn "2 interns, both received offers" into "2 interns, both of whom received offers"."""
+    if not (is_person_noun(match["person"]) and has_form(match["verb"], VerbForm.PAST)):
+        return match[0]
+    is_passive = match["verb"] in get_words("sometimes_passive_participles")
+    return f"{match[0]}of whom {'were ' if is_passive else ''}"
 
 
 def _join_clause(match: re.Match[str]) -> str:

@@ -86,7 +86,8 @@ def _quote_description(text: str) -> str | None:
         or SECOND_VERB_PATTERN.search(phrase)
     ):
         return None
-    return phrase if len(find_specific_stems(phrase)) >= MIN_SPECIFIC_WORD_COUNT else None
+    common_words = " ".join(word for word in phrase.split() if not word.istitle())
+    return phrase if len(find_specific_stems(common_words)) >= MIN_SPECIFIC_WORD_COUNT else None
 
 
 def _read_mission(sentence: str) -> str | None:

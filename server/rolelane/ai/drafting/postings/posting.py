@@ -46,7 +46,7 @@ class Posting:
     def sentences(self) -> list[PostingSentence]:
         """A feed can truncate a description, so a last sentence with no full stop is left out."""
         description = self.job.description[:MAX_DESCRIPTION_LENGTH]
-        sentences = list(read_sentences(description))
+        sentences = [item for item in read_sentences(description) if "..." not in item.text]
         return sentences if description.rstrip().endswith((".", "!")) else sentences[:-1]
 
     @cached_property

@@ -3,6 +3,7 @@
 import re
 from functools import cache
 
+from rolelane.ai.drafting.grammar.nouns import is_activity_noun
 from rolelane.ai.drafting.grammar.sentences import is_english
 from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
 from rolelane.ai.drafting.names import REMARK_PATTERN
@@ -43,17 +44,29 @@ def quote_phrase(text: str, max_word_count: int) -> str | None:
 def _list_shortened_phrases(text: str) -> list[str]:
     """Return the starts of `text` that end before a detail or another verb, longest first."""
     ends = [match.start() for match in load_posting_pattern("optional_detail").finditer(text)]
-    for match in NEXT_VERB_PATTERN.finditer(text):
-        verb = find_verb(match["word"])
-        is_action = verb and verb.form is not VerbForm.PAST
-        if verb and is_action and (match["link"] == "that" or not verb.is_ambiguous):
-            ends.append(match.start())
+    ends += [match.start() for match in NEXT_VERB_PATTERN.finditer(text) if _starts_action(match)]
     phrases = (text[:end] for end in sorted(ends, reverse=True))
     return [
         phrase
         for phrase in phrases
         if len(phrase.split()) >= MIN_SHORTENED_WORD_COUNT and not _awaits_complement(phrase)
     ]
+
+
+def _starts_action(match: re.Match[str]) -> bool:
+    verb = find_verb(match["word"])
+    if verb is None or verb.form is VerbForm.PAST:
+        return False
+    if match["link"] == "to":
+        # "Easy to use" has no purpose to leave out.
+        word = match.string[: match.start()].rpartition(" ")[2]
+        is_noun = (
+            word.endswith("s")
+            or is_activity_noun(word)
+            or word in get_words("count_nouns", "mass_nouns")
+        )
+        return is_noun and not verb.is_ambiguous
+    return match["link"] == "that" or not verb.is_ambiguous
 
 
 def _awaits_complement(phrase: str) -> bool:

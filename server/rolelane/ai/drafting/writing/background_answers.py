@@ -19,7 +19,6 @@ from rolelane.ai.drafting.selection import (
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
 from rolelane.ai.drafting.writing.statements import (
-    choose_phrase,
     describe_education,
     describe_position,
     introduce_applicant,
@@ -77,37 +76,28 @@ def outline_education(context: DraftContext) -> list[Part]:
 
 
 def outline_strengths(context: DraftContext) -> list[Part]:
-    """Name the kinds of work that the most lines show, or else the listed skills."""
+    """Name the kinds of work that the best lines show, or else the listed skills."""
     career = context.career
     if context.subject.requirements:
         return []
     is_singular = bool(SINGLE_STRENGTH_PATTERN.search(context.intent.sentence))
     work = keep_first_areas(find_strongest_areas(context), 1 if is_singular else STRENGTH_COUNT)
-    names = _choose_skills(context, career.established_skill_names)
-    if len(work) < (1 if is_singular else 2):
-        return [] if is_singular else _outline_core_skills(context, names)
-    areas = name_work_areas(work)
-    opening = choose_phrase(context, "My main strengths are", "I'm strongest in")
-    lines = list(work.values())
-    if is_singular:
-        opening = "My greatest strength is"
-        lines = [
-            item for item in career.main_achievements if areas.text in context.work_areas[item]
-        ]
-        lines = rank_achievements(context, lines)
-    other_names = [
-        name for name in names if career.skill_names[name].lower() not in areas.text.lower()
-    ]
+    names = [] if is_singular else _choose_skills(context, career.established_skill_names)
+    if not work:
+        return _outline_core_skills(context, names)
+    areas, lines = name_work_areas(work), list(work.values())
+    if len(work) == 1:
+        ranked = rank_achievements(context, career.main_achievements)
+        lines = [item for item in ranked if areas.text in context.work_areas[item]]
+    opening = "My greatest strength is" if is_singular else "I'm strongest in"
+    other_names = [name for name in names if career.skill_names[name] not in areas.text]
     closing = _outline_skills(context, "My skills also include", other_names)[:1]
     if "teach" in context.intent.text.split():
         closing = [Statement(f"I'd be glad to share what I know about {next(iter(work))}.")]
     return [
         Statement(finish_sentence(f"{opening} {areas.text}"), areas.evidence),
         *list_examples(lines, Priority.HIGH, Priority.NORMAL, Priority.NORMAL),
-        *(
-            replace(part, priority=Priority.EXTRA if is_singular else Priority.NORMAL)
-            for part in closing
-        ),
+        *(replace(part, priority=Priority.NORMAL) for part in closing),
     ]
 
 
