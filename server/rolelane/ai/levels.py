@@ -177,6 +177,8 @@ def _estimate_level(
         return Level.JUNIOR if (required_years or 0) <= MIN_MID_YEARS else Level.MID
     if required_years is not None:
         return get_level_for_years(required_years, role)
+    if "founding" in tokenize_title(title):
+        return Level.SENIOR
     # "Staff Accountant" names the ordinary grade, as a plain title does in a flat role.
     is_ordinary = is_flat or "staff" in tokenize_title(title)
     return Level.MID if is_ordinary and source_level is not Level.JUNIOR else source_level

@@ -51,6 +51,7 @@ def test_find_title_level(title, expected):
         ("Paralegal", "", 7, "mid"),
         ("Marketing Coordinator", "", None, "junior"),
         ("Staff Accountant", "", None, "mid"),
+        ("Founding Designer", "", None, "senior"),
         ("Lead Cook", "", None, "senior"),
         ("Renewal Manager", "Entry level", None, "mid"),
         ("Account Executive", "Entry level", 2, "mid"),

@@ -132,6 +132,7 @@ def test_qualifier_that_the_applicant_lacks_starts_unticked(user, role, title, q
         "RN - Full Time Nights, 7p-7a",
         "Registered Nurse - $10,000 Sign-On Bonus",
         "Registered Nurse - East Oakland",
+        "Registered Nurse - Jack London Square",
         "Registered Nurse (San Leandro)",
         "Now Hiring: Registered Nurse at Halden",
     ],

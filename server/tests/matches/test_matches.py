@@ -84,13 +84,15 @@ def test_another_specialty_of_the_role_is_left_out(client, own_title, other_titl
     assert find_values(client, "title") == [own_title]
 
 
-def test_new_graduate_is_offered_junior_jobs_before_better_scoring_mid_level_ones(client):
+def test_new_graduate_is_offered_junior_jobs_and_then_local_ones_of_no_level(client):
     degree = {"school": "Alder College", "degree": "BA", "field": "Marketing"}
-    save_profile(client, workItems=[], education=[degree], skills=["SEO", "Excel", "HubSpot"])
-    create_job(title="Marketing Specialist II", description="SEO, Excel and HubSpot")
-    create_job(title="Junior Marketing Specialist", description="We train you.")
+    save_profile(client, workItems=[], education=[degree])
+    create_job(title="Marketing Specialist II", company="Mid")
+    create_job(title="Junior Marketing Specialist", company="Junior")
+    create_job(title="Marketing Specialist", company="Local")
+    create_job(title="Marketing Specialist", company="Home", location="Remote, US")
 
-    assert find_values(client, "level") == ["junior", "mid"]
+    assert find_values(client, "company") == ["Junior", "Local"]
 
 
 def test_own_level_outranks_the_next_one_and_distant_levels_are_left_out(client):

@@ -23,7 +23,8 @@ LOCATION_WEIGHT = 3.5
 LEVEL_WEIGHT = 1.5
 SKILL_WEIGHT = 2.5
 TITLE_WEIGHT = 1.0
-GAP_PENALTY = 2.0
+DOUBT_PENALTY = 1.5
+GAP_PENALTY = 0.7
 
 INFERRED_ROLE_FACTOR = 0.6
 # Admits an inferred role only if it is the applicant's own, and not merely a related one.
@@ -45,7 +46,8 @@ def score_candidate(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[
         + LEVEL_WEIGHT * _score_level(facts, candidate)
         + SKILL_WEIGHT * _score_skills(facts, candidate)
         + TITLE_WEIGHT * _score_title(facts, candidate)
-        - GAP_PENALTY * count_doubts(facts, candidate, gaps)
+        - DOUBT_PENALTY * count_doubts(facts, candidate, gaps)
+        - GAP_PENALTY * len(gaps)
     )
 
 
@@ -57,6 +59,7 @@ def count_doubts(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap
         is_other_role,
         is_other_role and is_comparable and _score_skills(facts, candidate) == 0,
         _is_other_level(facts, candidate),
+        _is_beyond_first_job(facts, candidate),
         _is_distant(facts, candidate),
     ]
     return sum(gap.severity for gap in gaps) + sum(doubts)
@@ -108,6 +111,14 @@ def _is_other_level(facts: ApplicantFacts, candidate: Candidate) -> bool:
         return False
     likely_levels = [candidate.level] if candidate.level else [Level.MID, Level.SENIOR]
     return not any(level in facts.target_levels for level in likely_levels)
+
+
+def _is_beyond_first_job(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    """Without experience, a mid-level job is unlikely, and so is a remote one of no level."""
+    is_starter = facts.is_entry_level and facts.year_count == 0 and facts.has_dated_history
+    if not is_starter or is_flat_role(facts.main_evidence.role):
+        return False
+    return candidate.level is Level.MID or (candidate.level is None and candidate.remote)
 
 
 def _score_role(facts: ApplicantFacts, candidate: Candidate) -> float:

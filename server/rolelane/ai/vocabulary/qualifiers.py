@@ -3,6 +3,7 @@
 import itertools
 from collections.abc import Collection
 from functools import cache, lru_cache
+from typing import Literal
 
 from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.levels import load_title_level_matcher
@@ -43,8 +44,8 @@ def list_implied_words(text: str) -> list[str]:
 
 
 @cache
-def load_direction_words() -> frozenset[str]:
-    return frozenset(split_list(load_data_file(DATA_FILE)["on_site"]["directions"]))
+def load_workplace_words(list_name: Literal["directions", "place_nouns"]) -> frozenset[str]:
+    return frozenset(split_list(load_data_file(DATA_FILE)["on_site"][list_name]))
 
 
 def _find_neutral_indexes(words: list[str], roles: Collection[str]) -> set[int]:

@@ -31,7 +31,7 @@ def list_credential_gaps(background: Background, candidate: Candidate) -> Iterat
                 f"May require a license for {state}", is_disqualifying=candidate.remote
             )
         elif _is_for_other_field(held, background, candidate):
-            yield Gap(Severity.DOUBTFUL, "May be outside the field of your registration")
+            yield Gap(Severity.DISQUALIFYING, "May be outside the field of your registration")
 
 
 def _describe_unmet_requirement(alternatives: list[Credential], background: Background) -> Gap:

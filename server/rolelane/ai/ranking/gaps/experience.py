@@ -10,15 +10,16 @@ from rolelane.ai.levels import (
     is_beginner_title,
     is_deputy_manager,
     is_flat_role,
+    is_manager_role,
     is_support_title,
 )
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.background import Background
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps.gap import Gap, Severity, create_gap
+from rolelane.ai.ranking.role_evidence import RoleEvidence
 from rolelane.ai.ranking.role_relations import are_related
 from rolelane.ai.vocabulary.credentials import list_role_credentials
-from rolelane.ai.vocabulary.roles import tokenize_title
 from rolelane.ai.vocabulary.specialties import find_specialties
 
 TOLERATED_MISSING_YEARS = 1
@@ -57,9 +58,7 @@ def list_rank_gaps(
     is_established = not (
         facts.is_entry_level or is_flat_role(own.role) or is_support_title(own.title)
     )
-    if (is_established and is_support_title(candidate.title)) or _is_lower_grade(
-        candidate.title, own.title
-    ):
+    if (is_established and is_support_title(candidate.title)) or _is_lower_grade(candidate, own):
         yield Gap(Severity.DOUBTFUL, "Below your current level")
     if not facts.is_entry_level and is_beginner_title(candidate.title):
         yield Gap(Severity.DISQUALIFYING, "Meant for beginners")
@@ -113,8 +112,8 @@ def _is_own_line_of_work(facts: ApplicantFacts, candidate: Candidate) -> bool:
     )
 
 
-def _is_lower_grade(title: str, own_title: str) -> bool:
-    if is_deputy_manager(title):
-        return "manager" in tokenize_title(own_title) and not is_deputy_manager(own_title)
-    level, own_level = find_title_level(title), find_title_level(own_title)
-    return level in (Level.JUNIOR, Level.MID) and own_level is Level.SENIOR
+def _is_lower_grade(candidate: Candidate, own: RoleEvidence) -> bool:
+    if is_deputy_manager(candidate.title) and own.role in candidate.role_lineage:
+        return is_manager_role(own.role) and not is_deputy_manager(own.title)
+    is_lower_title = find_title_level(candidate.title) in (Level.JUNIOR, Level.MID)
+    return is_lower_title and find_title_level(own.title) is Level.SENIOR

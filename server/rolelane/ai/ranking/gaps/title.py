@@ -14,7 +14,7 @@ from rolelane.ai.ranking.gaps.gap import Gap, Severity, create_gap
 from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary.branches import find_branches
 from rolelane.ai.vocabulary.lineage import list_role_lineage
-from rolelane.ai.vocabulary.qualifiers import Qualifier, find_qualifiers, load_direction_words
+from rolelane.ai.vocabulary.qualifiers import Qualifier, find_qualifiers, load_workplace_words
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE
 from rolelane.ai.vocabulary.specialties import find_title_specialties
 
@@ -74,8 +74,11 @@ def _names_workplace(words: Qualifier, candidate: Candidate) -> bool:
     known_words = set(candidate.company_key.split())
     if candidate.remote:
         return known_words.issuperset(words)
+    if words[-1] in load_workplace_words("place_nouns"):
+        return True
+    known_words |= load_workplace_words("directions")
     known_words.update(tokenize_text(" ".join([candidate.location, *candidate.place_keys])))
-    other_words = [word for word in words if word not in known_words | load_direction_words()]
+    other_words = [word for word in words if word not in known_words]
     region_keys = _list_region_keys(" ".join(other_words))
     return not other_words or not region_keys.isdisjoint(candidate.place_keys)
 
