@@ -64,12 +64,13 @@ def rotate_items(items: list[Item], offset: int) -> list[Item]:
 
 
 def rank_skills(context: DraftContext, names: Iterable[str]) -> list[str]:
-    """Order skills by whether the job's title names them, then by how many lines show them."""
+    """Put a skill of the job's title first, then listed skills by how many lines show them."""
     achievements = context.career.main_achievements
 
-    def build_sort_key(name: str) -> tuple[bool, int]:
+    def build_sort_key(name: str) -> tuple[bool, bool, int]:
         is_in_title = name.lower() in context.posting.job.title.lower().split()
-        return is_in_title, sum(item.shows_skill(name) for item in achievements)
+        is_listed = name in context.career.listed_skill_names
+        return is_in_title, is_listed, sum(item.shows_skill(name) for item in achievements)
 
     return sorted(names, key=build_sort_key, reverse=True)
 

@@ -146,6 +146,10 @@ def test_work_area_of_a_word_depends_on_the_occupation(family, expected_areas):
     assert find_work_areas("Completed 30 assessments", {family}) == expected_areas
 
 
+def test_budget_in_an_office_role_is_no_budgeting():
+    assert find_work_areas("Ran a conference under budget", {"office"}) == ["event planning"]
+
+
 def test_every_family_that_drafting_names_is_in_the_vocabulary():
     families = get_words("technical_families").union(
         *(group.families for group in load_area_groups())

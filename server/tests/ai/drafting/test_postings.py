@@ -97,6 +97,7 @@ def test_employer_description_is_reworded_as_a_reason(description, expected_fact
     "description",
     [
         "Everyone at Halden is a builder of useful barges.",
+        "We serve millions of users and thousands of businesses.",
         "Halden is a growing company.",
         "We provide innovative solutions.",
         "We provide dental cover and paid leave to employees.",

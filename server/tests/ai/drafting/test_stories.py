@@ -51,6 +51,15 @@ def test_solved_problem_is_told_as_aim_action_and_result():
     )
 
 
+def test_infinitive_is_not_read_as_the_end_of_a_measure():
+    applicant = build_applicant_with_lines("Built a kit that halved time to open new shops")
+
+    assert (
+        "halved time to open new shops"
+        in request_draft("Describe a hard problem you solved", applicant).text
+    )
+
+
 def test_question_about_the_method_needs_a_line_that_states_one():
     applicant = build_applicant_with_lines("Built a reading app used by 90,000 pupils")
 

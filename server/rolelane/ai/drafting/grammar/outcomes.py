@@ -24,7 +24,7 @@ SCALE_PATTERN = re.compile(
 LARGE_NUMBER_PATTERN = re.compile(r"\d(\d\d|,\d{3}|[kKMB]\b| ?[TP]B| million| billion)")
 CHANGE_PATTERN = re.compile(
     r"\b(?=(?P<verb>[a-z]+) (?P<measure>(?:[A-Za-z][\w/'-]* ){1,5}?)"
-    r"(?:by|from|to|[\d.]+ ?(?:%|percent|x))(?!\w))"
+    r"(?:by|from|to(?= \D?\d)|[\d.]+ ?(?:%|percent|x))(?!\w))"
 )
 PURPOSE_PATTERN = re.compile(r",? (?:in order )?to (?=\w)")
 SECOND_CLAUSE_PATTERN = re.compile(r";|, and I ")

@@ -86,7 +86,11 @@ def _quote_description(text: str) -> str | None:
         or SECOND_VERB_PATTERN.search(phrase)
     ):
         return None
-    common_words = " ".join(word for word in phrase.split() if not word.istitle())
+    common_words = " ".join(
+        word
+        for word in phrase.split()
+        if not (word.istitle() or word in get_words("quantity_words"))
+    )
     return phrase if len(find_specific_stems(common_words)) >= MIN_SPECIFIC_WORD_COUNT else None
 
 

@@ -46,14 +46,13 @@ def find_overlap(context: DraftContext) -> tuple[Phrase, list[Example]] | None:
 
 
 def _find_shared_tools(context: DraftContext) -> tuple[Phrase, list[Example]] | None:
-    """One shared tool alone, or one that no line shows, is too thin to be a reason."""
+    """One shared tool alone is too thin to be a reason, and so are tools that no line shows."""
     career = context.career
     tools = rank_skills(context, filter(career.is_tool, context.shared_skills))
     lines = [item for item in career.main_achievements if any(map(item.shows_skill, tools))]
-    names = [name for name in tools if any(item.shows_skill(name) for item in lines)]
-    if len(names) < MIN_NAMED_SKILL_COUNT:
+    if len(tools) < MIN_NAMED_SKILL_COUNT or not lines:
         return None
-    skills = name_skills(career, names[:MAX_NAMED_SKILL_COUNT])
+    skills = name_skills(career, tools[:MAX_NAMED_SKILL_COUNT])
     examples = list_examples(rank_achievements(context, lines), Priority.HIGH, Priority.NORMAL)
     return Phrase(f"my experience with {skills.text}", skills.evidence), examples
 
