@@ -136,9 +136,9 @@ def is_flat_role(role: str) -> bool:
 
 def is_team_manager(title: str, role: str) -> bool:
     is_managed_role = not _load_list("managed_roles").isdisjoint(list_role_lineage(role))
-    role_level = get_role_level(role)
-    has_team = is_managed_role or role_level is Level.JUNIOR
-    return role_level is Level.LEAD or (has_team and "manager" in tokenize_title(title))
+    words = tokenize_title(title)
+    has_team = (is_managed_role or is_flat_role(role)) and "case" not in words
+    return get_role_level(role) is Level.LEAD or (has_team and "manager" in words)
 
 
 @lru_cache(maxsize=TITLE_CACHE_SIZE)

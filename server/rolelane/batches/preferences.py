@@ -13,7 +13,7 @@ from rolelane.ai.applicant import Applicant
 from rolelane.ai.levels import Level
 from rolelane.ai.ranking import suggest_roles
 from rolelane.ai.ranking.applicant_facts import derive_applicant_facts
-from rolelane.ai.ranking.applicant_roles import list_current_roles, list_equal_roles
+from rolelane.ai.ranking.applicant_roles import list_current_roles, list_similar_roles
 from rolelane.batches.models import ApplyPrefs
 from rolelane.database import db, get_current_time
 from rolelane.matches.batch_criteria import RemotePreference
@@ -50,8 +50,8 @@ def load_preferences(user_id: uuid.UUID) -> Preferences:
 
 def describe_preferences(user_id: uuid.UUID) -> dict[str, Any]:
     own_roles = suggest_roles(load_applicant(user_id), get_current_time().date())
-    equal_roles = list_equal_roles(own_roles[0]) if own_roles else []
-    suggested_roles = list(dict.fromkeys([*own_roles, *equal_roles]))
+    similar_roles = list_similar_roles(own_roles[0]) if own_roles else []
+    suggested_roles = list(dict.fromkeys([*own_roles, *similar_roles]))
     return {**vars(load_preferences(user_id)), "suggested_roles": suggested_roles}
 
 

@@ -52,6 +52,7 @@ def test_find_title_level(title, expected):
         ("Marketing Coordinator", "", None, "junior"),
         ("Staff Accountant", "", None, "mid"),
         ("Founding Designer", "", None, "senior"),
+        ("Night Nurse Unit Manager", "", None, "lead"),
         ("Lead Cook", "", None, "senior"),
         ("Renewal Manager", "Entry level", None, "mid"),
         ("Account Executive", "Entry level", 2, "mid"),

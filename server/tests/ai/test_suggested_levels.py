@@ -43,3 +43,12 @@ def test_internships_are_only_for_students(end, expected):
     )
 
     assert derive_applicant_facts(applicant, TODAY).target_levels == expected
+
+
+def test_years_in_an_earlier_career_do_not_raise_the_level():
+    work_items = (
+        WorkEntry("Customer Success Manager", start="2026-01", current=True),
+        WorkEntry("Teacher", start="2015-01", end="2025-12"),
+    )
+
+    assert derive_applicant_facts(Applicant(work_items=work_items), TODAY).level == "junior"

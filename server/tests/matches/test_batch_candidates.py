@@ -113,6 +113,7 @@ def test_specialty_that_a_preferred_role_names_starts_ticked(user):
         ("Registered nurse", "RN - Cath Lab - Nights", "Cath Lab"),
         ("Teacher", "Music Teacher", "Music"),
         ("Accountant", "Tax Accountant", "Tax"),
+        ("Marketing manager", "Social Media Marketing Manager", "Social Media"),
         ("Product designer", "Product Designer, Trust & Safety", "Trust & Safety"),
     ],
 )

@@ -16,6 +16,7 @@ from rolelane.ai.levels import (
     is_team_manager,
 )
 from rolelane.ai.ranking.role_evidence import RoleEvidence
+from rolelane.ai.vocabulary.roles import tokenize_title
 
 ENTRY_LEVELS = (Level.INTERN, Level.JUNIOR)
 # Below this many years, the previous level is a target too, unless the title states the level.
@@ -66,7 +67,9 @@ def list_target_levels(evidence: RoleEvidence, level: Level, year_count: int) ->
     adds_previous = (level is Level.EXECUTIVE or not is_stated) and year_count < SETTLED_YEARS.get(
         level, 0
     )
-    adds_next = level is Level.JUNIOR and year_count >= MIN_MID_YEARS
+    adds_next = level is Level.JUNIOR and (
+        year_count >= MIN_MID_YEARS or "manager" in tokenize_title(evidence.title)
+    )
     rank = LEVEL_RANKS[level]
     return list(Level)[rank - int(adds_previous) : rank + int(adds_next) + 1]
 

@@ -3,7 +3,7 @@
 from datetime import UTC, date, datetime
 
 from rolelane.ai.applicant import Applicant, WorkEntry
-from rolelane.ai.levels import is_entry_role, is_manager_role
+from rolelane.ai.levels import is_entry_role, is_team_manager
 from rolelane.ai.ranking.role_evidence import (
     RoleEvidence,
     is_internship,
@@ -27,9 +27,10 @@ def suggest_roles(applicant: Applicant, today: date | None = None) -> list[str]:
     return [item.role for item in evidence]
 
 
-def list_equal_roles(role: str) -> list[str]:
-    """Return the roles that employers use for much the same work as `role`, at the same rank."""
-    return [name for name in load_roles() if are_interchangeable(role, name)]
+def list_similar_roles(role: str) -> list[str]:
+    """Return the broader roles of `role`, and those for much the same work at the same rank."""
+    equal_roles = [name for name in load_roles() if are_interchangeable(role, name)]
+    return [*list_role_lineage(role)[1:], *equal_roles]
 
 
 def list_current_roles(evidence: list[RoleEvidence]) -> list[str]:
@@ -76,8 +77,9 @@ def weigh_roles(evidence: list[RoleEvidence]) -> dict[str, float]:
 
 def _counts_toward(role: str, main: RoleEvidence) -> bool:
     is_newcomer = main.work_item is None or is_internship(main.title)
-    if list_role_credentials(main.role) or (is_newcomer and not is_manager_role(main.role)):
+    manages_people = is_team_manager(main.title, main.role)
+    if list_role_credentials(main.role) or (is_newcomer and not manages_people):
         return is_still_wanted(role, main.role)
     # Managers come from many occupations, and an unlisted title is probably a related one.
-    is_plausible = role not in load_roles() or is_manager_role(main.role)
+    is_plausible = role not in load_roles() or manages_people
     return are_related(main.role, role) or (is_plausible and not is_entry_role(role))

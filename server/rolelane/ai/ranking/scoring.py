@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from functools import lru_cache
 
 from rolelane.ai.keywords import STOP_WORDS
-from rolelane.ai.levels import Level, is_entry_role, is_flat_role
+from rolelane.ai.levels import Level, is_entry_role, is_flat_role, is_manager_role
 from rolelane.ai.places import Place
 from rolelane.ai.places.keys import (
     REGION_LIMIT_KEY,
@@ -52,7 +52,7 @@ def score_candidate(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[
 
 
 def count_doubts(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap]) -> int:
-    """Count `gaps` by severity, plus one each for another role, another level and the distance."""
+    """Count `gaps` by severity, plus the doubts about the role, the level and the distance."""
     is_other_role = _score_role(facts, candidate) < SAME_KIND_WEIGHT
     is_comparable = bool(candidate.skills and facts.skill_companies)
     doubts = [
@@ -116,7 +116,9 @@ def _is_other_level(facts: ApplicantFacts, candidate: Candidate) -> bool:
 def _is_beyond_first_job(facts: ApplicantFacts, candidate: Candidate) -> bool:
     """Without experience, a mid-level job is unlikely, and so is a remote one of no level."""
     is_starter = facts.is_entry_level and facts.year_count == 0 and facts.has_dated_history
-    if not is_starter or is_flat_role(facts.main_evidence.role):
+    role = facts.main_evidence.role
+    # The jobs of a role such as "Account manager" start at mid level.
+    if not is_starter or is_flat_role(role) or is_manager_role(role):
         return False
     return candidate.level is Level.MID or (candidate.level is None and candidate.remote)
 

@@ -17,7 +17,6 @@ from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.background import Background
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps.gap import Gap, Severity, create_gap
-from rolelane.ai.ranking.role_evidence import RoleEvidence
 from rolelane.ai.ranking.role_relations import are_related
 from rolelane.ai.vocabulary.credentials import list_role_credentials
 from rolelane.ai.vocabulary.specialties import find_specialties
@@ -54,15 +53,11 @@ def list_rank_gaps(
     """Compare the ranks that the six levels do not tell apart."""
     if candidate.level in background.added_levels or not _is_own_line_of_work(facts, candidate):
         return
-    own = facts.main_evidence
-    is_established = not (
-        facts.is_entry_level or is_flat_role(own.role) or is_support_title(own.title)
-    )
-    if (is_established and is_support_title(candidate.title)) or _is_lower_grade(candidate, own):
+    if _is_lower_rank(facts, candidate):
         yield Gap(Severity.DOUBTFUL, "Below your current level")
     if not facts.is_entry_level and is_beginner_title(candidate.title):
         yield Gap(Severity.DISQUALIFYING, "Meant for beginners")
-    if get_executive_rank(candidate.title) > get_executive_rank(own.title) + 1:
+    if get_executive_rank(candidate.title) > get_executive_rank(facts.main_evidence.title) + 1:
         yield Gap(Severity.DOUBTFUL, "Far from your current level")
 
 
@@ -96,8 +91,10 @@ def list_skill_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap
         yield Gap(Severity.DOUBTFUL, "Asks for skills that aren't in your profile")
     elif "Software engineer" in candidate.role_lineage and facts.specialties:
         technologies = find_specialties("", candidate.skills)
-        share = len(technologies & facts.specialties) / len(technologies) if technologies else 1
-        if share < MIN_CERTAIN_TECHNOLOGY_SHARE:
+        share = len(technologies & facts.specialties) / max(len(technologies), 1)
+        if not technologies:
+            yield Gap(Severity.SLIGHT, "May use technologies that aren't in your profile")
+        elif share < MIN_CERTAIN_TECHNOLOGY_SHARE:
             severity = Severity.DOUBTFUL if share < MIN_LIKELY_TECHNOLOGY_SHARE else Severity.SLIGHT
             yield Gap(severity, "Uses technologies that aren't in your profile")
 
@@ -112,7 +109,12 @@ def _is_own_line_of_work(facts: ApplicantFacts, candidate: Candidate) -> bool:
     )
 
 
-def _is_lower_grade(candidate: Candidate, own: RoleEvidence) -> bool:
+def _is_lower_rank(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    own = facts.main_evidence
+    if get_executive_rank(own.title) > 0:
+        return candidate.level not in facts.target_levels
+    if is_support_title(candidate.title) and not is_flat_role(own.role):
+        return not (facts.is_entry_level or is_support_title(own.title))
     if is_deputy_manager(candidate.title) and own.role in candidate.role_lineage:
         return is_manager_role(own.role) and not is_deputy_manager(own.title)
     is_lower_title = find_title_level(candidate.title) in (Level.JUNIOR, Level.MID)

@@ -15,7 +15,7 @@ from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary.branches import find_branches
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.qualifiers import Qualifier, find_qualifiers, load_workplace_words
-from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE
+from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_roles
 from rolelane.ai.vocabulary.specialties import find_title_specialties
 
 SIMILAR_ROLE_NOTE = "Similar to your roles, but not the same"
@@ -64,7 +64,11 @@ def _find_missing_qualifier(background: Background, candidate: Candidate) -> str
 
 def _list_plain_roles(background: Background, candidate: Candidate) -> frozenset[str]:
     """Leave out a narrower kind of the applicant's role: the "Tax" of "Tax Accountant" counts."""
-    roles = candidate.roles if ALTERNATIVES_PATTERN.search(candidate.title) else candidate.roles[:1]
+    is_own_role = not background.roles.isdisjoint(find_roles(candidate.title))
+    if ALTERNATIVES_PATTERN.search(candidate.title):
+        roles = candidate.roles
+    else:
+        roles = [] if is_own_role else candidate.roles[:1]
     lineages = map(list_role_lineage, roles)
     return background.roles.union(*filter(background.roles.isdisjoint, lineages))
 
