@@ -7,7 +7,7 @@ from itertools import takewhile
 
 from rolelane.ai.text import PhraseMatch, tokenize_text
 from rolelane.ai.vocabulary.branches import find_branches
-from rolelane.ai.vocabulary.industries import load_industry_matcher
+from rolelane.ai.vocabulary.industries import find_named_industry
 from rolelane.ai.vocabulary.roles import (
     find_named_roles,
     load_head_nouns,
@@ -117,7 +117,7 @@ def _find_role_span(words: list[str]) -> tuple[tuple[str, ...], int, int]:
         return (), 0, 0
 
     def is_industry(match: PhraseMatch[tuple[str, ...]]) -> bool:
-        return load_industry_matcher().get_value(title_words[match.start : match.end]) is not None
+        return find_named_industry(" ".join(words[match.start : match.end])) is not None
 
     # "Healthcare marketing" is marketing.
     sector = min(sectors, key=is_industry)
@@ -151,6 +151,6 @@ def _find_known_term(words: list[str]) -> Term | None:
         tuple(words),
         skill=load_skill_matcher().get_value(words),
         work_term=load_work_term_matcher("words").get_value(words),
-        industry=load_industry_matcher().get_value(list(map(normalize_title_word, words))),
+        industry=find_named_industry(" ".join(words)),
     )
     return term if term != Term(term.words) else None

@@ -25,7 +25,12 @@ from rolelane.ai.vocabulary.industries import find_industries
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import find_named_roles, load_roles, split_title, tokenize_title
 from rolelane.ai.vocabulary.specialties import find_title_specialties
-from rolelane.ai.vocabulary.title_forms import is_mixed_title, is_plain_title, is_vague_title
+from rolelane.ai.vocabulary.title_forms import (
+    is_mixed_title,
+    is_plain_title,
+    is_vague_title,
+    names_language,
+)
 from rolelane.ai.vocabulary.work_terms import find_work_terms
 from rolelane.jobs import lexemes
 from rolelane.jobs.lexemes import LexemeKind, format_lexeme, format_lexemes
@@ -54,6 +59,7 @@ def build_job_values(posting: Posting) -> dict[str, Any]:
     states_seniority = bool(posting.level or required_years or find_title_level(title))
     flags = {
         lexemes.PLAIN_TITLE: is_plain_title(bare_title),
+        lexemes.LANGUAGE_IN_TITLE: names_language(title) and "Translator" not in roles,
         lexemes.MIXED_TITLE: is_mixed_title(bare_title),
         lexemes.VAGUE_TITLE: is_vague_title(bare_title) and roles == find_roles(title),
         lexemes.NO_NAMED_ROLE: not find_named_roles(title),

@@ -59,12 +59,14 @@ def list_plausibility_filters(
 
 
 def interpret_keywords(keywords: Keywords) -> Keywords:
-    """Drop an industry that the role implies, as in "insurance underwriter"."""
+    """Drop the first word of "insurance underwriter" and of "complex litigation attorney"."""
 
-    def is_implied(industry: str) -> bool:
-        return any(is_implied_industry(industry, role) for role in keywords.roles[:1])
+    def is_redundant(term: Term) -> bool:
+        if term.industry and keywords.roles:
+            return is_implied_industry(term.industry, keywords.roles[0])
+        return bool(keywords.branches) and _is_uncertain(term)
 
-    terms = [term for term in keywords.terms if not (term.industry and is_implied(term.industry))]
+    terms = [term for term in keywords.terms if not is_redundant(term)]
     return _broaden_role(_infer_role(replace(keywords, terms=tuple(terms))))
 
 
@@ -93,13 +95,13 @@ def relax_keywords(keywords: Keywords) -> Keywords:
     """Drop industries and unknown words, and let a description state a branch."""
     if not keywords.roles:
         return keywords
-    terms = [
-        term
-        for term in keywords.terms
-        if not (term.is_free_text or term.industry) or term.branches or term.specialties
-    ]
+    terms = [term for term in keywords.terms if not _is_uncertain(term)]
     branches = keywords.branches.difference(*(term.branches for term in terms))
     return replace(keywords, terms=tuple(terms), branches=branches)
+
+
+def _is_uncertain(term: Term) -> bool:
+    return bool(term.is_free_text or term.industry) and not (term.branches or term.specialties)
 
 
 def _list_role_filters(keywords: Keywords, level: Level | None) -> list[str]:

@@ -6,11 +6,23 @@ from rolelane.ai.applicant import Applicant
 from rolelane.ai.keywords import Keywords, parse_keywords
 from rolelane.ai.places import parse_locations_near
 from rolelane.ai.query_planning import SearchQuery
-from rolelane.ai.ranking.applicant_facts import ApplicantFacts, derive_applicant_facts
+from rolelane.ai.ranking.applicant_facts import (
+    ApplicantFacts,
+    derive_applicant_facts,
+    join_history_text,
+)
 from rolelane.ai.text import tokenize_text
+from rolelane.ai.vocabulary.title_forms import names_language
 from rolelane.database import get_current_time
 from rolelane.jobs import text_queries
-from rolelane.jobs.lexemes import NOT_REMOTE, join_all, join_alternatives
+from rolelane.jobs.lexemes import (
+    ANY_JOB,
+    LANGUAGE_IN_TITLE,
+    NOT_REMOTE,
+    join_all,
+    join_alternatives,
+    negate_query,
+)
 from rolelane.jobs.plausibility import interpret_keywords, list_plausibility_filters, relax_keywords
 from rolelane.jobs.ranked_pages import SearchResult, fetch_ranked_page
 from rolelane.jobs.relevance import list_criteria
@@ -33,11 +45,17 @@ def search_plausible_jobs(
     searches = {query: interpret_keywords(parse_keywords(query.keywords)) for query in queries}
     criteria = list_criteria(searches, facts)
     reads_description = any(map(_has_free_text, searches.values()))
-    exact_query = _build_plausible_query(searches, facts, is_relaxed=False)
+    own_text = " ".join([join_history_text(applicant), *(query.keywords for query in queries)])
+    language_filter = ANY_JOB if names_language(own_text) else negate_query(LANGUAGE_IN_TITLE)
+
+    def build_text_query(is_relaxed: bool) -> str:
+        return join_all(_build_plausible_query(searches, facts, is_relaxed), language_filter)
+
+    exact_query = build_text_query(is_relaxed=False)
     result = fetch_ranked_page(exact_query, criteria, cursor, reads_description)
     if result.match_count:
         return result
-    relaxed_query = _build_plausible_query(searches, facts, is_relaxed=True)
+    relaxed_query = build_text_query(is_relaxed=True)
     if relaxed_query == exact_query:
         return result
     return fetch_ranked_page(relaxed_query, criteria, cursor, reads_description)

@@ -14,6 +14,7 @@ from rolelane.ai.places.keys import (
 )
 from rolelane.ai.text import stem_word
 from rolelane.ai.vocabulary.branches import find_branches
+from rolelane.ai.vocabulary.industries import find_named_industry
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import (
     list_roles_by_title_end,
@@ -185,7 +186,9 @@ def _build_exclusion_query(exclusion: Keywords) -> str:
     queries = []
     if exclusion.roles:
         title_query = build_title_words_query(exclusion.role_words)
-        queries.append(join_any(build_roles_query(exclusion.roles), title_query))
+        industry = find_named_industry(" ".join(exclusion.role_words))
+        industry_queries = [build_industry_query(industry)] if industry else []
+        queries.append(join_any(build_roles_query(exclusion.roles), title_query, *industry_queries))
     for term in exclusion.terms:
         if levels := EXCLUDED_LEVELS.get(term.words[0]):
             queries.append(join_any(build_levels_query(levels), build_heading_query(term)))

@@ -51,6 +51,10 @@ def test_related_roles_follow_the_stated_role():
     assert plan_labels("janitor") == ["Janitor", "Housekeeper"]
 
 
+def test_negated_role_of_a_broad_title_is_not_searched():
+    assert plan_labels("writer, not technical") == ["Copywriter · Not technical"]
+
+
 def test_filler_words_are_dropped():
     sentence = "Hi, I'm really looking for a good paralegal job in Boston please"
 
@@ -67,6 +71,8 @@ def test_filler_words_are_dropped():
         ("ICU or ER nurse", ["ICU nurse", "Emergency room nurse"]),
         ("nurse in oncology or dialysis", ["Oncology nurse", "Dialysis nurse"]),
         ("AP/AR clerk", ["AP clerk", "AR clerk"]),
+        ("welder, part time or contract", ["Part time welder", "Contract welder"]),
+        ("dentist or PA", ["Dentist", "Physician assistant"]),
         ("admin/retail", ["Admin", "Retail"]),
         ("line cook or dishwasher", ["Line cook", "Dishwasher"]),
         ("warehouse or delivery driver", ["Warehouse", "Delivery driver"]),
@@ -102,6 +108,8 @@ def test_each_alternative_keeps_its_own_level_and_location():
         ("paralegal but I don't want remote", SearchQuery("paralegal", remote=False)),
         ("anything but sales", SearchQuery("-sales")),
         ("any job except sales, retail or HR", SearchQuery("-sales -retail -hr")),
+        ("manager, no direct reports", SearchQuery("manager -direct -reports")),
+        ("sales, no sales experience", SearchQuery("sales")),
         ("no nights, paralegal", SearchQuery("paralegal -night")),
         ("paralegal, no experience", SearchQuery("paralegal", level="junior")),
     ],
@@ -162,6 +170,9 @@ def test_current_occupation_is_not_searched():
     "sentence",
     [
         "paralegal to the CEO",
+        "paralegal, flexible schedule",
+        "results driven paralegal with strong values",
+        "paralegal, open to contract",
         "meaningful paralegal work",
         "paralegal, remote is ok",
         "paralegal, weekends are fine",

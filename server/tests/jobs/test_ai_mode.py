@@ -95,6 +95,17 @@ def test_only_the_fitting_title_is_listed(client, sentence, title, other_title):
     assert search_titles(client, sentence) == [title]
 
 
+@pytest.mark.parametrize(
+    ("sentence", "skills", "expected_count"),
+    [("paralegal", [], 0), ("bilingual paralegal", [], 1), ("paralegal", ["Korean"], 1)],
+)
+def test_bilingual_job_needs_a_stated_language(client, sentence, skills, expected_count):
+    save_profile(client, skills=skills)
+    create_job(title="Bilingual Korean Paralegal")
+
+    assert len(search_titles(client, sentence)) == expected_count
+
+
 def test_job_that_is_remote_in_another_state_is_left_out(client):
     save_profile(client)
     create_job(title="Editor (Remote in Ohio)", location="United States")

@@ -12,16 +12,14 @@ from rolelane.ai.query_planning.implied_roles import (
 )
 from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
 from rolelane.ai.query_planning.spans import NOUN_KINDS, find_spans, get_kind, has_kind, join_text
-from rolelane.ai.vocabulary.industries import load_industry_matcher
+from rolelane.ai.vocabulary.industries import find_named_industry
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import (
     MANAGER_NOUNS,
     find_roles,
     get_title_role,
     list_narrower_roles,
-    load_head_nouns,
     load_roles,
-    tokenize_title,
 )
 from rolelane.ai.vocabulary.studies import find_study_roles
 
@@ -63,11 +61,7 @@ def _complete_goal(text: str, own_role: str) -> str | None:
     combined_role = get_title_role(f"{text} {own_role.split()[-1]}")
     if combined_role in list_narrower_roles(own_role):
         return combined_role
-    return (
-        find_sibling_role(own_role, text)
-        if text in load_head_nouns() and not get_title_role(text)
-        else None
-    )
+    return None if get_title_role(text) else find_sibling_role(own_role, text)
 
 
 def _is_newcomer(phrases: Sequence[Phrase], own_roles: list[str], goal_roles: list[str]) -> bool:
@@ -122,7 +116,7 @@ def _is_goal(phrases: Sequence[Phrase], span: range) -> bool:
     if has_kind(phrases, span, *NOUN_KINDS):
         return not follows_with
     text = join_text(phrases, span)
-    is_context = follows_with or load_industry_matcher().get_value(tokenize_title(text))
+    is_context = follows_with or find_named_industry(text)
     if has_kind(phrases, span, PhraseKind.SECTOR) or find_field_roles(phrases[span[-1]].text):
         follows_occupation = has_kind(phrases, range(span.start), *NOUN_KINDS)
         return not (is_context and follows_occupation) or _is_leaving(phrases)

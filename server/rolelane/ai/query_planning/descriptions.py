@@ -1,18 +1,17 @@
 """Reads what a sentence says about its jobs besides their titles, levels and locations."""
 
 from collections.abc import Sequence
-from itertools import groupby, product
+from itertools import groupby, pairwise, product
 
 from rolelane.ai.keywords import parse_keywords
 from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
 from rolelane.ai.query_planning.spans import are_alternatives, find_spans, has_kind, join_text
-from rolelane.ai.vocabulary.industries import load_industry_matcher
+from rolelane.ai.vocabulary.industries import find_named_industry
 from rolelane.ai.vocabulary.roles import (
     get_title_role,
     load_head_nouns,
     load_roles,
     load_specialty_words,
-    tokenize_title,
 )
 from rolelane.ai.vocabulary.skills import find_skills
 from rolelane.ai.vocabulary.specialties import find_specialties
@@ -81,7 +80,7 @@ def _list_industry_options(phrases: Sequence[Phrase], prefix: str) -> list[str]:
     texts_by_industry: dict[str, str] = {}
     is_preferred = False
     for index, phrase in enumerate(phrases):
-        industry = load_industry_matcher().get_value(tokenize_title(phrase.text))
+        industry = find_named_industry(phrase.text)
         if industry and phrase.kind is not PhraseKind.FILLER:
             texts_by_industry.setdefault(industry, phrase.text)
             is_preferred = has_kind(phrases, range(index), PhraseKind.PREFERENCE)
@@ -98,8 +97,7 @@ def _list_skill_options(title: str, phrases: Sequence[Phrase]) -> list[str]:
     ][:MAX_OPTION_COUNT]
     if not skills:
         return [""]
-    between = phrases[phrases.index(skills[0]) : phrases.index(skills[-1])]
-    has_alternatives = any(phrase.text == "or" for phrase in between)
+    has_alternatives = _has_or_between(phrases, skills[0], skills[-1])
     groups = [[skill] for skill in skills] if has_alternatives else [skills]
     keywords = parse_keywords(title)
     is_software = any(load_roles()[role].family == "software" for role in keywords.roles)
@@ -120,13 +118,19 @@ def _list_employer_options(phrases: Sequence[Phrase]) -> list[str]:
 
 
 def _list_work_term_options(phrases: Sequence[Phrase]) -> list[str]:
-    """ "Part time, evenings and weekends" gives "part time evening" and "part time weekend"."""
-    names_by_group: dict[str, list[str]] = {}
-    names = dict.fromkeys(item.value for item in phrases if item.kind is PhraseKind.WORK_TERM)
-    for name in list(names)[:MAX_OPTION_COUNT]:
-        names_by_group.setdefault(get_work_term_group(name), []).append(name)
-    options = [" ".join(option) for option in product(*names_by_group.values())]
+    """Return "contract night" and "contract weekend" for "contract, nights and weekends"."""
+    terms = [item for item in phrases if item.kind is PhraseKind.WORK_TERM][:MAX_OPTION_COUNT]
+    groups = [[term.value] for term in terms[:1]]
+    for previous, term in pairwise(terms):
+        is_same_kind = get_work_term_group(previous.value) == get_work_term_group(term.value)
+        if is_same_kind or _has_or_between(phrases, previous, term):
+            groups[-1].append(term.value)
+        else:
+            groups.append([term.value])
+    options = [" ".join(option) for option in product(*groups)]
     # Few part-time postings state their shifts.
-    return (
-        [*options, "part time"] if "part time" in names and "shift" in names_by_group else options
-    )
+    return [*options, "part time"] if ["part time"] in groups else options
+
+
+def _has_or_between(phrases: Sequence[Phrase], first: Phrase, last: Phrase) -> bool:
+    return any(item.text == "or" for item in phrases[phrases.index(first) : phrases.index(last)])

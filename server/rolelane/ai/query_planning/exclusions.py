@@ -12,20 +12,24 @@ EXCLUDABLE_KINDS = (*CANONICAL_KINDS, *NOUN_KINDS, *MODIFIER_KINDS, PhraseKind.E
 
 
 def list_exclusions(phrases: Sequence[Phrase], title: str) -> list[str]:
-    texts = [
+    """Leave out the negation of "sales, no sales experience", which would leave no job."""
+    texts = [text for text in _list_negated_texts(phrases) if not _excludes_title(text, title)]
+    return [f'-"{text}"' if " " in text else f"-{text}" for text in dict.fromkeys(texts)]
+
+
+def is_excluded(phrases: Sequence[Phrase], title: str) -> bool:
+    return any(_excludes_title(text, title) for text in _list_negated_texts(phrases))
+
+
+def _list_negated_texts(phrases: Sequence[Phrase]) -> list[str]:
+    return [
         phrase.value.split(",")[0] if phrase.kind in CANONICAL_KINDS else phrase.text
         for phrase in phrases
         if phrase.negated and phrase.kind in EXCLUDABLE_KINDS
     ]
-    return [
-        f'-"{text}"' if " " in text else f"-{text}"
-        for text in dict.fromkeys(texts)
-        if not _excludes_title(text, title)
-    ]
 
 
 def _excludes_title(text: str, title: str) -> bool:
-    """True for the negation in "sales, no sales experience", which would leave no job."""
     roles, excluded_roles = parse_keywords(title).roles, set(parse_keywords(text).roles)
     lineages = map(list_role_lineage, roles)
     return text in title.lower().split() or (

@@ -58,7 +58,9 @@ def _continues_list(item: Phrase, later_phrases: Sequence[Phrase]) -> bool:
 
 
 def _continues_trait(phrase: Phrase, earlier_phrases: Sequence[Phrase]) -> bool:
-    """True for "contracts" in "no travel contracts"."""
-    return phrase.kind in TRAIT_KINDS and any(
-        previous.negated and previous.kind in TRAIT_KINDS for previous in earlier_phrases[-1:]
-    )
+    """True for the last word of "no travel contracts" and of "no heavy lifting"."""
+    if not earlier_phrases or not earlier_phrases[-1].negated:
+        return False
+    if earlier_phrases[-1].kind is PhraseKind.UNKNOWN:
+        return phrase.kind in (PhraseKind.UNKNOWN, PhraseKind.INDUSTRY)
+    return phrase.kind in TRAIT_KINDS and earlier_phrases[-1].kind in TRAIT_KINDS

@@ -78,7 +78,10 @@ def is_tolerated(phrases: Sequence[Phrase], index: int) -> bool:
         )
         for side in sides
     )
-    return PhraseKind.TOLERANCE in neighbor_kinds
+    is_offered = (
+        phrases[index].kind is PhraseKind.WORK_TERM and phrases[index - 1].text == "open to"
+    )
+    return is_offered or PhraseKind.TOLERANCE in neighbor_kinds
 
 
 @cache

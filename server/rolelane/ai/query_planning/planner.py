@@ -9,7 +9,7 @@ from rolelane.ai.keywords import parse_keywords
 from rolelane.ai.levels import Level, find_position_level, find_title_level, is_flat_role
 from rolelane.ai.query_planning.background import resolve_background
 from rolelane.ai.query_planning.descriptions import list_descriptions
-from rolelane.ai.query_planning.exclusions import list_exclusions
+from rolelane.ai.query_planning.exclusions import is_excluded, list_exclusions
 from rolelane.ai.query_planning.implied_roles import list_peer_roles
 from rolelane.ai.query_planning.locations import find_location_options
 from rolelane.ai.query_planning.phrases import DATA_FILE, Phrase, PhraseKind, is_tolerated
@@ -33,6 +33,7 @@ def plan_queries(text: str, applicant: Applicant) -> list[SearchQuery]:
     country = home.country if home else ""
     phrases = resolve_background(scan_sentence(text, country))
     subjects = find_subjects(phrases, country) or _choose_default_subjects(phrases, applicant)
+    subjects = [item for item in subjects if not is_excluded(phrases, item.title)] or subjects
 
     def build_queries(subject: Subject, title: str) -> list[SearchQuery]:
         free_phrases = _list_free_phrases(phrases, subject, subjects)

@@ -4,22 +4,10 @@ import re
 from dataclasses import replace
 
 from rolelane.ai.levels import find_title_level
-from rolelane.ai.places.countries import join_initials, load_country_names
-from rolelane.ai.places.gazetteer import (
-    Place,
-    build_name_key,
-    find_local_name,
-    format_place,
-    is_city_alias,
-)
-from rolelane.ai.places.parsing import (
-    MAJOR_CITY_POPULATION,
-    find_area_places,
-    find_named_places,
-    parse_locations,
-)
+from rolelane.ai.places.countries import join_initials
 from rolelane.ai.query_planning.negation import JOB_KINDS, mark_negations
 from rolelane.ai.query_planning.phrases import Phrase, PhraseKind, load_phrase_matcher
+from rolelane.ai.query_planning.place_names import COMMA, read_place
 from rolelane.ai.query_planning.spelling import correct_word, is_known_word
 from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary.roles import (
@@ -52,11 +40,9 @@ REPLACEMENTS = {
 ADJECTIVE_ENDINGS = ("able", "ed", "ful", "ible", "ive", "less", "ly", "ous")
 AMBIGUOUS_STATE_CODES = ("ma", "pa")
 NOUN_MARKER_KINDS = (PhraseKind.ORGANIZATION, PhraseKind.EXPERIENCE)
-COMMA = ","
+JOB_LIST_KINDS = [PhraseKind.ROLE, PhraseKind.ALTERNATIVE]
 MAX_WORD_COUNT = 80
 MAX_PHRASE_LENGTH = 6
-MAX_CODE_LENGTH = 3
-MIN_DOMESTIC_POPULATION = 150_000
 
 
 def scan_sentence(sentence: str, home_country: str) -> list[Phrase]:
@@ -111,29 +97,21 @@ def _get_preceding_kind(phrases: list[Phrase]) -> PhraseKind | None:
     return PhraseKind.PLACE_MARKER if kinds[-1:] == [PhraseKind.PLACE_MARKER] else None
 
 
-def _read_phrase(
-    words: list[str], earlier_phrases: list[Phrase], home_country: str
-) -> tuple[Phrase, int]:
+def _read_phrase(words: list[str], earlier: list[Phrase], home_country: str) -> tuple[Phrase, int]:
     """Return the longest phrase at the start of `words`, and its length in words."""
     if words[0] == COMMA:
         return Phrase(PhraseKind.BOUNDARY, COMMA), 1
-    preceding_kind = _get_preceding_kind(earlier_phrases)
+    kinds = [phrase.kind for phrase in earlier]
+    preceding_kind = _get_preceding_kind(earlier)
     follows_marker = preceding_kind is PhraseKind.PLACE_MARKER
-    follows_job = any(
-        phrase.kind in (*JOB_KINDS, PhraseKind.JOB_NOUN) for phrase in earlier_phrases
-    )
+    follows_job = any(kind in (*JOB_KINDS, PhraseKind.JOB_NOUN) for kind in kinds)
     matches = load_phrase_matcher().find_matches([normalize_title_word(word) for word in words])
     length = matches[0].end if matches and matches[0].start == 0 else 0
-    label, place_length = _read_place(words, home_country, follows_marker, follows_job)
-    # "PA" is a state in "nurse in PA", and a role in "PA jobs".
-    is_state_code = length == 1 and words[0] in AMBIGUOUS_STATE_CODES
-    is_listed_job = [phrase.kind for phrase in earlier_phrases[-2:]] == [
-        PhraseKind.ROLE,
-        PhraseKind.ALTERNATIVE,
-    ]
-    if place_length > length or (
-        is_state_code and (follows_marker or follows_job) and not is_listed_job
-    ):
+    label, place_length = read_place(words, home_country, follows_marker, follows_job)
+    # "PA" is a state in "nurse in PA", and a role in "PA jobs" and "nurse or PA".
+    expects_place = follows_marker or (follows_job and kinds[-2:] != JOB_LIST_KINDS)
+    is_state_code = length == 1 and words[0] in AMBIGUOUS_STATE_CODES and expects_place
+    if place_length > length or is_state_code:
         return Phrase(PhraseKind.PLACE, " ".join(words[:place_length]), label), place_length
     is_employer = preceding_kind is PhraseKind.EMPLOYER_MARKER
     if length and not (is_employer and matches[0].value.kind is PhraseKind.SKILL):
@@ -147,60 +125,3 @@ def _read_phrase(
         return Phrase(PhraseKind.EMPLOYER, words[0]), 1
     is_adjective = words[0].endswith(ADJECTIVE_ENDINGS) and not is_known_word(words[0])
     return Phrase(PhraseKind.FILLER if is_adjective else PhraseKind.UNKNOWN, words[0]), 1
-
-
-def _read_place(
-    words: list[str], home_country: str, follows_marker: bool, follows_job: bool
-) -> tuple[str, int]:
-    """Return the label of the place at the start of `words` and its length, which may be 0.
-
-    A town of `home_country` needs no "in" before it if it follows a job and ends its clause.
-    """
-    clause = _cut_at_comma(words)
-    for length in range(len(clause), 0, -1):
-        name = " ".join(words[:length])
-        if local_name := find_local_name(name, home_country):
-            return local_name, length
-        if find_area_places(name):
-            return name.upper() if len(name) <= MAX_CODE_LENGTH else name.title(), length
-        places = find_named_places(name)
-        if not places:
-            continue
-        qualified_place, qualifier_length = _read_qualifier(name, words[length:])
-        if qualified_place:
-            return format_place(qualified_place), length + qualifier_length
-        is_domestic = any(place.country == home_country for place in places)
-        is_likely = (
-            is_domestic and follows_job and length == len(clause) and not is_known_word(name)
-        )
-        if follows_marker or is_likely or _is_unmistakable(name, places[0], is_domestic):
-            return format_place(next(iter(parse_locations(name)), places[0])), length
-    return "", 0
-
-
-def _read_qualifier(city_name: str, words: list[str]) -> tuple[Place | None, int]:
-    """Read the region or country in "Portland, Maine" or "London Ontario"."""
-    comma_count = int(words[:1] == [COMMA])
-    clause = _cut_at_comma(words[comma_count:])
-    for length in range(len(clause), 0, -1):
-        # "or", "in" and "me" are state codes only at the end of a clause.
-        if length < len(clause) and load_phrase_matcher().get_value(clause[:length]):
-            continue
-        for scope in find_named_places(" ".join(clause[:length])):
-            cities = [place for place in find_named_places(city_name, scope) if place.city]
-            if cities and not scope.city:
-                return cities[0], comma_count + length
-    return None, 0
-
-
-def _cut_at_comma(words: list[str]) -> list[str]:
-    return words[: words.index(COMMA)] if COMMA in words else words
-
-
-def _is_unmistakable(name: str, place: Place, is_domestic: bool) -> bool:
-    """Without "in" before it, a code or a small city's name is more likely an ordinary word."""
-    if place.city:
-        is_own_name = len(name) <= MAX_CODE_LENGTH or build_name_key(place.city)[:3] == name[:3]
-        min_population = MIN_DOMESTIC_POPULATION if is_domestic else MAJOR_CITY_POPULATION
-        return (is_own_name or is_city_alias(name)) and place.population >= min_population
-    return len(name) > MAX_CODE_LENGTH or place.country == "US" or name in load_country_names()

@@ -1,5 +1,6 @@
 """Corrects typing errors against the words of the vocabularies."""
 
+import re
 from collections import Counter
 from functools import cache
 
@@ -12,8 +13,10 @@ from rolelane.ai.query_planning.phrases import load_phrases
 from rolelane.ai.text import singularize_word, tokenize_text
 from rolelane.ai.vocabulary.roles import normalize_title_word
 
+VERB_ENDING_PATTERN = re.compile(r"e[dns]?$")
+SIMILAR_SOUNDS = ("aeiouy", "ckqstz", "gj", "mn")
 MIN_WORD_LENGTH = 4
-MIN_LENGTH_FOR_SUBSTITUTION = 6
+MIN_LENGTH_FOR_EXTRA_LETTER = 6
 MIN_LENGTH_FOR_TWO_EDITS = 8
 MIN_CITY_POPULATION = 250_000
 
@@ -40,11 +43,19 @@ def is_known_word(word: str) -> bool:
 
 
 def _is_likely_typo(word: str, candidate: str) -> bool:
-    """A word with other letters, as "outdoor" has beside "outlook", is usually another word."""
-    other_letter_count = (Counter(word) - Counter(candidate)).total()
-    if len(word) < MIN_LENGTH_FOR_SUBSTITUTION:
-        return other_letter_count == 0
-    return other_letter_count <= 1 and abs(len(word) - len(candidate)) <= 1
+    """False for another word that is as close: "reports" to "resorts", "driven" to "driver"."""
+    root = VERB_ENDING_PATTERN.sub("", word)
+    if root != word and candidate.startswith(root):
+        return False
+    extra_letters = Counter(word) - Counter(candidate)
+    missing_letters = Counter(candidate) - Counter(word)
+    if extra_letters.total() > 1 or abs(len(word) - len(candidate)) > 1:
+        return False
+    if extra_letters and missing_letters:
+        exchanged_letters = {*extra_letters, *missing_letters}
+        is_misheard = any(exchanged_letters.issubset(group) for group in SIMILAR_SOUNDS)
+        return is_misheard and len(word) > MIN_WORD_LENGTH
+    return not extra_letters or len(word) >= MIN_LENGTH_FOR_EXTRA_LETTER
 
 
 @cache

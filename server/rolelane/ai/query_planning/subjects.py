@@ -20,8 +20,8 @@ from rolelane.ai.query_planning.spans import (
     join_text,
 )
 from rolelane.ai.query_planning.titles import complete_title, read_titles
-from rolelane.ai.vocabulary.industries import load_industry_matcher
-from rolelane.ai.vocabulary.roles import get_title_role, load_head_nouns, tokenize_title
+from rolelane.ai.vocabulary.industries import find_named_industry
+from rolelane.ai.vocabulary.roles import get_title_role, load_head_nouns
 
 # Between two spans, these make the second one describe the first.
 OBJECT_MARKERS = ("to", "for", "hiring", "with", "under", "in", "at", "on", "supporting")
@@ -75,7 +75,7 @@ def _names_work(phrases: Sequence[Phrase], span: range) -> bool:
 
 
 def _is_industry(phrases: Sequence[Phrase], span: range) -> bool:
-    return load_industry_matcher().get_value(tokenize_title(join_text(phrases, span))) is not None
+    return find_named_industry(join_text(phrases, span)) is not None
 
 
 def _remove_context(phrases: Sequence[Phrase], spans: Sequence[range]) -> list[range]:

@@ -36,8 +36,13 @@ def load_industry_words() -> dict[str, str]:
     return {phrase: name for name, entry in entries for phrase in split_list(entry["words"])}
 
 
+def find_named_industry(text: str) -> str | None:
+    """Return the industry that the whole of `text` names."""
+    return _load_word_matcher().get_value(tokenize_title(text))
+
+
 @cache
-def load_industry_matcher() -> PhraseMatcher[str]:
+def _load_word_matcher() -> PhraseMatcher[str]:
     return PhraseMatcher(load_industry_words(), tokenize_title)
 
 

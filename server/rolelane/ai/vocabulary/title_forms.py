@@ -1,6 +1,7 @@
 """How directly a job title states its role."""
 
 from rolelane.ai.data_files import load_data_file
+from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary.qualifiers import find_qualifiers
 from rolelane.ai.vocabulary.roles import (
     GRAMMAR_FILE,
@@ -34,9 +35,14 @@ def is_mixed_title(title: str) -> bool:
         *load_title_matcher().find_values(text),
         *load_field_matcher().find_values(text),
     ]
+    families = {load_roles()[role].family for role in roles + other_roles}
+    return names_language(title) or len(families) > 1
+
+
+def names_language(text: str) -> bool:
+    """True if `text` names a language other than English."""
     language_words = load_data_file(GRAMMAR_FILE)["language_words"].split()
-    needs_language = any(word in language_words for word in tokenize_title(title))
-    return needs_language or len({load_roles()[role].family for role in roles + other_roles}) > 1
+    return not set(language_words).isdisjoint(tokenize_text(text))
 
 
 def is_vague_title(title: str) -> bool:
