@@ -163,6 +163,18 @@ def test_resume_must_show_every_qualifier_of_a_ticked_title(user):
     assert titles == ["Critical Care Nurse"]
 
 
+@pytest.mark.parametrize(
+    ("skills", "is_ticked"), [(("React", "Python"), True), (("React",), False)]
+)
+def test_skills_can_show_a_qualifier_without_its_words(user, skills, is_ticked):
+    create_mid_level_job(title="Full-Stack Engineer", description="We build with React.")
+    applicant = replace(DESIGNER, skills=skills, work_items=(WorkEntry("Software Engineer"),))
+
+    (candidate,) = find_candidates(user, applicant=applicant, roles=["Software engineer"]).items
+
+    assert candidate.selected is is_ticked
+
+
 def test_qualifier_that_a_preferred_role_names_starts_ticked(user):
     create_mid_level_job(title="Oncology Nurse")
 

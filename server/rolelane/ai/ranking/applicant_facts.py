@@ -9,7 +9,7 @@ from rolelane.ai.applicant import Applicant
 from rolelane.ai.experience import MONTHS_PER_YEAR, count_experience_months
 from rolelane.ai.levels import Level, is_flat_role
 from rolelane.ai.places import Place, find_country_code, get_country_name, parse_locations
-from rolelane.ai.places.keys import build_commute_keys
+from rolelane.ai.places.keys import build_commute_keys, build_remote_keys
 from rolelane.ai.ranking.applicant_levels import (
     ENTRY_LEVELS,
     derive_applicant_level,
@@ -67,6 +67,10 @@ class ApplicantFacts:
     @cached_property
     def target_levels(self) -> list[Level]:
         return list_target_levels(self.main_evidence, self.level, self.year_count)
+
+    @cached_property
+    def remote_keys(self) -> list[str]:
+        return build_remote_keys(self.countries)
 
     def list_shared_skills(self, skills: Iterable[str]) -> list[str]:
         return [skill for skill in skills if skill in self.skill_companies]

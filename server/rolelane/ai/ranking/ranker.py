@@ -9,12 +9,11 @@ from rolelane.ai.ranking.applicant_facts import ApplicantFacts, derive_applicant
 from rolelane.ai.ranking.background import Background, derive_background
 from rolelane.ai.ranking.candidates import Candidate, RankedMatch
 from rolelane.ai.ranking.gaps import Severity, list_gaps
+from rolelane.ai.ranking.location_fit import is_worth_moving_for, requires_moving
 from rolelane.ai.ranking.reasons import list_reasons
 from rolelane.ai.ranking.scoring import (
     count_doubts,
     is_suitable,
-    is_worth_moving_for,
-    requires_moving,
     score_candidate,
 )
 

@@ -4,18 +4,12 @@ from collections.abc import Sequence
 from functools import lru_cache
 
 from rolelane.ai.keywords import STOP_WORDS
-from rolelane.ai.levels import Level, is_entry_role, is_flat_role, is_manager_role
-from rolelane.ai.places import Place
-from rolelane.ai.places.keys import (
-    REGION_LIMIT_KEY,
-    UNKNOWN_PLACE_KEY,
-    build_region_key,
-    build_remote_keys,
-)
+from rolelane.ai.levels import Level, is_flat_role, is_manager_role
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.applicant_roles import SAME_KIND_WEIGHT
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps import Gap
+from rolelane.ai.ranking.location_fit import is_distant, score_location
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_named_roles, tokenize_title
 
 ROLE_WEIGHT = 5.0
@@ -29,10 +23,6 @@ GAP_PENALTY = 0.7
 INFERRED_ROLE_FACTOR = 0.6
 # Admits an inferred role only if it is the applicant's own, and not merely a related one.
 MIN_ROLE_SCORE = 0.55
-LONG_COMMUTE_SCORE = 0.7
-UNKNOWN_REMOTE_SCOPE_SCORE = 0.6
-SAME_REGION_SCORE = 0.4
-RELOCATION_SCORE = 0.2
 UNKNOWN_LEVEL_SCORE = 0.5
 OTHER_LEVEL_SCORE = 0.6
 # This many shared skills give half of the skill score.
@@ -42,7 +32,7 @@ HALF_SCORE_SKILL_COUNT = 2
 def score_candidate(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap]) -> float:
     return (
         ROLE_WEIGHT * _score_role(facts, candidate)
-        + LOCATION_WEIGHT * _score_location(facts, candidate)
+        + LOCATION_WEIGHT * score_location(facts, candidate)
         + LEVEL_WEIGHT * _score_level(facts, candidate)
         + SKILL_WEIGHT * _score_skills(facts, candidate)
         + TITLE_WEIGHT * _score_title(facts, candidate)
@@ -60,7 +50,7 @@ def count_doubts(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap
         is_other_role and is_comparable and _score_skills(facts, candidate) == 0,
         _is_other_level(facts, candidate),
         _is_beyond_first_job(facts, candidate),
-        _is_distant(facts, candidate),
+        is_distant(facts, candidate),
     ]
     return sum(gap.severity for gap in gaps) + sum(doubts)
 
@@ -68,24 +58,10 @@ def count_doubts(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap
 def is_suitable(facts: ApplicantFacts, candidate: Candidate) -> bool:
     return (
         _score_role(facts, candidate) >= MIN_ROLE_SCORE
-        and _score_location(facts, candidate) > 0
+        and score_location(facts, candidate) > 0
         and (candidate.level or Level.MID) in facts.acceptable_levels
         and candidate.company_key not in facts.current_company_keys
     )
-
-
-def requires_moving(facts: ApplicantFacts, candidate: Candidate) -> bool:
-    """False if the applicant's city and region are unknown."""
-    has_address = bool(facts.home and (facts.home.city or facts.home.region))
-    has_coordinates = bool(facts.home and facts.home.coordinates)
-    max_score = SAME_REGION_SCORE if has_coordinates else RELOCATION_SCORE
-    return has_address and _score_location(facts, candidate) <= max_score
-
-
-def is_worth_moving_for(facts: ApplicantFacts, candidate: Candidate) -> bool:
-    """Few move for an entry role, or leave their region unasked."""
-    is_in_home_region = _score_location(facts, candidate) >= SAME_REGION_SCORE
-    return is_in_home_region and not is_entry_role(facts.main_evidence.role)
 
 
 def has_title_words(title: str, own_title: str) -> bool:
@@ -96,13 +72,6 @@ def has_title_words(title: str, own_title: str) -> bool:
 @lru_cache(maxsize=TITLE_CACHE_SIZE)
 def _collect_title_words(title: str) -> frozenset[str]:
     return frozenset(tokenize_title(title)) - STOP_WORDS
-
-
-def _is_distant(facts: ApplicantFacts, candidate: Candidate) -> bool:
-    is_long_commute = _score_location(facts, candidate) == LONG_COMMUTE_SCORE
-    return requires_moving(facts, candidate) or (
-        is_long_commute and is_flat_role(facts.main_evidence.role)
-    )
 
 
 def _is_other_level(facts: ApplicantFacts, candidate: Candidate) -> bool:
@@ -134,26 +103,6 @@ def _score_title(facts: ApplicantFacts, candidate: Candidate) -> float:
     """Favor the applicant's specialty within a role, such as the "Pediatric" of a nurse."""
     own_words = _collect_title_words(facts.main_evidence.title)
     return len(own_words & _collect_title_words(candidate.title)) / max(len(own_words), 1)
-
-
-def _score_location(facts: ApplicantFacts, candidate: Candidate) -> float:
-    """Return 0 for a job, remote or not, in a country that the applicant has no tie to."""
-    keys = set(candidate.place_keys)
-    if not facts.countries:
-        return float(candidate.remote)
-    if keys & facts.commute_keys:
-        return 1.0
-    if UNKNOWN_PLACE_KEY in keys:
-        names_town = len(keys) > 1
-        return UNKNOWN_REMOTE_SCOPE_SCORE if candidate.remote and not names_town else 0.0
-    if keys.isdisjoint(build_remote_keys(facts.countries)):
-        return 0.0
-    is_in_home_region = build_region_key(facts.home or Place()) in keys
-    if candidate.remote and (is_in_home_region or REGION_LIMIT_KEY not in keys):
-        return 1.0
-    if keys & facts.long_commute_keys:
-        return LONG_COMMUTE_SCORE
-    return SAME_REGION_SCORE if is_in_home_region else RELOCATION_SCORE
 
 
 def _score_level(facts: ApplicantFacts, candidate: Candidate) -> float:

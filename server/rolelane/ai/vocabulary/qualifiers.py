@@ -40,7 +40,11 @@ def find_qualifiers(title: str, roles: frozenset[str]) -> tuple[Qualifier, ...]:
 def list_implied_words(text: str) -> list[str]:
     """Return "backend" for a `text` that mentions microservices."""
     words = tokenize_title(text)
-    return [implied for implied, matcher in _load_evidence().items() if matcher.find_matches(words)]
+    return [
+        implied
+        for implied, matchers in _load_evidence().items()
+        if all(matcher.find_matches(words) for matcher in matchers)
+    ]
 
 
 @cache
@@ -78,8 +82,11 @@ def _load_neutral_matcher() -> PhraseMatcher[str]:
 
 
 @cache
-def _load_evidence() -> dict[str, PhraseMatcher[None]]:
+def _load_evidence() -> dict[str, list[PhraseMatcher[None]]]:
     return {
-        implied: PhraseMatcher(dict.fromkeys(split_list(phrases)), tokenize_title)
-        for implied, phrases in load_data_file(DATA_FILE)["evidence"].items()
+        implied: [
+            PhraseMatcher(dict.fromkeys(split_list(phrases)), tokenize_title)
+            for phrases in lists.split("+")
+        ]
+        for implied, lists in load_data_file(DATA_FILE)["evidence"].items()
     }

@@ -59,7 +59,12 @@ def _find_missing_qualifier(background: Background, candidate: Candidate) -> str
         words = tuple(word for word in qualifier if not background.has_word(word))
         if words and not _names_workplace(words, candidate):
             return _find_spelling(qualifier, candidate.title)
-    return min(find_branches(candidate.title, candidate.roles) - background.branches, default=None)
+    return min(_find_title_branches(candidate.title) - background.branches, default=None)
+
+
+@lru_cache(maxsize=TITLE_CACHE_SIZE)
+def _find_title_branches(title: str) -> frozenset[str]:
+    return frozenset(find_branches(title, find_roles(title)))
 
 
 def _list_plain_roles(background: Background, candidate: Candidate) -> frozenset[str]:
