@@ -1,8 +1,10 @@
 """One long-running Chromium that provides pages, each in a new context."""
 
 import asyncio
+import math
 import os
 import shutil
+import time
 from contextlib import AsyncExitStack, suppress
 
 from playwright.async_api import Browser, Page, ViewportSize, async_playwright
@@ -13,6 +15,8 @@ from rolelane.browser.proxy import FilteringProxy
 
 VIEWPORT = ViewportSize(width=820, height=900)
 PAGE_CREATION_TIMEOUT_SECONDS = 60
+# A visit that starts this soon after the previous one implies that more are waiting.
+MAX_BACKLOG_IDLE_SECONDS = 0.2
 DISABLED_FEATURES = [
     # Each context would start renderers that nothing uses, which triples its CPU time.
     "SpareRendererForSitePerProcess",
@@ -61,6 +65,8 @@ class Chromium:
         self._lock = asyncio.Lock()
         self._browser: Browser | None = None
         self._next_page: asyncio.Task[Page] | None = None
+        self._release_time = -math.inf
+        self._has_backlog = False
 
     def prepare_next_page(self) -> asyncio.Task[Page]:
         """Start creating a page in the background: that takes longer than loading a form."""
@@ -68,13 +74,19 @@ class Chromium:
         return self._next_page
 
     async def acquire_page(self) -> Page:
+        self._has_backlog = time.monotonic() - self._release_time < MAX_BACKLOG_IDLE_SECONDS
         async with self._lock:
-            # The prepared page is unusable if Chromium or its renderer has since crashed.
-            with suppress(PlaywrightError, TimeoutError):
-                return await self._take_next_page()
-            return await self._take_next_page()
+            try:
+                page = await self._take_next_page()
+            except (PlaywrightError, TimeoutError):
+                # Chromium or the renderer has crashed since the page was prepared.
+                page = await self._take_next_page()
+        if self._has_backlog:
+            self.prepare_next_page()
+        return page
 
     async def release_page(self, page: Page) -> None:
+        self._release_time = time.monotonic()
         self.prepare_next_page()
         with suppress(PlaywrightError):
             await page.context.close()
@@ -114,8 +126,8 @@ class Chromium:
             context.set_default_timeout(0)
             await context.add_init_script(self._init_script)
             page = await context.new_page()
-            # The lock is held while a visit waits for this page, which a warm-up would delay.
-            if not self._lock.locked():
+            # A warm-up would delay a visit that is running, or that holds the lock and waits.
+            if not (self._has_backlog or self._lock.locked()):
                 await page.evaluate(WARM_UP_FUNCTION)
             return page
 
