@@ -1,6 +1,5 @@
 """The filters by which AI Mode is stricter than a keyword search, so that no list is padded."""
 
-from dataclasses import replace
 
 from rolelane.ai.keywords import Keywords, Term
 from rolelane.ai.levels import Level, find_title_level, get_role_level, is_manager_role
@@ -8,24 +7,19 @@ from rolelane.ai.places import parse_locations_near
 from rolelane.ai.query_planning import SearchQuery
 from rolelane.ai.query_planning.implied_roles import list_peer_roles
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
-from rolelane.ai.vocabulary.industries import is_implied_industry
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import (
     ASSISTANT_NOUNS,
     MANAGER_NOUNS,
-    find_roles,
     get_title_role,
     list_narrower_roles,
-    load_roles,
     normalize_title_word,
 )
-from rolelane.ai.vocabulary.title_forms import is_plain_title
 from rolelane.jobs import text_queries
 from rolelane.jobs.lexemes import (
     LICENSED_ROLE,
     OPEN_TO_NEWCOMERS,
     PLAIN_TITLE,
-    UNKNOWN_LEVEL,
     VAGUE_TITLE,
     LexemeKind,
     format_lexemes,
@@ -35,12 +29,17 @@ from rolelane.jobs.lexemes import (
 )
 from rolelane.jobs.relevance import DEFAULT_LEVELS, list_likely_levels
 
-GENERAL_SOFTWARE_ROLE = "Software engineer"
+ADJACENT_LEVELS = {
+    Level.JUNIOR: [Level.MID],
+    Level.MID: [Level.JUNIOR, Level.SENIOR],
+    Level.SENIOR: [Level.MID, Level.LEAD],
+    Level.LEAD: [Level.SENIOR],
+}
 HAS_MANAGER_TITLE = join_any(*format_lexemes(LexemeKind.TITLE_WORD, MANAGER_NOUNS))
 
 
 def list_plausibility_filters(
-    query: SearchQuery, keywords: Keywords, facts: ApplicantFacts, is_relaxed: bool
+    query: SearchQuery, keywords: Keywords, facts: ApplicantFacts, widens_level: bool
 ) -> list[str]:
     """Leave out other occupations, and the places and levels that a user would have named."""
     return [
@@ -52,56 +51,10 @@ def list_plausibility_filters(
         *(text_queries.build_branches_query([branch]) for branch in sorted(keywords.branches)),
         *filter(None, (_build_term_filter(term, keywords) for term in keywords.terms)),
         *_list_place_filters(query, facts),
-        _build_stated_level_filter(query.level, keywords, is_relaxed)
+        _build_stated_level_filter(query.level, keywords, widens_level)
         if query.level
-        else _build_likely_levels_filter(keywords, facts),
+        else _build_likely_levels_filter(keywords, facts, widens_level),
     ]
-
-
-def interpret_keywords(keywords: Keywords) -> Keywords:
-    """Drop the first word of "insurance underwriter" and of "complex litigation attorney"."""
-
-    def is_redundant(term: Term) -> bool:
-        if term.industry and keywords.roles:
-            return is_implied_industry(term.industry, keywords.roles[0])
-        return bool(keywords.branches) and _is_uncertain(term)
-
-    terms = [term for term in keywords.terms if not is_redundant(term)]
-    return _broaden_role(_infer_role(replace(keywords, terms=tuple(terms))))
-
-
-def _broaden_role(keywords: Keywords) -> Keywords:
-    """Let "backend engineer with Go" find a "Software Engineer" who uses Go."""
-    role = load_roles().get(get_title_role(" ".join(keywords.role_words)) or "")
-    has_technology = any(term.skill and term.specialties for term in keywords.terms)
-    is_broadened = role and role.parent == GENERAL_SOFTWARE_ROLE and has_technology
-    return replace(keywords, roles=(GENERAL_SOFTWARE_ROLE,)) if is_broadened else keywords
-
-
-def _infer_role(keywords: Keywords) -> Keywords:
-    """Give "cleaning supervisor" the role of its field, so that it finds "Custodial Lead" too."""
-    terms = [term for term in keywords.terms if not (term.work_term or term.is_employer)]
-    words = tuple(word for term in terms for word in term.words)
-    if keywords.roles or not terms or not terms[-1].is_head_noun:
-        return keywords
-    if not is_plain_title(" ".join(words)):
-        return keywords
-    other_terms = tuple(term for term in keywords.terms if term not in terms)
-    roles = tuple(find_roles(" ".join(words)))
-    return replace(keywords, roles=roles, role_words=words, terms=other_terms)
-
-
-def relax_keywords(keywords: Keywords) -> Keywords:
-    """Drop industries and unknown words, and let a description state a branch."""
-    if not keywords.roles:
-        return keywords
-    terms = [term for term in keywords.terms if not _is_uncertain(term)]
-    branches = keywords.branches.difference(*(term.branches for term in terms))
-    return replace(keywords, terms=tuple(terms), branches=branches)
-
-
-def _is_uncertain(term: Term) -> bool:
-    return bool(term.is_free_text or term.industry) and not (term.branches or term.specialties)
 
 
 def _list_role_filters(keywords: Keywords, level: Level | None) -> list[str]:
@@ -138,14 +91,14 @@ def _build_term_filter(term: Term, keywords: Keywords) -> str | None:
     """Return what `term` needs besides a mention somewhere in the posting."""
     title_query = text_queries.build_title_words_query(term.words)
     heading_query = text_queries.build_heading_query(term)
-    if term.work_term or (term.branches and keywords.branches):
+    if term.work_term or term.branches:
         return None
-    if term.industry and not term.branches:
+    if term.industry:
         return join_any(text_queries.build_industry_query(term.industry), title_query)
     if not keywords.roles:
         is_title_word = not term.skill or any(item.is_head_noun for item in keywords.terms)
         return heading_query if is_title_word else None
-    if term.skill and not term.branches:
+    if term.skill:
         # A "Java Developer" is no job for a "Python developer", even if it mentions Python.
         return text_queries.build_specialties_query(term.specialties) if term.specialties else None
     return heading_query if term.specialties else join_any(heading_query, PLAIN_TITLE)
@@ -164,7 +117,7 @@ def _list_place_filters(query: SearchQuery, facts: ApplicantFacts) -> list[str]:
     return filters
 
 
-def _build_stated_level_filter(level: Level, keywords: Keywords, is_relaxed: bool) -> str:
+def _build_stated_level_filter(level: Level, keywords: Keywords, widens_level: bool) -> str:
     queries = [text_queries.build_levels_query([level])]
     # A new nurse can take a nursing job that states no level, unlike a beginner in "healthcare".
     if level is Level.JUNIOR and len(keywords.roles) == 1:
@@ -174,15 +127,17 @@ def _build_stated_level_filter(level: Level, keywords: Keywords, is_relaxed: boo
         is_lead_role = any(get_role_level(role) is Level.LEAD for role in keywords.roles[:1])
         title_filters = [] if is_lead_role else [text_queries.build_title_words_query([level])]
         queries.append(join_all(text_queries.build_levels_query([Level.LEAD]), *title_filters))
-    if is_relaxed and level in DEFAULT_LEVELS:
-        queries.append(UNKNOWN_LEVEL)
+    if widens_level and level in ADJACENT_LEVELS:
+        queries.append(text_queries.build_possible_levels_query(ADJACENT_LEVELS[level]))
     return join_any(*queries)
 
 
-def _build_likely_levels_filter(keywords: Keywords, facts: ApplicantFacts) -> str:
+def _build_likely_levels_filter(
+    keywords: Keywords, facts: ApplicantFacts, widens_level: bool
+) -> str:
     levels = [*DEFAULT_LEVELS, *list_likely_levels(keywords, facts)]
     has_manager_roles = bool(keywords.roles) and all(map(is_manager_role, keywords.roles))
-    if has_manager_roles or _get_head_noun(keywords) in MANAGER_NOUNS:
+    if widens_level or has_manager_roles or _get_head_noun(keywords) in MANAGER_NOUNS:
         levels.append(Level.LEAD)
     modifiers = [word for term in keywords.terms for word in term.words]
     if title_level := find_title_level(" ".join([*modifiers, *keywords.role_words])):

@@ -59,6 +59,12 @@ def fetch_ranked_page(
     return SearchResult(page, _count_matches(text_query, window_count, reads_description))
 
 
+def count_jobs(text_query: str) -> int:
+    """Return at most `MAX_TOTAL_COUNT + 1`."""
+    with force_bitmap_scans():
+        return _count_rows(match_listed_jobs(text_query))
+
+
 def _rank_window(
     text_query: str, criteria: Sequence[str], cursor: str | None, reads_description: bool
 ) -> list[Any]:
@@ -85,11 +91,10 @@ def _count_matches(text_query: str, window_count: int, reads_description: bool) 
         return window_count
     # The GIN index cannot stop early, so a table scan reaches the maximum count sooner.
     if window_count > WINDOW_SIZE * MIN_SHARE_FOR_TABLE_SCAN and not reads_description:
-        return _count_jobs(IS_LISTED & match_title(text_query))
-    with force_bitmap_scans():
-        return _count_jobs(match_listed_jobs(text_query))
+        return _count_rows(IS_LISTED & match_title(text_query))
+    return count_jobs(text_query)
 
 
-def _count_jobs(condition: ColumnElement[bool]) -> int:
+def _count_rows(condition: ColumnElement[bool]) -> int:
     rows = select(Job.id).where(condition).limit(MAX_TOTAL_COUNT + 1).subquery()
     return db.session.execute(select(func.count()).select_from(rows)).scalar_one()

@@ -3,7 +3,7 @@
 A criterion is a `tsquery` on `title_vector`. The jobs that match it sort before the others.
 """
 
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, case, literal
 
@@ -13,7 +13,7 @@ from rolelane.ai.places.keys import build_remote_keys
 from rolelane.ai.query_planning import SearchQuery
 from rolelane.ai.query_planning.implied_roles import list_peer_roles
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
-from rolelane.ai.vocabulary.roles import ASSISTANT_NOUNS
+from rolelane.ai.vocabulary.roles import ASSISTANT_NOUNS, list_narrower_roles
 from rolelane.ai.vocabulary.sectors import STARTER_SECTOR, load_sectors
 from rolelane.jobs import text_queries
 from rolelane.jobs.lexemes import (
@@ -54,7 +54,8 @@ def list_criteria(searches: dict[SearchQuery, Keywords], facts: ApplicantFacts) 
         criteria.append(text_queries.build_reachable_query(facts.home, facts.commute_keys))
     if with_roles:
         titles = (keywords.role_words for keywords in with_roles)
-        criteria += [join_any(*map(text_queries.build_title_words_query, titles)), PLAIN_TITLE]
+        criteria.append(join_any(*map(text_queries.build_title_words_query, titles)))
+        criteria.append(_build_typical_title_query(main_roles))
     return criteria
 
 
@@ -68,6 +69,11 @@ def list_likely_levels(keywords: Keywords, facts: ApplicantFacts) -> Sequence[Le
         return [Level.JUNIOR, Level.MID]
     is_own_work = any(role in facts.role_weights for role in roles)
     return facts.acceptable_levels if is_own_work else DEFAULT_LEVELS
+
+
+def build_any_term_query(keyword_sets: Iterable[Keywords]) -> str:
+    terms = (term for keywords in keyword_sets for term in keywords.terms if not term.work_term)
+    return join_any(*map(text_queries.build_term_query, terms))
 
 
 def build_score(
@@ -102,6 +108,12 @@ def _list_level_criteria(searches: dict[SearchQuery, Keywords], facts: Applicant
         return [levels_query]
     open_roles = [*facts.role_weights, *load_sectors()[STARTER_SECTOR]]
     return [text_queries.build_named_roles_query(open_roles), levels_query]
+
+
+def _build_typical_title_query(roles: Sequence[str]) -> str:
+    """Match a plain title of one of `roles` itself, and not of a narrower role."""
+    narrower_roles = {name for role in roles for name in list_narrower_roles(role)} - set(roles)
+    return join_all(PLAIN_TITLE, negate_query(text_queries.build_roles_query(narrower_roles)))
 
 
 def _build_strong_query(keywords: Keywords) -> str:

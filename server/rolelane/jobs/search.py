@@ -1,10 +1,13 @@
 """Turns one or several searches into one list of jobs."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
+from enum import Enum, auto
 
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.keywords import Keywords, parse_keywords
+from rolelane.ai.levels import Level, get_role_level
 from rolelane.ai.places import parse_locations_near
+from rolelane.ai.places.keys import build_commute_keys
 from rolelane.ai.query_planning import SearchQuery
 from rolelane.ai.ranking.applicant_facts import (
     ApplicantFacts,
@@ -15,73 +18,115 @@ from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary.title_forms import names_language
 from rolelane.database import get_current_time
 from rolelane.jobs import text_queries
+from rolelane.jobs.interpretation import interpret_keywords, remove_qualifiers
 from rolelane.jobs.lexemes import (
-    ANY_JOB,
     LANGUAGE_IN_TITLE,
     NOT_REMOTE,
     join_all,
     join_alternatives,
+    join_any,
     negate_query,
 )
-from rolelane.jobs.plausibility import interpret_keywords, list_plausibility_filters, relax_keywords
-from rolelane.jobs.ranked_pages import SearchResult, fetch_ranked_page
-from rolelane.jobs.relevance import list_criteria
+from rolelane.jobs.plausibility import list_plausibility_filters
+from rolelane.jobs.ranked_pages import SearchResult, count_jobs, fetch_ranked_page
+from rolelane.jobs.relevance import build_any_term_query, list_criteria
+
+WIDE_RADIUS_KM = 80
+ENTRY_ROLE_WIDE_RADIUS_KM = 50
+
+
+class Relaxation(Enum):
+    QUALIFIERS = auto()
+    LOCATION = auto()
+    LEVEL = auto()
+
+
+# In this order, each relaxation is added if the search has fewer matches than its number.
+MIN_MATCH_COUNTS = {Relaxation.QUALIFIERS: 1, Relaxation.LOCATION: 3, Relaxation.LEVEL: 1}
 
 
 def search_jobs(query: SearchQuery, applicant: Applicant, cursor: str | None) -> SearchResult:
     facts = derive_applicant_facts(applicant, get_current_time().date())
     keywords = parse_keywords(query.keywords)
     criteria = list_criteria({query: keywords}, facts) if query.keywords.strip() else []
-    level_filters = [text_queries.build_levels_query([query.level])] if query.level else []
-    text_query = join_all(*_list_filters(query, keywords, facts), *level_filters)
+    text_query = join_all(
+        *text_queries.list_keyword_queries(keywords),
+        *_list_location_filters(query, facts),
+        *([text_queries.build_levels_query([query.level])] if query.level else []),
+    )
     return fetch_ranked_page(text_query, criteria, cursor, _has_free_text(keywords))
 
 
 def search_plausible_jobs(
     queries: Sequence[SearchQuery], applicant: Applicant, cursor: str | None
 ) -> SearchResult:
-    """Merge `queries`. If nothing matches, retry without their least certain parts."""
+    """Merge `queries`. A short list is extended with other jobs of the same roles."""
     facts = derive_applicant_facts(applicant, get_current_time().date())
     searches = {query: interpret_keywords(parse_keywords(query.keywords)) for query in queries}
     criteria = list_criteria(searches, facts)
     reads_description = any(map(_has_free_text, searches.values()))
     own_text = " ".join([join_history_text(applicant), *(query.keywords for query in queries)])
-    language_filter = ANY_JOB if names_language(own_text) else negate_query(LANGUAGE_IN_TITLE)
+    language_filters = [] if names_language(own_text) else [negate_query(LANGUAGE_IN_TITLE)]
 
-    def build_text_query(is_relaxed: bool) -> str:
-        return join_all(_build_plausible_query(searches, facts, is_relaxed), language_filter)
+    def build_text_query(relaxations: Collection[Relaxation]) -> str:
+        alternatives = [_list_ai_filters(query, facts, relaxations) for query in queries]
+        return join_all(join_alternatives(alternatives), *language_filters)
 
-    exact_query = build_text_query(is_relaxed=False)
-    result = fetch_ranked_page(exact_query, criteria, cursor, reads_description)
-    if result.match_count:
+    text_query = build_text_query(())
+    result = fetch_ranked_page(text_query, criteria, cursor, reads_description)
+    match_count = result.match_count
+    relaxations: list[Relaxation] = []
+    narrower_queries = []
+    for relaxation, min_count in MIN_MATCH_COUNTS.items():
+        if match_count >= min_count:
+            continue
+        relaxations.append(relaxation)
+        if (wider_query := build_text_query(relaxations)) != text_query:
+            narrower_queries += [text_query] if match_count else []
+            text_query, match_count = wider_query, count_jobs(wider_query)
+    if match_count == result.match_count:
         return result
-    relaxed_query = build_text_query(is_relaxed=True)
-    if relaxed_query == exact_query:
-        return result
-    return fetch_ranked_page(relaxed_query, criteria, cursor, reads_description)
+    criteria = [*narrower_queries, build_any_term_query(searches.values()), *criteria]
+    return fetch_ranked_page(text_query, criteria, cursor, reads_description)
 
 
-def _build_plausible_query(
-    searches: dict[SearchQuery, Keywords], facts: ApplicantFacts, is_relaxed: bool
-) -> str:
-    alternatives = []
-    for query, stated_keywords in searches.items():
-        keywords = relax_keywords(stated_keywords) if is_relaxed else stated_keywords
-        plausibility_filters = list_plausibility_filters(query, keywords, facts, is_relaxed)
-        alternatives.append([*_list_filters(query, keywords, facts), *plausibility_filters])
-    return join_alternatives(alternatives)
+def _list_ai_filters(
+    query: SearchQuery, facts: ApplicantFacts, relaxations: Collection[Relaxation]
+) -> list[str]:
+    keywords = parse_keywords(query.keywords)
+    if Relaxation.QUALIFIERS in relaxations:
+        keywords = remove_qualifiers(keywords)
+    keywords = interpret_keywords(keywords)
+    is_entry_role = Level.JUNIOR in map(get_role_level, keywords.roles)
+    radius_km = ENTRY_ROLE_WIDE_RADIUS_KM if is_entry_role else WIDE_RADIUS_KM
+    return [
+        *text_queries.list_keyword_queries(keywords),
+        *_list_location_filters(
+            query, facts, radius_km if Relaxation.LOCATION in relaxations else None
+        ),
+        *list_plausibility_filters(query, keywords, facts, Relaxation.LEVEL in relaxations),
+    ]
 
 
-def _list_filters(query: SearchQuery, keywords: Keywords, facts: ApplicantFacts) -> list[str]:
-    filters = text_queries.list_keyword_queries(keywords)
+def _list_location_filters(
+    query: SearchQuery, facts: ApplicantFacts, wide_radius_km: int | None = None
+) -> list[str]:
+    """With `wide_radius_km`, a place includes that radius and the remote jobs open to it."""
+    filters = [NOT_REMOTE] if query.remote is False else []
     location = query.location or ""
     places = parse_locations_near(location, facts.home)
     if query.remote or "remote" in tokenize_text(location):
         filters.append(text_queries.build_remote_query(places or facts.countries))
+    elif places and wide_radius_km:
+        nearby_query = text_queries.build_place_keys_query(
+            build_commute_keys(places, wide_radius_km)
+        )
+        remote_query = join_all(
+            text_queries.build_remote_query(places), text_queries.build_open_regions_query(places)
+        )
+        filters.append(join_any(nearby_query, remote_query))
     elif places:
         filters.append(text_queries.build_commute_query(places))
-    if query.remote is False:
-        filters.append(NOT_REMOTE)
     return filters
 
 

@@ -19,6 +19,7 @@ from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import (
     list_roles_by_title_end,
     load_families,
+    load_field_matcher,
     load_roles,
     normalize_title_word,
 )
@@ -38,6 +39,8 @@ from rolelane.jobs.lexemes import (
 
 UNKNOWN_PLACE = format_lexeme(LexemeKind.PLACE, UNKNOWN_PLACE_KEY)
 REGION_LIMIT = format_lexeme(LexemeKind.PLACE, REGION_LIMIT_KEY)
+DAY_SHIFT = format_lexeme(LexemeKind.WORK_TERM, "day shift")
+LATE_SHIFTS = ("evening", "night")
 MIN_PREFIX_LENGTH = 3
 # Whoever excludes one of these words also excludes the levels beyond it.
 EXCLUDED_LEVELS = {
@@ -192,8 +195,15 @@ def _build_exclusion_query(exclusion: Keywords) -> str:
     for term in exclusion.terms:
         if levels := EXCLUDED_LEVELS.get(term.words[0]):
             queries.append(join_any(build_levels_query(levels), build_heading_query(term)))
+        elif term.work_term in LATE_SHIFTS:
+            # A job with a choice of shifts can be worked by day.
+            queries.append(join_all(build_term_query(term), negate_query(DAY_SHIFT)))
         elif not term.is_free_text:
             queries.append(build_term_query(term))
         else:
             queries.append(build_heading_query(term))
-    return negate_query(join_all(*queries))
+    # "-recruiting" also excludes a "Talent Acquisition Partner".
+    words = [normalize_title_word(word) for term in exclusion.terms for word in term.words]
+    field_role = None if exclusion.roles else load_field_matcher().get_value(words)
+    field_queries = [build_roles_query([field_role])] if field_role else []
+    return negate_query(join_any(join_all(*queries), *field_queries))

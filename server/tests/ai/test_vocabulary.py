@@ -31,6 +31,7 @@ from rolelane.ai.vocabulary.work_terms import find_work_terms
         ("Care Co-ordinator", ["Case manager"]),
         ("Staffing Coordinator, RN", ["Registered nurse"]),
         ("Nurse - LPN - Nights", ["Licensed practical nurse"]),
+        ("Project Manager, Construction", ["Construction project manager"]),
         ("RN Recruiter", ["Recruiter"]),
         ("Medical Assistant/LPN", ["Medical assistant", "Licensed practical nurse"]),
         ("Driver Trainer", []),

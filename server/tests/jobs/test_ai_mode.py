@@ -54,9 +54,10 @@ def test_industry_filters_and_a_preference_only_ranks(client, sentence, expected
 
 
 @pytest.mark.parametrize(
-    "sentence", ["snazzy accountant", "accountant at a nonprofit", "senior accountant"]
+    "sentence",
+    ["snazzy accountant", "cost accountant", "accountant at a nonprofit", "senior accountant"],
 )
-def test_least_certain_part_is_dropped_if_nothing_matches(client, sentence):
+def test_qualifier_or_level_is_dropped_if_nothing_matches(client, sentence):
     create_job(title="Accountant", description="")
 
     assert search_titles(client, sentence) == ["Accountant"]
@@ -65,7 +66,7 @@ def test_least_certain_part_is_dropped_if_nothing_matches(client, sentence):
 @pytest.mark.parametrize(
     "sentence", ["part time teacher", "math teacher", "teacher in Boston", "teacher internship"]
 )
-def test_certain_part_is_kept_if_nothing_matches(client, sentence):
+def test_requirement_is_kept_if_nothing_matches(client, sentence):
     create_job(title="Teacher", description="")
 
     assert search_titles(client, sentence) == []
@@ -85,6 +86,11 @@ def test_certain_part_is_kept_if_nothing_matches(client, sentence):
         ("any part time job", "Part-Time Cashier", "Part-Time Pharmacist"),
         ("backend engineer with python", "Software Engineer", "Frontend Engineer"),
         ("senior accounting manager", "Senior Accounting Manager", "Senior Accountant"),
+        ("any job except recruiting", "HR Generalist", "Talent Partner"),
+        ("ios developer, swift", "iOS Engineer", "Android Engineer"),
+        ("laborer", "Laborer", "Construction Analyst"),
+        ("forklift operator", "Warehouse Associate", "Warehouse Manager"),
+        ("cook, no nights", "Cook, Days or Nights", "Night Cook"),
         ("sommelier", "Sommelier", "Server"),
     ],
 )
@@ -104,6 +110,17 @@ def test_bilingual_job_needs_a_stated_language(client, sentence, skills, expecte
     create_job(title="Bilingual Korean Paralegal")
 
     assert len(search_titles(client, sentence)) == expected_count
+
+
+def test_short_list_is_extended_with_nearby_and_remote_jobs(client):
+    create_job(title="Editor I", location="San Francisco, CA")
+    create_job(title="Editor II", location="San Jose, CA")
+    create_job(title="Editor III", location="Remote, US")
+    create_job(title="Editor IV", location="Fresno, CA")
+
+    titles = search_titles(client, "editor in San Francisco")
+
+    assert titles == ["Editor I", "Editor III", "Editor II"]
 
 
 def test_job_that_is_remote_in_another_state_is_left_out(client):

@@ -102,10 +102,14 @@ def _list_skill_options(title: str, phrases: Sequence[Phrase]) -> list[str]:
     keywords = parse_keywords(title)
     is_software = any(load_roles()[role].family == "software" for role in keywords.roles)
     technologies = [[item] for item in skills if find_specialties("", find_skills(item.text))]
-    needs_technology = is_software and not any(term.specialties for term in keywords.terms)
+    needs_technology = is_software and not find_specialties("", find_skills(title))
     groups += technologies if needs_technology and technologies else [[]]
-    texts = (" and ".join(phrase.text for phrase in group) for group in groups)
+    texts = (_join_list([phrase.text for phrase in group]) for group in groups)
     return [f"with {text}" if text else "" for text in dict.fromkeys(texts)]
+
+
+def _join_list(texts: Sequence[str]) -> str:
+    return " and ".join(filter(None, [", ".join(texts[:-1]), *texts[-1:]]))
 
 
 def _list_employer_options(phrases: Sequence[Phrase]) -> list[str]:

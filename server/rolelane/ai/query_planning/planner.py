@@ -23,6 +23,7 @@ from rolelane.ai.vocabulary.sectors import STARTER_SECTOR
 MAX_QUERY_COUNT = 5
 MAX_KEYWORDS_LENGTH = 500
 MAX_ABBREVIATION_LENGTH = 4
+JUNIOR = Phrase(PhraseKind.LEVEL, Level.JUNIOR, Level.JUNIOR)
 ANY_JOB_PHRASES = ("any", "anything", "anything but", "whatever", "job")
 ANY_JOB_KINDS = (PhraseKind.INDUSTRY, PhraseKind.WORK_TERM, PhraseKind.EMPLOYER)
 
@@ -34,6 +35,9 @@ def plan_queries(text: str, applicant: Applicant) -> list[SearchQuery]:
     phrases = resolve_background(scan_sentence(text, country))
     subjects = find_subjects(phrases, country) or _choose_default_subjects(phrases, applicant)
     subjects = [item for item in subjects if not is_excluded(phrases, item.title)] or subjects
+    if subjects[0].title:
+        # Few postings for an occupation's first step have "trainee" in their title.
+        phrases = [JUNIOR if phrase.value == "trainee" else phrase for phrase in phrases]
 
     def build_queries(subject: Subject, title: str) -> list[SearchQuery]:
         free_phrases = _list_free_phrases(phrases, subject, subjects)

@@ -4,6 +4,7 @@ from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
 
+from rolelane.ai.keywords import parse_keywords
 from rolelane.ai.query_planning.implied_roles import (
     find_field_roles,
     guess_roles,
@@ -21,7 +22,9 @@ from rolelane.ai.query_planning.spans import (
 )
 from rolelane.ai.query_planning.titles import complete_title, read_titles
 from rolelane.ai.vocabulary.industries import find_named_industry
+from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import get_title_role, load_head_nouns
+from rolelane.ai.vocabulary.sectors import load_sectors
 
 # Between two spans, these make the second one describe the first.
 OBJECT_MARKERS = ("to", "for", "hiring", "with", "under", "in", "at", "on", "supporting")
@@ -55,12 +58,27 @@ def find_subjects(phrases: Sequence[Phrase], country: str) -> list[Subject]:
         elif span in main_spans or _is_listed_job(phrases, span, neighbors):
             titles, end = read_titles(phrases, span, country)
             subjects += [Subject(title, span.start, end) for title in titles]
+    subjects = [item for item in subjects if not _is_spelled_out(phrases, item, subjects)]
     skill_roles = _list_roles_of_skills(phrases)
     return (
         [_narrow_head_noun(subject, skill_roles) for subject in subjects]
         or [Subject(role, 0, 0) for role in skill_roles]
         or _find_unlisted_subjects(phrases, spans)
     )
+
+
+def _is_spelled_out(
+    phrases: Sequence[Phrase], subject: Subject, subjects: Sequence[Subject]
+) -> bool:
+    """True for "marketing" in "marketing, SEO or email marketing"."""
+    later_subjects = [other for other in subjects if other.start > subject.start]
+    if not later_subjects or subject.title not in load_sectors():
+        return False
+    if has_kind(phrases, range(subject.end, later_subjects[0].start), PhraseKind.ALTERNATIVE):
+        return False
+    sector_roles = set(load_sectors()[subject.title])
+    later_roles = [role for other in later_subjects for role in parse_keywords(other.title).roles]
+    return all(sector_roles.intersection(list_role_lineage(role)) for role in later_roles or [""])
 
 
 def _narrow_head_noun(subject: Subject, skill_roles: Sequence[str]) -> Subject:

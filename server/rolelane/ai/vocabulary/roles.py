@@ -217,8 +217,8 @@ def _find_segment_roles(segment: list[str], all_segments: list[list[str]]) -> li
             for match in other_matches
             if match.end - match.start > 1 or match.start not in head_indexes
         ]
-        head_noun = segment[first_match.end - 1]
-        return [_narrow_role(first_match.value, head_noun, all_segments), *other_roles]
+        title_words = segment[first_match.start : first_match.end]
+        return [_narrow_role(first_match.value, title_words, all_segments), *other_roles]
     if head_indexes and (roles := _combine_with_head(all_segments, segment[head_indexes[-1]])):
         return roles[:1]
     return [match.value for match in matches if not _is_person_noun(segment[match.end - 1])]
@@ -231,9 +231,12 @@ def _is_modifier(match: PhraseMatch[str], segment: list[str]) -> bool:
     return match.value not in _combine_with_head([segment[: match.end]], segment[match.end])
 
 
-def _narrow_role(role: str, head_noun: str, segments: list[list[str]]) -> str:
-    """Return "Frontend engineer" for "Software Engineer, Frontend"."""
-    combined_roles = _combine_with_head(segments, head_noun)
+def _narrow_role(role: str, title_words: list[str], segments: list[list[str]]) -> str:
+    """Use the second part of "Software Engineer, Frontend" and "Project Manager, Construction"."""
+    for words in filter(None, segments):
+        if longer_role := load_title_matcher().get_value([*words, *title_words]):
+            return longer_role
+    combined_roles = _combine_with_head(segments, title_words[-1])
     return next((name for name in combined_roles if name in list_narrower_roles(role)), role)
 
 

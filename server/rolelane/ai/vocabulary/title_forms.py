@@ -8,6 +8,7 @@ from rolelane.ai.vocabulary.roles import (
     find_named_roles,
     find_roles,
     load_field_matcher,
+    load_head_nouns,
     load_roles,
     load_title_matcher,
     tokenize_title,
@@ -17,6 +18,13 @@ from rolelane.ai.vocabulary.roles import (
 def is_plain_title(title: str) -> bool:
     """True for "Senior Cook, Nights" and "Marketing Intern", but not for "Cruise Ship Cook"."""
     roles = find_roles(title)
+    # A "Construction Analyst" is no construction laborer.
+    other_nouns = load_head_nouns() - set(load_data_file(GRAMMAR_FILE)["general_nouns"].split())
+    if not find_named_roles(title) and any(
+        word in other_nouns and not load_field_matcher().get_value([word])
+        for word in tokenize_title(title)
+    ):
+        return False
     families = {load_roles()[role].family for role in roles}
     field_roles = [
         load_field_matcher().get_value(tokenize_title(" ".join(words)))
