@@ -89,7 +89,10 @@ class Achievement:
     @property
     def is_minor(self) -> bool:
         """Whether the line is about assisting or about routine, with no result."""
-        return self.has_verb_in("minor_verbs", "routine_verbs") and not self.has_measured_result
+        is_service = not get_words("served_people").isdisjoint(self.text.split()[:3])
+        return self.has_verb_in("minor_verbs", "routine_verbs") and not (
+            is_service or self.has_measured_result
+        )
 
     @property
     def is_project(self) -> bool:
@@ -135,6 +138,7 @@ def _mark_ongoing_duty(achievement: Achievement) -> Achievement:
     if (
         not has_form(words[0], VerbForm.PAST)
         or not is_regular
+        or words[1] in {"a", "an", "the"}
         or PAST_TIME_PATTERN.search(achievement.line)
     ):
         return achievement

@@ -3,7 +3,7 @@
 import re
 from dataclasses import dataclass
 from datetime import date
-from functools import cached_property
+from functools import cache, cached_property
 from itertools import islice
 
 from babel import Locale
@@ -167,12 +167,15 @@ def _is_usable_skill(skill: str) -> bool:
     tokens = tokenize_text(skill)
     if not 0 < len(tokens) <= MAX_SKILL_WORDS or (len(skill) == 1 and not find_skills(skill)):
         return False
-    is_spoken_language = skill.split()[0] in Locale("en").languages.values() and not find_skills(
-        skill
-    )
+    is_spoken_language = skill.split()[0] in _load_language_names() and not find_skills(skill)
     return (
         not is_spoken_language and tokens[-1] not in get_words("soft_skills") and is_english(skill)
     )
+
+
+@cache
+def _load_language_names() -> frozenset[str]:
+    return frozenset(Locale("en").languages.values())
 
 
 def _format_skill(listed_skill: str, vocabulary_name: str, work_text: str) -> str:

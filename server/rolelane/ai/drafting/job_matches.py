@@ -154,4 +154,5 @@ def _list_citable_duties(context: DraftContext) -> list[Duty]:
 
 
 def is_minor_duty(duty: Duty) -> bool:
-    return duty.verb in get_words("minor_verbs", "minor_duty_verbs")
+    is_service = duty.text.split()[1].lower() in get_words("served_people")
+    return duty.verb in get_words("minor_verbs", "minor_duty_verbs") and not is_service

@@ -79,6 +79,13 @@ def test_routine_line_is_no_evidence_of_a_work_area():
     assert "cloud infrastructure" not in request_draft("Why us?", applicant).text
 
 
+def test_assisting_residents_is_a_main_duty():
+    applicant = build_applicant_with_lines("Helped residents wash each day", title="Care Assistant")
+    job = replace(build_job("Assist residents with bathing."), title="Care Assistant")
+
+    assert "to assist residents with bathing" in request_draft("Why us?", applicant, job).text
+
+
 def test_duty_without_a_line_is_a_reason_but_no_claim():
     draft = request_draft(
         "Why this role?", job=build_job("You'll design our freight routing rules.")

@@ -67,7 +67,7 @@ def restore_articles(words: list[str]) -> str:
 
 def _choose_missing_article(words: list[str], index: int) -> str | None:
     verb_base = _find_governing_verb(words, index)
-    if not verb_base and (not _follows_preposition(words, index) or _is_action(words[index])):
+    if not verb_base and (not _follows_preposition(words, index) or _is_action(words, index)):
         return None
     phrase = read_noun_phrase(words[index:])
     if not phrase or _is_determined(phrase):
@@ -79,12 +79,20 @@ def _choose_missing_article(words: list[str], index: int) -> str | None:
         return "a"
     if verb_base:
         return _choose_object_article(verb_base, phrase, next_word)
-    return _choose_prepositional_article(words[index - 1], phrase)
+    return _choose_prepositional_article(words[index - 1], phrase, next_word)
 
 
-def _is_action(word: str) -> bool:
-    """Tell "for managing budget" from "of invoicing flow"."""
-    return has_form(word, VerbForm.GERUND) and word not in get_words("gerund_modifiers")
+def _is_action(words: list[str], index: int) -> bool:
+    """Tell "by shipping tool" and "for managing budget" from "for shipping platform"."""
+    verb = find_verb(words[index])
+    if verb is None or verb.form is not VerbForm.GERUND:
+        return False
+    if words[index - 1] in ARTICLE_PREPOSITIONS | {"to"} and words[0] not in {
+        "accountable",
+        "responsible",
+    }:
+        return not (verb.is_ambiguous or words[index] in get_words("gerund_modifiers"))
+    return True
 
 
 def _follows_preposition(words: list[str], index: int) -> bool:
@@ -99,7 +107,11 @@ def _follows_preposition(words: list[str], index: int) -> bool:
     return is_agent or previous_word in ARTICLE_PREPOSITIONS
 
 
-def _choose_prepositional_article(preposition: str, phrase: list[str]) -> str | None:
+def _choose_prepositional_article(
+    preposition: str, phrase: list[str], next_word: str
+) -> str | None:
+    if preposition == "for" and next_word in {"serving", "that", "with"} and _is_countable(phrase):
+        return "a"
     # One noun after a preposition is often an idiom: "on budget", "on site".
     is_idiom = (len(phrase) == 1 and phrase != ["team"]) or preposition == "in"
     if is_idiom or not _is_countable(phrase):
@@ -113,10 +125,9 @@ def _choose_object_article(verb_base: str, phrase: list[str], next_word: str) ->
     if next_word == "of" and is_activity_noun(phrase[-1]):
         is_event = len(phrase) == 1 or _is_countable(phrase)
         return "the" if is_event and verb_base not in {"maintain", "provide", "take"} else None
-    # In "built sales tax and payroll tools", the phrase has not ended.
-    is_created = next_word not in {"and", "or"} and _is_created_thing(verb_base, phrase)
-    if not (is_created or _is_countable(phrase)):
-        return None
+    if not _is_countable(phrase):
+        # In "built sales tax and payroll tools", the phrase has not ended.
+        return None if next_word in {"and", "or"} else _guess_object_article(verb_base, phrase)
     if SUPERLATIVE_PATTERN.search(" ".join(phrase)):
         return "the"
     is_new = verb_base in get_words("indefinite_object_verbs") or next_word == "that"
@@ -124,19 +135,23 @@ def _choose_object_article(verb_base: str, phrase: list[str], next_word: str) ->
     return "a" if is_new or is_described_group else "the"
 
 
-def _is_created_thing(verb_base: str, phrase: list[str]) -> bool:
-    """What was built or launched is countable, unless its noun is known not to be."""
+def _guess_object_article(verb_base: str, phrase: list[str]) -> str | None:
+    """Choose for a noun of no list. "The" is also right before most uncountable nouns."""
     head = phrase[-1]
-    if verb_base not in get_words("construction_verbs"):
-        return False
-    if head in get_words("created_nouns"):
-        return True
+    is_new = verb_base in get_words("construction_verbs")
+    if is_new and head in get_words("created_nouns"):
+        return "a"
     is_uncountable = (
         is_activity_noun(head)
-        or head in get_words("mass_nouns")
+        or head in get_words("mass_nouns", "function_words")
         or head.endswith(tuple(get_words("uncountable_endings")))
     )
-    return len(phrase) > 1 and head.isalpha() and head.islower() and not is_uncountable
+    if len(phrase) == 1 or not (head.isalpha() and head.islower()) or is_uncountable:
+        return None
+    if is_new:
+        return "a"
+    is_existing = verb_base in get_words("leadership_verbs", "change_verbs")
+    return "the" if is_existing else None
 
 
 def _is_always_indefinite(phrase: list[str], next_word: str) -> bool:
@@ -172,7 +187,11 @@ def _find_governing_verb(words: list[str], index: int) -> str | None:
     """Return the base form of the verb whose object certainly starts at `index`."""
     verb_index = index - 2 if words[index - 1] in get_words("particles") else index - 1
     verb = find_verb(words[verb_index])
-    is_modifier = verb_index > 0 and words[verb_index] in get_words("gerund_modifiers")
+    is_modifier = (
+        verb_index > 0
+        and has_form(words[verb_index], VerbForm.GERUND)
+        and not _is_action(words, verb_index)
+    )
     if verb is None or is_modifier or words[index - 1].endswith(","):
         return None
     if verb.base == "help" and has_form(words[index], VerbForm.BASE, VerbForm.PAST):

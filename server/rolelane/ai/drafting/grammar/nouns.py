@@ -49,6 +49,8 @@ def read_noun_phrase(words: list[str]) -> list[str]:
         if word in {"and", "or", "&"}:
             # In "platform and data teams", the first noun only modifies the last.
             return words[:index] if index > 1 or has_form(next_word, VerbForm.PAST) else []
+        if word == "to" and index and words[index - 1].isdigit() and next_word.isdigit():
+            continue
         if word in boundary_words or word.startswith("(") or _opens_participle_phrase(words, index):
             return words[:index]
         if index and word[0].isdigit() and words[index - 1] in get_words("count_nouns"):

@@ -2,11 +2,12 @@
 
 from dataclasses import dataclass, replace
 from enum import Enum, auto
-from functools import cache
+from functools import cache, lru_cache
 
 from rolelane.ai.drafting.word_lists import load_drafting_data
 
 PREFIXES = ("re-", "co-", "cross-", "pre-", "self-", "re")
+VERB_CACHE_SIZE = 20_000
 VOWELS = "aeiou"
 
 
@@ -27,6 +28,7 @@ class Verb:
     is_ambiguous: bool
 
 
+@lru_cache(maxsize=VERB_CACHE_SIZE)
 def find_verb(word: str) -> Verb | None:
     word = word.lower().strip(",;:")
     verbs = _load_verbs()
