@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass
 
+from rolelane.ai.eligibility.languages import find_foreign_language
 from rolelane.ai.places import Place, find_countries, parse_locations
 
 REMOTE_PATTERN = re.compile(r"\b(remote(?! sensing| patient)|work from home|wfh|home.based)\b")
@@ -18,10 +19,17 @@ RESIDENCE_PATTERN = re.compile(
 )
 REMOTE_AREA_PATTERN = re.compile(r"\bremote\b([^;|)]+)", re.IGNORECASE)
 ONLY_COUNTRY_PATTERN = re.compile(r"[Rr]emote\b([^\n;]{2,30}) only\b")
-# Benefits and legal wording that only the postings of one country have.
-EMPLOYMENT_PATTERNS = {
-    "US": re.compile(r"401 ?\(?[kK]\b|\bW-?2\b|E-Verify|protected veteran"),
-    "DE": re.compile(r"\b(m/w/d|w/m/d|d/m/w)\b|Deutschkenntnisse|Bewerbung"),
+US_EMPLOYMENT_PATTERN = re.compile(r"401 ?\(?[kK]\b|\bW-?2\b|E-Verify|protected veteran")
+GERMAN_TITLE_PATTERN = re.compile(r"\b(m/w/d|w/m/d|d/m/w)\b")
+# Spanish is the language of too many countries to limit a job.
+COUNTRIES_BY_LANGUAGE = {
+    "Dutch": ["NL", "BE"],
+    "French": ["FR", "BE", "CH", "CA"],
+    "German": ["DE", "AT", "CH"],
+    "Italian": ["IT"],
+    "Polish": ["PL"],
+    "Portuguese": ["BR", "PT"],
+    "Swedish": ["SE"],
 }
 
 BOILERPLATE_HEADING_PATTERN = re.compile(r"benefit|perks|we offer|compensation|about us|diversity")
@@ -78,12 +86,18 @@ def derive_work_location(
     places = [Place(country=country) for country in find_countries(" and ".join(limits))]
     is_worldwide = not places and WORLDWIDE_PATTERN.search(location) is not None
     if not places and not is_worldwide:
-        places = [
-            Place(country=country)
-            for country, pattern in EMPLOYMENT_PATTERNS.items()
-            if pattern.search(f"{title} {description}")
-        ]
+        places = [Place(country=country) for country in _infer_countries(title, description)]
     return WorkLocation(places, remote=True, worldwide=is_worldwide)
+
+
+def _infer_countries(title: str, description: str) -> list[str]:
+    """Return the countries that a posting's benefits or language point to."""
+    if US_EMPLOYMENT_PATTERN.search(description):
+        return ["US"]
+    language = (
+        "German" if GERMAN_TITLE_PATTERN.search(title) else find_foreign_language(description)
+    )
+    return COUNTRIES_BY_LANGUAGE.get(language or "", [])
 
 
 def _find_remote_regions(title: str, location: str, places: list[Place]) -> list[Place]:

@@ -112,6 +112,8 @@ def _build_heading_lexemes(
     posting: Posting, level: Level | None, location: WorkLocation
 ) -> list[str]:
     title_words = tokenize_title(posting.title)
+    if "information technology" in posting.title.lower():
+        title_words.append("it")
     heading = [posting.title, *title_words, posting.company, posting.location, level or ""]
     for place in location.places[:1]:
         heading += [place.city, place.region, get_country_name(place.country)]

@@ -7,6 +7,7 @@ from rolelane.ai.levels import Level, get_role_level
 from rolelane.ai.vocabulary.industries import is_implied_industry
 from rolelane.ai.vocabulary.roles import find_roles, get_title_role, load_roles
 from rolelane.ai.vocabulary.title_forms import is_plain_title
+from rolelane.ai.vocabulary.work_terms import get_work_term_group
 
 GENERAL_SOFTWARE_ROLE = "Software engineer"
 
@@ -25,13 +26,15 @@ def interpret_keywords(keywords: Keywords) -> Keywords:
 
 
 def remove_qualifiers(keywords: Keywords) -> Keywords:
-    """Drop branches, industries, skills and unknown words, but not the "math" of a teacher."""
+    """Drop branches, industries, skills, shifts and unknown words. "Math teacher" stays whole."""
     if not keywords.roles:
         return keywords
     terms = [
         term
         for term in keywords.terms
-        if term.work_term or term.is_employer or term.words[0] in keywords.role_words
+        if (term.work_term and get_work_term_group(term.work_term) != "shift")
+        or term.is_employer
+        or term.words[0] in keywords.role_words
     ]
     roles = tuple(dict.fromkeys(map(_get_general_role, keywords.roles)))
     return replace(keywords, roles=roles, terms=tuple(terms), branches=frozenset())

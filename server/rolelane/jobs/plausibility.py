@@ -1,6 +1,5 @@
 """The filters by which AI Mode is stricter than a keyword search, so that no list is padded."""
 
-
 from rolelane.ai.keywords import Keywords, Term
 from rolelane.ai.levels import Level, find_title_level, get_role_level, is_manager_role
 from rolelane.ai.places import parse_locations_near
@@ -17,6 +16,7 @@ from rolelane.ai.vocabulary.roles import (
 )
 from rolelane.jobs import text_queries
 from rolelane.jobs.lexemes import (
+    ANY_JOB,
     LICENSED_ROLE,
     OPEN_TO_NEWCOMERS,
     PLAIN_TITLE,
@@ -74,13 +74,20 @@ def _list_role_filters(keywords: Keywords, level: Level | None) -> list[str]:
     # One word, such as "nurse" or "sales", is in the titles of other occupations too.
     if len(keywords.roles) > 1 or len(keywords.role_words) == 1:
         return [*filters, text_queries.build_roles_query(keywords.roles)]
-    if _get_head_noun(keywords) == "director" and not level:
-        return [*filters, text_queries.build_title_words_query(["director"])]
-    if _get_head_noun(keywords) in MANAGER_NOUNS and not is_manager_role(keywords.roles[0]):
-        return [*filters, HAS_MANAGER_TITLE]
-    if _get_head_noun(keywords) in ASSISTANT_NOUNS and not level:
-        return [*filters, negate_query(HAS_MANAGER_TITLE)]
-    return filters
+    return [*filters, _build_rank_filter(_get_head_noun(keywords), keywords.roles[0], level)]
+
+
+def _build_rank_filter(head_noun: str, role: str, level: Level | None) -> str:
+    """A "payroll manager" and a "payroll clerk" have one role, but want different jobs."""
+    if head_noun == "director" and not level:
+        return text_queries.build_title_words_query([head_noun])
+    if head_noun in MANAGER_NOUNS and not is_manager_role(role):
+        return HAS_MANAGER_TITLE
+    if head_noun == "manager":
+        return negate_query(text_queries.build_title_words_query(["supervisor"]))
+    if head_noun in ASSISTANT_NOUNS and not level:
+        return negate_query(HAS_MANAGER_TITLE)
+    return ANY_JOB
 
 
 def _build_unlicensed_filter(facts: ApplicantFacts) -> str:

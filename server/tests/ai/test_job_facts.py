@@ -33,10 +33,14 @@ def test_us_benefits_limit_a_remote_job_that_names_no_country():
     assert location.places == [Place(country="US")]
 
 
-def test_german_title_limits_a_remote_job_that_names_no_country():
-    location = derive_work_location("Editor (m/w/d)", "Remote", "", True)
+@pytest.mark.parametrize(
+    ("title", "description"),
+    [("Editor (m/w/d)", ""), ("Editor", "Wir suchen Sie für die Arbeit mit der Redaktion.")],
+)
+def test_language_limits_a_remote_job_that_names_no_country(title, description):
+    location = derive_work_location(title, "Remote", description, True)
 
-    assert location.places == [Place(country="DE")]
+    assert [place.country for place in location.places] == ["DE", "AT", "CH"]
 
 
 def test_benefits_are_separated_from_the_work():

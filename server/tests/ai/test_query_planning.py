@@ -194,6 +194,8 @@ def test_words_around_the_requested_job_are_not_searched(sentence):
         ("I'm a senior accountant looking for a manager role", "Accounting manager"),
         ("I'm a plumber looking for something in Denver", "Plumber · Denver, CO"),
         ("teacher who wants out of the classroom", "Training specialist · Not classroom"),
+        ("junior paralegal looking for a senior role", "Paralegal · Senior"),
+        ("college senior majoring in accounting, need an internship", "Accountant · Intern"),
         ("I know QuickBooks", "Bookkeeper with QuickBooks"),
     ],
 )
@@ -225,7 +227,7 @@ def test_self_description_leads_to_the_next_job(sentence, expected):
         ("jobs at Halden", "Any job at Halden"),
         ("trainee accountant", "Accountant · Junior"),
         ("plumbing jobs", "Plumber"),
-        ("entry level IT", "Information technology · Junior"),
+        ("entry level IT", "IT · Junior"),
         ("MA jobs", "Medical assistant"),
         ("welder in MA", "Welder · Massachusetts, United States"),
     ],

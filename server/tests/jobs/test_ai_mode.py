@@ -91,6 +91,7 @@ def test_requirement_is_kept_if_nothing_matches(client, sentence):
         ("laborer", "Laborer", "Construction Analyst"),
         ("forklift operator", "Warehouse Associate", "Warehouse Manager"),
         ("cook, no nights", "Cook, Days or Nights", "Night Cook"),
+        ("plant manager", "Production Manager", "Production Supervisor"),
         ("sommelier", "Sommelier", "Server"),
     ],
 )

@@ -27,6 +27,7 @@ GOAL_KINDS = (PhraseKind.GOAL_MARKER, PhraseKind.CHANGE_MARKER)
 SELF_KINDS = (PhraseKind.BACKGROUND_MARKER, PhraseKind.FORMER_MARKER)
 HISTORY_KINDS = (PhraseKind.EDUCATION, PhraseKind.EXPERIENCE)
 STUDENT_WORDS = ("grad", "graduate", "new grad", "student")
+BLANK = Phrase(PhraseKind.FILLER, "")
 NOT_SENIOR = Phrase(PhraseKind.LEVEL, Level.SENIOR, Level.SENIOR, negated=True)
 
 
@@ -36,7 +37,7 @@ def resolve_background(phrases: Sequence[Phrase]) -> list[Phrase]:
     own_spans = [span for span in spans if _is_background(phrases, span)]
     own_roles = [role for span in own_spans for role in find_roles(join_text(phrases, span))]
     goal_spans = [span for span in spans if span not in own_spans and _is_goal(phrases, span)]
-    resolved = list(phrases)
+    resolved = _remove_own_levels(phrases)
     for span in goal_spans:
         if own_roles and (role := _complete_goal(join_text(phrases, span), own_roles[0])):
             _replace_span(resolved, span, [role])
@@ -54,6 +55,18 @@ def resolve_background(phrases: Sequence[Phrase]) -> list[Phrase]:
     )
     has_level = any(phrase.kind is PhraseKind.LEVEL for phrase in resolved)
     return [*resolved, NOT_SENIOR] if is_newcomer and not has_level else resolved
+
+
+def _remove_own_levels(phrases: Sequence[Phrase]) -> list[Phrase]:
+    """Drop the "junior" of "junior developer looking for a mid-level job"."""
+    goal_index = next((index for index, item in enumerate(phrases) if item.kind in GOAL_KINDS), 0)
+    has_goal_level = any(item.kind is PhraseKind.LEVEL for item in phrases[goal_index:])
+    return [
+        BLANK
+        if has_goal_level and index < goal_index and phrase.kind is PhraseKind.LEVEL
+        else phrase
+        for index, phrase in enumerate(phrases)
+    ]
 
 
 def _complete_goal(text: str, own_role: str) -> str | None:
@@ -79,7 +92,7 @@ def _replace_span(phrases: list[Phrase], span: range, roles: Sequence[str]) -> N
     """Replace the span, and the "senior" before it, by `roles`. Indexes stay valid."""
     has_level = span.start > 0 and phrases[span.start - 1].value in (Level.SENIOR, Level.LEAD)
     for index in range(span.start - has_level, span.stop):
-        phrases[index] = Phrase(PhraseKind.FILLER, "")
+        phrases[index] = BLANK
     if roles:
         phrases[span.start] = Phrase(PhraseKind.BROAD_TITLE, "", ", ".join(roles))
 

@@ -54,7 +54,7 @@ def scan_sentence(sentence: str, home_country: str) -> list[Phrase]:
         if phrase.kind in (PhraseKind.UNKNOWN, PhraseKind.EMPLOYER):
             phrase = replace(phrase, text=typed_words[0])
         if phrase.text == "it" and IT_PATTERN.search(sentence):
-            phrase = Phrase(PhraseKind.SECTOR, "information technology")
+            phrase = Phrase(PhraseKind.SECTOR, "it")
         is_synonym = phrase.kind is PhraseKind.SYNONYM
         words[:length] = typed_words[:length] = phrase.value.split() if is_synonym else []
         if not is_synonym:
