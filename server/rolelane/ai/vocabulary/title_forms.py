@@ -27,8 +27,8 @@ def is_plain_title(title: str) -> bool:
         return False
     families = {load_roles()[role].family for role in roles}
     field_roles = [
-        load_field_matcher().get_value(tokenize_title(" ".join(qualifier.words)))
-        for qualifier in find_qualifiers(title, frozenset(roles))
+        load_field_matcher().get_value(tokenize_title(" ".join(words)))
+        for words in find_qualifiers(title, frozenset(roles))
     ]
     return bool(roles) and all(
         role and load_roles()[role].family in families for role in field_roles
@@ -38,9 +38,7 @@ def is_plain_title(title: str) -> bool:
 def is_mixed_title(title: str) -> bool:
     """True if `title` also asks for another field or a language, as "HR Project Manager" does."""
     roles = find_roles(title)[:1]
-    text = " ".join(
-        word for item in find_qualifiers(title, frozenset(roles)) for word in item.words
-    )
+    text = " ".join(word for words in find_qualifiers(title, frozenset(roles)) for word in words)
     other_roles = [
         *load_title_matcher().find_values(text),
         *load_field_matcher().find_values(text),
