@@ -35,7 +35,13 @@ class Level(StrEnum):
 
 
 LEVEL_RANKS = {level: rank for rank, level in enumerate(Level)}
-GRADE_LEVELS = {"1": Level.JUNIOR, "2": Level.MID, "3": Level.SENIOR, "4": Level.SENIOR}
+GRADE_LEVELS = {
+    "i": Level.JUNIOR,
+    "1": Level.JUNIOR,
+    "2": Level.MID,
+    "3": Level.SENIOR,
+    "4": Level.SENIOR,
+}
 
 
 def derive_level(

@@ -34,7 +34,8 @@ def test_target_levels_follow_the_title_and_years(title, year_count, expected):
 
 
 @pytest.mark.parametrize(
-    ("end", "expected"), [("2028-05", ["intern", "junior"]), ("2026-12", ["junior"])]
+    ("end", "expected"),
+    [("2028-05", ["intern"]), ("2027-05", ["intern", "junior"]), ("2026-12", ["junior"])],
 )
 def test_internships_are_only_for_students(end, expected):
     applicant = Applicant(

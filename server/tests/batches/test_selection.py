@@ -26,7 +26,7 @@ def list_preview_ids(client, **body):
 def test_default_preferences_come_from_the_profile(applicant_client):
     body = applicant_client.get("/apply-prefs").json
 
-    assert body["roles"][0].casefold() == "product designer"
+    assert body["roles"] == ["Product designer", "UX designer"]
     assert "mid" in body["levels"]
     assert body["locations"] == ["Oakland, California"]
     assert body["excludedCompanies"] == ["Northwind Labs"]

@@ -47,21 +47,28 @@ def test_job_in_another_country_is_left_out(client, location):
     assert find_matches(client) == []
 
 
-def test_distant_job_does_not_pad_the_nearby_ones(client):
-    for location in ("San Francisco, CA", "Los Angeles, CA", "Boston, MA"):
+def test_distant_jobs_follow_the_nearby_ones_nearest_first(client):
+    locations = ["San Francisco, CA", "Reno, NV", "Los Angeles, CA", "Boston, MA"]
+    for location in locations:
         create_job(location=location, company=location)
 
-    assert find_values(client, "location") == ["San Francisco, CA"]
+    assert find_values(client, "location") == locations
 
 
-def test_without_a_nearby_job_a_distant_one_of_the_region_is_offered_as_such(client):
-    create_job(location="Boston, MA", company="East")
-    create_job(location="Los Angeles, CA", company="South")
+@pytest.mark.parametrize(
+    ("location", "expected"),
+    [("Boston, MA", "Outside your area. "), ("Pescadero, CA", "Elsewhere in California. ")],
+)
+def test_reason_says_that_a_job_is_not_known_to_be_near(client, location, expected):
+    create_job(location=location)
 
-    (match,) = find_matches(client)
+    assert find_matches(client)[0]["reason"].startswith(expected)
 
-    assert match["job"]["company"] == "South"
-    assert match["reason"].startswith("Outside your area. ")
+
+def test_distant_job_of_a_related_role_is_left_out(client):
+    create_job(title="UX Researcher", location="Boston, MA")
+
+    assert find_matches(client) == []
 
 
 def test_without_a_country_only_remote_jobs_are_offered(client):
@@ -84,15 +91,13 @@ def test_another_specialty_of_the_role_is_left_out(client, own_title, other_titl
     assert find_values(client, "title") == [own_title]
 
 
-def test_new_graduate_is_offered_junior_jobs_and_then_local_ones_of_no_level(client):
+def test_new_graduate_is_offered_even_distant_junior_jobs_before_mid_level_ones(client):
     degree = {"school": "Alder College", "degree": "BA", "field": "Marketing"}
     save_profile(client, workItems=[], education=[degree])
-    create_job(title="Marketing Specialist II", company="Mid")
-    create_job(title="Junior Marketing Specialist", company="Junior")
-    create_job(title="Marketing Specialist", company="Local")
-    create_job(title="Marketing Specialist", company="Home", location="Remote, US")
+    create_job(title="Junior Marketing Specialist", location="Boston, MA")
+    create_job(title="Marketing Specialist II", location="Remote, US")
 
-    assert find_values(client, "company") == ["Junior", "Local"]
+    assert find_values(client, "level") == ["junior", "mid"]
 
 
 def test_own_level_outranks_the_next_one_and_distant_levels_are_left_out(client):
@@ -113,13 +118,13 @@ def test_job_that_the_applicant_cannot_hold_is_left_out(client, description):
 
 def test_job_with_an_unshown_qualifier_ranks_lower(client):
     create_job(title="Product Designer", description="Photoshop")
-    create_job(title="Product Designer, Payments", description="Figma and prototyping")
+    create_job(title="Product Designer, Robotics", description="Figma and prototyping")
 
-    assert find_values(client, "title") == ["Product Designer", "Product Designer, Payments"]
+    assert find_values(client, "title") == ["Product Designer", "Product Designer, Robotics"]
 
 
-def test_job_with_two_doubts_is_left_out(client):
-    create_job(title="UX Designer, Payments")
+def test_related_role_with_an_unshown_specialty_is_left_out(client):
+    create_job(title="UX Researcher, Robotics")
 
     assert find_matches(client) == []
 
@@ -133,13 +138,6 @@ def test_project_manager_is_matched_only_within_their_industry(client):
     create_job(title="Project Manager", company="Site", description="Subcontractors, RFIs, bids")
 
     assert find_values(client, "company") == ["Code"]
-
-
-def test_distant_job_is_not_offered_for_an_entry_role(client):
-    save_profile(client, workItems=[{**FOUR_YEAR_WORK_ITEM, "title": "Cashier"}])
-    create_job(title="Cashier", location="Los Angeles, CA")
-
-    assert find_matches(client) == []
 
 
 def test_shared_skills_outrank_a_newer_job(client):

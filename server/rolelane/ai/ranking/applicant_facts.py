@@ -14,6 +14,7 @@ from rolelane.ai.ranking.applicant_levels import (
     ENTRY_LEVELS,
     derive_applicant_level,
     list_acceptable_levels,
+    list_student_levels,
     list_target_levels,
 )
 from rolelane.ai.ranking.applicant_roles import list_career_items, weigh_roles
@@ -26,6 +27,7 @@ from rolelane.ai.vocabulary.specialties import find_specialties
 LONG_COMMUTE_RADIUS_KM = 80
 # Work in a flat role is found in most towns, so people travel less far for it.
 FLAT_ROLE_COMMUTE_RADIUS_KM = 50
+NO_EVIDENCE = RoleEvidence("")
 
 
 @dataclass(frozen=True)
@@ -41,6 +43,7 @@ class ApplicantFacts:
     # False if `year_count` may be too low, because the profile lacks dates.
     has_dated_history: bool
     level: Level
+    target_levels: list[Level]
     home: Place | None
     commute_keys: frozenset[str]
     long_commute_keys: frozenset[str]
@@ -54,7 +57,7 @@ class ApplicantFacts:
 
     @property
     def main_evidence(self) -> RoleEvidence:
-        return self.role_evidence[0] if self.role_evidence else RoleEvidence("")
+        return self.role_evidence[0] if self.role_evidence else NO_EVIDENCE
 
     @property
     def is_entry_level(self) -> bool:
@@ -63,10 +66,6 @@ class ApplicantFacts:
     @cached_property
     def acceptable_levels(self) -> list[Level]:
         return list_acceptable_levels(self.main_evidence.role, self.level)
-
-    @cached_property
-    def target_levels(self) -> list[Level]:
-        return list_target_levels(self.main_evidence, self.level, self.year_count)
 
     @cached_property
     def remote_keys(self) -> list[str]:
@@ -78,11 +77,13 @@ class ApplicantFacts:
 
 def derive_applicant_facts(applicant: Applicant, today: date) -> ApplicantFacts:
     evidence = list_role_evidence(applicant, today)
-    career_items = list_career_items(applicant, evidence[0]) if evidence else []
+    main = evidence[0] if evidence else NO_EVIDENCE
+    career_items = list_career_items(applicant, main)
     year_count = count_experience_months(career_items, today) // MONTHS_PER_YEAR
+    level = derive_applicant_level(applicant, main, year_count, today) if evidence else Level.JUNIOR
     home = find_home(applicant)
     home_cities = [home] if home and home.city else []
-    is_flat = any(is_flat_role(item.role) for item in evidence[:1])
+    is_flat = is_flat_role(main.role)
     max_commute_km = FLAT_ROLE_COMMUTE_RADIUS_KM if is_flat else LONG_COMMUTE_RADIUS_KM
     current_companies = [item.company for item in applicant.work_items if item.current]
     skill_companies = _find_skill_companies(applicant)
@@ -93,9 +94,12 @@ def derive_applicant_facts(applicant: Applicant, today: date) -> ApplicantFacts:
         specialties=find_specialties(join_history_text(applicant), skill_companies),
         year_count=year_count,
         has_dated_history=_has_dated_history(applicant),
-        level=derive_applicant_level(applicant, evidence[0], year_count, today)
-        if evidence
-        else Level.JUNIOR,
+        level=level,
+        target_levels=(
+            list_student_levels(applicant, today)
+            if level is Level.INTERN
+            else list_target_levels(main, level, year_count)
+        ),
         home=home,
         commute_keys=frozenset(build_commute_keys(home_cities)),
         long_commute_keys=frozenset(build_commute_keys(home_cities, max_commute_km)),

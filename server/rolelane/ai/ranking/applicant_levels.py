@@ -50,10 +50,14 @@ def list_acceptable_levels(role: str, level: Level) -> list[Level]:
     return [item for item in levels if item is not Level.INTERN or level is Level.INTERN]
 
 
+def list_student_levels(applicant: Applicant, today: date) -> list[Level]:
+    """A student applies to junior jobs from the year of graduation."""
+    is_graduating = all((entry.end or "")[:4] <= str(today.year) for entry in applicant.education)
+    return list(ENTRY_LEVELS) if is_graduating else [Level.INTERN]
+
+
 def list_target_levels(evidence: RoleEvidence, level: Level, year_count: int) -> list[Level]:
     """Return the levels to apply to without asking, which are among the acceptable ones."""
-    if level is Level.INTERN:
-        return list(ENTRY_LEVELS)
     is_stated = find_position_level(evidence.title, evidence.role) is level
     if is_flat_role(evidence.role) and level is Level.SENIOR:
         return [Level.MID, Level.SENIOR]
@@ -64,12 +68,10 @@ def list_target_levels(evidence: RoleEvidence, level: Level, year_count: int) ->
     # A deputy also applies to run the team, and a principal engineer also to be a senior one.
     if level is (Level.SENIOR if is_team_manager(evidence.title, evidence.role) else Level.LEAD):
         return [Level.SENIOR, Level.LEAD]
-    adds_previous = (level is Level.EXECUTIVE or not is_stated) and year_count < SETTLED_YEARS.get(
-        level, 0
-    )
-    adds_next = level is Level.JUNIOR and (
-        year_count >= MIN_MID_YEARS or "manager" in tokenize_title(evidence.title)
-    )
+    is_settled = year_count >= SETTLED_YEARS.get(level, 0)
+    adds_previous = not is_settled and (level is Level.EXECUTIVE or not is_stated)
+    is_ready = year_count >= MIN_MID_YEARS or "manager" in tokenize_title(evidence.title)
+    adds_next = level is Level.JUNIOR and is_ready
     rank = LEVEL_RANKS[level]
     return list(Level)[rank - int(adds_previous) : rank + int(adds_next) + 1]
 

@@ -10,7 +10,12 @@ from rolelane.ai.ranking.role_evidence import (
     list_role_evidence,
     read_work_roles,
 )
-from rolelane.ai.ranking.role_relations import are_interchangeable, are_related, is_still_wanted
+from rolelane.ai.ranking.role_relations import (
+    are_interchangeable,
+    are_related,
+    is_still_wanted,
+    list_synonym_roles,
+)
 from rolelane.ai.vocabulary.credentials import list_role_credentials
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import list_narrower_roles, load_roles
@@ -27,10 +32,10 @@ def suggest_roles(applicant: Applicant, today: date | None = None) -> list[str]:
     return [item.role for item in evidence]
 
 
-def list_similar_roles(role: str) -> list[str]:
-    """Return the broader roles of `role`, and those for much the same work at the same rank."""
-    equal_roles = [name for name in load_roles() if are_interchangeable(role, name)]
-    return [*list_role_lineage(role)[1:], *equal_roles]
+def list_default_roles(evidence: list[RoleEvidence]) -> list[str]:
+    """Return the current roles, and the other names under which employers post the main one."""
+    synonyms = list_synonym_roles(evidence[0].role) if evidence else []
+    return list(dict.fromkeys([*list_current_roles(evidence), *synonyms]))
 
 
 def list_current_roles(evidence: list[RoleEvidence]) -> list[str]:
@@ -67,7 +72,8 @@ def weigh_roles(evidence: list[RoleEvidence]) -> dict[str, float]:
             name: RELATED_ROLE_WEIGHT - index * RELATED_ROLE_WEIGHT_STEP
             for index, name in enumerate(related_roles if role == own_roles[0] else ())
         }
-        factors |= dict.fromkeys([*list_narrower_roles(role), *lineage], SAME_KIND_WEIGHT)
+        same_kind = [*list_narrower_roles(role), *lineage, *list_synonym_roles(role)]
+        factors |= dict.fromkeys(same_kind, SAME_KIND_WEIGHT)
         factors[role] = 1.0
         own_weight = 1.0 if role in list_current_roles(evidence) else EARLIER_ROLE_WEIGHT
         for name, factor in factors.items():

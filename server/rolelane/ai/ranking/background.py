@@ -63,9 +63,11 @@ def derive_background(
     address = [facts.home.city, facts.home.region] if facts.home else []
     words = tokenize_text(" ".join([text, *synonyms, *address]))
     role_credentials = [name for role in own_roles for name in list_role_credentials(role)]
-    credentials = find_held_credentials(applicant, today)
-    held = [load_credentials()[name] for name in credentials]
     country = facts.home.country if facts.home else None
+    credentials = find_held_credentials(applicant, today).union(
+        item.name for item in load_credentials().values() if country in item.assumed_countries
+    )
+    held = [load_credentials()[name] for name in credentials]
     return Background(
         roles=frozenset(name for role in roles for name in list_role_lineage(role)),
         added_levels=frozenset(chosen_levels).difference(facts.target_levels),

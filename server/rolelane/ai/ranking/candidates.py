@@ -5,6 +5,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from rolelane.ai.levels import Level
+from rolelane.ai.places import Place, parse_locations
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 
 
@@ -26,6 +27,10 @@ class Candidate:
     location: str
     remote: bool
     place_keys: Sequence[str]
+
+    @property
+    def places(self) -> list[Place]:
+        return parse_locations(self.location)
 
     @property
     def role_lineage(self) -> list[str]:

@@ -1,8 +1,10 @@
 """How well a job's location suits an applicant."""
 
-from rolelane.ai.levels import is_entry_role, is_flat_role
+import math
+
 from rolelane.ai.places import Place
 from rolelane.ai.places.keys import (
+    KM_PER_DEGREE,
     REGION_LIMIT_KEY,
     UNKNOWN_PLACE_KEY,
     build_region_key,
@@ -14,6 +16,7 @@ LONG_COMMUTE_SCORE = 0.7
 UNKNOWN_REMOTE_SCOPE_SCORE = 0.6
 SAME_REGION_SCORE = 0.4
 RELOCATION_SCORE = 0.2
+SAME_REGION_DISTANCE_KM = 150.0
 
 
 def score_location(facts: ApplicantFacts, candidate: Candidate) -> float:
@@ -28,12 +31,12 @@ def score_location(facts: ApplicantFacts, candidate: Candidate) -> float:
         return UNKNOWN_REMOTE_SCOPE_SCORE if candidate.remote and not names_town else 0.0
     if keys.isdisjoint(facts.remote_keys):
         return 0.0
-    is_in_home_region = build_region_key(facts.home or Place()) in keys
-    if candidate.remote and (is_in_home_region or REGION_LIMIT_KEY not in keys):
+    shares_region = is_in_home_region(facts, candidate)
+    if candidate.remote and (shares_region or REGION_LIMIT_KEY not in keys):
         return 1.0
     if keys & facts.long_commute_keys:
         return LONG_COMMUTE_SCORE
-    return SAME_REGION_SCORE if is_in_home_region else RELOCATION_SCORE
+    return SAME_REGION_SCORE if shares_region else RELOCATION_SCORE
 
 
 def requires_moving(facts: ApplicantFacts, candidate: Candidate) -> bool:
@@ -44,14 +47,23 @@ def requires_moving(facts: ApplicantFacts, candidate: Candidate) -> bool:
     return has_address and score_location(facts, candidate) <= max_score
 
 
-def is_worth_moving_for(facts: ApplicantFacts, candidate: Candidate) -> bool:
-    """Few move for an entry role, or leave their region unasked."""
-    is_in_home_region = score_location(facts, candidate) >= SAME_REGION_SCORE
-    return is_in_home_region and not is_entry_role(facts.main_evidence.role)
+def is_in_home_region(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    return build_region_key(facts.home or Place()) in candidate.place_keys
 
 
-def is_distant(facts: ApplicantFacts, candidate: Candidate) -> bool:
-    is_long_commute = score_location(facts, candidate) == LONG_COMMUTE_SCORE
-    return requires_moving(facts, candidate) or (
-        is_long_commute and is_flat_role(facts.main_evidence.role)
+def is_long_commute(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    return score_location(facts, candidate) == LONG_COMMUTE_SCORE
+
+
+def measure_distance_km(facts: ApplicantFacts, candidate: Candidate) -> float:
+    """Return the distance from home to the job's nearest city, or else an estimate."""
+    estimate = SAME_REGION_DISTANCE_KM if is_in_home_region(facts, candidate) else math.inf
+    if not facts.home or not facts.home.coordinates:
+        return estimate
+    latitude, longitude = facts.home.coordinates
+    distances = (
+        KM_PER_DEGREE
+        * math.hypot(north - latitude, (east - longitude) * math.cos(math.radians(latitude)))
+        for north, east in filter(None, (place.coordinates for place in candidate.places))
     )
+    return min(distances, default=estimate)

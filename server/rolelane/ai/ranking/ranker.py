@@ -9,10 +9,12 @@ from rolelane.ai.ranking.applicant_facts import ApplicantFacts, derive_applicant
 from rolelane.ai.ranking.background import Background, derive_background
 from rolelane.ai.ranking.candidates import Candidate, RankedMatch
 from rolelane.ai.ranking.gaps import Severity, list_gaps
-from rolelane.ai.ranking.location_fit import is_worth_moving_for, requires_moving
-from rolelane.ai.ranking.reasons import list_reasons
+from rolelane.ai.ranking.location_fit import measure_distance_km, requires_moving
+from rolelane.ai.ranking.reasons import describe_move, list_reasons
 from rolelane.ai.ranking.scoring import (
     count_doubts,
+    is_other_level,
+    is_own_role,
     is_suitable,
     score_candidate,
 )
@@ -20,39 +22,49 @@ from rolelane.ai.ranking.scoring import (
 MATCHES_PER_RUN = 10
 # A reason is not repeated within this many rows while the job has another one.
 REASON_REPEAT_DISTANCE = 2
-MOVING_PREFIX = "Outside your area. "
+# The order of a run: whether a job requires moving, and the most doubts that it may have.
+TIERS = ((False, 1), (True, 0), (False, 2), (True, 1))
 
 
 def rank_matches(
     applicant: Applicant, candidates: Sequence[Candidate], today: date
 ) -> list[RankedMatch]:
-    """Return the best `MATCHES_PER_RUN` of `candidates`, one for each company and title.
-
-    Jobs that require moving are returned only if there are no others.
-    """
+    """Return the best `MATCHES_PER_RUN` of `candidates`, one for each company and title."""
     facts = derive_applicant_facts(applicant, today)
     background = derive_background(applicant, facts, today)
-    suitable = _sort_suitable(facts, background, candidates)
-    reachable = [candidate for candidate in suitable if not requires_moving(facts, candidate)]
-    prefix = "" if reachable else MOVING_PREFIX
+    sort_keys = {
+        candidate.job_id: sort_key
+        for candidate in candidates
+        if (sort_key := _build_sort_key(facts, background, candidate))
+    }
+    suitable = [candidate for candidate in candidates if candidate.job_id in sort_keys]
     matches: dict[tuple[str, str], RankedMatch] = {}
     recent_reasons: deque[str] = deque(maxlen=REASON_REPEAT_DISTANCE)
-    for candidate in reachable or [item for item in suitable if is_worth_moving_for(facts, item)]:
+    for candidate in sorted(suitable, key=lambda item: sort_keys[item.job_id]):
         key = (candidate.company_key, candidate.title_key)
         if key not in matches and len(matches) < MATCHES_PER_RUN:
             reason = min(list_reasons(facts, background, candidate), key=recent_reasons.count)
             recent_reasons.append(reason)
+            prefix = describe_move(facts, candidate) if requires_moving(facts, candidate) else ""
             matches[key] = RankedMatch(candidate.job_id, prefix + reason)
     return list(matches.values())
 
 
-def _sort_suitable(
-    facts: ApplicantFacts, background: Background, candidates: Sequence[Candidate]
-) -> list[Candidate]:
-    scored_candidates: list[tuple[float, Candidate]] = []
-    for candidate in candidates:
-        if is_suitable(facts, candidate):
-            gaps = list_gaps(facts, background, candidate)
-            if count_doubts(facts, candidate, gaps) < Severity.DISQUALIFYING:
-                scored_candidates.append((score_candidate(facts, candidate, gaps), candidate))
-    return [candidate for _, candidate in sorted(scored_candidates, key=lambda item: -item[0])]
+def _build_sort_key(
+    facts: ApplicantFacts, background: Background, candidate: Candidate
+) -> tuple[int, float] | None:
+    """Return None if `candidate` is no match. Only the first tier takes a related role."""
+    is_far = requires_moving(facts, candidate)
+    if not is_suitable(facts, candidate) or (is_far and is_other_level(facts, candidate)):
+        return None
+    gaps = list_gaps(facts, background, candidate)
+    if any(gap.severity is Severity.DISQUALIFYING for gap in gaps):
+        return None
+    doubt_count = count_doubts(facts, candidate, gaps)
+    tiers = TIERS if is_own_role(facts, candidate) else TIERS[:1]
+    for tier_index, (is_far_tier, max_doubt_count) in enumerate(tiers):
+        if is_far is is_far_tier and doubt_count <= max_doubt_count:
+            if is_far:
+                return tier_index, measure_distance_km(facts, candidate)
+            return tier_index, -score_candidate(facts, candidate, gaps)
+    return None

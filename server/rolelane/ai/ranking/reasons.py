@@ -6,6 +6,7 @@ from rolelane.ai.eligibility import parse_requirement
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.background import Background
 from rolelane.ai.ranking.candidates import Candidate
+from rolelane.ai.ranking.location_fit import is_in_home_region
 from rolelane.ai.ranking.scoring import has_title_words
 from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary.credentials import CredentialKind, find_credentials
@@ -40,6 +41,14 @@ def list_reasons(
     if 1 < required_years <= facts.year_count <= MAX_YEARS_RATIO * required_years:
         yield f"Wants {required_years}+ years of experience; you have {facts.year_count}"
     yield _describe_role(facts, candidate) + _describe_location(facts, candidate)
+
+
+def describe_move(facts: ApplicantFacts, candidate: Candidate) -> str:
+    """Return the start of the reason for a job that is neither remote nor known to be near."""
+    is_measured = any(place.coordinates for place in candidate.places)
+    if facts.home and is_in_home_region(facts, candidate) and not is_measured:
+        return f"Elsewhere in {facts.home.region}. "
+    return "Outside your area. "
 
 
 def _is_nameable(skill: str) -> bool:

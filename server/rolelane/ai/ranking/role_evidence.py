@@ -84,9 +84,13 @@ def sort_work_items(applicant: Applicant) -> list[WorkEntry]:
 def read_work_roles(item: WorkEntry) -> list[str]:
     """A title such as "Assistant Manager" gets its role from the industry of the work."""
     industry = find_main_industry(tokenize_text(f"{item.company} {item.summary}"), min_count=1)
-    roles = [*list_industry_roles(item.title, industry), *find_roles(item.title)]
+    first_segment = split_title(item.title)[0]
+    # The rest of "Manager, Tax" names the role, but that of "Project Manager, East" does not.
+    is_general = find_roles(first_segment) == find_roles(item.title)
+    roles = list_industry_roles(first_segment, industry) if is_general else []
+    roles += find_roles(item.title)
     roles += [role for part in item.title.split("/") for role in find_named_roles(part)]
-    words = [word for word in split_title(item.title)[0].split() if not is_level_word(word)]
+    words = [word for word in first_segment.split() if not is_level_word(word)]
     own_titles = [" ".join(words).removeprefix("of ")] if words else []
     return list(dict.fromkeys(roles)) or own_titles
 

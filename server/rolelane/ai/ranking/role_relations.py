@@ -2,6 +2,7 @@
 
 from rolelane.ai.levels import is_entry_role, is_flat_role, is_manager_role
 from rolelane.ai.vocabulary.credentials import list_role_credentials
+from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import load_roles
 
 
@@ -22,6 +23,18 @@ def are_interchangeable(role: str, other_role: str) -> bool:
     return role.split()[-1] == other_role.split()[-1]
 
 
+def list_similar_roles(role: str) -> list[str]:
+    """Return the broader roles of `role`, and those for much the same work at the same rank."""
+    related_roles = load_roles()[role].related if role in load_roles() else ()
+    equal_roles = [name for name in related_roles if are_interchangeable(role, name)]
+    return [*list_role_lineage(role)[1:], *equal_roles]
+
+
+def list_synonym_roles(role: str) -> list[str]:
+    """Return the similar roles under which employers also post the jobs of `role`."""
+    return [name for name in list_similar_roles(role) if _is_posted_as(role, name)]
+
+
 def is_still_wanted(earlier_role: str, main_role: str) -> bool:
     """Nobody goes back to an entry job, or to the job before their license or first team."""
     licenses = list_role_credentials(main_role)
@@ -31,3 +44,10 @@ def is_still_wanted(earlier_role: str, main_role: str) -> bool:
         or (bool(licenses) and licenses != list_role_credentials(earlier_role))
     )
     return are_related(main_role, earlier_role) and not is_step_down
+
+
+def _is_posted_as(role: str, similar_role: str) -> bool:
+    if similar_role in list_role_lineage(role):
+        return similar_role == "Software engineer" or is_entry_role(similar_role)
+    first, second = load_roles()[role], load_roles()[similar_role]
+    return first.related[0] == similar_role and second.related[0] == role

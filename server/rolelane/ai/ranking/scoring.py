@@ -4,12 +4,12 @@ from collections.abc import Sequence
 from functools import lru_cache
 
 from rolelane.ai.keywords import STOP_WORDS
-from rolelane.ai.levels import Level, is_flat_role, is_manager_role
+from rolelane.ai.levels import Level, is_entry_role, is_flat_role, is_manager_role
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.applicant_roles import SAME_KIND_WEIGHT
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps import Gap
-from rolelane.ai.ranking.location_fit import is_distant, score_location
+from rolelane.ai.ranking.location_fit import is_long_commute, score_location
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_named_roles, tokenize_title
 
 ROLE_WEIGHT = 5.0
@@ -43,16 +43,20 @@ def score_candidate(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[
 
 def count_doubts(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap]) -> int:
     """Count `gaps` by severity, plus the doubts about the role, the level and the distance."""
-    is_other_role = _score_role(facts, candidate) < SAME_KIND_WEIGHT
-    is_comparable = bool(candidate.skills and facts.skill_companies)
+    is_other_role = not is_own_role(facts, candidate)
+    is_flat = is_flat_role(facts.main_evidence.role)
+    is_comparable = bool(candidate.skills and facts.skill_companies) and not is_entry_role(
+        facts.main_evidence.role
+    )
+    gap_count = sum(gap.severity for gap in gaps)
     doubts = [
         is_other_role,
         is_other_role and is_comparable and _score_skills(facts, candidate) == 0,
-        _is_other_level(facts, candidate),
-        _is_beyond_first_job(facts, candidate),
-        is_distant(facts, candidate),
+        is_other_level(facts, candidate),
+        _is_beyond_first_job(facts, candidate) and not gap_count,
+        is_flat and is_long_commute(facts, candidate),
     ]
-    return sum(gap.severity for gap in gaps) + sum(doubts)
+    return gap_count + sum(doubts)
 
 
 def is_suitable(facts: ApplicantFacts, candidate: Candidate) -> bool:
@@ -64,6 +68,18 @@ def is_suitable(facts: ApplicantFacts, candidate: Candidate) -> bool:
     )
 
 
+def is_own_role(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    return _score_role(facts, candidate) >= SAME_KIND_WEIGHT
+
+
+def is_other_level(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    """A job without a level is most likely a mid or senior one."""
+    if candidate.level is Level.JUNIOR and is_flat_role(facts.main_evidence.role):
+        return False
+    likely_levels = [candidate.level] if candidate.level else [Level.MID, Level.SENIOR]
+    return not any(level in facts.target_levels for level in likely_levels)
+
+
 def has_title_words(title: str, own_title: str) -> bool:
     own_words = _collect_title_words(own_title)
     return bool(own_words) and own_words <= _collect_title_words(title)
@@ -72,14 +88,6 @@ def has_title_words(title: str, own_title: str) -> bool:
 @lru_cache(maxsize=TITLE_CACHE_SIZE)
 def _collect_title_words(title: str) -> frozenset[str]:
     return frozenset(tokenize_title(title)) - STOP_WORDS
-
-
-def _is_other_level(facts: ApplicantFacts, candidate: Candidate) -> bool:
-    """A job without a level is most likely a mid or senior one."""
-    if candidate.level is Level.JUNIOR and is_flat_role(facts.main_evidence.role):
-        return False
-    likely_levels = [candidate.level] if candidate.level else [Level.MID, Level.SENIOR]
-    return not any(level in facts.target_levels for level in likely_levels)
 
 
 def _is_beyond_first_job(facts: ApplicantFacts, candidate: Candidate) -> bool:

@@ -35,6 +35,7 @@ class Credential:
     is_general: bool = False
     is_by_state: bool = False
     sole_field_countries: tuple[str, ...] = ()
+    assumed_countries: tuple[str, ...] = ()
     includes: tuple[str, ...] = ()
     roles: tuple[str, ...] = ()
     shown_by: tuple[str, ...] = ()
@@ -51,6 +52,7 @@ def load_credentials() -> dict[str, Credential]:
             is_general=entry.get("general", False),
             is_by_state=entry.get("by_state", False),
             sole_field_countries=tuple(split_list(entry.get("sole_field_in", ""))),
+            assumed_countries=tuple(split_list(entry.get("assumed_in", ""))),
             includes=tuple(split_list(entry.get("includes", ""))),
             roles=tuple(split_list(entry.get("roles", ""))),
             shown_by=tuple(split_list(entry.get("shown_by", ""))),

@@ -1,16 +1,22 @@
 """The words that make a title narrower than its role, such as the "Payments" of an analyst."""
 
 import itertools
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from functools import cache, lru_cache
 from typing import Literal
+
+from rapidfuzz.distance import DamerauLevenshtein
 
 from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.levels import load_title_level_matcher
 from rolelane.ai.text import PhraseMatcher, tokenize_text
+from rolelane.ai.vocabulary.industries import load_industry_words
+from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import (
     TITLE_CACHE_SIZE,
+    load_field_matcher,
     load_head_nouns,
+    load_roles,
     load_title_matcher,
     normalize_title_word,
     split_title,
@@ -19,7 +25,9 @@ from rolelane.ai.vocabulary.roles import (
 from rolelane.ai.vocabulary.skills import load_skill_matcher
 
 DATA_FILE = "vocabulary/qualifiers.toml"
+MIN_MISSPELLED_WORD_LENGTH = 7
 
+RoleTrait = Literal["is_generalist", "is_specialist", "has_territories"]
 Qualifier = tuple[str, ...]
 
 
@@ -37,6 +45,33 @@ def find_qualifiers(title: str, roles: frozenset[str]) -> tuple[Qualifier, ...]:
     return tuple(qualifiers)
 
 
+def find_known_specialty(
+    words: tuple[str, ...], missing_words: Collection[str], *, counts_fields: bool
+) -> tuple[str, ...]:
+    """Return the skill, role or field of work in `words` that has one of `missing_words`."""
+    title_words = [normalize_title_word(word) for word in words]
+    matches = load_skill_matcher().find_matches(words)
+    matches += load_title_matcher().find_matches(title_words)
+    if counts_fields:
+        matches += load_field_matcher().find_matches(title_words)
+        matches += _load_industry_matcher().find_matches(title_words)
+    phrases = [words[match.start : match.end] for match in matches]
+    phrases += [(word,) for word in words if normalize_title_word(word) in load_head_nouns()]
+    return next((phrase for phrase in phrases if any(word in missing_words for word in phrase)), ())
+
+
+def has_role_trait(roles: Iterable[str], trait: RoleTrait) -> bool:
+    names = split_list(load_data_file(DATA_FILE)["role_traits"][trait])
+    lineage = [name for role in roles for name in list_role_lineage(role)]
+    return any(name in names or load_roles()[name].family in names for name in lineage)
+
+
+def is_harmless_word(word: str) -> bool:
+    title_word = normalize_title_word(word)
+    is_neutral = _load_neutral_matcher().get_value([title_word]) is not None
+    return is_neutral or title_word in load_workplace_words("organization")
+
+
 def list_implied_words(text: str) -> list[str]:
     """Return "backend" for a `text` that mentions microservices."""
     words = tokenize_title(text)
@@ -48,8 +83,10 @@ def list_implied_words(text: str) -> list[str]:
 
 
 @cache
-def load_workplace_words(list_name: Literal["directions", "place_nouns"]) -> frozenset[str]:
-    return frozenset(split_list(load_data_file(DATA_FILE)["on_site"][list_name]))
+def load_workplace_words(
+    list_name: Literal["organization", "directions", "place_nouns"],
+) -> frozenset[str]:
+    return frozenset(split_list(load_data_file(DATA_FILE)["workplace"][list_name]))
 
 
 def _find_neutral_indexes(words: list[str], roles: Collection[str]) -> set[int]:
@@ -59,13 +96,23 @@ def _find_neutral_indexes(words: list[str], roles: Collection[str]) -> set[int]:
     ]
     for level in load_title_level_matcher().find_matches(title_words):
         spans.append((level.start, level.end if level.value else level.start + 1))
+    other_role_indexes: set[int] = set()
     for role in load_title_matcher().find_matches(title_words):
         if role.value in roles:
             spans.append((role.start, role.end))
-        elif role.end - role.start > 1 and title_words[role.end - 1] in load_head_nouns():
-            spans.append((role.end - 1, role.end))
+        else:
+            other_role_indexes.update(range(role.start, role.end))
     indexes = {index for start, end in spans for index in range(start, end)}
-    return indexes | {index for index, word in enumerate(words) if _is_code(word)}
+    indexes |= {index for index, word in enumerate(words) if _is_code(word) or _is_typo(word)}
+    return indexes - other_role_indexes
+
+
+def _is_typo(word: str) -> bool:
+    """True for a misspelled noun of a title, such as "Specalist"."""
+    return len(word) >= MIN_MISSPELLED_WORD_LENGTH and any(
+        DamerauLevenshtein.distance(normalize_title_word(word), noun) == 1
+        for noun in load_head_nouns()
+    )
 
 
 def _is_code(word: str) -> bool:
@@ -90,3 +137,8 @@ def _load_evidence() -> dict[str, list[PhraseMatcher[None]]]:
         ]
         for implied, lists in load_data_file(DATA_FILE)["evidence"].items()
     }
+
+
+@cache
+def _load_industry_matcher() -> PhraseMatcher[str]:
+    return PhraseMatcher(load_industry_words(), tokenize_title)

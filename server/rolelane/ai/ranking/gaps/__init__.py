@@ -20,9 +20,9 @@ def list_gaps(facts: ApplicantFacts, background: Background, candidate: Candidat
     """Return the most severe first."""
     gaps = [
         *list_credential_gaps(background, candidate),
-        *list_title_gaps(facts, background, candidate),
-        *list_experience_gaps(facts, candidate),
         *list_rank_gaps(facts, background, candidate),
+        *list_title_gaps(background, candidate),
+        *list_experience_gaps(facts, candidate),
         *list_industry_gaps(facts, background, candidate),
         *list_skill_gaps(facts, candidate),
     ]

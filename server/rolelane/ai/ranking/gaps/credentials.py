@@ -3,7 +3,6 @@
 from collections.abc import Iterator
 
 from rolelane.ai.eligibility import parse_requirement
-from rolelane.ai.places import parse_locations
 from rolelane.ai.ranking.background import Background
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps.gap import Gap, Severity, create_gap
@@ -26,10 +25,9 @@ def list_credential_gaps(background: Background, candidate: Candidate) -> Iterat
         elif all(item.is_by_state for item in held) and (
             state := _find_other_state(background, candidate)
         ):
-            # A neighboring state's license is worth getting for a job within commuting distance.
-            yield create_gap(
-                f"May require a license for {state}", is_disqualifying=candidate.remote
-            )
+            # People get another state's license to commute or move there, but not to stay at home.
+            severity = Severity.DISQUALIFYING if candidate.remote else Severity.SLIGHT
+            yield Gap(severity, f"May require a license for {state}")
         elif _is_for_other_field(held, background, candidate):
             yield Gap(Severity.DISQUALIFYING, "May be outside the field of your registration")
 
@@ -45,8 +43,7 @@ def _describe_unmet_requirement(alternatives: list[Credential], background: Back
 
 def _find_other_state(background: Background, candidate: Candidate) -> str | None:
     """Return a US state of the job, unless the applicant's address or resume names one of them."""
-    places = parse_locations(candidate.location)
-    states = [place.region for place in places if place.country == "US" and place.region]
+    states = [place.region for place in candidate.places if place.country == "US" and place.region]
     is_named = any(all(map(background.has_word, tokenize_text(state))) for state in states)
     return states[0] if states and not is_named else None
 

@@ -23,12 +23,14 @@ from rolelane.ai.vocabulary.specialties import find_specialties
 
 TOLERATED_MISSING_YEARS = 1
 # A job is out of reach if it asks for this many more years, and this many times the applicant's.
-DISQUALIFYING_MISSING_YEARS = 3
+DISQUALIFYING_MISSING_YEARS = 4
 DISQUALIFYING_YEARS_RATIO = 1.5
 # A posting with fewer skills than this says too little about the work to be compared.
 MIN_COMPARABLE_SKILL_COUNT = 4
 MIN_LIKELY_TECHNOLOGY_SHARE = 0.25
 MIN_CERTAIN_TECHNOLOGY_SHARE = 0.5
+# A long list of technologies has alternatives, so this many shared ones are enough.
+AMPLE_TECHNOLOGY_COUNT = 3
 
 
 def list_experience_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap]:
@@ -69,34 +71,38 @@ def list_industry_gaps(
     # Such a job shares only title words with the applicant's, such as "Design Engineer".
     is_unrelated = background.roles.union(facts.role_weights).isdisjoint(candidate.role_lineage)
     is_bound = is_unrelated or depends_on_industry(candidate.roles, "bound_roles")
-    is_preferred = (
-        depends_on_industry(candidate.roles, "preferring_roles") and not facts.is_entry_level
-    )
-    if not (is_bound or is_preferred):
-        return
-    if candidate.industry:
-        note = f"Your profile shows no work in {candidate.industry}"
-        yield create_gap(note, is_disqualifying=is_bound and bool(background.industries))
-    elif background.industries and (
-        is_preferred or all(map(is_role_of_any_industry, candidate.roles))
-    ):
-        yield Gap(
-            Severity.DOUBTFUL if is_bound else Severity.SLIGHT, "May be outside your industry"
-        )
+    is_preferred = depends_on_industry(candidate.roles, "preferring_roles")
+    note = f"Your profile shows no work in {candidate.industry}"
+    if candidate.industry is None:
+        if background.industries and all(map(is_role_of_any_industry, candidate.roles)):
+            yield Gap(Severity.DOUBTFUL, "May be outside your industry")
+    elif is_bound:
+        yield create_gap(note, is_disqualifying=bool(background.industries))
+    elif is_preferred and background.industries and not facts.is_entry_level:
+        yield Gap(Severity.DOUBTFUL, note)
 
 
 def list_skill_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap]:
-    counts = (len(candidate.skills), len(facts.skill_companies))
-    if min(counts) >= MIN_COMPARABLE_SKILL_COUNT and not facts.list_shared_skills(candidate.skills):
+    skill_count = min(len(candidate.skills), len(facts.skill_companies))
+    if "Software engineer" in candidate.role_lineage and facts.specialties:
+        yield from _list_technology_gaps(facts, candidate)
+    elif skill_count >= MIN_COMPARABLE_SKILL_COUNT and not facts.list_shared_skills(
+        candidate.skills
+    ):
         yield Gap(Severity.DOUBTFUL, "Asks for skills that aren't in your profile")
-    elif "Software engineer" in candidate.role_lineage and facts.specialties:
-        technologies = find_specialties("", candidate.skills)
-        share = len(technologies & facts.specialties) / max(len(technologies), 1)
-        if not technologies:
-            yield Gap(Severity.SLIGHT, "May use technologies that aren't in your profile")
-        elif share < MIN_CERTAIN_TECHNOLOGY_SHARE:
-            severity = Severity.DOUBTFUL if share < MIN_LIKELY_TECHNOLOGY_SHARE else Severity.SLIGHT
-            yield Gap(severity, "Uses technologies that aren't in your profile")
+
+
+def _list_technology_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap]:
+    technologies = find_specialties("", candidate.skills)
+    shared_count = len(technologies & facts.specialties)
+    if not technologies:
+        yield Gap(Severity.DOUBTFUL, "May use technologies that aren't in your profile")
+    elif shared_count < min(
+        MIN_CERTAIN_TECHNOLOGY_SHARE * len(technologies), AMPLE_TECHNOLOGY_COUNT
+    ):
+        is_other_stack = shared_count < MIN_LIKELY_TECHNOLOGY_SHARE * len(technologies)
+        note = "Uses technologies that aren't in your profile"
+        yield create_gap(note, is_disqualifying=is_other_stack and not facts.is_entry_level)
 
 
 def _is_own_line_of_work(facts: ApplicantFacts, candidate: Candidate) -> bool:

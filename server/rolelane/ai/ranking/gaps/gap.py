@@ -3,9 +3,8 @@ from enum import IntEnum
 
 
 class Severity(IntEnum):
-    """Severities add up: two doubts disqualify a job from Matches."""
+    """Any gap unticks a job of a batch. In Matches, a doubtful one ranks it lower."""
 
-    # Most applicants have it without saying so.
     SLIGHT = 0
     DOUBTFUL = 1
     DISQUALIFYING = 2

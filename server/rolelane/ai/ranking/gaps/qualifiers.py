@@ -1,0 +1,99 @@
+"""The qualifiers of a job title that an applicant does not show, if employers screen on them."""
+
+import re
+from collections.abc import Iterator
+from functools import lru_cache
+
+from rolelane.ai.levels import is_entry_role
+from rolelane.ai.places import Place, parse_locations
+from rolelane.ai.places.keys import build_region_key
+from rolelane.ai.ranking.background import Background
+from rolelane.ai.ranking.candidates import Candidate
+from rolelane.ai.text import tokenize_text
+from rolelane.ai.vocabulary.lineage import list_role_lineage
+from rolelane.ai.vocabulary.qualifiers import (
+    Qualifier,
+    find_known_specialty,
+    find_qualifiers,
+    has_role_trait,
+    is_harmless_word,
+    load_workplace_words,
+)
+from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_roles, split_title
+
+UNKNOWN_SPECIALTY_NOTE = "May need a specialty that isn't in your profile"
+ALTERNATIVES_PATTERN = re.compile(r"/| or ", re.IGNORECASE)
+
+
+def list_qualifier_notes(background: Background, candidate: Candidate) -> Iterator[str]:
+    for qualifier in find_qualifiers(candidate.title, _list_plain_roles(background, candidate)):
+        words = _list_unexplained_words(qualifier, background, candidate)
+        if not words:
+            continue
+        is_entry = all(map(is_entry_role, candidate.roles)) and bool(candidate.roles)
+        specialty = find_known_specialty(qualifier, words, counts_fields=not is_entry)
+        if specialty:
+            yield format_missing_term(_find_spelling(specialty, candidate.title))
+        elif _names_place(words, candidate):
+            if candidate.remote and has_role_trait(candidate.roles, "has_territories"):
+                yield "May be for another part of the country"
+        elif _may_be_specialty(qualifier, candidate):
+            yield UNKNOWN_SPECIALTY_NOTE
+
+
+def format_missing_term(term: str) -> str:
+    return f"Your profile doesn't mention “{term}”"
+
+
+def _list_plain_roles(background: Background, candidate: Candidate) -> frozenset[str]:
+    """Leave out a narrower kind of the applicant's role: the "Tax" of "Tax Accountant" counts."""
+    is_own_role = not background.roles.isdisjoint(find_roles(candidate.title))
+    if ALTERNATIVES_PATTERN.search(candidate.title):
+        roles = candidate.roles
+    else:
+        roles = [] if is_own_role else candidate.roles[:1]
+    lineages = map(list_role_lineage, roles)
+    return background.roles.union(*filter(background.roles.isdisjoint, lineages))
+
+
+def _list_unexplained_words(
+    qualifier: Qualifier, background: Background, candidate: Candidate
+) -> tuple[str, ...]:
+    """Leave out the words of the applicant's background, the company and the workplace."""
+    workplace = [] if candidate.remote else [candidate.location, *candidate.place_keys]
+    job_words = tokenize_text(" ".join([candidate.company_key, *workplace]))
+    return tuple(
+        word
+        for word in qualifier
+        if not (word in job_words or is_harmless_word(word) or background.has_word(word))
+    )
+
+
+def _may_be_specialty(qualifier: Qualifier, candidate: Candidate) -> bool:
+    """After the role, an unknown word more often names a team or a site than a specialty."""
+    if candidate.roles and all(map(is_entry_role, candidate.roles)):
+        return False
+    if has_role_trait(candidate.roles, "is_generalist"):
+        return False
+    is_beside_role = qualifier[0] in tokenize_text(split_title(candidate.title)[0])
+    return is_beside_role or has_role_trait(candidate.roles, "is_specialist")
+
+
+def _names_place(words: tuple[str, ...], candidate: Candidate) -> bool:
+    name = " ".join(word for word in words if word not in load_workplace_words("directions"))
+    if not name or words[-1] in load_workplace_words("place_nouns"):
+        return True
+    places = _list_known_places(name)
+    return any(
+        candidate.remote or build_region_key(item) in candidate.place_keys for item in places
+    )
+
+
+@lru_cache(maxsize=TITLE_CACHE_SIZE)
+def _list_known_places(name: str) -> tuple[Place, ...]:
+    return tuple(place for place in parse_locations(name.title()) if place.country)
+
+
+def _find_spelling(words: tuple[str, ...], title: str) -> str:
+    match = re.search(r"(?<!\w)" + r"\W+".join(map(re.escape, words)), title, re.IGNORECASE)
+    return match[0] if match else " ".join(words)
