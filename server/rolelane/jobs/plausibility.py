@@ -1,5 +1,6 @@
 """The filters by which AI Mode is stricter than a keyword search, so that no list is padded."""
 
+from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.keywords import Keywords, Term
 from rolelane.ai.levels import Level, find_title_level, get_role_level, is_manager_role
 from rolelane.ai.places import parse_locations_near
@@ -9,6 +10,7 @@ from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import (
     ASSISTANT_NOUNS,
+    GRAMMAR_FILE,
     MANAGER_NOUNS,
     get_title_role,
     list_narrower_roles,
@@ -107,7 +109,9 @@ def _build_term_filter(term: Term, keywords: Keywords) -> str | None:
         return heading_query if is_title_word else None
     if term.skill:
         # A "Java Developer" is no job for a "Python developer", even if it mentions Python.
-        return text_queries.build_specialties_query(term.specialties) if term.specialties else None
+        compatible = load_data_file(GRAMMAR_FILE)["compatible_skills"].get(term.skill, "")
+        specialties = [term.skill, *split_list(compatible)]
+        return text_queries.build_specialties_query(specialties) if term.specialties else None
     return heading_query if term.specialties else join_any(heading_query, PLAIN_TITLE)
 
 

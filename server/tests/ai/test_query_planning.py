@@ -110,6 +110,7 @@ def test_each_alternative_keeps_its_own_level_and_location():
         ("any job except sales, retail or HR", SearchQuery("-sales -retail -hr")),
         ("manager, no direct reports", SearchQuery("manager -direct -reports")),
         ("sales, no sales experience", SearchQuery("sales")),
+        ("carer, days", SearchQuery("carer -night -evening")),
         ("no nights, paralegal", SearchQuery("paralegal -night")),
         ("paralegal, no experience", SearchQuery("paralegal", level="junior")),
     ],

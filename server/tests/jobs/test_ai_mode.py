@@ -92,6 +92,7 @@ def test_requirement_is_kept_if_nothing_matches(client, sentence):
         ("forklift operator", "Warehouse Associate", "Warehouse Manager"),
         ("cook, no nights", "Cook, Days or Nights", "Night Cook"),
         ("plant manager", "Production Manager", "Production Supervisor"),
+        ("python developer", "Django Engineer", "Android Engineer"),
         ("sommelier", "Sommelier", "Server"),
     ],
 )

@@ -26,6 +26,7 @@ SHORT_WEEK_PATTERN = re.compile(
 )
 ELDERLY_PATTERN = re.compile(r"\bsenior(s| citizens)\b", re.IGNORECASE)
 OPERATING_ROOM_PATTERN = re.compile(r"(^|(?<=\ban )|(?<=travel ))OR(?= (nurse|RN|tech))")
+DAYS_PATTERN = re.compile(r"(?<!\d )\bdays(?= *(,|\.|$|no |not |in |near ))", re.IGNORECASE)
 ARROW_PATTERN = re.compile(r"[-=]+>|→")
 # The synonyms that cannot be phrases, which ignore capitals, plurals and symbols.
 REPLACEMENTS = {
@@ -35,6 +36,7 @@ REPLACEMENTS = {
     SHORT_WEEK_PATTERN: "part time",
     ELDERLY_PATTERN: "elderly",
     OPERATING_ROOM_PATTERN: "operating room",
+    DAYS_PATTERN: "day shift",
     ARROW_PATTERN: " turned ",
 }
 ADJECTIVE_ENDINGS = ("able", "ed", "ful", "ible", "ive", "less", "ly", "ous")
