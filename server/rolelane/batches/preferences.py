@@ -13,7 +13,6 @@ from rolelane.ai.applicant import Applicant
 from rolelane.ai.levels import Level
 from rolelane.ai.ranking import suggest_roles
 from rolelane.ai.ranking.applicant_facts import derive_applicant_facts
-from rolelane.ai.ranking.applicant_roles import list_default_roles
 from rolelane.ai.ranking.role_relations import list_similar_roles
 from rolelane.batches.models import ApplyPrefs
 from rolelane.database import db, get_current_time
@@ -78,6 +77,6 @@ def _build_defaults(applicant: Applicant) -> Preferences:
         levels=facts.target_levels if facts.has_dated_history else [],
         locations=[home] if home else [],
         remote=RemotePreference.YES,
-        roles=list_default_roles(facts.role_evidence),
+        roles=facts.default_roles,
         excluded_companies=sorted(filter(None, current_employers)),
     )

@@ -17,7 +17,7 @@ from rolelane.ai.ranking.applicant_levels import (
     list_student_levels,
     list_target_levels,
 )
-from rolelane.ai.ranking.applicant_roles import list_career_items, weigh_roles
+from rolelane.ai.ranking.applicant_roles import list_career_items, list_default_roles, weigh_roles
 from rolelane.ai.ranking.role_evidence import RoleEvidence, list_role_evidence, sort_work_items
 from rolelane.ai.resume_parser.headings import match_heading
 from rolelane.ai.vocabulary import find_skills, normalize_company
@@ -66,6 +66,10 @@ class ApplicantFacts:
     @cached_property
     def acceptable_levels(self) -> list[Level]:
         return list_acceptable_levels(self.main_evidence.role, self.level)
+
+    @cached_property
+    def default_roles(self) -> list[str]:
+        return list_default_roles(self.role_evidence)
 
     @cached_property
     def remote_keys(self) -> list[str]:

@@ -13,9 +13,9 @@ from rolelane.ai.ranking.location_fit import measure_distance_km, requires_movin
 from rolelane.ai.ranking.reasons import describe_move, list_reasons
 from rolelane.ai.ranking.scoring import (
     count_doubts,
-    is_other_level,
     is_own_role,
     is_suitable,
+    is_worth_moving_for,
     score_candidate,
 )
 
@@ -54,13 +54,15 @@ def _build_sort_key(
     facts: ApplicantFacts, background: Background, candidate: Candidate
 ) -> tuple[int, float] | None:
     """Return None if `candidate` is no match. Only the first tier takes a related role."""
-    is_far = requires_moving(facts, candidate)
-    if not is_suitable(facts, candidate) or (is_far and is_other_level(facts, candidate)):
+    if not is_suitable(facts, candidate):
         return None
     gaps = list_gaps(facts, background, candidate)
     if any(gap.severity is Severity.DISQUALIFYING for gap in gaps):
         return None
     doubt_count = count_doubts(facts, candidate, gaps)
+    is_far = requires_moving(facts, candidate)
+    if is_far and not is_worth_moving_for(facts, candidate, doubt_count):
+        return None
     tiers = TIERS if is_own_role(facts, candidate) else TIERS[:1]
     for tier_index, (is_far_tier, max_doubt_count) in enumerate(tiers):
         if is_far is is_far_tier and doubt_count <= max_doubt_count:

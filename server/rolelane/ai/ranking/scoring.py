@@ -10,6 +10,7 @@ from rolelane.ai.ranking.applicant_roles import SAME_KIND_WEIGHT
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps import Gap
 from rolelane.ai.ranking.location_fit import is_long_commute, score_location
+from rolelane.ai.vocabulary.qualifiers import has_role_trait
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_named_roles, tokenize_title
 
 ROLE_WEIGHT = 5.0
@@ -52,9 +53,9 @@ def count_doubts(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap
     doubts = [
         is_other_role,
         is_other_role and is_comparable and _score_skills(facts, candidate) == 0,
-        is_other_level(facts, candidate),
+        _is_other_level(facts, candidate),
         _is_beyond_first_job(facts, candidate) and not gap_count,
-        is_flat and is_long_commute(facts, candidate),
+        is_other_role and is_flat and is_long_commute(facts, candidate),
     ]
     return gap_count + sum(doubts)
 
@@ -72,12 +73,13 @@ def is_own_role(facts: ApplicantFacts, candidate: Candidate) -> bool:
     return _score_role(facts, candidate) >= SAME_KIND_WEIGHT
 
 
-def is_other_level(facts: ApplicantFacts, candidate: Candidate) -> bool:
-    """A job without a level is most likely a mid or senior one."""
-    if candidate.level is Level.JUNIOR and is_flat_role(facts.main_evidence.role):
-        return False
-    likely_levels = [candidate.level] if candidate.level else [Level.MID, Level.SENIOR]
-    return not any(level in facts.target_levels for level in likely_levels)
+def is_worth_moving_for(facts: ApplicantFacts, candidate: Candidate, doubt_count: int) -> bool:
+    """People move for their own role and level, and specialists only for their own specialty."""
+    is_same_role = not candidate.roles or not set(facts.default_roles).isdisjoint(
+        candidate.role_lineage
+    )
+    is_other_specialty = doubt_count > 0 and has_role_trait(candidate.roles, "is_specialist")
+    return is_same_role and not is_other_specialty and not _is_other_level(facts, candidate)
 
 
 def has_title_words(title: str, own_title: str) -> bool:
@@ -88,6 +90,14 @@ def has_title_words(title: str, own_title: str) -> bool:
 @lru_cache(maxsize=TITLE_CACHE_SIZE)
 def _collect_title_words(title: str) -> frozenset[str]:
     return frozenset(tokenize_title(title)) - STOP_WORDS
+
+
+def _is_other_level(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    """A job without a level is most likely a mid or senior one."""
+    if candidate.level is Level.JUNIOR and is_flat_role(facts.main_evidence.role):
+        return False
+    likely_levels = [candidate.level] if candidate.level else [Level.MID, Level.SENIOR]
+    return not any(level in facts.target_levels for level in likely_levels)
 
 
 def _is_beyond_first_job(facts: ApplicantFacts, candidate: Candidate) -> bool:

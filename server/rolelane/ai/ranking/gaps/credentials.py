@@ -10,11 +10,11 @@ from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary.branches import find_branches
 from rolelane.ai.vocabulary.credentials import (
     Credential,
-    CredentialKind,
     add_included_credentials,
 )
 
 MAX_NAMED_ALTERNATIVE_COUNT = 2
+OFTEN_WAIVED_NAMES = ("driver's license", "associate degree", "bachelor's degree")
 
 
 def list_credential_gaps(background: Background, candidate: Candidate) -> Iterator[Gap]:
@@ -36,7 +36,7 @@ def _describe_unmet_requirement(alternatives: list[Credential], background: Back
     names = " or ".join(item.name for item in alternatives[:MAX_NAMED_ALTERNATIVE_COUNT])
     note = f"Required, but not in your profile: {names}"
     is_expected = any(item.name in background.expected_credentials for item in alternatives)
-    if is_expected or any(item.kind is CredentialKind.DRIVING for item in alternatives):
+    if is_expected or any(item.name in OFTEN_WAIVED_NAMES for item in alternatives):
         return Gap(Severity.SLIGHT, note)
     return create_gap(note, is_disqualifying=all(item.is_mandatory for item in alternatives))
 
