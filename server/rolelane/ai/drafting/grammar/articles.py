@@ -11,7 +11,7 @@ INITIALISM_PATTERN = re.compile(r"[A-Z]{1,3}s?\b|M[AE][a-z]|[^\Wa-z\dAEIOU]{2}")
 VOWEL_SOUND_LETTERS = "AEFHILMNORSX"
 COUNT_PATTERN = re.compile(r"(?!20\d\d$)[~<>]?\d[\d,.]*[kKMB]?\+?")
 INDEFINITE_MODIFIER_PATTERN = re.compile(
-    r"new|busy|small|large|high-\w+|[\d,]+-[a-z]+|[$€£]\S+|\S+%"
+    r"new|busy|single|fast-paced|small|large|high-\w+|[\d,]+-[a-z]+|[$€£]\S+|\S+%"
 )
 SUPERLATIVE_PATTERN = re.compile(r"\b(first|main|core|entire|(larg|bigg|slow|busi|high|old)est)\b")
 CAPACITY_PATTERN = re.compile(r"\d+-(bed|employee|member|person|room|seat|store|unit)")
@@ -29,6 +29,11 @@ ADJECTIVE_ENDINGS = (
     "ous",
     "tent",
 )
+DEFINITE_PATTERN = re.compile(
+    r"(top|first|last|past|next) (\d|(two|three|four|five|six)\b)|first (year|quarter|month|week)\b"
+    r"|(biggest|entire|largest|(company|department|firm|organi[sz]ation|team)['’]s) "
+    r"|(C[EFOT]O|board)(,|$| (and|of|on|to)\b)"
+)
 INSTRUMENT_PREPOSITIONS = {"through", "using", "via"}
 ARTICLE_PREPOSITIONS = INSTRUMENT_PREPOSITIONS | {
     "for",
@@ -38,6 +43,7 @@ ARTICLE_PREPOSITIONS = INSTRUMENT_PREPOSITIONS | {
     "in",
     "into",
     "across",
+    "within",
     "as",
 }
 
@@ -67,13 +73,14 @@ def restore_articles(words: list[str]) -> str:
 
 def _choose_missing_article(words: list[str], index: int) -> str | None:
     verb_base = _find_governing_verb(words, index)
+    is_object = verb_base or words[index - 1] in ARTICLE_PREPOSITIONS | {"by", "to"}
+    if is_object and DEFINITE_PATTERN.match(" ".join(words[index : index + 2])):
+        return "the"
     if not verb_base and (not _follows_preposition(words, index) or _is_action(words, index)):
         return None
     phrase = read_noun_phrase(words[index:])
     if not phrase or _is_determined(phrase):
         return None
-    if phrase[0] == "top" and phrase[1:] and phrase[1].isdigit():
-        return "the"
     next_word = next(iter(words[index + len(phrase) :]), "")
     if _is_always_indefinite(phrase, next_word):
         return "a"
@@ -113,7 +120,7 @@ def _choose_prepositional_article(
     if preposition == "for" and next_word in {"serving", "that", "with"} and _is_countable(phrase):
         return "a"
     # One noun after a preposition is often an idiom: "on budget", "on site".
-    is_idiom = (len(phrase) == 1 and phrase != ["team"]) or preposition == "in"
+    is_idiom = (len(phrase) == 1 and phrase != ["team"]) or phrase[-1] in {"condition", "form"}
     if is_idiom or not _is_countable(phrase):
         return None
     return "a" if preposition in INSTRUMENT_PREPOSITIONS else "the"
@@ -159,6 +166,7 @@ def _is_always_indefinite(phrase: list[str], next_word: str) -> bool:
     head = phrase[-1]
     return (
         (next_word == "of" and head in get_words("collective_nouns"))
+        or (next_word == "of" and phrase in (["high", "volume"], ["large", "volume"]))
         or (phrase[0].endswith("%") and head in get_words("change_nouns"))
         or (bool(CAPACITY_PATTERN.fullmatch(phrase[0])) and not head.endswith("s"))
         or (bool(INDEFINITE_MODIFIER_PATTERN.fullmatch(phrase[0])) and _is_countable(phrase))
@@ -205,7 +213,7 @@ def _find_governing_verb(words: list[str], index: int) -> str | None:
     preceding_words = {
         VerbForm.PAST: {"and", "that", "which"},
         VerbForm.BASE: set() if verb.is_ambiguous else {"and", "to"},
-        VerbForm.GERUND: {"for", "by"},
+        VerbForm.GERUND: {"after", "before", "by", "for", "in", "of", "on", "while"},
     }
     is_result = verb.form is VerbForm.GERUND and verb.base in get_words(
         "result_verbs", "purpose_verbs"

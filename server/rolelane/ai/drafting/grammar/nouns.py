@@ -3,7 +3,7 @@
 import re
 
 from rolelane.ai.drafting.grammar.sentences import lower_first_letter
-from rolelane.ai.drafting.grammar.verbs import VerbForm, has_form
+from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.vocabulary import find_skills
 
@@ -43,8 +43,7 @@ def read_noun_phrase(words: list[str]) -> list[str]:
             or next_word.endswith("ing")
             or next_word in get_words("prepositions") | {"now", "which"}
         )
-        joins_names = index == 1 and not (words[0].islower() or next_word.islower())
-        if word == "and" and joins_names and next_word:
+        if word == "and" and index and _joins_modifiers(words[index - 1], words[index + 1 :]):
             continue
         if word in {"and", "or", "&"}:
             # In "platform and data teams", the first noun only modifies the last.
@@ -62,11 +61,26 @@ def read_noun_phrase(words: list[str]) -> list[str]:
     return []
 
 
+def _joins_modifiers(previous_word: str, following_words: list[str]) -> bool:
+    """Tell "strength and balance class" from "budget and hiring plan" and "menus and wine list"."""
+    rest = read_noun_phrase(following_words)
+    if len(rest) < 2 or rest[-1] not in get_words("count_nouns", "created_nouns"):
+        return False
+    verb = find_verb(rest[0])
+    is_clause = verb and (verb.form is VerbForm.PAST or not verb.is_ambiguous)
+    is_head = previous_word.endswith("s") or previous_word in get_words("count_nouns")
+    return not (is_clause or is_head)
+
+
 def _opens_participle_phrase(words: list[str], index: int) -> bool:
     """Tell "queue serving 9 shops" and "tool used by" from "team building events"."""
     if not 0 < index < len(words) - 1 or not has_form(words[index], VerbForm.PAST, VerbForm.GERUND):
         return False
     next_word = words[index + 1]
+    if words[index] in get_words("result_participles") and words[index - 1] in get_words(
+        "count_nouns"
+    ):
+        return True
     if next_word in get_words("prepositions"):
         # "Audit logging for" is a compound noun.
         return has_form(words[index], VerbForm.PAST) or words[index] in {"resulting", "running"}
