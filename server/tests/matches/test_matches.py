@@ -129,6 +129,12 @@ def test_related_role_with_an_unshown_specialty_is_left_out(client):
     assert find_matches(client) == []
 
 
+def test_job_with_two_doubtful_gaps_is_left_out(client):
+    create_job(title="Product Designer, Robotics", description="6+ years of experience")
+
+    assert find_matches(client) == []
+
+
 def test_project_manager_is_matched_only_within_their_industry(client):
     summary = "Ran cloud migrations with Agile teams"
     save_profile(

@@ -57,7 +57,7 @@ def _build_sort_key(
     if not is_suitable(facts, candidate):
         return None
     gaps = list_gaps(facts, background, candidate)
-    if any(gap.severity is Severity.DISQUALIFYING for gap in gaps):
+    if sum(gap.severity for gap in gaps) >= Severity.DISQUALIFYING:
         return None
     doubt_count = count_doubts(facts, candidate, gaps)
     is_far = requires_moving(facts, candidate)

@@ -56,7 +56,8 @@ def list_rank_gaps(
     if candidate.level in background.added_levels or not _is_own_line_of_work(facts, candidate):
         return
     if _is_lower_rank(facts, candidate):
-        yield Gap(Severity.DOUBTFUL, "Below your current level")
+        note = "Below your current level"
+        yield create_gap(note, is_disqualifying=is_support_title(candidate.title))
     if not facts.is_entry_level and is_beginner_title(candidate.title):
         yield Gap(Severity.DISQUALIFYING, "Meant for beginners")
     if get_executive_rank(candidate.title) > get_executive_rank(facts.main_evidence.title) + 1:

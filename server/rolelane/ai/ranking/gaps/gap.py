@@ -3,7 +3,7 @@ from enum import IntEnum
 
 
 class Severity(IntEnum):
-    """Any gap unticks a job of a batch. In Matches, a doubtful one ranks it lower."""
+    """Any gap unticks a job of a batch. In Matches, two doubtful ones disqualify it."""
 
     SLIGHT = 0
     DOUBTFUL = 1
