@@ -242,6 +242,14 @@ def test_license_of_another_state_starts_unticked(user):
     assert candidate.note == "May require a license for Nevada"
 
 
+def test_remote_job_with_driving_in_another_state_starts_unticked(user):
+    create_mid_level_job(location="Houston, TX", remote=True, description="Valid driver's license")
+
+    (candidate,) = find_candidates(user).items
+
+    assert candidate.note == "Remote, but may involve driving in Texas"
+
+
 def test_british_mental_health_nurse_is_not_ticked_for_a_general_ward(user):
     for title in ("Staff Nurse", "Staff Nurse (RMN)"):
         create_mid_level_job(title=title, location="Leeds, UK")

@@ -10,6 +10,7 @@ from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary.branches import find_branches
 from rolelane.ai.vocabulary.credentials import (
     Credential,
+    CredentialKind,
     add_included_credentials,
 )
 
@@ -28,6 +29,9 @@ def list_credential_gaps(background: Background, candidate: Candidate) -> Iterat
             # People get another state's license to commute or move there, but not to stay at home.
             severity = Severity.DISQUALIFYING if candidate.remote else Severity.SLIGHT
             yield Gap(severity, f"May require a license for {state}")
+        elif candidate.remote and held[0].kind is CredentialKind.DRIVING:
+            if state := _find_other_state(background, candidate):
+                yield Gap(Severity.DOUBTFUL, f"Remote, but may involve driving in {state}")
         elif _is_for_other_field(held, background, candidate):
             yield Gap(Severity.DISQUALIFYING, "May be outside the field of your registration")
 

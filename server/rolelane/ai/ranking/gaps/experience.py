@@ -23,8 +23,8 @@ from rolelane.ai.vocabulary.specialties import find_specialties
 
 TOLERATED_MISSING_YEARS = 1
 # A job is out of reach if it asks for this many more years, and this many times the applicant's.
-DISQUALIFYING_MISSING_YEARS = 4
-DISQUALIFYING_YEARS_RATIO = 1.5
+DISQUALIFYING_MISSING_YEARS = 3
+DISQUALIFYING_YEARS_RATIO = 1.75
 # A posting with fewer skills than this says too little about the work to be compared.
 MIN_COMPARABLE_SKILL_COUNT = 4
 MIN_LIKELY_TECHNOLOGY_SHARE = 0.25
