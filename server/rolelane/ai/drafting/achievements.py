@@ -33,7 +33,7 @@ MEASURE_PATTERN = re.compile(r"\d ?(%|percent|x\b)|[$€£]\d|from \S*\d.* to \S
 SERVICE_PATTERN = re.compile(
     r"delivered (to|(\D+ )?(customer service|care|lessons|support|training))\b"
     r"|(built|developed|established) (\D+ )?(relationships|rapport|trust)\b"
-    r"|(authored|wrote) (\D{,25} )?(docs|documentation|RFCs)\b"
+    r"|(authored|wrote) (.{,25} )?(docs|documentation|RFCs|tests|test cases)\b"
 )
 PAST_TIME_PATTERN = re.compile(r"\b((19|20)\d\d|last|during|until|when)\b")
 
@@ -138,6 +138,7 @@ def _mark_ongoing_duty(achievement: Achievement) -> Achievement:
     if (
         not has_form(words[0], VerbForm.PAST)
         or not is_regular
+        or clause.verb == "lead"
         or words[1] in {"a", "an", "the"}
         or PAST_TIME_PATTERN.search(achievement.line)
     ):

@@ -12,9 +12,6 @@ MAX_SCORED_MENTION_COUNT = 4
 ACHIEVEMENT_WEIGHT = 0.6
 # A line that is this much weaker than the best one is not worth naming an area for.
 MAX_SCORE_GAP = 4.0
-# A line is mostly about the area that it names first.
-LATER_AREA_SCORE = -0.8
-MAX_AREAS_PER_LINE = 3
 # Mentoring is part of many jobs, and the point of few.
 GENERAL_AREA_SCORE = -3.0
 
@@ -23,22 +20,19 @@ def find_strongest_areas(context: DraftContext) -> dict[str, Achievement]:
     """Return the areas of the applicant's own field, the best shown first."""
     achievements = filter(context.career.is_in_field, context.career.main_achievements)
     line_counts = Counter(area for item in achievements for area in context.work_areas[item])
-    return _pair_areas(context, line_counts, area_count=1)
+    return _pair_areas(context, line_counts)
 
 
 def find_shared_areas(context: DraftContext) -> dict[str, Achievement]:
     """Return the areas of the job that the applicant has worked in, the best match first."""
-    return _pair_areas(context, context.job_area_counts, MAX_AREAS_PER_LINE)
+    return _pair_areas(context, context.job_area_counts)
 
 
 def keep_first_areas(work: Mapping[str, Achievement], count: int) -> dict[str, Achievement]:
     return dict(list(work.items())[:count])
 
 
-def _pair_areas(
-    context: DraftContext, mention_counts: Counter[str], area_count: int
-) -> dict[str, Achievement]:
-    """A line can show one of its first `area_count` areas."""
+def _pair_areas(context: DraftContext, mention_counts: Counter[str]) -> dict[str, Achievement]:
     achievements = rank_achievements(context, context.career.main_achievements)
     item_scores = {
         item: ACHIEVEMENT_WEIGHT * score_achievement(context, item) for item in achievements
@@ -46,16 +40,13 @@ def _pair_areas(
     minimum_score = max(item_scores.values(), default=0) - MAX_SCORE_GAP
     scores = {}
     for item, item_score in item_scores.items():
-        if item_score < minimum_score or item.is_minor:
-            continue
-        for index, area in enumerate(context.work_areas[item][:area_count]):
-            if area in mention_counts:
-                scores[area, item] = (
-                    item_score
-                    + min(mention_counts[area], MAX_SCORED_MENTION_COUNT)
-                    + LATER_AREA_SCORE * index
-                    + GENERAL_AREA_SCORE * is_general_area(area)
-                )
+        area = context.find_main_area(item)
+        if area in mention_counts and item_score >= minimum_score and not item.is_minor:
+            scores[area, item] = (
+                item_score
+                + min(mention_counts[area], MAX_SCORED_MENTION_COUNT)
+                + GENERAL_AREA_SCORE * is_general_area(area)
+            )
     work: dict[str, Achievement] = {}
     for area, item in sorted(scores, key=lambda pair: -scores[pair]):
         if item not in work.values():

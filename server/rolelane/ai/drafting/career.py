@@ -167,14 +167,14 @@ def _is_usable_skill(skill: str) -> bool:
     tokens = tokenize_text(skill)
     if not 0 < len(tokens) <= MAX_SKILL_WORDS or (len(skill) == 1 and not find_skills(skill)):
         return False
-    is_spoken_language = skill.split()[0] in _load_language_names() and not find_skills(skill)
+    is_spoken_language = skill.split()[0] in load_language_names() and not find_skills(skill)
     return (
         not is_spoken_language and tokens[-1] not in get_words("soft_skills") and is_english(skill)
     )
 
 
 @cache
-def _load_language_names() -> frozenset[str]:
+def load_language_names() -> frozenset[str]:
     return frozenset(Locale("en").languages.values())
 
 

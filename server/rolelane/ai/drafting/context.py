@@ -10,7 +10,7 @@ from rolelane.ai.applicant import WorkEntry
 from rolelane.ai.drafting.achievements import Achievement
 from rolelane.ai.drafting.career import Career
 from rolelane.ai.drafting.classification import Intent
-from rolelane.ai.drafting.names import format_organization, shorten_title
+from rolelane.ai.drafting.names import format_organization, shorten_vacancy_title
 from rolelane.ai.drafting.postings.posting import Posting
 from rolelane.ai.drafting.subjects import Subject, parse_subject
 from rolelane.ai.drafting.themes import Theme
@@ -48,11 +48,7 @@ class DraftContext:
 
     @cached_property
     def job_title(self) -> str:
-        """The title as it reads before "role", or "" if it does not."""
-        title = shorten_title(self.posting.job.title)
-        # "Manager" is all that is left of "Manager, Payroll".
-        is_bare_rank = title.lower() in get_words("rank_nouns") and title != self.posting.job.title
-        return "" if is_bare_rank or {"for", "or", "in", "with"} & set(title.split()) else title
+        return shorten_vacancy_title(self.posting.job.title)
 
     @cached_property
     def role_phrase(self) -> str:
@@ -84,6 +80,10 @@ class DraftContext:
     def work_areas(self) -> dict[Achievement, list[str]]:
         achievements = [*self.career.achievements, *self.career.projects]
         return {item: self._find_work_areas(item) for item in achievements}
+
+    def find_main_area(self, achievement: Achievement) -> str:
+        """Return the one area that a draft may call the subject of `achievement`, or ""."""
+        return next(iter(self.work_areas[achievement]), "")
 
     def hash_text(self, text: str) -> int:
         """Return a byte that is stable for `text`, and differs between applicants and questions."""

@@ -7,7 +7,7 @@ from rolelane.ai.applicant import Applicant
 from rolelane.ai.drafting.grammar.sentences import replace_number_words, split_sentences
 from rolelane.ai.drafting.grammar.shorthand import expand_shorthand
 from rolelane.ai.drafting.grammar.verbs import find_verb
-from rolelane.ai.drafting.names import shorten_organization, shorten_title
+from rolelane.ai.drafting.names import shorten_organization, shorten_vacancy_title
 from rolelane.ai.drafting.postings.posting import Posting
 from rolelane.ai.drafting.postings.quotations import CITATION_PREFIX
 from rolelane.ai.drafting.request import Draft
@@ -84,7 +84,7 @@ def _list_citations(posting: Posting) -> list[str]:
 
 def _list_job_names(posting: Posting) -> list[str]:
     job = posting.job
-    titles = filter(None, (job.title, shorten_title(job.title)))
+    titles = filter(None, (job.title, shorten_vacancy_title(job.title)))
     return [
         *(f"{title} {noun}" for title in titles for noun in ("role", "position")),
         job.company,

@@ -20,7 +20,6 @@ CREATIVE_DUTY_SCORE = 1.0
 MAIN_AREA_SCORE = 1.0
 SHARED_WORD_SCORE = 1.0
 UNSHARED_WORD_SCORE = -0.2
-MINOR_DUTY_SCORE = -1.5
 # A pair below this is about different work that happens to share a phrase.
 MIN_SIMILARITY = 1.7
 MIN_CLOSE_SIMILARITY = 3.0
@@ -29,6 +28,7 @@ MIN_SHARED_WORD_COUNT = 2
 # With fewer other lines, one such as "Assisted customers" is the applicant's main work.
 MIN_OWN_WORK_COUNT = 3
 MIN_MAIN_DUTY_WORD_COUNT = 5
+OPENING_WORD_COUNT = 5
 
 
 @dataclass(frozen=True)
@@ -97,9 +97,7 @@ def find_main_duty(context: DraftContext) -> Duty | None:
     duties = [
         duty
         for duty in _list_citable_duties(context)
-        if len(duty.text.split()) >= MIN_MAIN_DUTY_WORD_COUNT
-        and not is_minor_duty(duty)
-        and score_duty(duty) >= MIN_SIMILARITY
+        if len(duty.text.split()) >= MIN_MAIN_DUTY_WORD_COUNT and score_duty(duty) >= MIN_SIMILARITY
     ]
     return max(duties, key=score_duty, default=None)
 
@@ -114,27 +112,26 @@ def _is_overlapping(match: DutyMatch, other: DutyMatch) -> bool:
 def _match_duty(
     context: DraftContext, duty: Duty, achievements: list[Achievement]
 ) -> list[DutyMatch]:
-    duty_areas = find_work_areas(duty.text, context.job_families)
-    # For an iOS Engineer, "design the architecture of our iOS app" takes a line about mobile work.
-    specialties = set(find_work_areas(context.posting.job.title, context.job_families)) & set(
-        duty_areas
-    )
+    title = context.posting.job.title
+    title_areas = find_work_areas(title, context.job_families)
+    # For a Frontend Engineer, "improve website performance" is about performance.
+    duty_areas = sorted(find_work_areas(duty.text, context.job_families), key=title_areas.count)
+    duty_stems = duty.specific_stems - find_specific_stems(title)
     matches = []
     for achievement in achievements:
         if duty.verb in get_words("leadership_verbs") and achievement.has_verb_in("minor_verbs"):
             continue
         line_areas = context.work_areas[achievement]
         area = next((area for area in duty_areas if area in line_areas), "")
-        shared_word_count = len(duty.specific_stems & achievement.content_stems)
-        is_related = duty_areas[:1] == [area] or shared_word_count >= MIN_SHARED_WORD_COUNT
-        if not is_related or not specialties.issubset(line_areas):
+        shared_word_count = len(duty_stems & achievement.content_stems)
+        is_main_area = duty_areas[:1] == [area] and (area not in title_areas or shared_word_count)
+        if not is_main_area and shared_word_count < MIN_SHARED_WORD_COUNT:
             continue
         similarity = (
             SHARED_AREA_SCORE * bool(area)
             + MAIN_AREA_SCORE * (duty_areas[:1] == line_areas[:1] == [area])
             + SHARED_WORD_SCORE * shared_word_count
             + UNSHARED_WORD_SCORE * len(duty.specific_stems - achievement.content_stems)
-            + MINOR_DUTY_SCORE * is_minor_duty(duty)
         )
         if similarity >= MIN_SIMILARITY:
             matches.append(DutyMatch(duty, achievement, area, similarity))
@@ -149,10 +146,13 @@ def _list_citable_duties(context: DraftContext) -> list[Duty]:
         for duty in context.posting.duties
         if all(map(context.career.has_used_skill, duty.tools))
         and duty.specific_stems
+        and _names_work(context, duty)
         and duty.text not in other_text
     ]
 
 
-def is_minor_duty(duty: Duty) -> bool:
-    is_service = duty.text.split()[1].lower() in get_words("served_people")
-    return duty.verb in get_words("minor_verbs", "minor_duty_verbs") and not is_service
+def _names_work(context: DraftContext, duty: Duty) -> bool:
+    """Tell "provide wound care" from "provide updates on the status of wound care"."""
+    opening = " ".join(duty.text.split()[:OPENING_WORD_COUNT])
+    is_light = duty.verb in get_words("light_duty_verbs")
+    return not is_light or bool(find_work_areas(opening, context.job_families))

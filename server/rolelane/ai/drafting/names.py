@@ -9,6 +9,7 @@ from rolelane.ai.applicant import WorkEntry
 from rolelane.ai.drafting.grammar.articles import add_indefinite_article
 from rolelane.ai.drafting.grammar.nouns import is_person_noun
 from rolelane.ai.drafting.grammar.sentences import lower_common_words
+from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary.roles import load_head_nouns
 
@@ -32,7 +33,7 @@ SOLE_HOLDER_PATTERN = re.compile(r"C[A-Z]O\b|Chief |President|Head of|[SE]?VP\b|
 INSTITUTION_PATTERN = re.compile(
     r"(University|College|Institute|School|Department|Ministry|City|Town|County|State|Office) of "
 )
-SITE_CODE_PATTERN = re.compile(r"[A-Z]{4,}( [A-Z]+)+|[EMH]S|(Store )?#?\d{3,}")
+TITLE_ENDING_PATTERN = re.compile(r"(of|de|internship|I{1,3}|IV|\d)\b", re.IGNORECASE)
 GRADE_PATTERN = re.compile(r" (I{1,3}|IV|\d)$")
 MAX_TITLE_WORDS = 6
 
@@ -54,12 +55,29 @@ def shorten_title(title: str) -> str:
         words = ADVERTISING_PATTERN.sub("", part.strip()).split()
         if len(words) <= MAX_TITLE_WORDS and any(is_person_noun(word.lower()) for word in words):
             is_upper_case = part.isupper()
-            words = words if is_upper_case else _remove_site_code(words)
             return " ".join(
                 word.title() if (is_upper_case or word.islower()) and len(word) > 3 else word
                 for word in words
             )
     return ""
+
+
+def shorten_vacancy_title(title: str) -> str:
+    """Return `title` as it reads before "role", or "" if it does not.
+
+    "Art Teacher Oakhill" loses its end, unlike "Clerk II" and "Family Nurse Practitioner".
+    """
+    words = shorten_title(title).split()
+    end = max(
+        (index + 1 for index, word in enumerate(words) if is_person_noun(word.lower())), default=0
+    )
+    if end > 1 and not TITLE_ENDING_PATTERN.match(" ".join(words[end:])):
+        words = words[:end]
+    short_title = " ".join(words)
+    # "Manager" is all that is left of "Manager, Payroll".
+    is_bare_rank = short_title.lower() in get_words("rank_nouns") and short_title != title
+    is_advertisement = {"for", "or", "in", "is", "with"}.intersection(short_title.lower().split())
+    return "" if is_bare_rank or is_advertisement else short_title
 
 
 def format_title(title: str) -> str:
@@ -106,15 +124,6 @@ def cite_role(role: WorkEntry) -> str:
     end = "present" if role.current else (role.end or "")[:4]
     years = "–".join(dict.fromkeys(filter(None, ((role.start or "")[:4], end))))
     return ", ".join(filter(None, (role.title, role.company, years)))
-
-
-def _remove_site_code(words: list[str]) -> list[str]:
-    """Remove the end of "Art Teacher OAKHILL ES", but not of "Clerk II" or "Director of IT"."""
-    for index, word in enumerate(words[:-1]):
-        suffix = " ".join(words[index + 1 :])
-        if is_person_noun(word.lower()) and SITE_CODE_PATTERN.fullmatch(suffix):
-            return words[: index + 1]
-    return words
 
 
 def _has_employer(role: WorkEntry) -> bool:

@@ -86,6 +86,36 @@ def test_assisting_residents_is_a_main_duty():
     assert "to assist residents with bathing" in request_draft("Why us?", applicant, job).text
 
 
+def test_duty_is_paired_by_its_subject_and_not_by_the_occupation():
+    lines = ("Created a component library used by 5 teams", "Cut load time from 4s to 1s")
+    applicant = build_applicant_with_lines(*lines, title="Frontend Engineer")
+    job = replace(build_job("Optimize website performance."), title="Frontend Engineer")
+
+    assert "where I cut load time" in request_draft("Why this role?", applicant, job).text
+
+
+@pytest.mark.parametrize(
+    ("properties", "expected_sentence"),
+    [
+        ({"skills": ("Bilingual Polish/English",)}, "I also speak Polish."),
+        ({"resume_text": "Noor Halvorsen, PMP"}, "I also hold the PMP credential."),
+    ],
+)
+def test_language_or_credential_that_the_posting_asks_for_is_named(properties, expected_sentence):
+    job = build_job("Polish, English and a PMP are required.")
+
+    assert expected_sentence in request_draft("Why you?", replace(ENGINEER, **properties), job).text
+
+
+@pytest.mark.parametrize("skill", ["Polish (basic)", "PMP candidate"])
+def test_incomplete_language_or_credential_is_not_claimed(skill):
+    job = build_job("Polish and a PMP are required.")
+
+    draft = request_draft("Why you?", replace(ENGINEER, skills=(skill,)), job)
+
+    assert skill.split()[0] not in draft.text
+
+
 def test_duty_without_a_line_is_a_reason_but_no_claim():
     draft = request_draft(
         "Why this role?", job=build_job("You'll design our freight routing rules.")
@@ -135,12 +165,12 @@ def test_early_impact_names_one_kind_of_work():
         "How could you make an impact in your first month?", job=build_job(CLOUD_DUTY)
     )
 
-    assert split_sentences(draft.text)[0].endswith(" in cloud infrastructure.")
+    assert " in cloud infrastructure, because" in split_sentences(draft.text)[0]
 
 
 def test_duty_restated_as_the_applicants_own_work_is_rejected():
-    posting = Posting(build_job("Maintain 40 freight services."))
-    draft = Draft("I maintain 40 freight services.", posting.duties[0].evidence)
+    posting = Posting(build_job("Manage 40 freight services."))
+    draft = Draft("I manage 40 freight services.", posting.duties[0].evidence)
 
     assert find_grounding_fault(draft, ENGINEER, posting) is GroundingFault.NUMBER
 

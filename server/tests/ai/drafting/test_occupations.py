@@ -4,7 +4,14 @@ import pytest
 
 from rolelane.ai.applicant import JobContext
 from rolelane.ai.drafting.request import NoDraftReason
-from tests.support.drafting import CURRENT_ROLE, EARLIER_ROLE, JOB, build_applicant, request_draft
+from tests.support.drafting import (
+    CURRENT_ROLE,
+    EARLIER_ROLE,
+    JOB,
+    build_applicant,
+    build_applicant_with_lines,
+    request_draft,
+)
 
 
 def build_applicant_with_titles(current_title, earlier_title):
@@ -63,6 +70,22 @@ def test_internship_does_not_count_toward_stated_years():
     assert request_draft("Give us a short bio", applicant).text.startswith("I have three years")
 
 
+def test_introduction_includes_the_core_duty():
+    applicant = build_applicant_with_lines(
+        "Greet patients at the desk", "Cut waits by 9%", "Trained 3 clerks"
+    )
+
+    assert "greet patients" in request_draft("Give us a short bio", applicant).text
+
+
+def test_next_role_does_not_name_the_level_of_the_vacancy():
+    job = replace(JOB, title="Junior Software Engineer")
+
+    draft = request_draft("What do you want from your next job?", job=job)
+
+    assert draft.text.startswith("I'm looking for a role as a software engineer where")
+
+
 def test_years_in_matching_roles_are_stated_without_claiming_a_field():
     draft = request_draft("Describe your experience in software engineering")
 
@@ -77,7 +100,7 @@ def test_pay_grade_is_left_out_of_the_shared_occupation():
     assert "my experience as a Software Engineer." in draft.text
 
 
-@pytest.mark.parametrize("site_code", ["DOCKSIDE HQ", "HS", "Store 408", "#2210"])
+@pytest.mark.parametrize("site_code", ["DOCKSIDE HQ", "HS", "Store 408", "#2210", "Larkfield"])
 def test_site_code_is_left_out_of_the_job_title(site_code):
     job = replace(JOB, title=f"Backend Engineer {site_code}")
 

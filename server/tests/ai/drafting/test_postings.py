@@ -13,13 +13,13 @@ def read_posting(description):
 @pytest.mark.parametrize(
     ("description", "expected_duties"),
     [
-        ("- Maintain our cold rooms.", ["maintain your cold rooms"]),
+        ("- Manage our cold rooms.", ["manage your cold rooms"]),
         ("Prepares the weekly rota.", ["prepare the weekly rota"]),
         ("You will be responsible for training new bakers.", ["train new bakers"]),
         ("The role involves training new bakers.", ["train new bakers"]),
         ("We are looking for a chef to run our canteen.", ["run your canteen"]),
         ("Work closely with buyers to plan seasonal menus.", ["plan seasonal menus"]),
-        ("Duties:\nOrdering fresh fish.", ["order fresh fish"]),
+        ("Duties:\nSourcing fresh fish.", ["source fresh fish"]),
         ("Inspect each delivery, including frozen goods.", ["inspect each delivery"]),
         ("Inspect each\ndelivery of flour.", ["inspect each delivery of flour"]),
         (
@@ -46,6 +46,9 @@ def test_list_without_line_breaks_is_split(separator):
         "Order forms for outbound goods are checked daily.",
         "Inspect each delivery of fl...",
         "Make each order form simple and easy to use for us.",
+        "Enter visit details into the system.",
+        "Manage all aspects of the bakery effectively.",
+        "Build reports in the QXT portal.",
         "Join a friendly team.",
         "Help us choose what you bake.",
         "Build Your Future Here.",

@@ -27,6 +27,15 @@ from tests.support.drafting import build_applicant_with_lines, request_draft
             "Built a tool that saved 9 hours and trained its users",
             "I built a tool that saved 9 hours and trained its users.",
         ),
+        (
+            "Moved the front tills; waits fell by 30%",
+            "I moved the front tills. As a result, waits fell by 30%.",
+        ),
+        (
+            "Built a bot that handles 900 returns a day",
+            "I built a bot. It handles 900 returns a day.",
+        ),
+        ("Built a kit adopted by 5 teams", "I built a kit. It was adopted by 5 teams."),
     ],
 )
 def test_proudest_work_gives_its_outcome_a_sentence(line, expected_ending):

@@ -16,7 +16,8 @@ from rolelane.ai.drafting.word_lists import get_words
 
 AUXILIARY_PATTERN = re.compile(r"(was|am|have) ", re.IGNORECASE)
 COMPLEMENT_PATTERN = re.compile(
-    r"((solely |fully )?(responsible|accountable) for|in charge of|part of|instrumental in) ",
+    r"((solely |fully )?(responsible|accountable) for"
+    r"|in charge of|on.call for|part of|instrumental in) ",
     re.IGNORECASE,
 )
 RESPONSIBILITY_PATTERN = re.compile(r"((full|sole|overall) (\S+ )?)?responsibility for ")

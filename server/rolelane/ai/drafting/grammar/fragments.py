@@ -16,15 +16,19 @@ from rolelane.ai.drafting.grammar.coordination import (
 )
 from rolelane.ai.drafting.grammar.nouns import is_activity_noun, is_person_noun, lower_opening_word
 from rolelane.ai.drafting.grammar.sentences import (
+    join_phrases,
     lower_common_words,
     lower_first_letter,
 )
 from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
 from rolelane.ai.drafting.word_lists import get_words
+from rolelane.ai.text import singularize_word
 
 DUTIES_PATTERN = re.compile(r"(duties|responsibilities|tasks) included?:? ", re.IGNORECASE)
 POSITION_PATTERN = re.compile(r"(?P<title>(?:[\w-]+ ){1,4}?)(?:for|on|at|to|once|twice|during) \S")
+DUTY_NOUN_PATTERN = re.compile(r"[a-z-]+|[A-Z]{2,}s?")
 MAX_ACTIVITY_NAME_WORDS = 5
+MAX_DUTY_LIST_WORDS = 9
 
 
 def convert_gerund(words: list[str], is_current: bool) -> Clause | None:
@@ -70,6 +74,9 @@ def convert_activity(words: list[str], is_current: bool) -> Clause | None:
         activity = text.lower()
     elif _opens_with_activity(words):
         activity = restore_articles(lower_opening_word(text).split())
+    elif _is_duty_list(words):
+        items = lower_opening_word(text).split(", ")
+        activity = ", ".join(items) if "and" in words else join_phrases(items)
     else:
         return None
     predicate = f"{'include' if is_current else 'included'} {activity}"
@@ -108,6 +115,19 @@ def _opens_with_activity(words: list[str]) -> bool:
         "determiners", "adjective_participles"
     )
     return is_plain and is_noun_phrase and is_activity_noun(phrase[-1]) and not is_thing
+
+
+def _is_duty_list(words: list[str]) -> bool:
+    """Recognize "Blood draws, injections and EKGs", but not "Python, Django and Redis"."""
+    nouns = [word.rstrip(",") for word in words if word != "and"]
+    is_list = len(nouns) < len(words) or any(word.endswith(",") for word in words)
+    is_plain = all(DUTY_NOUN_PATTERN.fullmatch(word) for word in nouns[1:])
+    if not (is_list and is_plain and get_words("function_words").isdisjoint(nouns)):
+        return False
+    has_activity = any(
+        word.islower() and is_activity_noun(singularize_word(word)) for word in nouns
+    )
+    return has_activity and len(nouns) <= MAX_DUTY_LIST_WORDS and not find_verb(nouns[0])
 
 
 def _is_activity_name(words: list[str]) -> bool:

@@ -6,8 +6,8 @@ from dataclasses import dataclass, replace
 from rolelane.ai.drafting.grammar.articles import restore_articles
 from rolelane.ai.drafting.grammar.clauses import Clause
 from rolelane.ai.drafting.grammar.coordination import conjugate_verbs, has_coordinated_gerund
-from rolelane.ai.drafting.grammar.results import punctuate_result
-from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb
+from rolelane.ai.drafting.grammar.results import RESULT_CLAUSE_PATTERN, punctuate_result
+from rolelane.ai.drafting.grammar.verbs import VerbForm, find_verb, has_form
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.text import singularize_word
 
@@ -25,6 +25,10 @@ LARGE_NUMBER_PATTERN = re.compile(r"\d(\d\d|,\d{3}|[kKMB]\b| ?[TP]B| million| bi
 CHANGE_PATTERN = re.compile(
     r"\b(?=(?P<verb>[a-z]+) (?P<measure>(?:[A-Za-z][\w/'-]* ){1,5}?)"
     r"(?:by|from|to(?= \D?\d)|[\d.]+ ?(?:%|percent|x))(?!\w))"
+)
+FUNCTION_PATTERN = re.compile(r"(?P<action>(?:\w+ and )?\w+ an? .+?) that (?P<function>\w+ .*\d.*)")
+ADOPTION_PATTERN = re.compile(
+    r"(?P<action>\w+ an? [^,]+?),?(?<! now| was) (?P<adoption>adopted by .+)"
 )
 PURPOSE_PATTERN = re.compile(r",? (?:in order )?to (?=\w)")
 SECOND_CLAUSE_PATTERN = re.compile(r";|, and I ")
@@ -79,6 +83,21 @@ def split_result(clause: Clause) -> Outcome | None:
             is_gerund = verb.form is VerbForm.GERUND
             result = _convert_gerunds(match["result"]) if is_gerund else match["result"]
             return _build_outcome(clause, predicate[: match.start()], result)
+    return None
+
+
+def split_second_clause(clause: Clause) -> Outcome | None:
+    """Return the end of "moved the tills, and waits fell" as a sentence of its own."""
+    action, _, second = clause.predicate.partition(", and ")
+    if second.startswith("I "):
+        return _build_outcome(clause, action, second)
+    if RESULT_CLAUSE_PATTERN.match(f", {second.removeprefix('the ')}"):
+        return _build_outcome(clause, action, f"As a result, {second}")
+    match = FUNCTION_PATTERN.fullmatch(clause.predicate)
+    if match and has_form(match["function"].split()[0], VerbForm.THIRD_PERSON):
+        return _build_outcome(clause, match["action"], f"It {match['function']}")
+    if match := ADOPTION_PATTERN.fullmatch(clause.predicate):
+        return _build_outcome(clause, match["action"], f"It was {match['adoption']}")
     return None
 
 

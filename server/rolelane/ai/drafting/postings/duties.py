@@ -32,6 +32,14 @@ THIRD_PERSON_PATTERN = re.compile(r"(,| and| or) (\w+ly )?\w+s (?!(and|or|for|of
 MAX_DUTY_WORD_COUNT = 18
 MIN_DUTY_WORD_COUNT = 3
 MAX_NAME_COUNT = 2
+MAX_COMMA_COUNT = 3
+DUTY_VERB_LISTS = (
+    "creation_verbs",
+    "change_verbs",
+    "leadership_verbs",
+    "duty_verbs",
+    "light_duty_verbs",
+)
 
 
 @dataclass(frozen=True)
@@ -81,7 +89,7 @@ def parse_duties(sentence: PostingSentence) -> list[Duty]:
         if prefix_count or collaboration_count
         else _find_duty_verb(words, sentence.section)
     )
-    if verb is None or verb.form is VerbForm.PAST or verb.base in get_words("non_duty_verbs"):
+    if verb is None or verb.form is VerbForm.PAST:
         return []
     phrase = quote_phrase(" ".join(lower_opening_verbs(words)), MAX_DUTY_WORD_COUNT)
     duties = _split_duty_list(_convert_to_infinitive(phrase, verb)) if phrase else []
@@ -95,10 +103,16 @@ def parse_duties(sentence: PostingSentence) -> list[Duty]:
 def _is_worth_citing(duty: str) -> bool:
     """Capitalized words can be internal jargon, or the next item of a list with no line breaks."""
     words = duty.split()
+    if words[0].rstrip(",") not in get_words(*DUTY_VERB_LISTS) or duty.count(",") > MAX_COMMA_COUNT:
+        return False
     names = [word for word in words if word[0].isupper() and not find_skills(word.rstrip(","))]
     has_next_item = any(map(find_verb, names)) or (words[-1] in names and words[-1].istitle())
+    has_jargon = any(
+        name.isupper() and name.lower().rstrip(",") not in get_words("common_acronyms")
+        for name in names
+    )
     is_routine = load_posting_pattern("routine_duty").search(duty)
-    return len(names) <= MAX_NAME_COUNT and not (has_next_item or is_routine)
+    return len(names) <= MAX_NAME_COUNT and not (has_next_item or has_jargon or is_routine)
 
 
 def _find_duty_verb(words: list[str], section: Section | None) -> Verb | None:

@@ -40,7 +40,9 @@ def outline_about_yourself(context: DraftContext) -> list[Part]:
         return []
     achievements = rank_achievements(context, career.achievements or career.projects)
     latest_role = next(iter(career.roles), None)
-    latest_work = [item for item in achievements if item.role == latest_role]
+    # The first line of a role usually states its core duty.
+    ordered = dict.fromkeys([*career.achievements[:1], *achievements])
+    latest_work = [item for item in ordered if item.role == latest_role]
     parts: list[Part] = [
         *introduction,
         *list_examples(latest_work[:3], Priority.HIGH, Priority.NORMAL),

@@ -20,11 +20,13 @@ from rolelane.ai.drafting.writing.job_statements import (
     offer_duty,
 )
 from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
+from rolelane.ai.drafting.writing.qualifications import name_qualifications
 from rolelane.ai.drafting.writing.statements import (
     choose_phrase,
     choose_wording,
     describe_education,
     introduce_applicant,
+    list_examples,
     name_work_areas,
 )
 
@@ -52,14 +54,23 @@ def outline_fit(context: DraftContext) -> list[Part]:
         ]
     if is_statement:
         closing += describe_employer(context, Priority.NORMAL)
-    return [*introduction, *_require_best_example(examples), *closing]
+    return [
+        *introduction,
+        *name_qualifications(context),
+        *_require_best_example(examples),
+        *closing,
+    ]
 
 
 def outline_contribution(context: DraftContext) -> list[Part]:
     """Name one kind of work for a question about the first weeks, and two otherwise."""
     is_early = bool(EARLY_IMPACT_PATTERN.search(context.intent.text))
     count = 1 if is_early else 2
-    matches = [match for match in match_duties(context) if match.area][:count]
+    matches = [
+        match
+        for match in match_duties(context)
+        if match.area and match.area == context.find_main_area(match.achievement)
+    ][:count]
     work = {match.area: match.achievement for match in matches}
     if not work:
         own_areas = find_strongest_areas(context) if context.similar_roles else {}
@@ -77,26 +88,27 @@ def outline_contribution(context: DraftContext) -> list[Part]:
     opening = choose_phrase(
         context, "I'd bring hands-on experience in", "I could contribute most in"
     )
-    closing = []
     if is_early:
         opening = choose_phrase(
             context, "I could make the quickest difference in", "I'd expect to contribute first in"
         )
-        text = "With that experience, I could take on this part of the job early on."
-        closing = [Statement(text, priority=Priority.NORMAL)]
+    reason = ", because I've already done that work" if is_early else ""
     return [
-        Statement(finish_sentence(f"{opening} {areas.text}"), areas.evidence),
+        Statement(finish_sentence(f"{opening} {areas.text}{reason}"), areas.evidence),
         *examples,
-        *closing,
         *list_other_work(context, examples, *FIT_EXAMPLE_PRIORITIES[len(examples) : count]),
     ]
 
 
 def outline_cover_letter(context: DraftContext) -> list[Part]:
     introduction = introduce_applicant(context)
-    needs = answer_needs(context)
-    other_work = list_other_work(context, needs, *LETTER_EXAMPLE_PRIORITIES[bool(needs) :])
-    if not introduction or not (needs or other_work):
+    examples = answer_needs(context)
+    # The first line of a role usually states its core duty.
+    cited = [example.achievement for example in examples]
+    core_work = [item for item in context.career.main_achievements[:1] if item not in cited]
+    examples += list_examples(core_work, Priority.NORMAL if examples else Priority.HIGH)
+    examples += list_other_work(context, examples, *LETTER_EXAMPLE_PRIORITIES[len(examples) :])
+    if not (introduction and examples):
         return []
     applicant, vacancy = context.career.applicant, context.vacancy_phrase
     degrees = [
@@ -114,9 +126,8 @@ def outline_cover_letter(context: DraftContext) -> list[Part]:
     )
     paragraphs: list[Sequence[Part]] = [
         [Statement("Dear Hiring Team,")],
-        [Statement(opening), *introduction],
-        needs,
-        [*other_work, *name_shared_skills(context, [*needs, *other_work]), *degrees],
+        [Statement(opening), *introduction, *degrees, *name_qualifications(context)],
+        [*examples, *name_shared_skills(context, examples)],
         [
             *describe_employer(context, Priority.NORMAL),
             *_describe_appeal(context),

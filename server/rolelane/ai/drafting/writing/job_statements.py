@@ -17,7 +17,6 @@ from rolelane.ai.drafting.selection import (
     rank_achievements,
     rank_skills,
 )
-from rolelane.ai.drafting.terms import find_specific_stems
 from rolelane.ai.drafting.writing.outline import Example, Priority, Statement
 from rolelane.ai.drafting.writing.statements import (
     choose_phrase,
@@ -63,12 +62,6 @@ def offer_duty(context: DraftContext, opening: str, duty: Duty) -> Statement:
 
 def choose_link(context: DraftContext, match: DutyMatch) -> str:
     """Return the words between a sentence about a duty and the workplace of its achievement."""
-    if match.area and find_specific_stems(match.area).isdisjoint(match.duty.specific_stems):
-        return choose_phrase(
-            context,
-            f"That builds on my experience in {match.area}",
-            f"I'd draw on my experience in {match.area}",
-        )
     if not match.is_close:
         return "I've done related work"
     return choose_phrase(context, "I've done similar work", "That's close to what I've done")
@@ -98,10 +91,8 @@ def answer_needs(context: DraftContext) -> list[Example]:
     }
     if work := keep_first_areas(uncited_work, CITED_NEED_COUNT - len(matches)):
         first, *others = work.values()
-        examples += [
-            Example(first, preface=_describe_areas(context, work, bool(matches))),
-            *map(Example, others),
-        ]
+        preface = None if matches else _describe_areas(context, work)
+        examples += [Example(first, preface=preface), *map(Example, others)]
     priorities = (Priority.HIGH, Priority.NORMAL)
     return [
         replace(item, priority=priority)
@@ -139,12 +130,8 @@ def name_shared_skills(context: DraftContext, examples: Sequence[Example]) -> li
     return [Statement(text, skills.evidence, Priority.NORMAL)]
 
 
-def _describe_areas(
-    context: DraftContext, work: Mapping[str, Achievement], is_second: bool
-) -> Statement:
+def _describe_areas(context: DraftContext, work: Mapping[str, Achievement]) -> Statement:
     areas = name_work_areas(work)
-    if is_second:
-        return Statement(f"The role involves {areas.text} too.", areas.evidence)
     text = choose_wording(
         context,
         f"My experience in {areas.text} matches what this role involves",

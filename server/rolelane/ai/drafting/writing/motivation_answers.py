@@ -2,10 +2,12 @@
 
 from dataclasses import replace
 
+from rolelane.ai.applicant import WorkEntry
 from rolelane.ai.drafting.context import DraftContext
 from rolelane.ai.drafting.grammar.articles import add_indefinite_article
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
-from rolelane.ai.drafting.job_matches import DutyMatch, find_main_duty, is_minor_duty, match_duties
+from rolelane.ai.drafting.job_matches import DutyMatch, find_main_duty, match_duties
+from rolelane.ai.drafting.names import name_common_occupation
 from rolelane.ai.drafting.postings.duties import Duty
 from rolelane.ai.drafting.themes import Theme, load_pattern
 from rolelane.ai.drafting.work_areas import is_general_area
@@ -23,6 +25,7 @@ from rolelane.ai.drafting.writing.statements import (
     describe_position,
     introduce_applicant,
 )
+from rolelane.ai.vocabulary import find_roles
 
 # A resume does not say why its owner wants to change careers, and one shared duty is no reason.
 MIN_CAREER_CHANGE_MATCH_COUNT = 2
@@ -32,18 +35,19 @@ CITED_MATCH_COUNT = 2
 def outline_why_company(context: DraftContext) -> list[Part]:
     if not _can_answer_about_employer(context):
         return []
-    role, employer = context.role_phrase, context.company or "your team"
+    role, employer = context.role_phrase, context.company
     if facts := describe_employer(context, Priority.REQUIRED):
         opening = choose_phrase(context, f"I also like that {role}", f"On top of that, {role}")
         reasons = _outline_reasons(context, opening, cited_count=1)
         parts = reasons and [*facts, replace(reasons[0], priority=Priority.HIGH), *reasons[1:]]
     else:
-        opening = choose_phrase(
-            context,
-            f"I'd like to join {employer} because {role}",
-            f"What draws me to {employer} is that {role}",
-            f"I'm interested in {employer} because {role}",
-        )
+        opening = f"I'd like to join you because {role}"
+        if employer:
+            opening = choose_phrase(
+                context,
+                f"I'd like to join {employer} because {role}",
+                f"I'm interested in {employer} because {role}",
+            )
         parts = _outline_reasons(context, opening, CITED_MATCH_COUNT)
     if not parts:
         return _outline_open_application(context)
@@ -87,20 +91,15 @@ def outline_next_role(context: DraftContext) -> list[Part]:
     if overlap is None or not (is_same_field or is_same_occupation):
         return []
     experience, examples = overlap
-    role = add_indefinite_article(f"{context.job_title} role".strip())
-    opening = choose_wording(
-        context,
-        f"I'm looking for {role} where I can keep building on {experience.text}",
-        f"I'd like my next step to be {role} that makes full use of {experience.text}",
-    )
-    closing = Statement("That's why this opening caught my attention.")
+    occupation = name_common_occupation([context.career.roles[0], WorkEntry(context.job_title)])
+    is_stated = not find_roles(occupation) or " as " in experience.text
+    role = "a role" if is_stated else f"a role as {add_indefinite_article(occupation)}"
+    opening = f"I'm looking for {role} where I can keep building on {experience.text}."
+    parts: list[Part] = [Statement(opening, experience.evidence), *examples]
     if duty := _find_appealing_duty(context):
-        closing = Statement(f"This opening fits because I'd get to {duty.text}.", duty.evidence)
-    return [
-        Statement(opening, experience.evidence),
-        *examples,
-        replace(closing, priority=Priority.NORMAL),
-    ]
+        closing = f"This opening fits because I'd get to {duty.text}."
+        parts.append(Statement(closing, duty.evidence, Priority.NORMAL))
+    return parts
 
 
 def _can_answer_about_employer(context: DraftContext) -> bool:
@@ -112,7 +111,7 @@ def _can_answer_about_employer(context: DraftContext) -> bool:
 
 def _match_appealing_duties(context: DraftContext) -> list[DutyMatch]:
     """A duty of any job, such as mentoring, is no first reason to want this one."""
-    matches = [match for match in match_duties(context) if not is_minor_duty(match.duty)]
+    matches = match_duties(context)
     if all(is_general_area(match.area) for match in matches):
         return []
     return sorted(matches, key=lambda match: is_general_area(match.area))

@@ -143,8 +143,6 @@ def _name_workplace(example: Example, earlier_parts: Sequence[Part], earlier_tex
         return "on one of my projects"
     if not (earlier_parts or example.preface):
         return format_position(role)
-    if not (example.link or example.preface) and earlier_parts[-1].role == role:
-        return "in the same job"
     is_named = any(part.role == role for part in earlier_parts)
     is_repetitive = "my current role" in earlier_text or " in " in example.link
     return (

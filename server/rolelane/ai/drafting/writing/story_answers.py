@@ -13,6 +13,7 @@ from rolelane.ai.drafting.grammar.outcomes import (
     split_purpose,
     split_result,
     split_scale,
+    split_second_clause,
 )
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
 from rolelane.ai.drafting.names import cite_role, format_position
@@ -23,6 +24,7 @@ from rolelane.ai.drafting.writing.statements import choose_phrase, choose_wordin
 
 CHANGE_PATTERN = re.compile(r"project|shipped")
 PROJECT_PATTERN = re.compile(r"\b(project|built|shipped|created)\b")
+SINGLE_PATTERN = re.compile(r"\b(single|1|biggest|greatest|highest|most significant)\b")
 RECENT_PATTERN = re.compile(r"\b(recent|recently|latest|last)\b")
 MIN_STORY_WORD_COUNT = 5
 
@@ -46,8 +48,10 @@ def outline_proudest_work(context: DraftContext) -> list[Part]:
     result = split_result(first.clause)
     if result and asks_for(context.intent, "reason"):
         story = _add_ending(story, result, f"What makes it count for me is that it {result.text}")
-    second = [] if story.ending else (others or _list_other_role_work(context, first))[:1]
-    return [story, *list_examples(second, Priority.NORMAL), *list_examples(others[len(second) :])]
+    is_complete = story.ending or SINGLE_PATTERN.search(context.intent.sentence)
+    second = [] if is_complete else _list_other_role_work(context, first)[:1]
+    others = [item for item in others if item not in second]
+    return [story, *list_examples(second, Priority.NORMAL), *list_examples(others)]
 
 
 def outline_something_built(context: DraftContext) -> list[Part]:
@@ -128,14 +132,8 @@ def outline_additional_information(context: DraftContext) -> list[Part]:
         "I'd be glad to tell you more in an interview",
         "I'm happy to go into more detail, and thank you for considering my application",
     )
-    areas = [area for area in context.work_areas[first] if area in context.job_area_counts]
-    relevance = [
-        Statement(f"I mention it because this role involves {area} too.", (), Priority.NORMAL)
-        for area in areas[:1]
-    ]
     return [
         _tell_story(first, link),
-        *relevance,
         *list_examples(others),
         Statement(closing, priority=Priority.NORMAL),
     ]
@@ -184,6 +182,8 @@ def _tell_story(achievement: Achievement, link: str) -> Example:
         return _add_ending(story, method, f"I did that {method.text}")
     if result := split_result(achievement.clause):
         return _add_ending(story, result, f"That work {result.text}")
+    if second := split_second_clause(achievement.clause):
+        return _add_ending(story, second, second.text)
     if scale := split_scale(achievement.clause):
         return _add_ending(story, scale, f"What sets it apart for me is its scale: {scale.text}")
     if purpose := split_purpose(achievement.clause):
