@@ -14,4 +14,4 @@ def preload_vocabularies() -> None:
     plan_queries("senior Python developer or marketing in Berlin, Germany", Applicant())
     complete_place_name("Berlin", limit=1)
     list_roles_by_title_end(("developer",))
-    rank_matches(Applicant(resume_text="Teacher"), [], date.min)
+    rank_matches(Applicant(city="Berlin", resume_text="Teacher"), [], date.min)

@@ -4,6 +4,8 @@ Words are stemmed here and not by PostgreSQL, whose parser reads "C++" as "c" an
 Derived facts are lexemes too, so that one GIN index answers a search with all of its filters.
 """
 
+import re
+from collections import Counter
 from collections.abc import Iterable, Sequence
 from enum import StrEnum
 from functools import lru_cache
@@ -11,6 +13,7 @@ from functools import lru_cache
 from rolelane.ai.text import STEM_CACHE_SIZE, stem_word
 
 MAX_VALUE_LENGTH = 80
+LEXEME_PATTERN = re.compile(r"'(?:[^']|'')*'")
 
 
 class LexemeKind(StrEnum):
@@ -62,12 +65,27 @@ def join_any(*queries: str) -> str:
 
 
 def join_alternatives(alternatives: Sequence[Sequence[str]]) -> str:
-    """Match all the queries of any one of `alternatives`. Shared queries are tested once."""
-    shared = [query for query in alternatives[0] if all(query in item for item in alternatives)]
-    remainders = (
-        join_all(*(query for query in item if query not in shared)) for item in alternatives
-    )
-    return join_all(*shared, join_any(*remainders))
+    """Match all the queries of any one of `alternatives`.
+
+    A query that several of them share is written once, because each lexeme slows an index scan.
+    """
+    counts = Counter(query for queries in alternatives for query in dict.fromkeys(queries))
+    repeated_queries = [query for query, count in counts.items() if count > 1]
+    if not repeated_queries:
+        return join_any(*(join_all(*queries) for queries in alternatives))
+    factor = max(repeated_queries, key=lambda query: (counts[query], len(query)))
+    remainders = [
+        [query for query in queries if query != factor]
+        for queries in alternatives
+        if factor in queries
+    ]
+    others = [queries for queries in alternatives if factor not in queries]
+    return join_alternatives([[join_all(factor, join_alternatives(remainders))], *others])
+
+
+def remove_description_words(query: str) -> str:
+    """Return a query on `title_vector` that matches at least the jobs that `query` does."""
+    return LEXEME_PATTERN.sub(lambda match: match[0] if ":" in match[0] else ANY_JOB, query)
 
 
 def negate_query(query: str) -> str:

@@ -1,5 +1,7 @@
 """The filters by which AI Mode is stricter than a keyword search, so that no list is padded."""
 
+from collections.abc import Sequence
+
 from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.keywords import Keywords, Term
 from rolelane.ai.levels import Level, find_title_level, get_role_level, is_manager_role
@@ -19,6 +21,7 @@ from rolelane.ai.vocabulary.roles import (
 from rolelane.jobs import text_queries
 from rolelane.jobs.lexemes import (
     ANY_JOB,
+    LANGUAGE_IN_TITLE,
     LICENSED_ROLE,
     OPEN_TO_NEWCOMERS,
     PLAIN_TITLE,
@@ -44,6 +47,7 @@ def list_plausibility_filters(
     query: SearchQuery, keywords: Keywords, facts: ApplicantFacts, widens_level: bool
 ) -> list[str]:
     """Leave out other occupations, and the places and levels that a user would have named."""
+    uses_home = facts.countries and not query.location and not query.remote
     return [
         *(
             _list_role_filters(keywords, query.level)
@@ -52,17 +56,32 @@ def list_plausibility_filters(
         ),
         *(text_queries.build_branches_query([branch]) for branch in sorted(keywords.branches)),
         *filter(None, (_build_term_filter(term, keywords) for term in keywords.terms)),
-        *_list_place_filters(query, facts),
+        *([text_queries.build_countries_query(facts.countries)] if uses_home else []),
         _build_stated_level_filter(query.level, keywords, widens_level)
         if query.level
         else _build_likely_levels_filter(keywords, facts, widens_level),
     ]
 
 
+def build_eligibility_query(
+    queries: Sequence[SearchQuery], facts: ApplicantFacts, has_second_language: bool
+) -> str:
+    """Leave out the titles that need a language, or are remote in a region that nobody named."""
+    filters = [] if has_second_language else [negate_query(LANGUAGE_IN_TITLE)]
+    if facts.home and facts.home.region:
+        locations = filter(None, (query.location for query in queries))
+        places = [place for text in locations for place in parse_locations_near(text, facts.home)]
+        # "Remote in Ohio" in a title is a limit. A region as the location may be just an office.
+        regions_query = text_queries.build_open_regions_query([facts.home, *places])
+        title_query = text_queries.build_title_words_query(["remote"])
+        filters.append(join_any(regions_query, negate_query(title_query)))
+    return join_all(*filters)
+
+
 def _list_role_filters(keywords: Keywords, level: Level | None) -> list[str]:
     # The title of an internship often names only a field.
     if not keywords.roles or level is Level.INTERN:
-        return []
+        return [text_queries.build_role_or_title_query(keywords)]
     filters = [negate_query(VAGUE_TITLE)]
     stated_role = get_title_role(" ".join(keywords.role_words))
     if stated_role and stated_role != keywords.roles[0]:
@@ -76,7 +95,8 @@ def _list_role_filters(keywords: Keywords, level: Level | None) -> list[str]:
     # One word, such as "nurse" or "sales", is in the titles of other occupations too.
     if len(keywords.roles) > 1 or len(keywords.role_words) == 1:
         return [*filters, text_queries.build_roles_query(keywords.roles)]
-    return [*filters, _build_rank_filter(_get_head_noun(keywords), keywords.roles[0], level)]
+    rank_filter = _build_rank_filter(_get_head_noun(keywords), keywords.roles[0], level)
+    return [*filters, text_queries.build_role_query(keywords), rank_filter]
 
 
 def _build_rank_filter(head_noun: str, role: str, level: Level | None) -> str:
@@ -113,19 +133,6 @@ def _build_term_filter(term: Term, keywords: Keywords) -> str | None:
         specialties = [term.skill, *split_list(compatible)]
         return text_queries.build_specialties_query(specialties) if term.specialties else None
     return heading_query if term.specialties else join_any(heading_query, PLAIN_TITLE)
-
-
-def _list_place_filters(query: SearchQuery, facts: ApplicantFacts) -> list[str]:
-    places = parse_locations_near(query.location or "", facts.home)
-    filters = []
-    if facts.countries and not places:
-        filters.append(text_queries.build_countries_query(facts.countries))
-    if facts.home and facts.home.region:
-        # "Remote in Ohio" in a title is a limit. A region as the location may be just an office.
-        regions_query = text_queries.build_open_regions_query([facts.home, *places])
-        title_query = text_queries.build_title_words_query(["remote"])
-        filters.append(join_any(regions_query, negate_query(title_query)))
-    return filters
 
 
 def _build_stated_level_filter(level: Level, keywords: Keywords, widens_level: bool) -> str:

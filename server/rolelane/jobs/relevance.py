@@ -3,9 +3,14 @@
 A criterion is a `tsquery` on `title_vector`. The jobs that match it sort before the others.
 """
 
-from collections.abc import Iterable, Sequence
+from collections.abc import Sequence
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, case, literal
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    text,
+    type_coerce,
+)
 
 from rolelane.ai.keywords import Keywords
 from rolelane.ai.levels import Level, get_role_level
@@ -24,7 +29,6 @@ from rolelane.jobs.lexemes import (
     join_any,
     negate_query,
 )
-from rolelane.jobs.text_search import match_vector
 
 # For a search outside the applicant's line of work, whose level is therefore unknown.
 DEFAULT_LEVELS = (Level.JUNIOR, Level.MID, Level.SENIOR)
@@ -71,27 +75,27 @@ def list_likely_levels(keywords: Keywords, facts: ApplicantFacts) -> Sequence[Le
     return facts.acceptable_levels if is_own_work else DEFAULT_LEVELS
 
 
-def build_any_term_query(keyword_sets: Iterable[Keywords]) -> str:
-    terms = (term for keywords in keyword_sets for term in keywords.terms if not term.work_term)
-    return join_any(*map(text_queries.build_term_query, terms))
-
-
-def build_score(
-    title_vector: SQLColumnExpression[str], criteria: Sequence[str]
-) -> ColumnElement[int]:
+def build_score(criteria: Sequence[str]) -> ColumnElement[int]:
     """Each criterion is one bit of the score, so it outweighs all the later ones together."""
-    conditions = (match_vector(title_vector, criterion) for criterion in reversed(criteria))
-    points = (case((condition, 2**index), else_=0) for index, condition in enumerate(conditions))
-    return sum(points, start=literal(0))
+    parameters = {f"criterion_{index}": query for index, query in enumerate(reversed(criteria))}
+    # As a tree of SQLAlchemy objects, this expression would take milliseconds to build.
+    points = [
+        f"CAST(title_vector @@ CAST(:{name} AS tsquery) AS integer) * {2**index}"
+        for index, name in enumerate(parameters)
+    ]
+    return type_coerce(text(" + ".join(points) or "0").bindparams(**parameters), Integer)
 
 
-def build_higher_score_query(criteria: Sequence[str], score: int) -> str:
-    """Match the jobs for which `build_score` exceeds `score`; `NO_JOB` for the maximum."""
+def build_higher_score_query(criteria: Sequence[str], score: int, common_bits: int) -> str:
+    """Match at least the jobs that outscore `score`; `NO_JOB` for the maximum.
+
+    The criteria in `common_bits` are not tested, because nearly every match meets them.
+    """
     query = NO_JOB
     for index, criterion in enumerate(reversed(criteria)):
         if not score & 2**index:
             query = join_any(criterion, query)
-        elif query != NO_JOB:
+        elif query != NO_JOB and not common_bits & 2**index:
             query = join_all(criterion, query)
     return query
 

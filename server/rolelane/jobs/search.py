@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from enum import Enum, auto
 
 from rolelane.ai.applicant import Applicant
-from rolelane.ai.keywords import Keywords, parse_keywords
+from rolelane.ai.keywords import parse_keywords
 from rolelane.ai.levels import Level, get_role_level
 from rolelane.ai.places import parse_locations_near
 from rolelane.ai.places.keys import build_commute_keys
@@ -20,16 +20,14 @@ from rolelane.database import get_current_time
 from rolelane.jobs import text_queries
 from rolelane.jobs.interpretation import interpret_keywords, remove_qualifiers
 from rolelane.jobs.lexemes import (
-    LANGUAGE_IN_TITLE,
     NOT_REMOTE,
     join_all,
     join_alternatives,
     join_any,
-    negate_query,
 )
-from rolelane.jobs.plausibility import list_plausibility_filters
-from rolelane.jobs.ranked_pages import SearchResult, count_jobs, fetch_ranked_page
-from rolelane.jobs.relevance import build_any_term_query, list_criteria
+from rolelane.jobs.plausibility import build_eligibility_query, list_plausibility_filters
+from rolelane.jobs.ranked_pages import SearchResult, fetch_ranked_page
+from rolelane.jobs.relevance import list_criteria
 
 WIDE_RADIUS_KM = 80
 ENTRY_ROLE_WIDE_RADIUS_KM = 50
@@ -50,11 +48,12 @@ def search_jobs(query: SearchQuery, applicant: Applicant, cursor: str | None) ->
     keywords = parse_keywords(query.keywords)
     criteria = list_criteria({query: keywords}, facts) if query.keywords.strip() else []
     text_query = join_all(
-        *text_queries.list_keyword_queries(keywords),
+        text_queries.build_role_or_title_query(keywords),
+        *text_queries.list_term_queries(keywords),
         *_list_location_filters(query, facts),
         *([text_queries.build_levels_query([query.level])] if query.level else []),
     )
-    return fetch_ranked_page(text_query, criteria, cursor, _has_free_text(keywords))
+    return fetch_ranked_page(text_query, criteria, cursor)
 
 
 def search_plausible_jobs(
@@ -64,30 +63,26 @@ def search_plausible_jobs(
     facts = derive_applicant_facts(applicant, get_current_time().date())
     searches = {query: interpret_keywords(parse_keywords(query.keywords)) for query in queries}
     criteria = list_criteria(searches, facts)
-    reads_description = any(map(_has_free_text, searches.values()))
     own_text = " ".join([join_history_text(applicant), *(query.keywords for query in queries)])
-    language_filters = [] if names_language(own_text) else [negate_query(LANGUAGE_IN_TITLE)]
+    row_query = build_eligibility_query(queries, facts, names_language(own_text))
 
     def build_text_query(relaxations: Collection[Relaxation]) -> str:
-        alternatives = [_list_ai_filters(query, facts, relaxations) for query in queries]
-        return join_all(join_alternatives(alternatives), *language_filters)
+        return join_alternatives([_list_ai_filters(query, facts, relaxations) for query in queries])
 
-    text_query = build_text_query(())
-    result = fetch_ranked_page(text_query, criteria, cursor, reads_description)
-    match_count = result.match_count
     relaxations: list[Relaxation] = []
-    narrower_queries = []
+    text_query = build_text_query(relaxations)
+    result = fetch_ranked_page(text_query, criteria, cursor, row_query)
     for relaxation, min_count in MIN_MATCH_COUNTS.items():
-        if match_count >= min_count:
+        if result.match_count >= min_count:
             continue
         relaxations.append(relaxation)
-        if (wider_query := build_text_query(relaxations)) != text_query:
-            narrower_queries += [text_query] if match_count else []
-            text_query, match_count = wider_query, count_jobs(wider_query)
-    if match_count == result.match_count:
-        return result
-    criteria = [*narrower_queries, build_any_term_query(searches.values()), *criteria]
-    return fetch_ranked_page(text_query, criteria, cursor, reads_description)
+        if (wider_query := build_text_query(relaxations)) == text_query:
+            continue
+        if result.match_count:
+            criteria = [text_query, *criteria]
+        text_query = wider_query
+        result = fetch_ranked_page(text_query, criteria, cursor, row_query)
+    return result
 
 
 def _list_ai_filters(
@@ -100,7 +95,7 @@ def _list_ai_filters(
     is_entry_role = Level.JUNIOR in map(get_role_level, keywords.roles)
     radius_km = ENTRY_ROLE_WIDE_RADIUS_KM if is_entry_role else WIDE_RADIUS_KM
     return [
-        *text_queries.list_keyword_queries(keywords),
+        *text_queries.list_term_queries(keywords),
         *_list_location_filters(
             query, facts, radius_km if Relaxation.LOCATION in relaxations else None
         ),
@@ -128,7 +123,3 @@ def _list_location_filters(
     elif places:
         filters.append(text_queries.build_commute_query(places))
     return filters
-
-
-def _has_free_text(keywords: Keywords) -> bool:
-    return any(term.is_free_text for term in keywords.terms)

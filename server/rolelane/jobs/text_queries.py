@@ -24,6 +24,7 @@ from rolelane.ai.vocabulary.roles import (
     normalize_title_word,
 )
 from rolelane.jobs.lexemes import (
+    ANY_JOB,
     NO_NAMED_ROLE,
     NO_SPECIALTY,
     REMOTE,
@@ -49,11 +50,9 @@ EXCLUDED_LEVELS = {
 }
 
 
-def list_keyword_queries(keywords: Keywords) -> list[str]:
-    """A job has `keywords` if it matches all of the returned queries."""
+def list_term_queries(keywords: Keywords) -> list[str]:
+    """Return the queries for the terms and exclusions of `keywords`. A job must match all."""
     queries = [build_term_query(term) for term in keywords.terms]
-    if keywords.roles:
-        queries.append(_build_role_or_title_query(keywords))
     exclusions = [item for item in keywords.exclusions if item.roles or item.terms]
     excluded_text = " ".join(
         word for item in exclusions for term in item.terms for word in term.words
@@ -167,21 +166,32 @@ def build_reachable_query(home: Place | None, commute_keys: Iterable[str]) -> st
     return join_any(remote_query, build_place_keys_query(commute_keys))
 
 
-def _build_role_or_title_query(keywords: Keywords) -> str:
+def build_role_query(keywords: Keywords) -> str:
+    """Also match a title that ends with the same words, as "Digital Marketing Manager" does."""
+    roles_query = build_roles_query(keywords.roles)
+    if len(keywords.roles) > 1:
+        return roles_query
+    # A "Preschool Teacher" is a teacher, but a hotel's "Night Auditor" is no auditor.
+    family = load_roles()[keywords.roles[0]].family
+    other_roles = [
+        role
+        for role in list_roles_by_title_end(keywords.role_words)
+        if keywords.roles[0] not in list_role_lineage(role) and load_roles()[role].family == family
+    ]
+    if not other_roles:
+        return roles_query
+    title_query = build_title_words_query(keywords.role_words)
+    return join_any(roles_query, join_all(build_roles_query(other_roles), title_query))
+
+
+def build_role_or_title_query(keywords: Keywords) -> str:
     """The words of "product manager" do not match "Product Marketing Manager", another role."""
+    if not keywords.roles:
+        return ANY_JOB
     title_query = build_title_words_query(keywords.role_words)
     if len(keywords.roles) == 1:
-        # A "Preschool Teacher" is a teacher, but a hotel's "Night Auditor" is no auditor.
-        family = load_roles()[keywords.roles[0]].family
-        other_roles = [
-            role
-            for role in list_roles_by_title_end(keywords.role_words)
-            if keywords.roles[0] not in list_role_lineage(role)
-            and load_roles()[role].family == family
-        ]
-        role_lexemes = format_lexemes(LexemeKind.ROLE, other_roles)
-        title_query = join_all(title_query, join_any(NO_NAMED_ROLE, *role_lexemes))
-    return join_any(build_roles_query(keywords.roles), title_query)
+        title_query = join_all(title_query, NO_NAMED_ROLE)
+    return join_any(build_role_query(keywords), title_query)
 
 
 def _build_exclusion_query(exclusion: Keywords) -> str:

@@ -2,9 +2,9 @@
 
 import math
 from collections.abc import Iterable
-from functools import lru_cache
+from functools import cache, lru_cache
 
-from rolelane.ai.places.gazetteer import Place, build_name_key
+from rolelane.ai.places.gazetteer import Place, build_name_key, load_cities
 
 WORLDWIDE_KEY = "worldwide"
 UNKNOWN_PLACE_KEY = "unknown"
@@ -80,4 +80,12 @@ def _list_nearby_cells(coordinates: tuple[float, float], radius_km: int) -> list
         return math.hypot(north, east) * KM_PER_DEGREE
 
     cells = [(center_row + row, center_column + column) for row in offsets for column in offsets]
-    return [cell for cell in cells if measure_distance_km(*cell) <= radius_km]
+    inhabited_cells = filter(_load_inhabited_cells().__contains__, cells)
+    return [cell for cell in inhabited_cells if measure_distance_km(*cell) <= radius_km]
+
+
+@cache
+def _load_inhabited_cells() -> frozenset[tuple[int, int]]:
+    """A job's coordinates are those of a city, so no other cell has a job."""
+    cities = (city for namesakes in load_cities().values() for city in namesakes)
+    return frozenset(_get_cell(city.coordinates) for city in cities if city.coordinates)
