@@ -1,5 +1,7 @@
 """Gunicorn's configuration. WEB_CONCURRENCY sets the process count and --bind the address."""
 
+import gc
+
 from rolelane.ai.preloading import preload_vocabularies
 from rolelane.ai.questions import classify_question
 from rolelane.ai.resume_parser.extraction.process import start_fork_server
@@ -16,6 +18,8 @@ def on_starting(_server: object) -> None:
     # Loaded before the fork, so that processes share them and no request waits for them.
     preload_vocabularies()
     classify_question("What is your notice period?")
+    # Otherwise each full collection scans the vocabularies, which stalls a request for 250 ms.
+    gc.freeze()
 
 
 def post_worker_init(_worker: object) -> None:
