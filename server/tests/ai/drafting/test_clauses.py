@@ -75,6 +75,7 @@ def test_line_of_a_past_role_becomes_a_first_person_clause(line, expected_text):
         ("I look after 40 accounts", "I look after 40 accounts"),
         ("Last year I won 3 tenders", "I won 3 tenders"),
         ("Full responsibility for 2 sites", "I have full responsibility for 2 sites"),
+        ("Lead annual planning", "I lead annual planning"),
         ("Oversees the bakery", "I oversee the bakery"),
         ("Responsible for two wards", "I am responsible for two wards"),
         ("Running the night desk", "I run the night desk"),

@@ -49,6 +49,8 @@ def test_list_without_line_breaks_is_split(separator):
         "Enter visit details into the system.",
         "Manage all aspects of the bakery effectively.",
         "Build reports in the QXT portal.",
+        "Install new pumps or modifies old pumps.",
+        "Teach from anywhere.",
         "Join a friendly team.",
         "Help us choose what you bake.",
         "Build Your Future Here.",

@@ -69,6 +69,12 @@ def test_infinitive_is_not_read_as_the_end_of_a_measure():
     )
 
 
+def test_project_is_the_challenge_of_a_resume_without_results():
+    applicant = build_applicant_with_lines("Built the search pages of a reading app")
+
+    assert "search pages" in request_draft("Describe a hard problem you solved", applicant).text
+
+
 def test_question_about_the_method_needs_a_line_that_states_one():
     applicant = build_applicant_with_lines("Built a reading app used by 90,000 pupils")
 

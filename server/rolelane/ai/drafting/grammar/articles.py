@@ -32,7 +32,7 @@ ADJECTIVE_ENDINGS = (
 DEFINITE_PATTERN = re.compile(
     r"(top|first|last|past|next) (\d|(two|three|four|five|six)\b)|first (year|quarter|month|week)\b"
     r"|(biggest|entire|largest|(company|department|firm|organi[sz]ation|team)['’]s) "
-    r"|(C[EFOT]O|board)(,|$| (and|of|on|to)\b)"
+    r"|(C[EFOT]O|board|charge nurse|head chef)(,|$| (and|of|on|to)\b)"
 )
 INSTRUMENT_PREPOSITIONS = {"through", "using", "via"}
 ARTICLE_PREPOSITIONS = INSTRUMENT_PREPOSITIONS | {

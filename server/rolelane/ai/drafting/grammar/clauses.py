@@ -129,7 +129,7 @@ def _reads_as_verb(words: list[str], verb: Verb) -> bool:
     """Tell "Design and build tools" and "Train new hires" from "Design system" and "Lead nurse"."""
     if words[0].endswith(",") or words[1] == "and":
         return len(words) > 3 and any(has_form(word, verb.form) for word in words[1:4])
-    if words[1] in {"with", "closely", "directly"}:
+    if words[1] in get_words("verb_followers"):
         return True
     boundary_words = get_words("prepositions", "conjunctions")
     ends = (

@@ -3,6 +3,7 @@
 import re
 from dataclasses import dataclass
 from functools import cached_property
+from itertools import pairwise
 
 from rolelane.ai.drafting.grammar.articles import restore_articles
 from rolelane.ai.drafting.grammar.clauses import find_opening_verb
@@ -133,13 +134,22 @@ def _convert_to_infinitive(phrase: str, verb: Verb) -> str:
     if second_item and not find_verb(second_item[1]):
         return ""
     if verb.form is VerbForm.BASE:
-        return phrase
+        return "" if _mixes_persons(phrase) else phrase
     if AUXILIARY_PATTERN.search(phrase):
         return ""
     infinitive = " ".join(conjugate_verbs(phrase.split(), verb.form, to_past=False) or [])
     if verb.form is VerbForm.GERUND:
         return "" if has_coordinated_gerund(infinitive) else infinitive
     return "" if THIRD_PERSON_PATTERN.search(infinitive) else infinitive
+
+
+def _mixes_persons(phrase: str) -> bool:
+    """Recognize "install pumps or modifies them"."""
+    words = phrase.partition(" that ")[0].split()
+    verbs = (find_verb(word) for previous, word in pairwise(words) if previous in {"and", "or"})
+    return any(
+        verb and verb.form is VerbForm.THIRD_PERSON and not verb.is_ambiguous for verb in verbs
+    )
 
 
 def _split_duty_list(text: str) -> list[str]:

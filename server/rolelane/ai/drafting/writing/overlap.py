@@ -36,11 +36,12 @@ def find_overlap(context: DraftContext) -> tuple[Phrase, list[Example]] | None:
     work = keep_first_areas(work, len(priorities))
     examples = list_examples(list(work.values()), *priorities)
     examples += list_other_work(context, examples, *priorities[len(examples) :])
+    # One area is less to go on than several tools.
+    if len(work) < len(priorities) and (tool_overlap := _find_shared_tools(context)):
+        return tool_overlap
     if work:
         areas = name_work_areas(work)
         return Phrase(f"my experience in {areas.text}", areas.evidence), examples
-    if tool_overlap := _find_shared_tools(context):
-        return tool_overlap
     occupation = _name_shared_occupation(context)
     return (occupation, examples) if occupation and examples else None
 

@@ -79,7 +79,7 @@ def outline_something_built(context: DraftContext) -> list[Part]:
 
 
 def outline_solved_problem(context: DraftContext) -> list[Part]:
-    """Prefer a line that names what was wrong. A project at scale is a challenge too."""
+    """Prefer a line that names what was wrong. A project is a challenge too."""
     achievements = [item for item in _select_stories(context) if item.clause.is_past]
     achievements = [
         item for item in achievements if not item.has_verb_in("teaching_verbs", "minor_verbs")
@@ -88,7 +88,8 @@ def outline_solved_problem(context: DraftContext) -> list[Part]:
     opening = f"one of the biggest {noun} I took on"
     if improvements := [item for item in achievements if find_aim(item.clause)]:
         return _outline_aim(improvements, opening)
-    projects = [item for item in achievements if item.is_project and _has_outcome(item)]
+    projects = [item for item in achievements if item.is_project]
+    projects = list(filter(_has_outcome, projects)) or projects
     if not projects or asks_for(context.intent, "method"):
         return []
     return _outline_story(context, projects, f"{opening} was")
