@@ -61,7 +61,7 @@ def _build_sort_key(
         return None
     doubt_count = count_doubts(facts, candidate, gaps)
     is_far = requires_moving(facts, candidate)
-    if is_far and not is_worth_moving_for(facts, candidate, doubt_count):
+    if is_far and not is_worth_moving_for(facts, candidate, gaps):
         return None
     tiers = TIERS if is_own_role(facts, candidate) else TIERS[:1]
     for tier_index, (is_far_tier, max_doubt_count) in enumerate(tiers):

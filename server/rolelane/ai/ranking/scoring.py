@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from functools import lru_cache
 
 from rolelane.ai.keywords import STOP_WORDS
-from rolelane.ai.levels import Level, is_entry_role, is_flat_role, is_manager_role
+from rolelane.ai.levels import LEVEL_RANKS, Level, is_entry_role, is_flat_role, is_manager_role
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.applicant_roles import SAME_KIND_WEIGHT
 from rolelane.ai.ranking.candidates import Candidate
@@ -44,7 +44,7 @@ def score_candidate(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[
 
 def count_doubts(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap]) -> int:
     """Count `gaps` by severity, plus the doubts about the role, the level and the distance."""
-    is_other_role = not is_own_role(facts, candidate)
+    is_other_role = _score_role(facts, candidate) < SAME_KIND_WEIGHT
     is_flat = is_flat_role(facts.main_evidence.role)
     is_comparable = bool(candidate.skills and facts.skill_companies) and not is_entry_role(
         facts.main_evidence.role
@@ -70,16 +70,18 @@ def is_suitable(facts: ApplicantFacts, candidate: Candidate) -> bool:
 
 
 def is_own_role(facts: ApplicantFacts, candidate: Candidate) -> bool:
-    return _score_role(facts, candidate) >= SAME_KIND_WEIGHT
+    """True even if the role is only inferred from the title."""
+    return not candidate.roles or _get_role_weight(facts, candidate) >= SAME_KIND_WEIGHT
 
 
-def is_worth_moving_for(facts: ApplicantFacts, candidate: Candidate, doubt_count: int) -> bool:
-    """People move for their own role and level, and specialists only for their own specialty."""
-    is_same_role = not candidate.roles or not set(facts.default_roles).isdisjoint(
-        candidate.role_lineage
-    )
-    is_other_specialty = doubt_count > 0 and has_role_trait(candidate.roles, "is_specialist")
-    return is_same_role and not is_other_specialty and not _is_other_level(facts, candidate)
+def is_worth_moving_for(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap]) -> bool:
+    """People move for their own role and no lower level, and specialists for their specialty."""
+    if candidate.roles and set(facts.default_roles).isdisjoint(candidate.role_lineage):
+        return False
+    if has_role_trait(candidate.roles, "is_specialist") and any(gap.severity for gap in gaps):
+        return False
+    is_higher_level = LEVEL_RANKS[candidate.level or Level.MID] > LEVEL_RANKS[facts.level]
+    return is_higher_level or not _is_other_level(facts, candidate)
 
 
 def has_title_words(title: str, own_title: str) -> bool:
@@ -110,10 +112,14 @@ def _is_beyond_first_job(facts: ApplicantFacts, candidate: Candidate) -> bool:
     return candidate.level is Level.MID or (candidate.level is None and candidate.remote)
 
 
+def _get_role_weight(facts: ApplicantFacts, candidate: Candidate) -> float:
+    return max((facts.role_weights.get(role, 0.0) for role in candidate.roles), default=0.0)
+
+
 def _score_role(facts: ApplicantFacts, candidate: Candidate) -> float:
     if any(has_title_words(candidate.title, title) for title in facts.unlisted_titles):
         return 1.0
-    weight = max((facts.role_weights.get(role, 0.0) for role in candidate.roles), default=0.0)
+    weight = _get_role_weight(facts, candidate)
     return weight if find_named_roles(candidate.title) else weight * INFERRED_ROLE_FACTOR
 
 

@@ -101,7 +101,9 @@ def _list_technology_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterat
     elif shared_count < min(
         MIN_CERTAIN_TECHNOLOGY_SHARE * len(technologies), AMPLE_TECHNOLOGY_COUNT
     ):
-        is_other_stack = shared_count < MIN_LIKELY_TECHNOLOGY_SHARE * len(technologies)
+        is_other_stack = shared_count <= 1 and shared_count < MIN_LIKELY_TECHNOLOGY_SHARE * len(
+            technologies
+        )
         note = "Uses technologies that aren't in your profile"
         yield create_gap(note, is_disqualifying=is_other_stack and not facts.is_entry_level)
 
