@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 from functools import lru_cache
 from itertools import takewhile
 
+from rolelane.ai.levels import Level
 from rolelane.ai.text import PhraseMatch, tokenize_text
 from rolelane.ai.vocabulary.branches import find_branches
 from rolelane.ai.vocabulary.industries import find_named_industry
@@ -47,7 +48,7 @@ class Term:
     @property
     def is_free_text(self) -> bool:
         """True for a word that is searched for in descriptions too."""
-        return not (self._has_meaning or self.is_head_noun)
+        return not (self._has_meaning or self.is_head_noun or self.words[0] in tuple(Level))
 
     @property
     def specialties(self) -> frozenset[str]:

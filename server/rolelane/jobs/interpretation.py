@@ -26,14 +26,13 @@ def interpret_keywords(keywords: Keywords) -> Keywords:
 
 
 def remove_qualifiers(keywords: Keywords) -> Keywords:
-    """Drop branches, industries, skills, shifts and unknown words. "Math teacher" stays whole."""
+    """Keep the role, the subject of a "math teacher", and work terms other than shifts."""
     if not keywords.roles:
         return keywords
     terms = [
         term
         for term in keywords.terms
         if (term.work_term and get_work_term_group(term.work_term) != "shift")
-        or term.is_employer
         or term.words[0] in keywords.role_words
     ]
     roles = tuple(dict.fromkeys(map(_get_general_role, keywords.roles)))

@@ -138,7 +138,7 @@ def _list_preferred_term_queries(keyword_sets: Sequence[Keywords]) -> list[str]:
             *(
                 text_queries.build_term_query(term)
                 for term in narrow.terms
-                if term not in broad.terms and not term.is_free_text
+                if term not in broad.terms
             )
         )
         for narrow in keyword_sets

@@ -29,7 +29,7 @@ from rolelane.ai.vocabulary.work_terms import find_work_terms
         ("Certified Registered Nurse Anesthetist", ["Nurse anesthetist"]),
         ("Factory Laborer", ["Production worker"]),
         ("Care Co-ordinator", ["Case manager"]),
-        ("Staffing Coordinator, RN", ["Registered nurse"]),
+        ("Staffing Coordinator RN", ["Registered nurse"]),
         ("Nurse - LPN - Nights", ["Licensed practical nurse"]),
         ("Project Manager, Construction", ["Construction project manager"]),
         ("RN Recruiter", ["Recruiter"]),

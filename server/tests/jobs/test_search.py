@@ -107,6 +107,13 @@ def test_company_and_unfinished_title_are_searchable(client, keywords):
     assert search_titles(client, q=keywords) == ["Sommelier"]
 
 
+def test_level_word_does_not_match_a_mention_in_the_description(client):
+    create_job(title="Senior Paralegal")
+    create_job(title="Junior Paralegal", description="Support our senior partners.")
+
+    assert search_titles(client, q="senior paralegal") == ["Senior Paralegal"]
+
+
 def test_excluding_senior_also_excludes_higher_levels(client):
     create_jobs("Paralegal", "Senior Paralegal", "Lead Paralegal")
 

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 
 from rolelane.ai.keywords import parse_keywords
-from rolelane.ai.levels import Level, get_role_level
+from rolelane.ai.levels import Level, get_role_level, is_level_word
 from rolelane.ai.query_planning.implied_roles import (
     find_field_roles,
     find_sibling_role,
@@ -26,6 +26,12 @@ from rolelane.ai.vocabulary.studies import find_study_roles
 GOAL_KINDS = (PhraseKind.GOAL_MARKER, PhraseKind.CHANGE_MARKER)
 SELF_KINDS = (PhraseKind.BACKGROUND_MARKER, PhraseKind.FORMER_MARKER)
 HISTORY_KINDS = (PhraseKind.EDUCATION, PhraseKind.EXPERIENCE)
+CIRCUMSTANCE_KINDS = (
+    PhraseKind.EMPLOYER,
+    PhraseKind.WORK_TERM,
+    PhraseKind.REMOTE,
+    PhraseKind.ON_SITE,
+)
 STUDENT_WORDS = ("grad", "graduate", "new grad", "student")
 BLANK = Phrase(PhraseKind.FILLER, "")
 NOT_SENIOR = Phrase(PhraseKind.LEVEL, Level.SENIOR, Level.SENIOR, negated=True)
@@ -37,7 +43,7 @@ def resolve_background(phrases: Sequence[Phrase]) -> list[Phrase]:
     own_spans = [span for span in spans if _is_background(phrases, span)]
     own_roles = [role for span in own_spans for role in find_roles(join_text(phrases, span))]
     goal_spans = [span for span in spans if span not in own_spans and _is_goal(phrases, span)]
-    resolved = _remove_own_levels(phrases)
+    resolved = _remove_own_circumstances(phrases)
     for span in goal_spans:
         if own_roles and (role := _complete_goal(join_text(phrases, span), own_roles[0])):
             _replace_span(resolved, span, [role])
@@ -57,16 +63,25 @@ def resolve_background(phrases: Sequence[Phrase]) -> list[Phrase]:
     return [*resolved, NOT_SENIOR] if is_newcomer and not has_level else resolved
 
 
-def _remove_own_levels(phrases: Sequence[Phrase]) -> list[Phrase]:
-    """Drop the "junior" of "junior developer looking for a mid-level job"."""
+def _remove_own_circumstances(phrases: Sequence[Phrase]) -> list[Phrase]:
+    """Drop the employer, hours and level of "I work nights at Acme and want a senior job"."""
     goal_index = next((index for index, item in enumerate(phrases) if item.kind in GOAL_KINDS), 0)
     has_goal_level = any(item.kind is PhraseKind.LEVEL for item in phrases[goal_index:])
+
+    def is_own(index: int) -> bool:
+        if phrases[index].kind is PhraseKind.LEVEL:
+            return has_goal_level
+        return phrases[index].kind in CIRCUMSTANCE_KINDS and _is_self_description(phrases, index)
+
     return [
-        BLANK
-        if has_goal_level and index < goal_index and phrase.kind is PhraseKind.LEVEL
-        else phrase
+        BLANK if index < goal_index and not phrase.negated and is_own(index) else phrase
         for index, phrase in enumerate(phrases)
     ]
+
+
+def _is_self_description(phrases: Sequence[Phrase], index: int) -> bool:
+    clause_kinds = (*SELF_KINDS, *GOAL_KINDS, PhraseKind.BOUNDARY)
+    return _find_last_kind(phrases[:index], clause_kinds) in SELF_KINDS
 
 
 def _complete_goal(text: str, own_role: str) -> str | None:
@@ -74,6 +89,8 @@ def _complete_goal(text: str, own_role: str) -> str | None:
     combined_role = get_title_role(f"{text} {own_role.split()[-1]}")
     if combined_role in list_narrower_roles(own_role):
         return combined_role
+    if is_level_word(text) and text not in MANAGER_NOUNS and not get_title_role(text):
+        return f"{own_role} {text}"
     return None if get_title_role(text) else find_sibling_role(own_role, text)
 
 
@@ -104,8 +121,7 @@ def _is_background(phrases: Sequence[Phrase], span: range) -> bool:
         return False
     if span.start > 0 and phrases[span.start - 1].text == "from":
         return True
-    clause_kinds = (*SELF_KINDS, *GOAL_KINDS, PhraseKind.BOUNDARY)
-    if _find_last_kind(phrases[: span.start], clause_kinds) in SELF_KINDS:
+    if _is_self_description(phrases, span.start):
         return True
     precedes_goal = _find_last_kind(phrases[span.stop :], GOAL_KINDS) is not None
     return precedes_goal and not _find_last_kind(phrases[: span.start], GOAL_KINDS)

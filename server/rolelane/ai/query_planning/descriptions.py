@@ -1,7 +1,7 @@
 """Reads what a sentence says about its jobs besides their titles, levels and locations."""
 
 from collections.abc import Sequence
-from itertools import groupby, pairwise, product
+from itertools import groupby, pairwise, product, takewhile
 
 from rolelane.ai.keywords import parse_keywords
 from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
@@ -22,6 +22,23 @@ MAX_OPTION_COUNT = 3
 
 def list_descriptions(title: str, phrases: Sequence[Phrase]) -> list[str]:
     """Return alternative keywords for `title`. `phrases` are those outside every title."""
+    variants = dict.fromkeys([tuple(phrases), tuple(_remove_preferences(phrases))])
+    return [text for variant in variants for text in _combine_options(title, variant)]
+
+
+def _remove_preferences(phrases: Sequence[Phrase]) -> list[Phrase]:
+    """Drop "ideally in a hospital" and "nights preferred"."""
+    required_phrases: list[Phrase] = []
+    for _, group in groupby(phrases, key=lambda phrase: phrase.kind is PhraseKind.BOUNDARY):
+        clause = list(group)
+        if clause[-1].kind is not PhraseKind.PREFERENCE:
+            required_phrases += takewhile(
+                lambda item: item.kind is not PhraseKind.PREFERENCE, clause
+            )
+    return required_phrases
+
+
+def _combine_options(title: str, phrases: Sequence[Phrase]) -> list[str]:
     modifiers = _list_modifiers(title, phrases)
     titles = [f"{modifier} {title.lower()}" for modifier in modifiers] or [title]
     phrases = [item for item in phrases if not any(item.text in text for text in modifiers)]
@@ -76,16 +93,12 @@ def _is_modifier(title: str, phrases: Sequence[Phrase], span: range) -> bool:
 
 
 def _list_industry_options(phrases: Sequence[Phrase], prefix: str) -> list[str]:
-    """An industry that is merely preferred also gives the empty option."""
     texts_by_industry: dict[str, str] = {}
-    is_preferred = False
-    for index, phrase in enumerate(phrases):
+    for phrase in phrases:
         industry = find_named_industry(phrase.text)
         if industry and phrase.kind is not PhraseKind.FILLER:
             texts_by_industry.setdefault(industry, phrase.text)
-            is_preferred = has_kind(phrases, range(index), PhraseKind.PREFERENCE)
-    options = [prefix + text for text in texts_by_industry.values()][:MAX_OPTION_COUNT]
-    return [*options, ""] if is_preferred or not options else options
+    return [prefix + text for text in texts_by_industry.values()][:MAX_OPTION_COUNT] or [""]
 
 
 def _list_skill_options(title: str, phrases: Sequence[Phrase]) -> list[str]:

@@ -62,5 +62,5 @@ def _continues_trait(phrase: Phrase, earlier_phrases: Sequence[Phrase]) -> bool:
     if not earlier_phrases or not earlier_phrases[-1].negated:
         return False
     if earlier_phrases[-1].kind is PhraseKind.UNKNOWN:
-        return phrase.kind in (PhraseKind.UNKNOWN, PhraseKind.INDUSTRY)
+        return phrase.kind in (PhraseKind.UNKNOWN, *TRAIT_KINDS)
     return phrase.kind in TRAIT_KINDS and earlier_phrases[-1].kind in TRAIT_KINDS

@@ -59,7 +59,7 @@ def plan_queries(text: str, applicant: Applicant) -> list[SearchQuery]:
     peer_groups = [build_queries(subjects[0], role) for role in peer_roles]
     # Subjects take turns, so that the limit drops no subject.
     queries = chain(*zip_longest(*stated_groups), *zip_longest(*peer_groups))
-    return list(dict.fromkeys(query for query in queries if query))[:MAX_QUERY_COUNT]
+    return list({query.label: query for query in queries if query}.values())[:MAX_QUERY_COUNT]
 
 
 def _join_keywords(description: str, exclusions: Sequence[str]) -> str:

@@ -61,11 +61,13 @@ def scan_sentence(sentence: str, home_country: str) -> list[Phrase]:
         words[:length] = typed_words[:length] = phrase.value.split() if is_synonym else []
         if not is_synonym:
             phrases.append(phrase)
-    return mark_negations([*map(_reread_modifier, phrases, phrases[1:]), *phrases[-1:]])
+    return mark_negations([*map(_reread_phrase, phrases, phrases[1:]), *phrases[-1:]])
 
 
-def _reread_modifier(phrase: Phrase, next_phrase: Phrase) -> Phrase:
-    """The "brand" of "brand analyst" is part of a title, unlike that of "for a brand"."""
+def _reread_phrase(phrase: Phrase, next_phrase: Phrase) -> Phrase:
+    """Correct the first phrase of "brand analyst" and of "live in Leeds"."""
+    if phrase.value == "live-in" and next_phrase.kind is PhraseKind.PLACE:
+        return Phrase(PhraseKind.PLACE_MARKER, "in")
     is_modifier = phrase.kind in NOUN_MARKER_KINDS and next_phrase.kind is PhraseKind.HEAD_NOUN
     return replace(phrase, kind=PhraseKind.UNKNOWN) if is_modifier else phrase
 

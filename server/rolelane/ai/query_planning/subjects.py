@@ -141,7 +141,11 @@ def _is_listed_job(phrases: Sequence[Phrase], span: range, neighbors: Sequence[r
     )
     is_work = _names_work(phrases, span) or has_kind(phrases, span, PhraseKind.FIELD)
     is_first = span.start < neighbors[0].start
-    return follows_or or is_first or (is_work and not _is_industry(phrases, span))
+    later_spans = [
+        item for item in find_spans(phrases) if neighbors[0].stop < item.start <= span.start
+    ]
+    describes_title = any(_is_industry(phrases, item) for item in later_spans)
+    return follows_or or is_first or (is_work and not describes_title)
 
 
 def _list_roles_of_skills(phrases: Sequence[Phrase]) -> list[str]:

@@ -3,6 +3,7 @@
 from collections.abc import Sequence
 
 from rolelane.ai.data_files import split_list
+from rolelane.ai.keywords import parse_keywords
 from rolelane.ai.query_planning.implied_roles import (
     find_field_roles,
     find_sibling_role,
@@ -13,7 +14,12 @@ from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
 from rolelane.ai.query_planning.spans import NOUN_KINDS, has_kind, join_text
 from rolelane.ai.vocabulary.branches import find_branches
 from rolelane.ai.vocabulary.lineage import list_role_lineage
-from rolelane.ai.vocabulary.roles import find_named_roles, get_title_role, load_head_nouns
+from rolelane.ai.vocabulary.roles import (
+    find_named_roles,
+    get_title_role,
+    load_head_nouns,
+    load_roles,
+)
 
 PERSON_NOUN_ENDINGS = ("er", "or", "ist", "ian", "advocate", "associate", "coach", "liaison")
 DESCRIPTIVE_KINDS = (PhraseKind.INDUSTRY, PhraseKind.SKILL, PhraseKind.SECTOR)
@@ -34,7 +40,13 @@ def read_titles(phrases: Sequence[Phrase], span: range, country: str) -> tuple[l
         return list(titles.values()), end
     is_described = all(phrase.kind in DESCRIPTIVE_KINDS for phrase in modifiers)
     is_broad = noun.kind is PhraseKind.BROAD_TITLE and is_described and not named_roles
-    if modifiers and _is_noun(noun) and not is_broad:
+    # "Legal operations" is legal work.
+    narrows_sector = (
+        noun.kind is PhraseKind.FIELD
+        and not find_field_roles(noun.text)
+        and has_kind(phrases, span, PhraseKind.SECTOR)
+    )
+    if narrows_sector or (modifiers and _is_noun(noun) and not is_broad):
         return [text], end
     roles = _list_implied_roles(noun, country)
     return [" ".join([*prefix, role.lower() if prefix else role]) for role in roles] or [text], end
@@ -64,7 +76,9 @@ def _share_modifier(noun: str, earlier_title: str) -> str | None:
     title = " ".join([*modifiers, noun])
     if get_title_role(title) not in (None, get_title_role(noun)):
         return title
-    if noun not in load_head_nouns() or get_title_role(noun):
+    if role := get_title_role(noun):
+        return _share_branch(noun, role, earlier_title)
+    if noun not in load_head_nouns():
         return None
     roles = find_named_roles(earlier_title)
     if modifiers and (find_named_roles(title) or not roles):
@@ -72,9 +86,19 @@ def _share_modifier(noun: str, earlier_title: str) -> str | None:
     return find_sibling_role(roles[0], noun) if roles else None
 
 
+def _share_branch(title: str, role: str, earlier_title: str) -> str | None:
+    """Complete "OT" in "pediatric physio or OT", if both roles are of one family."""
+    earlier = parse_keywords(earlier_title)
+    words = [word for term in earlier.terms if term.branches for word in term.words]
+    is_shared = words and load_roles()[earlier.roles[0]].family == load_roles()[role].family
+    return " ".join([*words, title]) if is_shared and not find_branches(title, [role]) else None
+
+
 def _share_head_noun(phrases: Sequence[Phrase], span: range, later_title: str) -> str | None:
     """Complete "data" in "data or business analyst", and "ICU" in "ICU or ER nurse"."""
     text, words = join_text(phrases, span), later_title.split()
+    if text in load_head_nouns() and words[1:2] == ["of"]:
+        return " ".join([*words[2:], text])
     if len(words) <= 1 or phrases[span[-1]].kind in (PhraseKind.ROLE, PhraseKind.HEAD_NOUN):
         return None
     titles = [" ".join([text, *words[-length:]]) for length in range(1, len(words))]
@@ -116,6 +140,9 @@ def _find_title_end(phrases: Sequence[Phrase], span: range) -> int:
         for index in span
         if phrases[index].kind is PhraseKind.SECTOR or find_field_roles(phrases[index].text)
     ]
+    ends_with_field = not noun_indexes and phrases[span[-1]].kind is PhraseKind.FIELD
+    if ends_with_field or any(phrases[index].text == "of" for index in span):
+        return span.stop
     return (noun_indexes or field_indexes or span)[-1] + 1
 
 

@@ -16,7 +16,7 @@ SEGMENT_SEPARATOR_PATTERN = re.compile(
 VICE_PRESIDENT_PATTERN = re.compile(r"\bvice[ -]president\b", re.IGNORECASE)
 COORDINATOR_PATTERN = re.compile(r"\bco[ -](?=ordinat)", re.IGNORECASE)
 # A nursing license at the end of a title's part, unless it is one of two alternatives.
-LICENSE_PATTERN = re.compile(r"(?<![/\w])(?<!or )(RN|LPN|LVN|CNA)(?= *(?:$|[-–,(|]))")
+LICENSE_PATTERN = re.compile(r"(?<![/\w])(?<!\bor )(RN|LPN|LVN|CNA)(?= *(?:$|[-–,(|]))")
 ASSISTANT_NOUNS = ("assistant", "clerk", "coordinator")
 MANAGER_NOUNS = ("manager", "director", "head", "lead", "leader", "supervisor", "vp")
 TITLE_CACHE_SIZE = 20_000
@@ -196,7 +196,7 @@ def _read_title_roles(title: str) -> tuple[str, ...]:
 
 def _find_licensed_roles(title: str, segment: list[str], roles: list[str]) -> tuple[str, ...]:
     """The license decides in "Staffing Coordinator, RN" and in "Nurse - LPN"."""
-    is_nursing_title = any(load_roles()[role].family == "nursing" for role in roles)
+    is_nursing_title = load_roles()[roles[0]].family == "nursing"
     if is_nursing_title and segment != ["nurse"]:
         return ()
     return tuple(load_title_matcher().find_values(" ".join(LICENSE_PATTERN.findall(title)[:1])))
