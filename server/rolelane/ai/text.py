@@ -1,5 +1,6 @@
 """Text normalization, tokenization, stemming and phrase matching."""
 
+import itertools
 import re
 import unicodedata
 from collections.abc import Callable, Mapping, Sequence
@@ -19,17 +20,23 @@ Value = TypeVar("Value")
 
 
 def remove_accents(text: str) -> str:
+    if text.isascii():
+        return text
     return COMBINING_MARK_PATTERN.sub("", unicodedata.normalize("NFKD", text))
 
 
 def normalize_text(text: str) -> str:
     """Casefold `text`, remove accents and collapse whitespace. Punctuation is kept."""
-    return " ".join(remove_accents(text).casefold().replace("’", "'").split())
+    return " ".join(_fold_text(text).split())
 
 
 def tokenize_text(text: str) -> list[str]:
     """Return the normalized words of `text`. "C++", "C#", ".NET" and "don't" are one token each."""
-    return TOKEN_PATTERN.findall(CONTRACTION_APOSTROPHE_PATTERN.sub("", normalize_text(text)))
+    return TOKEN_PATTERN.findall(CONTRACTION_APOSTROPHE_PATTERN.sub("", _fold_text(text)))
+
+
+def _fold_text(text: str) -> str:
+    return remove_accents(text).casefold().replace("’", "'")
 
 
 @lru_cache(maxsize=STEM_CACHE_SIZE)
@@ -71,11 +78,13 @@ class PhraseMatcher(Generic[Value]):
     ) -> None:
         self.tokenize = tokenize
         self._values: dict[tuple[str, ...], Value] = {}
-        self._max_lengths: dict[str, int] = {}
+        self._first_tokens: set[str] = set()
+        self._prefixes: set[tuple[str, ...]] = set()
         for phrase, value in values_by_phrase.items():
             if tokens := tuple(tokenize(phrase)):
                 self._values[tokens] = value
-                self._max_lengths[tokens[0]] = max(len(tokens), self._max_lengths.get(tokens[0], 0))
+                self._first_tokens.add(tokens[0])
+                self._prefixes.update(tokens[:length] for length in range(1, len(tokens)))
 
     def get_value(self, tokens: Sequence[str]) -> Value | None:
         """Return the value of the phrase that is exactly `tokens`."""
@@ -83,18 +92,25 @@ class PhraseMatcher(Generic[Value]):
 
     def find_matches(self, tokens: Sequence[str]) -> list[PhraseMatch[Value]]:
         matches: list[PhraseMatch[Value]] = []
-        next_start = 0
-        for start, token in enumerate(tokens):
-            if token not in self._max_lengths or start < next_start:
-                continue
-            for end in range(min(start + self._max_lengths[token], len(tokens)), start, -1):
-                phrase = tuple(tokens[start:end])
-                if phrase in self._values:
-                    matches.append(PhraseMatch(self._values[phrase], start, end))
-                    next_start = end
-                    break
+        # Most tokens start no phrase, and `compress` skips those without running Python code.
+        is_first_token = map(self._first_tokens.__contains__, tokens)
+        for start in itertools.compress(itertools.count(), is_first_token):
+            is_free = not matches or start >= matches[-1].end
+            if is_free and (phrase := self._find_longest_phrase(tokens, start)):
+                matches.append(PhraseMatch(self._values[phrase], start, start + len(phrase)))
         return matches
 
     def find_values(self, text: str) -> list[Value]:
         """Return the value of each phrase in `text`, in order, with repeats."""
         return [match.value for match in self.find_matches(self.tokenize(text))]
+
+    def _find_longest_phrase(self, tokens: Sequence[str], start: int) -> tuple[str, ...]:
+        longest_phrase: tuple[str, ...] = ()
+        phrase: tuple[str, ...] = ()
+        for index in range(start, len(tokens)):
+            phrase += (tokens[index],)
+            if phrase in self._values:
+                longest_phrase = phrase
+            if phrase not in self._prefixes:
+                break
+        return longest_phrase

@@ -3,7 +3,6 @@
 from typing import Any
 
 from rolelane.ai.eligibility import find_required_credentials, find_required_years
-from rolelane.ai.eligibility.industry_experience import find_main_industry, list_industry_roles
 from rolelane.ai.job_facts import (
     WorkLocation,
     derive_work_location,
@@ -21,8 +20,9 @@ from rolelane.ai.text import stem_text, tokenize_text
 from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
 from rolelane.ai.vocabulary.branches import find_branches, find_main_branch
 from rolelane.ai.vocabulary.credentials import list_role_credentials
-from rolelane.ai.vocabulary.industries import find_industries
+from rolelane.ai.vocabulary.industries import count_industry_phrases, find_industries
 from rolelane.ai.vocabulary.lineage import list_role_lineage
+from rolelane.ai.vocabulary.markets import find_posting_market, list_market_roles
 from rolelane.ai.vocabulary.roles import find_named_roles, load_roles, split_title, tokenize_title
 from rolelane.ai.vocabulary.specialties import find_title_specialties
 from rolelane.ai.vocabulary.title_forms import (
@@ -44,9 +44,12 @@ def build_job_values(posting: Posting) -> dict[str, Any]:
     title, description = posting.title, posting.description
     work_text, boilerplate = split_boilerplate(description)
     work_words = tokenize_text(work_text)
-    all_words = [*work_words, *tokenize_text(boilerplate)]
-    industry = find_main_industry([*tokenize_text(f"{title} {posting.company}"), *work_words])
-    roles = list(dict.fromkeys([*find_roles(title), *list_industry_roles(title, industry)]))
+    boilerplate_words = tokenize_text(boilerplate)
+    all_words = [*work_words, *boilerplate_words]
+    work_phrases = count_industry_phrases(work_words)
+    all_phrases = work_phrases + count_industry_phrases(boilerplate_words)
+    market = find_posting_market(title, posting.company, work_phrases)
+    roles = list(dict.fromkeys([*find_roles(title), *list_market_roles(title, market)]))
     required_years = find_required_years(description)
     level = derive_level(title, roles, posting.level, required_years)
     location = derive_work_location(title, posting.location, description, posting.remote)
@@ -72,7 +75,7 @@ def build_job_values(posting: Posting) -> dict[str, Any]:
         *(lexeme for lexeme, is_set in flags.items() if is_set),
         *format_lexemes(LexemeKind.SKILL, skills),
         *format_lexemes(LexemeKind.WORK_TERM, find_work_terms(title, all_words)),
-        *format_lexemes(LexemeKind.INDUSTRY, find_industries(title, posting.company, all_words)),
+        *format_lexemes(LexemeKind.INDUSTRY, find_industries(title, posting.company, all_phrases)),
         *format_lexemes(LexemeKind.PLACE, place_keys),
         format_lexeme(LexemeKind.LEVEL, level) if level else lexemes.UNKNOWN_LEVEL,
         lexemes.REMOTE if location.remote else lexemes.NOT_REMOTE,
@@ -93,7 +96,7 @@ def build_job_values(posting: Posting) -> dict[str, Any]:
         "required_years": required_years,
         "required_credentials": find_required_credentials(title, description, roles),
         "branch": find_main_branch(work_words, roles),
-        "industry": industry,
+        "industry": market,
         "title_vector": " ".join(title_lexemes),
         "search_vector": " ".join(search_lexemes),
     }

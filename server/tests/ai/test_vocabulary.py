@@ -5,7 +5,7 @@ import pytest
 from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary import find_roles, find_skills, normalize_company
-from rolelane.ai.vocabulary.industries import find_industries
+from rolelane.ai.vocabulary.industries import count_industry_phrases, find_industries
 from rolelane.ai.vocabulary.roles import find_named_roles, load_roles, tokenize_title
 from rolelane.ai.vocabulary.title_forms import is_plain_title, is_vague_title
 from rolelane.ai.vocabulary.work_terms import find_work_terms
@@ -94,7 +94,9 @@ def test_is_vague_title(title, expected):
     ],
 )
 def test_find_industries(title, company, description, expected):
-    assert find_industries(title, company, tokenize_text(description)) == expected
+    phrases = count_industry_phrases(tokenize_text(description))
+
+    assert find_industries(title, company, phrases) == expected
 
 
 def test_shift_in_the_title_overrides_those_in_the_description():

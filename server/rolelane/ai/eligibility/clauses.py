@@ -20,7 +20,10 @@ Cue = Literal[
 ]
 
 # Some feeds drop their line breaks: "…degree requiredThree years…", "…related field5+ years…".
-JOINED_LINES_PATTERN = re.compile(r"(?:[a-z]{3}[.:]?|\)\.?|[A-Z]{3}\.)(?=[A-Z]|\d)")
+# The pattern matches a line's first character and then looks behind, which is faster.
+LINE_ENDS = (r"[a-z]{3}", r"[a-z]{3}[.:]", r"\)", r"\)\.", r"[A-Z]{3}\.")
+AFTER_LINE_END = "|".join(f"(?<={end}.)" for end in LINE_ENDS)
+JOINED_LINE_PATTERN = re.compile(f"[A-Z0-9](?:{AFTER_LINE_END})")
 # Others join list items with a space, which leaves only an item's usual first word to go by.
 ITEM_START = (
     r"Ability|Able|Must|Strong|Excellent|Knowledge|Proven|Demonstrated|Proficien|Familiar|Minimum"
@@ -35,7 +38,7 @@ SEPARATOR_PATTERN = re.compile(
 @lru_cache(maxsize=1)
 def split_clauses(text: str) -> tuple[str, ...]:
     """Return the lines, list items and sentences of `text`."""
-    separated_text = JOINED_LINES_PATTERN.sub("\\g<0>\n", text)
+    separated_text = JOINED_LINE_PATTERN.sub("\n\\g<0>", text)
     return tuple(filter(None, map(str.strip, SEPARATOR_PATTERN.split(separated_text))))
 
 

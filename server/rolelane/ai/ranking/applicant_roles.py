@@ -14,10 +14,10 @@ from rolelane.ai.ranking.role_relations import (
     are_interchangeable,
     are_related,
     is_still_wanted,
-    list_synonym_roles,
 )
 from rolelane.ai.vocabulary.credentials import list_role_credentials
 from rolelane.ai.vocabulary.lineage import list_role_lineage
+from rolelane.ai.vocabulary.role_traits import list_synonym_roles
 from rolelane.ai.vocabulary.roles import list_narrower_roles, load_roles
 
 EARLIER_ROLE_WEIGHT = 0.8

@@ -6,7 +6,6 @@ from datetime import date
 
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.eligibility import find_held_credentials
-from rolelane.ai.eligibility.industry_experience import list_history_industries
 from rolelane.ai.keywords import parse_keywords
 from rolelane.ai.levels import Level
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts, join_history_text
@@ -20,6 +19,7 @@ from rolelane.ai.vocabulary.credentials import (
     load_credentials,
 )
 from rolelane.ai.vocabulary.lineage import list_role_lineage
+from rolelane.ai.vocabulary.markets import list_history_markets
 from rolelane.ai.vocabulary.qualifiers import list_implied_words
 from rolelane.ai.vocabulary.roles import normalize_title_word
 from rolelane.ai.vocabulary.skills import load_skill_spellings
@@ -39,7 +39,7 @@ class Background:
     sole_fields: Sequence[Credential]
     specialties: frozenset[str]
     branches: frozenset[str]
-    industries: Sequence[str]
+    markets: Sequence[str]
     stems: frozenset[str]
 
     def has_word(self, word: str) -> bool:
@@ -76,7 +76,7 @@ def derive_background(
         sole_fields=[item for item in held if country in item.sole_field_countries],
         specialties=facts.specialties.union(*map(find_title_specialties, chosen_roles)),
         branches=frozenset(branches),
-        industries=list_history_industries(tokenize_text(text)),
+        markets=list_history_markets(text),
         stems=frozenset(map(_stem_title_word, set(words))),
     )
 

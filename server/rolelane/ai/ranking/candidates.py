@@ -22,6 +22,7 @@ class Candidate:
     level: Level | None
     required_years: int | None
     required_credentials: Sequence[str]
+    # A market of `industries.toml`.
     industry: str | None
     branch: str | None
     location: str

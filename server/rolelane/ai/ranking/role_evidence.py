@@ -6,13 +6,12 @@ from datetime import date
 
 from rolelane.ai.applicant import Applicant, EducationEntry, WorkEntry
 from rolelane.ai.eligibility.held_credentials import find_stated_credentials
-from rolelane.ai.eligibility.industry_experience import find_main_industry, list_industry_roles
 from rolelane.ai.levels import Level, find_title_level, is_entry_role, is_level_word
 from rolelane.ai.ranking.introduction import list_career_change_roles, list_stated_roles
 from rolelane.ai.ranking.role_relations import are_related, is_still_wanted
-from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary import find_roles
 from rolelane.ai.vocabulary.credentials import list_role_credentials
+from rolelane.ai.vocabulary.markets import find_main_market, list_market_roles
 from rolelane.ai.vocabulary.qualifiers import find_qualifiers
 from rolelane.ai.vocabulary.roles import (
     find_named_roles,
@@ -82,12 +81,12 @@ def sort_work_items(applicant: Applicant) -> list[WorkEntry]:
 
 
 def read_work_roles(item: WorkEntry) -> list[str]:
-    """A title such as "Assistant Manager" gets its role from the industry of the work."""
-    industry = find_main_industry(tokenize_text(f"{item.company} {item.summary}"), min_count=1)
+    """A title such as "Assistant Manager" gets its role from the market of the work."""
+    market = find_main_market(f"{item.company} {item.summary}")
     first_segment = split_title(item.title)[0]
     # The rest of "Manager, Tax" names the role, but that of "Project Manager, East" does not.
     is_general = find_roles(first_segment) == find_roles(item.title)
-    roles = list_industry_roles(first_segment, industry) if is_general else []
+    roles = list_market_roles(first_segment, market) if is_general else []
     roles += find_roles(item.title)
     roles += [role for part in item.title.split("/") for role in find_named_roles(part)]
     words = [word for word in first_segment.split() if not is_level_word(word)]

@@ -30,11 +30,6 @@ def list_similar_roles(role: str) -> list[str]:
     return [*list_role_lineage(role)[1:], *equal_roles]
 
 
-def list_synonym_roles(role: str) -> list[str]:
-    """Return the similar roles under which employers also post the jobs of `role`."""
-    return [name for name in list_similar_roles(role) if _is_posted_as(role, name)]
-
-
 def is_still_wanted(earlier_role: str, main_role: str) -> bool:
     """Nobody goes back to an entry job, or to the job before their license or first team."""
     licenses = list_role_credentials(main_role)
@@ -44,10 +39,3 @@ def is_still_wanted(earlier_role: str, main_role: str) -> bool:
         or (bool(licenses) and licenses != list_role_credentials(earlier_role))
     )
     return are_related(main_role, earlier_role) and not is_step_down
-
-
-def _is_posted_as(role: str, similar_role: str) -> bool:
-    if similar_role in list_role_lineage(role):
-        return similar_role == "Software engineer" or is_entry_role(similar_role)
-    first, second = load_roles()[role], load_roles()[similar_role]
-    return first.related[0] == similar_role and second.related[0] == role

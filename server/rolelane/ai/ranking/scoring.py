@@ -10,7 +10,7 @@ from rolelane.ai.ranking.applicant_roles import SAME_KIND_WEIGHT
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps import Gap
 from rolelane.ai.ranking.location_fit import is_long_commute, score_location
-from rolelane.ai.vocabulary.qualifiers import has_role_trait
+from rolelane.ai.vocabulary.role_traits import has_role_trait
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_named_roles, tokenize_title
 
 ROLE_WEIGHT = 5.0

@@ -3,12 +3,12 @@
 from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from enum import StrEnum, auto
-from functools import cache
+from functools import cache, lru_cache
 
 from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.text import PhraseMatcher
 from rolelane.ai.vocabulary.lineage import list_role_lineage
-from rolelane.ai.vocabulary.roles import expand_titles, load_title_matcher
+from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, expand_titles, load_title_matcher
 
 LICENSES_FILE = "vocabulary/credentials/licenses.toml"
 LANGUAGES_FILE = "vocabulary/credentials/languages.toml"
@@ -78,10 +78,11 @@ def find_degree_names(degree: str) -> list[str]:
     return _load_degree_matcher().find_values(degree.replace(".", ""))
 
 
-def list_role_credentials(role: str) -> list[str]:
+@lru_cache(maxsize=TITLE_CACHE_SIZE)
+def list_role_credentials(role: str) -> tuple[str, ...]:
     """Return the credentials of which `role` needs one; none if it is unregulated."""
     lineage = set(list_role_lineage(role))
-    return [item.name for item in load_credentials().values() if lineage.intersection(item.roles)]
+    return tuple(item.name for item in load_credentials().values() if lineage & set(item.roles))
 
 
 def list_credentials_shown_by_role(role: str) -> list[str]:

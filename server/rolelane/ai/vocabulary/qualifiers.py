@@ -1,7 +1,7 @@
 """The words that make a title narrower than its role, such as the "Payments" of an analyst."""
 
 import itertools
-from collections.abc import Collection, Iterable
+from collections.abc import Collection
 from functools import cache, lru_cache
 from typing import Literal
 
@@ -11,12 +11,11 @@ from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.levels import load_title_level_matcher
 from rolelane.ai.text import PhraseMatcher, tokenize_text
 from rolelane.ai.vocabulary.industries import load_industry_words
-from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import (
     TITLE_CACHE_SIZE,
+    WORD_CACHE_SIZE,
     load_field_matcher,
     load_head_nouns,
-    load_roles,
     load_title_matcher,
     normalize_title_word,
     split_title,
@@ -27,7 +26,6 @@ from rolelane.ai.vocabulary.skills import load_skill_matcher
 DATA_FILE = "vocabulary/qualifiers.toml"
 MIN_MISSPELLED_WORD_LENGTH = 7
 
-RoleTrait = Literal["is_generalist", "is_specialist", "has_territories"]
 Qualifier = tuple[str, ...]
 
 
@@ -60,12 +58,7 @@ def find_known_specialty(
     return next((phrase for phrase in phrases if any(word in missing_words for word in phrase)), ())
 
 
-def has_role_trait(roles: Iterable[str], trait: RoleTrait) -> bool:
-    names = split_list(load_data_file(DATA_FILE)["role_traits"][trait])
-    lineage = [name for role in roles for name in list_role_lineage(role)]
-    return any(name in names or load_roles()[name].family in names for name in lineage)
-
-
+@lru_cache(maxsize=WORD_CACHE_SIZE)
 def is_harmless_word(word: str) -> bool:
     title_word = normalize_title_word(word)
     is_neutral = _load_neutral_matcher().get_value([title_word]) is not None

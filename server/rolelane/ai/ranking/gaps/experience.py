@@ -2,7 +2,6 @@
 
 from collections.abc import Iterator
 
-from rolelane.ai.eligibility.industry_experience import depends_on_industry, is_role_of_any_industry
 from rolelane.ai.levels import (
     Level,
     find_title_level,
@@ -19,6 +18,7 @@ from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps.gap import Gap, Severity, create_gap
 from rolelane.ai.ranking.role_relations import are_related
 from rolelane.ai.vocabulary.credentials import list_role_credentials
+from rolelane.ai.vocabulary.role_traits import has_role_trait, is_role_of_any_market
 from rolelane.ai.vocabulary.specialties import find_specialties
 
 TOLERATED_MISSING_YEARS = 1
@@ -67,19 +67,19 @@ def list_rank_gaps(
 def list_industry_gaps(
     facts: ApplicantFacts, background: Background, candidate: Candidate
 ) -> Iterator[Gap]:
-    if candidate.industry in background.industries:
+    if candidate.industry in background.markets:
         return
     # Such a job shares only title words with the applicant's, such as "Design Engineer".
     is_unrelated = background.roles.union(facts.role_weights).isdisjoint(candidate.role_lineage)
-    is_bound = is_unrelated or depends_on_industry(candidate.roles, "bound_roles")
-    is_preferred = depends_on_industry(candidate.roles, "preferring_roles")
+    is_bound = is_unrelated or has_role_trait(candidate.roles, "is_bound_to_market")
+    is_preferred = has_role_trait(candidate.roles, "prefers_market")
     note = f"Your profile shows no work in {candidate.industry}"
     if candidate.industry is None:
-        if background.industries and all(map(is_role_of_any_industry, candidate.roles)):
+        if background.markets and all(map(is_role_of_any_market, candidate.roles)):
             yield Gap(Severity.DOUBTFUL, "May be outside your industry")
     elif is_bound:
-        yield create_gap(note, is_disqualifying=bool(background.industries))
-    elif is_preferred and background.industries and not facts.is_entry_level:
+        yield create_gap(note, is_disqualifying=bool(background.markets))
+    elif is_preferred and background.markets and not facts.is_entry_level:
         yield Gap(Severity.DOUBTFUL, note)
 
 

@@ -15,10 +15,10 @@ from rolelane.ai.vocabulary.qualifiers import (
     Qualifier,
     find_known_specialty,
     find_qualifiers,
-    has_role_trait,
     is_harmless_word,
     load_workplace_words,
 )
+from rolelane.ai.vocabulary.role_traits import has_role_trait
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_roles, split_title
 
 UNKNOWN_SPECIALTY_NOTE = "May need a specialty that isn't in your profile"
