@@ -35,6 +35,11 @@ SERVICE_PATTERN = re.compile(
     r"|(built|developed|established) (\D+ )?(relationships|rapport|trust)\b"
     r"|(authored|wrote) (.{,25} )?(docs|documentation|RFCs|tests|test cases)\b"
 )
+# "Wrote clean and efficient code" is true of any developer.
+GENERIC_WORK_PATTERN = re.compile(
+    r"(have )?\w+((,|,? and) \w+)* ((clean|efficient|high.quality|robust|\w+able),? (and )?)+"
+    r"(code|software|solutions)\b"
+)
 PAST_TIME_PATTERN = re.compile(r"\b((19|20)\d\d|last|during|until|when)\b")
 
 
@@ -83,6 +88,8 @@ class Achievement:
 
     @cached_property
     def is_vague(self) -> bool:
+        if GENERIC_WORK_PATTERN.match(self.text):
+            return not self.has_measured_result
         is_specific = self.has_quantity or self.skills
         return not (is_specific or get_words("vague_words").isdisjoint(tokenize_text(self.text)))
 

@@ -73,6 +73,10 @@ class DraftContext:
         return self.posting.families or self.career.families
 
     @cached_property
+    def job_title_areas(self) -> list[str]:
+        return find_work_areas(self.posting.job.title, self.job_families)
+
+    @cached_property
     def job_area_counts(self) -> Counter[str]:
         return self.posting.count_work_areas(self.job_families)
 

@@ -76,9 +76,10 @@ def find_grounding_fault(
 
 def _list_citations(posting: Posting) -> list[str]:
     """Return the phrases that cite the posting, which claim nothing of the applicant."""
+    duties = filter(None, [*posting.duties, posting.focus])
     return [
         *(fact.text for fact in posting.employer_facts),
-        *(f"{lead_in} {duty.text}" for duty in posting.duties for lead_in in DUTY_LEAD_INS),
+        *(f"{lead_in} {duty.text}" for duty in duties for lead_in in DUTY_LEAD_INS),
     ]
 
 

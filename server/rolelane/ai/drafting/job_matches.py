@@ -15,19 +15,18 @@ from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.drafting.work_areas import find_work_areas, is_general_area
 
 SHARED_AREA_SCORE = 2.0
-UNSHARED_AREA_SCORE = -1.0
-CREATIVE_DUTY_SCORE = 1.0
 MAIN_AREA_SCORE = 1.0
 SHARED_WORD_SCORE = 1.0
 UNSHARED_WORD_SCORE = -0.2
+# The longer a duty is, the more of it a line can fail to show.
+DUTY_LENGTH_SCORE = -0.05
 # A pair below this is about different work that happens to share a phrase.
-MIN_SIMILARITY = 1.7
-MIN_CLOSE_SIMILARITY = 3.0
+MIN_SIMILARITY = 2.38
+MIN_CLOSE_SIMILARITY = 3.5
 EXPLICIT_DUTY_SCORE = 1.0
 MIN_SHARED_WORD_COUNT = 2
 # With fewer other lines, one such as "Assisted customers" is the applicant's main work.
 MIN_OWN_WORK_COUNT = 3
-MIN_MAIN_DUTY_WORD_COUNT = 5
 OPENING_WORD_COUNT = 5
 
 
@@ -74,34 +73,6 @@ def match_duties(context: DraftContext) -> list[DutyMatch]:
     return rotate_items(matches, context.variant)
 
 
-def find_main_duty(context: DraftContext) -> Duty | None:
-    """Return the duty that is nearest to the applicant's work, even if no line shows it."""
-    achievements = context.career.main_achievements
-    own_areas = {area for item in achievements for area in context.work_areas[item]}
-    known_stems = find_specific_stems(context.posting.job.title)
-    known_stems.update(*(item.content_stems for item in achievements))
-
-    def score_area(area: str) -> float:
-        if is_general_area(area):
-            return GENERAL_AREA_SCORE
-        return SHARED_AREA_SCORE if area in own_areas else UNSHARED_AREA_SCORE
-
-    def score_duty(duty: Duty) -> float:
-        return (
-            sum(map(score_area, find_work_areas(duty.text, context.job_families)[:1]))
-            + SHARED_WORD_SCORE * min(len(known_stems & duty.specific_stems), MIN_SHARED_WORD_COUNT)
-            + CREATIVE_DUTY_SCORE * (duty.verb in get_words("creation_verbs"))
-            + EXPLICIT_DUTY_SCORE * duty.is_explicit
-        )
-
-    duties = [
-        duty
-        for duty in _list_citable_duties(context)
-        if len(duty.text.split()) >= MIN_MAIN_DUTY_WORD_COUNT and score_duty(duty) >= MIN_SIMILARITY
-    ]
-    return max(duties, key=score_duty, default=None)
-
-
 def _is_overlapping(match: DutyMatch, other: DutyMatch) -> bool:
     is_same_area = bool(match.area) and match.area == other.area
     return (
@@ -113,10 +84,10 @@ def _match_duty(
     context: DraftContext, duty: Duty, achievements: list[Achievement]
 ) -> list[DutyMatch]:
     title = context.posting.job.title
-    title_areas = find_work_areas(title, context.job_families)
+    title_areas = context.job_title_areas
     # For a Frontend Engineer, "improve website performance" is about performance.
     duty_areas = sorted(find_work_areas(duty.text, context.job_families), key=title_areas.count)
-    duty_stems = duty.specific_stems - find_specific_stems(title)
+    duty_stems = duty.specific_stems - find_specific_stems(f"{title} {duty.verb}")
     matches = []
     for achievement in achievements:
         if duty.verb in get_words("leadership_verbs") and achievement.has_verb_in("minor_verbs"):
@@ -124,14 +95,16 @@ def _match_duty(
         line_areas = context.work_areas[achievement]
         area = next((area for area in duty_areas if area in line_areas), "")
         shared_word_count = len(duty_stems & achievement.content_stems)
-        is_main_area = duty_areas[:1] == [area] and (area not in title_areas or shared_word_count)
-        if not is_main_area and shared_word_count < MIN_SHARED_WORD_COUNT:
+        is_main_area = duty_areas[:1] == line_areas[:1] == [area]
+        is_same_subject = is_main_area and (area not in title_areas or shared_word_count)
+        if not is_same_subject and shared_word_count < MIN_SHARED_WORD_COUNT:
             continue
         similarity = (
             SHARED_AREA_SCORE * bool(area)
-            + MAIN_AREA_SCORE * (duty_areas[:1] == line_areas[:1] == [area])
+            + MAIN_AREA_SCORE * is_main_area
             + SHARED_WORD_SCORE * shared_word_count
             + UNSHARED_WORD_SCORE * len(duty.specific_stems - achievement.content_stems)
+            + DUTY_LENGTH_SCORE * len(duty.text.split())
         )
         if similarity >= MIN_SIMILARITY:
             matches.append(DutyMatch(duty, achievement, area, similarity))
@@ -141,10 +114,12 @@ def _match_duty(
 def _list_citable_duties(context: DraftContext) -> list[Duty]:
     """To cite "write Go and Rust services" would suggest that the applicant has used both."""
     other_text = " ".join(context.other_drafts)
+    applicant_text = " ".join(item.line for item in context.career.achievements)
     return [
         duty
         for duty in context.posting.duties
         if all(map(context.career.has_used_skill, duty.tools))
+        and all(name in applicant_text for name in duty.names)
         and duty.specific_stems
         and _names_work(context, duty)
         and duty.text not in other_text

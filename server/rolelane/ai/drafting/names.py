@@ -35,6 +35,7 @@ INSTITUTION_PATTERN = re.compile(
 )
 TITLE_ENDING_PATTERN = re.compile(r"(of|de|internship|I{1,3}|IV|\d)\b", re.IGNORECASE)
 GRADE_PATTERN = re.compile(r" (I{1,3}|IV|\d)$")
+SENIORITY_PATTERN = re.compile(r"^(Senior|Sr\.?|Junior|Jr\.?) ")
 MAX_TITLE_WORDS = 6
 
 
@@ -75,7 +76,8 @@ def shorten_vacancy_title(title: str) -> str:
         words = words[:end]
     short_title = " ".join(words)
     # "Manager" is all that is left of "Manager, Payroll".
-    is_bare_rank = short_title.lower() in get_words("rank_nouns") and short_title != title
+    rank = SENIORITY_PATTERN.sub("", short_title).lower()
+    is_bare_rank = rank in get_words("rank_nouns") and short_title != title
     is_advertisement = {"for", "or", "in", "is", "with"}.intersection(short_title.lower().split())
     return "" if is_bare_rank or is_advertisement else short_title
 

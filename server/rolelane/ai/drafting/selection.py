@@ -64,13 +64,14 @@ def rotate_items(items: list[Item], offset: int) -> list[Item]:
 
 
 def rank_skills(context: DraftContext, names: Iterable[str]) -> list[str]:
-    """Put a skill of the job's title first, then listed skills by how many lines show them."""
+    """Put a skill of the job's title first, then those that a line shows, listed ones first."""
     achievements = context.career.main_achievements
 
-    def build_sort_key(name: str) -> tuple[bool, bool, int]:
+    def build_sort_key(name: str) -> tuple[bool, bool, bool, int]:
         is_in_title = name.lower() in context.posting.job.title.lower().split()
         is_listed = name in context.career.listed_skill_names
-        return is_in_title, is_listed, sum(item.shows_skill(name) for item in achievements)
+        line_count = sum(item.shows_skill(name) for item in achievements)
+        return is_in_title, line_count > 0, is_listed, line_count
 
     return sorted(names, key=build_sort_key, reverse=True)
 

@@ -90,6 +90,7 @@ def test_line_of_a_current_role_keeps_its_tense(line, expected_text):
     ("line", "expected_text"),
     [
         ("Led migration of billing system", "I led the migration of the billing system"),
+        ("Grew qualified pipeline by 20%", "I grew the qualified pipeline by 20%"),
         ("Built internal tool used by 40 agents", "I built an internal tool used by 40 agents"),
         ("Built search service", "I built a search service"),
         ("Delivered friendly service", "I delivered friendly service"),

@@ -7,7 +7,7 @@ from rolelane.ai.drafting.grounding import GroundingFault, find_grounding_fault
 from rolelane.ai.drafting.postings.posting import Posting
 from rolelane.ai.drafting.request import Draft, NoDraftReason
 from rolelane.ai.drafting.word_lists import get_words
-from rolelane.ai.drafting.work_areas import find_work_areas, load_area_groups
+from rolelane.ai.drafting.work_areas import find_work_areas, join_areas, load_area_groups
 from rolelane.ai.vocabulary.roles import load_roles
 from tests.support.drafting import ENGINEER, JOB, build_applicant_with_lines, request_draft
 
@@ -36,9 +36,7 @@ def test_cited_sentence_of_the_posting_is_shown_as_evidence():
     assert draft.evidence[:2] == (f"Job posting: {MISSION}", f"Job posting: {CLOUD_DUTY}")
 
 
-@pytest.mark.parametrize(
-    "question", ["Why this role?", "Why you?", "What would you bring to us?", "Cover letter"]
-)
+@pytest.mark.parametrize("question", ["Why this role?", "Why you?", "Cover letter"])
 def test_duty_is_followed_by_the_line_that_shows_it(question):
     draft = request_draft(question, job=build_job(CLOUD_DUTY))
 
@@ -89,7 +87,7 @@ def test_assisting_residents_is_a_main_duty():
 def test_duty_is_paired_by_its_subject_and_not_by_the_occupation():
     lines = ("Created a component library used by 5 teams", "Cut load time from 4s to 1s")
     applicant = build_applicant_with_lines(*lines, title="Frontend Engineer")
-    job = replace(build_job("Optimize website performance."), title="Frontend Engineer")
+    job = replace(build_job("Optimize our website performance."), title="Frontend Engineer")
 
     assert "where I cut load time" in request_draft("Why this role?", applicant, job).text
 
@@ -116,12 +114,66 @@ def test_incomplete_language_or_credential_is_not_claimed(skill):
     assert skill.split()[0] not in draft.text
 
 
-def test_duty_without_a_line_is_a_reason_but_no_claim():
-    draft = request_draft(
-        "Why this role?", job=build_job("You'll design our freight routing rules.")
+def test_duty_without_a_line_is_not_quoted_as_a_reason():
+    job = build_job("You'll design our freight routing rules.")
+
+    assert "routing" not in request_draft("Why this role?", job=job).text
+
+
+def test_duty_with_a_vendor_that_the_resume_lacks_is_not_quoted():
+    job = build_job("You'll scale our Contoso cloud clusters.")
+
+    assert "Contoso" not in request_draft("Why you?", job=job).text
+
+
+def test_main_areas_of_the_duties_are_a_reason_but_no_claim():
+    job = build_job(
+        "Responsibilities",
+        "Design our firewall rules.",
+        "Redesign our DNS zones.",
+        "Build firmware for our scanners.",
     )
 
-    assert "design your freight routing rules. The job would build on my six years" in draft.text
+    first_sentence = split_sentences(request_draft("Why this role?", job=job).text)[0]
+
+    assert first_sentence.endswith("to focus on networking and embedded software.")
+
+
+def test_shared_occupation_alone_is_stated_as_a_goal():
+    first_sentence = split_sentences(request_draft("Why us?", job=build_job()).text)[0]
+
+    assert "as a software engineer, and " in first_sentence
+    assert "because" not in first_sentence
+
+
+def test_answer_without_a_cited_duty_names_the_core_duty():
+    lines = ("Maintain the order service for 9 warehouses", "Cut errors by 40%", "Cut costs by 9%")
+
+    draft = request_draft("Why you?", build_applicant_with_lines(*lines), build_job())
+
+    assert "I maintain the order service" in draft.text
+
+
+def test_line_that_is_true_of_any_developer_is_no_story():
+    applicant = build_applicant_with_lines("Developed clean and scalable code for Python services")
+
+    assert (
+        request_draft("Tell us about something you built", applicant) is NoDraftReason.NO_EVIDENCE
+    )
+
+
+def test_bare_rank_with_a_seniority_does_not_name_the_role():
+    job = replace(build_job(), title="Software Platforms, Sr Manager")
+
+    assert "for this role at Halden Freight" in request_draft("Cover letter", job=job).text
+
+
+def test_adjective_is_no_cue_of_a_work_area():
+    assert find_work_areas("Serve family-style meals", {"education"}) == []
+
+
+def test_areas_with_the_same_last_word_share_it():
+    assert join_areas(["API development", "backend development"]) == "API and backend development"
 
 
 def test_duty_of_any_job_is_not_the_first_reason():

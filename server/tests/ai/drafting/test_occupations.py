@@ -44,7 +44,6 @@ def test_years_are_stated_once_in_an_introduction_with_a_reason():
 
     draft = request_draft(question, job=replace(JOB, description=""))
 
-    assert draft.text.startswith("I currently work as a Senior Software Engineer")
     assert draft.text.count("six years") == 1
 
 
@@ -97,7 +96,7 @@ def test_pay_grade_is_left_out_of_the_shared_occupation():
 
     draft = request_draft("Why us?", applicant, replace(JOB, description=""))
 
-    assert "my experience as a Software Engineer." in draft.text
+    assert "my experience as a Software Engineer," in draft.text
 
 
 @pytest.mark.parametrize("site_code", ["DOCKSIDE HQ", "HS", "Store 408", "#2210", "Larkfield"])

@@ -63,6 +63,11 @@ class Duty:
         ]
 
     @cached_property
+    def names(self) -> list[str]:
+        """The capitalized words that are neither tools nor acronyms, such as a vendor's name."""
+        return [name.rstrip(",") for name in _list_names(self.text.split()) if name.istitle()]
+
+    @cached_property
     def specific_stems(self) -> set[str]:
         return find_specific_stems(self.text)
 
@@ -106,7 +111,7 @@ def _is_worth_citing(duty: str) -> bool:
     words = duty.split()
     if words[0].rstrip(",") not in get_words(*DUTY_VERB_LISTS) or duty.count(",") > MAX_COMMA_COUNT:
         return False
-    names = [word for word in words if word[0].isupper() and not find_skills(word.rstrip(","))]
+    names = _list_names(words)
     has_next_item = any(map(find_verb, names)) or (words[-1] in names and words[-1].istitle())
     has_jargon = any(
         name.isupper() and name.lower().rstrip(",") not in get_words("common_acronyms")
@@ -114,6 +119,10 @@ def _is_worth_citing(duty: str) -> bool:
     )
     is_routine = load_posting_pattern("routine_duty").search(duty)
     return len(names) <= MAX_NAME_COUNT and not (has_next_item or has_jargon or is_routine)
+
+
+def _list_names(words: list[str]) -> list[str]:
+    return [word for word in words if word[0].isupper() and not find_skills(word.rstrip(","))]
 
 
 def _find_duty_verb(words: list[str], section: Section | None) -> Verb | None:

@@ -14,7 +14,7 @@ from rolelane.ai.drafting.word_lists import get_words
 
 MISSION_PATTERN = re.compile(
     r"\b(?:(?:[Oo]ur|whose|its|[A-Z]\w+['’]s|The [A-Z]\w+) (?:mission|purpose)(?: at \w+)?"
-    r"(?P<copula> is(?: simple| clear)?[:,]?)?|(?:on|with) (?:a|the) mission|[Ww]e exist)"
+    r" is(?: simple| clear)?[:,]?|(?:on|with) (?:a|the) mission|[Ww]e exist)"
     r" to (?P<goal>[a-z].+)"
 )
 COMMITMENT_PATTERN = re.compile(r"(?:is|are) (?:committed|dedicated) to (?P<phrase>\w+ing .+)")
@@ -98,13 +98,10 @@ def _read_mission(sentence: str) -> str | None:
     match = MISSION_PATTERN.search(sentence)
     if not match:
         return None
-    # Neither "Bring our mission to millions" nor "Our mission to heal began in…" ends with a goal.
-    is_subject = sentence.startswith(match[0]) and not (match["copula"] or "exist" in match[0])
+    # "On a mission to the moon" does not end with a goal.
     first_word = match["goal"].split()[0]
-    if (
-        is_subject
-        or first_word in get_words("determiners", "quantity_words")
-        or NON_VERB_PATTERN.fullmatch(first_word)
+    if first_word in get_words("determiners", "quantity_words") or NON_VERB_PATTERN.fullmatch(
+        first_word
     ):
         return None
     goal = _quote_description(match["goal"])

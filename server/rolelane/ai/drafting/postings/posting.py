@@ -1,18 +1,23 @@
 """What a draft may say about a job, read from its posting."""
 
 import re
-from collections import Counter
+from collections import Counter, defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
-from itertools import product
+from itertools import filterfalse, product
 
 from rolelane.ai.applicant import JobContext, WorkEntry
 from rolelane.ai.drafting.postings.duties import Duty, parse_duties
 from rolelane.ai.drafting.postings.employers import EmployerFact, list_employer_facts
 from rolelane.ai.drafting.postings.sentences import PostingSentence, Section, read_sentences
 from rolelane.ai.drafting.terms import find_content_stems
-from rolelane.ai.drafting.work_areas import find_families, find_work_areas
+from rolelane.ai.drafting.work_areas import (
+    find_families,
+    find_work_areas,
+    is_general_area,
+    join_areas,
+)
 from rolelane.ai.vocabulary import find_roles, find_skills
 from rolelane.ai.vocabulary.roles import list_narrower_roles, load_roles
 
@@ -20,6 +25,8 @@ NAMED_VACANCY_PATTERN = re.compile(r"\b(?:the|our|this) ((?:\S+ ){1,6}?)(?:role|
 REQUIREMENT_PATTERN = re.compile(r"\b(experience|knowledge|proficien\w+|responsible)\b", re.I)
 MAX_DESCRIPTION_LENGTH = 12_000
 TITLE_MENTION_WEIGHT = 3
+FOCUS_AREA_COUNT = 2
+MIN_FOCUS_DUTY_COUNT = 2
 
 
 @dataclass(frozen=True)
@@ -57,17 +64,37 @@ class Posting:
     def employer_facts(self) -> list[EmployerFact]:
         return list_employer_facts([item.text for item in self.sentences], self.job.company)
 
+    @cached_property
+    def focus(self) -> Duty | None:
+        """The two areas that most of the job's duties are about, as one duty."""
+        sentences_by_area = defaultdict(list)
+        for sentence in self._duty_sentences:
+            for area in find_work_areas(sentence.text, self.families)[:1]:
+                sentences_by_area[area].append(sentence)
+        ranked_areas = sorted(sentences_by_area, key=lambda area: -len(sentences_by_area[area]))
+        areas = list(filterfalse(is_general_area, ranked_areas))[:FOCUS_AREA_COUNT]
+        if len(areas) < FOCUS_AREA_COUNT or len(sentences_by_area[areas[0]]) < MIN_FOCUS_DUTY_COUNT:
+            return None
+        return Duty(
+            f"focus on {join_areas(areas)}", sentences_by_area[areas[0]][0], is_explicit=True
+        )
+
     def count_work_areas(self, families: frozenset[str]) -> Counter[str]:
         """Count the duties and requirements that mention each area."""
-        duty_sentences = {duty.sentence for duty in self.duties}
         counts = Counter(find_work_areas(self.job.title, families) * TITLE_MENTION_WEIGHT)
         for sentence in self.sentences:
-            is_requested = sentence in duty_sentences or REQUIREMENT_PATTERN.search(sentence.text)
-            if sentence.section in (Section.DUTIES, Section.REQUIREMENTS) or (
-                is_requested and sentence.section is not Section.BENEFITS
-            ):
+            is_requirement = sentence.section is Section.REQUIREMENTS or (
+                REQUIREMENT_PATTERN.search(sentence.text)
+                and sentence.section is not Section.BENEFITS
+            )
+            if is_requirement or sentence in self._duty_sentences:
                 counts.update(find_work_areas(sentence.text, families))
         return counts
+
+    @cached_property
+    def _duty_sentences(self) -> list[PostingSentence]:
+        quoted = {duty.sentence for duty in self.duties}
+        return [item for item in self.sentences if item.section is Section.DUTIES or item in quoted]
 
     def mentions_skill(self, name: str) -> bool:
         """`name` is a skill of the vocabulary, or any other skill that an applicant lists."""

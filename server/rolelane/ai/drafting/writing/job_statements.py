@@ -104,11 +104,26 @@ def list_other_work(
     context: DraftContext, examples: Sequence[Example], *priorities: Priority
 ) -> list[Example]:
     """Return the best work that is not in `examples`, without duties of another occupation."""
-    career = context.career
-    relevant = [item for item in career.main_achievements if _is_relevant(context, item)]
+    return list_examples(_rank_uncited_work(context, examples), *priorities)
+
+
+def list_core_work(
+    context: DraftContext, examples: Sequence[Example], *priorities: Priority
+) -> list[Example]:
+    """Like `list_other_work`, but prefer the resume's first line, which is usually a core duty."""
+    core_work = [
+        item
+        for item in context.career.main_achievements[:1]
+        if not (item.is_minor or item.is_vague)
+    ]
+    work = _rank_uncited_work(context, examples)
+    return list_examples(sorted(work, key=lambda item: item not in core_work), *priorities)
+
+
+def _rank_uncited_work(context: DraftContext, examples: Sequence[Example]) -> list[Achievement]:
     cited = [example.achievement for example in examples]
-    others = [item for item in relevant if item not in cited]
-    return list_examples(rank_achievements(context, others), *priorities)
+    work = [item for item in context.career.main_achievements if _is_relevant(context, item)]
+    return rank_achievements(context, (item for item in work if item not in cited))
 
 
 def name_shared_skills(context: DraftContext, examples: Sequence[Example]) -> list[Statement]:

@@ -6,7 +6,7 @@ from rolelane.ai.applicant import WorkEntry
 from rolelane.ai.drafting.context import DraftContext
 from rolelane.ai.drafting.grammar.articles import add_indefinite_article
 from rolelane.ai.drafting.grammar.sentences import finish_sentence
-from rolelane.ai.drafting.job_matches import DutyMatch, find_main_duty, match_duties
+from rolelane.ai.drafting.job_matches import DutyMatch, match_duties
 from rolelane.ai.drafting.names import name_common_occupation
 from rolelane.ai.drafting.postings.duties import Duty
 from rolelane.ai.drafting.themes import Theme, load_pattern
@@ -17,12 +17,15 @@ from rolelane.ai.drafting.writing.job_statements import (
     list_other_work,
     offer_duty,
 )
-from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
-from rolelane.ai.drafting.writing.overlap import find_overlap
+from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement, render_parts
+from rolelane.ai.drafting.writing.overlap import (
+    find_overlap,
+    find_own_strengths,
+    find_shared_occupation,
+)
 from rolelane.ai.drafting.writing.statements import (
     choose_phrase,
     choose_wording,
-    describe_position,
     introduce_applicant,
 )
 from rolelane.ai.vocabulary import find_roles
@@ -30,36 +33,27 @@ from rolelane.ai.vocabulary import find_roles
 # A resume does not say why its owner wants to change careers, and one shared duty is no reason.
 MIN_CAREER_CHANGE_MATCH_COUNT = 2
 CITED_MATCH_COUNT = 2
+MIN_REASON_WORD_COUNT = 4
 
 
 def outline_why_company(context: DraftContext) -> list[Part]:
     if not _can_answer_about_employer(context):
         return []
-    role, employer = context.role_phrase, context.company
-    if facts := describe_employer(context, Priority.REQUIRED):
+    role = context.role_phrase
+    facts = describe_employer(context, Priority.REQUIRED)
+    if facts:
         opening = choose_phrase(context, f"I also like that {role}", f"On top of that, {role}")
-        reasons = _outline_reasons(context, opening, cited_count=1)
-        parts = reasons and [*facts, replace(reasons[0], priority=Priority.HIGH), *reasons[1:]]
     else:
-        opening = f"I'd like to join you because {role}"
-        if employer:
-            opening = choose_phrase(
-                context,
-                f"I'd like to join {employer} because {role}",
-                f"I'm interested in {employer} because {role}",
-            )
-        parts = _outline_reasons(context, opening, CITED_MATCH_COUNT)
+        opening = f"I'd like to join {context.company or 'your team'} because {role}"
+    parts = _outline_reasons(context, opening, 1 if facts else CITED_MATCH_COUNT)
     if not parts:
         return _outline_open_application(context)
-    if Theme.ABOUT_YOURSELF in context.intent.all_themes:
-        parts = [*map(describe_position, context.career.roles[:1]), *parts]
-    closing = choose_wording(
-        context,
-        "I'd like to bring that experience to your team",
-        "I'd be glad to put that experience to work for you",
-        "It's the kind of work I'd like to keep doing",
-    )
-    return [*parts, Statement(closing, priority=Priority.NORMAL)]
+    if facts:
+        parts = [*facts, replace(parts[0], priority=Priority.HIGH), *parts[1:]]
+    is_introduced = "experience as" in render_parts(parts).text
+    if Theme.ABOUT_YOURSELF in context.intent.all_themes and not is_introduced:
+        parts = [*introduce_applicant(context), *parts]
+    return [*parts, _offer_experience(context)]
 
 
 def outline_why_role(context: DraftContext) -> list[Part]:
@@ -71,7 +65,7 @@ def outline_why_role(context: DraftContext) -> list[Part]:
         context,
         f"{role} appeals to me because it",
         f"I'm applying because {role}",
-        f"What interests me most about {role} is that it",
+        f"I'm interested in {role} because it",
     )
     parts = _outline_reasons(context, opening, CITED_MATCH_COUNT)
     if not parts:
@@ -80,26 +74,38 @@ def outline_why_role(context: DraftContext) -> list[Part]:
         Theme.WHY_COMPANY in context.intent.all_themes or " and " in context.intent.text
     )
     priority = Priority.NORMAL if is_about_employer or duty is None else Priority.EXTRA
-    return [*parts, *describe_employer(context, priority)]
+    return [*parts, *(describe_employer(context, priority) or [_offer_experience(context)])]
 
 
 def outline_next_role(context: DraftContext) -> list[Part]:
     """The application itself shows the goal, but only for a job in the applicant's occupation."""
-    overlap = find_overlap(context)
+    overlap = (
+        find_overlap(context) or find_own_strengths(context) or find_shared_occupation(context)
+    )
     is_same_field = context.career.families & context.posting.families
     is_same_occupation = any(map(context.posting.is_same_occupation, context.career.roles[:1]))
     if overlap is None or not (is_same_field or is_same_occupation):
         return []
-    experience, examples = overlap
+    experience = overlap.experience
     occupation = name_common_occupation([context.career.roles[0], WorkEntry(context.job_title)])
-    is_stated = not find_roles(occupation) or " as " in experience.text
-    role = "a role" if is_stated else f"a role as {add_indefinite_article(occupation)}"
+    role = "a role"
+    if find_roles(occupation) and {"as", *occupation.split()}.isdisjoint(experience.text.split()):
+        role = f"a role as {add_indefinite_article(occupation)}"
     opening = f"I'm looking for {role} where I can keep building on {experience.text}."
-    parts: list[Part] = [Statement(opening, experience.evidence), *examples]
+    closing = Statement("That's the kind of work I'd like to do more of.", (), Priority.NORMAL)
     if duty := _find_appealing_duty(context):
-        closing = f"This opening fits because I'd get to {duty.text}."
-        parts.append(Statement(closing, duty.evidence, Priority.NORMAL))
-    return parts
+        text = f"This opening fits because I'd get to {duty.text}."
+        closing = Statement(text, duty.evidence, Priority.NORMAL)
+    return [Statement(opening, experience.evidence), *overlap.examples, closing]
+
+
+def _offer_experience(context: DraftContext) -> Statement:
+    closing = choose_wording(
+        context,
+        "I'd be glad to put that experience to work for you",
+        "I'd welcome the chance to do that kind of work with you",
+    )
+    return Statement(closing, priority=Priority.NORMAL)
 
 
 def _can_answer_about_employer(context: DraftContext) -> bool:
@@ -111,7 +117,11 @@ def _can_answer_about_employer(context: DraftContext) -> bool:
 
 def _match_appealing_duties(context: DraftContext) -> list[DutyMatch]:
     """A duty of any job, such as mentoring, is no first reason to want this one."""
-    matches = match_duties(context)
+    matches = [
+        match
+        for match in match_duties(context)
+        if len(match.duty.text.split()) >= MIN_REASON_WORD_COUNT
+    ]
     if all(is_general_area(match.area) for match in matches):
         return []
     return sorted(matches, key=lambda match: is_general_area(match.area))
@@ -119,7 +129,7 @@ def _match_appealing_duties(context: DraftContext) -> list[DutyMatch]:
 
 def _find_appealing_duty(context: DraftContext) -> Duty | None:
     matches = _match_appealing_duties(context)
-    return matches[0].duty if matches else find_main_duty(context)
+    return matches[0].duty if matches else context.posting.focus
 
 
 def _outline_reasons(context: DraftContext, opening: str, cited_count: int) -> list[Part]:
@@ -148,22 +158,27 @@ def _outline_reasons(context: DraftContext, opening: str, cited_count: int) -> l
 
 
 def _outline_overlap(context: DraftContext, opening: str) -> list[Part]:
-    """Name a duty without claiming to have done it, then what the job and the resume share."""
-    overlap = find_overlap(context)
+    """Rest on shared areas or tools, or else on the occupation and what the job focuses on."""
+    if overlap := find_overlap(context):
+        reason = finish_sentence(f"{opening} builds on {overlap.experience.text}")
+        return [Statement(reason, overlap.experience.evidence), *overlap.examples]
+    overlap = find_shared_occupation(context)
     if overlap is None:
         return []
-    experience, examples = overlap
-    duty = find_main_duty(context)
-    if duty is None:
-        reason = finish_sentence(f"{opening} builds on {experience.text}")
-        return [Statement(reason, experience.evidence), *examples]
-    return [
-        offer_duty(context, opening, duty),
-        Statement(
-            f"The job would build on {experience.text}.", experience.evidence, Priority.NORMAL
-        ),
-        *examples,
-    ]
+    if focus := context.posting.focus:
+        return [offer_duty(context, opening, focus), *overlap.examples]
+    # That a nursing job builds on nursing is no reason, so the sentence states a goal instead.
+    is_named = context.company and not context.posting.employer_facts
+    vacancy = f"this role at {context.company}" if is_named else "this role"
+    experience = overlap.experience
+    goal = choose_wording(
+        context,
+        f"I want to keep building on {experience.text}, "
+        f"and I see {vacancy} as a good place to do that",
+        f"I'm looking to build on {experience.text}, "
+        f"and {vacancy} is the kind of opening I have in mind",
+    )
+    return [Statement(goal, experience.evidence), *overlap.examples]
 
 
 def _outline_open_application(context: DraftContext) -> list[Part]:

@@ -184,7 +184,9 @@ def _choose_transition(example: Example, earlier_parts: Sequence[Part]) -> str:
         return format_workplace(role)
     previous_role = named_roles[-1]
     is_same_employer = role.company == previous_role.company and role.title
-    workplace = f"as {format_title(role.title)}" if is_same_employer else format_workplace(role)
+    workplace = (
+        f"as {format_title(role.title)} there" if is_same_employer else format_workplace(role)
+    )
     if _is_earlier_role(role, previous_role):
         return f"{'earlier' if len(named_roles) % 2 else 'before that'}, {workplace}"
     return workplace

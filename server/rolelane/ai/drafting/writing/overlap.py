@@ -1,7 +1,12 @@
 """What an applicant and a job have in common, as a phrase and its examples."""
 
+from collections.abc import Mapping
+from dataclasses import dataclass
+
+from rolelane.ai.drafting.achievements import Achievement
 from rolelane.ai.drafting.area_selection import (
     find_shared_areas,
+    find_strongest_areas,
     keep_first_areas,
 )
 from rolelane.ai.drafting.context import DraftContext
@@ -15,6 +20,7 @@ from rolelane.ai.drafting.work_areas import is_general_area
 from rolelane.ai.drafting.writing.job_statements import (
     MAX_NAMED_SKILL_COUNT,
     MIN_NAMED_SKILL_COUNT,
+    list_core_work,
     list_other_work,
 )
 from rolelane.ai.drafting.writing.outline import Example, Priority
@@ -24,29 +30,61 @@ from rolelane.ai.drafting.writing.statements import (
     name_duration,
     name_skills,
     name_work_areas,
+    sort_examples,
 )
 
-
-def find_overlap(context: DraftContext) -> tuple[Phrase, list[Example]] | None:
-    """Return what the job would use, such as "my experience in payroll", and its examples."""
-    priorities = (Priority.HIGH, Priority.NORMAL)
-    work = {
-        area: item for area, item in find_shared_areas(context).items() if not is_general_area(area)
-    }
-    work = keep_first_areas(work, len(priorities))
-    examples = list_examples(list(work.values()), *priorities)
-    examples += list_other_work(context, examples, *priorities[len(examples) :])
-    # One area is less to go on than several tools.
-    if len(work) < len(priorities) and (tool_overlap := _find_shared_tools(context)):
-        return tool_overlap
-    if work:
-        areas = name_work_areas(work)
-        return Phrase(f"my experience in {areas.text}", areas.evidence), examples
-    occupation = _name_shared_occupation(context)
-    return (occupation, examples) if occupation and examples else None
+EXAMPLE_PRIORITIES = (Priority.HIGH, Priority.NORMAL)
+MIN_SOLE_AREA_MENTION_COUNT = 3
 
 
-def _find_shared_tools(context: DraftContext) -> tuple[Phrase, list[Example]] | None:
+@dataclass(frozen=True)
+class Overlap:
+    """`experience` reads like "my experience in payroll"."""
+
+    experience: Phrase
+    examples: list[Example]
+
+
+def find_overlap(context: DraftContext) -> Overlap | None:
+    """Return the areas or tools of the applicant that the job would use."""
+    work = _keep_main_areas(find_shared_areas(context))
+    if len(work) == len(EXAMPLE_PRIORITIES):
+        return _describe_areas(context, work)
+    # The occupation is a better reason than one area that is marginal or only repeats the title.
+    if context.similar_roles and any(
+        context.job_area_counts[area] < MIN_SOLE_AREA_MENTION_COUNT
+        or area in context.job_title_areas
+        for area in work
+    ):
+        work = {}
+    return _find_shared_tools(context) or _describe_areas(context, work)
+
+
+def find_own_strengths(context: DraftContext) -> Overlap | None:
+    return _describe_areas(context, _keep_main_areas(find_strongest_areas(context)))
+
+
+def _keep_main_areas(work: Mapping[str, Achievement]) -> dict[str, Achievement]:
+    specific_work = {area: item for area, item in work.items() if not is_general_area(area)}
+    return keep_first_areas(specific_work, len(EXAMPLE_PRIORITIES))
+
+
+def _list_two_examples(context: DraftContext, achievements: list[Achievement]) -> list[Example]:
+    """Add the applicant's best other work if `achievements` has one line."""
+    examples = list_examples(achievements[: len(EXAMPLE_PRIORITIES)], *EXAMPLE_PRIORITIES)
+    other_work = list_other_work(context, examples, *EXAMPLE_PRIORITIES[len(examples) :])
+    return sort_examples([*examples, *other_work])
+
+
+def _describe_areas(context: DraftContext, work: Mapping[str, Achievement]) -> Overlap | None:
+    if not work:
+        return None
+    examples = _list_two_examples(context, list(work.values()))
+    areas = name_work_areas(work)
+    return Overlap(Phrase(f"my experience in {areas.text}", areas.evidence), examples)
+
+
+def _find_shared_tools(context: DraftContext) -> Overlap | None:
     """One shared tool alone is too thin to be a reason, and so are tools that no line shows."""
     career = context.career
     tools = rank_skills(context, filter(career.is_tool, context.shared_skills))
@@ -54,8 +92,14 @@ def _find_shared_tools(context: DraftContext) -> tuple[Phrase, list[Example]] | 
     if len(tools) < MIN_NAMED_SKILL_COUNT or not lines:
         return None
     skills = name_skills(career, tools[:MAX_NAMED_SKILL_COUNT])
-    examples = list_examples(rank_achievements(context, lines), Priority.HIGH, Priority.NORMAL)
-    return Phrase(f"my experience with {skills.text}", skills.evidence), examples
+    examples = _list_two_examples(context, rank_achievements(context, lines))
+    return Overlap(Phrase(f"my experience with {skills.text}", skills.evidence), examples)
+
+
+def find_shared_occupation(context: DraftContext) -> Overlap | None:
+    occupation = _name_shared_occupation(context)
+    examples = list_core_work(context, [], *EXAMPLE_PRIORITIES)
+    return Overlap(occupation, examples) if occupation and examples else None
 
 
 def _name_shared_occupation(context: DraftContext) -> Phrase | None:

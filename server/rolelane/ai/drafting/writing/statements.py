@@ -28,6 +28,7 @@ from rolelane.ai.drafting.names import (
 )
 from rolelane.ai.drafting.resume_sections import convert_self_description
 from rolelane.ai.drafting.selection import rotate_items
+from rolelane.ai.drafting.work_areas import join_areas
 from rolelane.ai.drafting.writing.outline import Example, Priority, Statement
 from rolelane.ai.experience import MONTHS_PER_YEAR, count_experience_months, has_date_passed
 from rolelane.ai.vocabulary import find_roles
@@ -75,6 +76,10 @@ def list_examples(achievements: Sequence[Achievement], *priorities: Priority) ->
             achievements[:MAX_EXAMPLE_COUNT], padded_priorities, strict=False
         )
     ]
+    return sort_examples(examples)
+
+
+def sort_examples(examples: Sequence[Example]) -> list[Example]:
     return sorted(examples, key=_build_recency_key, reverse=True)
 
 
@@ -90,7 +95,7 @@ def name_skills(career: Career, names: Sequence[str]) -> Phrase:
 
 
 def name_work_areas(work: Mapping[str, Achievement]) -> Phrase:
-    return Phrase(join_phrases(list(work)), tuple(item.line for item in work.values()))
+    return Phrase(join_areas(list(work)), tuple(item.line for item in work.values()))
 
 
 def name_duration(career: Career, roles: Sequence[WorkEntry]) -> Phrase | None:

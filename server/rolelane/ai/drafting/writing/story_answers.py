@@ -27,6 +27,7 @@ PROJECT_PATTERN = re.compile(r"\b(project|built|shipped|created)\b")
 SINGLE_PATTERN = re.compile(r"\b(single|1|biggest|greatest|highest|most significant)\b")
 RECENT_PATTERN = re.compile(r"\b(recent|recently|latest|last)\b")
 MIN_STORY_WORD_COUNT = 5
+FULL_STORY_WORD_COUNT = 15
 
 
 def outline_proudest_work(context: DraftContext) -> list[Part]:
@@ -152,6 +153,7 @@ def _select_stories(context: DraftContext) -> list[Achievement]:
         item
         for item in select_achievements(context)
         if len(item.line.split()) >= MIN_STORY_WORD_COUNT
+        and not item.is_vague
         and (not needs_result or _has_outcome(item))
         and (any(map(item.shows_skill, tools)) or not needs_tools)
     ]
@@ -205,8 +207,8 @@ def _outline_story(context: DraftContext, achievements: list[Achievement], link:
     related = [item for item in same_role if areas.intersection(context.work_areas[item])]
     second = (
         related
-        if story.ending
-        else related or same_role or others or _list_other_role_work(context, first)
+        if story.ending or len(first.line.split()) >= FULL_STORY_WORD_COUNT
+        else related or same_role or _list_other_role_work(context, first) or others
     )[:1]
     remaining = [item for item in others if item not in second]
     return [story, *list_examples(second, Priority.NORMAL), *list_examples(remaining)]
