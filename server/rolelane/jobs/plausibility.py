@@ -46,7 +46,7 @@ HAS_MANAGER_TITLE = join_any(*format_lexemes(LexemeKind.TITLE_WORD, MANAGER_NOUN
 def list_plausibility_filters(
     query: SearchQuery, keywords: Keywords, facts: ApplicantFacts, widens_level: bool
 ) -> list[str]:
-    """Leave out other occupations, and the places and levels that a user would have named."""
+    """Leave out other occupations, other levels than a stated one, and unrequested countries."""
     uses_home = facts.countries and not query.location and not query.remote
     return [
         *(
@@ -57,10 +57,18 @@ def list_plausibility_filters(
         *(text_queries.build_branches_query([branch]) for branch in sorted(keywords.branches)),
         *filter(None, (_build_term_filter(term, keywords) for term in keywords.terms)),
         *([text_queries.build_countries_query(facts.countries)] if uses_home else []),
-        _build_stated_level_filter(query.level, keywords, widens_level)
-        if query.level
-        else _build_likely_levels_filter(keywords, facts, widens_level),
+        *([_build_stated_level_filter(query.level, keywords, widens_level)] if query.level else []),
     ]
+
+
+def list_row_filters(
+    query: SearchQuery, keywords: Keywords, facts: ApplicantFacts, widens_level: bool
+) -> list[str]:
+    """Leave out vague titles and distant levels, which are too few to be worth an index scan."""
+    filters = [] if query.level else [_build_likely_levels_filter(keywords, facts, widens_level)]
+    if keywords.roles and query.level is not Level.INTERN:
+        filters.append(negate_query(VAGUE_TITLE))
+    return filters
 
 
 def build_eligibility_query(
@@ -82,7 +90,7 @@ def _list_role_filters(keywords: Keywords, level: Level | None) -> list[str]:
     # The title of an internship often names only a field.
     if not keywords.roles or level is Level.INTERN:
         return [text_queries.build_role_or_title_query(keywords)]
-    filters = [negate_query(VAGUE_TITLE)]
+    filters = []
     stated_role = get_title_role(" ".join(keywords.role_words))
     if stated_role and stated_role != keywords.roles[0]:
         close_roles = {

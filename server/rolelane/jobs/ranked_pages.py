@@ -1,5 +1,8 @@
 """Fetches a page of matching jobs, by score and then by date, without scoring every match.
 
+A criterion is a `tsquery` on `title_vector`. Each is one bit of a job's score, so it outweighs all
+the later ones together.
+
 The matches among the newest `WINDOW_SIZE` jobs are ranked first. If they fill the page, an older
 job can enter it only with a higher score than the last of them, and the GIN index finds just
 those jobs. If they do not, the search has few matches, and all are scored.
@@ -8,39 +11,19 @@ those jobs. If they do not, the search has few matches, and all are scored.
 import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass
-from functools import cache
+from datetime import datetime
 from typing import Any
 
-from sqlalchemy import (
-    ARRAY,
-    ColumnCollection,
-    ColumnElement,
-    Subquery,
-    Uuid,
-    any_,
-    func,
-    literal,
-    select,
-)
-from sqlalchemy.orm import Bundle
+from sqlalchemy import Row, Select
 
-from rolelane.database import db
-from rolelane.jobs.lexemes import ANY_JOB, NO_JOB, join_all, remove_description_words
-from rolelane.jobs.models import Job
-from rolelane.jobs.relevance import build_higher_score_query, build_score
-from rolelane.jobs.text_search import (
-    IS_LISTED,
-    force_bitmap_scans,
-    match_title,
-    match_vector,
-)
-from rolelane.pagination import DEFAULT_PAGE_SIZE, Page, fetch_page
+from rolelane.database import db, get_current_time
+from rolelane.jobs import ranking_statements as statements
+from rolelane.jobs.lexemes import ANY_JOB, NO_JOB, join_all, join_any, remove_description_words
+from rolelane.jobs.text_search import force_bitmap_scans
+from rolelane.pagination import DEFAULT_PAGE_SIZE, Page, decode_cursor, encode_cursor
 
 MAX_TOTAL_COUNT = 200
 WINDOW_SIZE = 2000
-JOB_COLUMNS = Job.__table__.c
-
-Columns = ColumnCollection[str, Any]
 
 
 @dataclass(frozen=True)
@@ -55,87 +38,69 @@ def fetch_ranked_page(
     text_query: str, criteria: Sequence[str], cursor: str | None, row_query: str = ANY_JOB
 ) -> SearchResult:
     """Jobs must also match `row_query`, which excludes too few to be worth an index scan."""
-    window = _select_window(WINDOW_SIZE).c
-    window_rows = _rank_rows(
-        window,
-        _match_without_index(window, text_query) & match_vector(window.title_vector, row_query),
-        criteria,
-        cursor,
-        page_size=DEFAULT_PAGE_SIZE + 1,
-    ).items
-    is_allowed = IS_LISTED & match_title(row_query)
-    is_match = is_contender = match_vector(Job.search_vector, text_query)
+    title_query = remove_description_words(text_query)
+    reads_description = title_query != text_query
+    parameters = {
+        **_build_order_parameters(criteria, cursor),
+        "text_query": text_query,
+        "title_query": join_all(title_query, row_query),
+        "reads_description": reads_description,
+        "window_size": WINDOW_SIZE,
+        "window_ids": [],
+        "max_count": MAX_TOTAL_COUNT + 1,
+    }
+
+    def fetch_rows(statement: Select[Any], **overrides: object) -> Sequence[Row[Any]]:
+        return db.session.execute(statement, parameters | overrides).all()
+
+    rows = window_rows = fetch_rows(statements.RANK_WINDOW)
     is_window_full = len(window_rows) > DEFAULT_PAGE_SIZE
-    if is_window_full:
-        is_contender = Job.id == any_(literal([row.id for row in window_rows], ARRAY(Uuid)))
-        last_row = window_rows[-1]
-        higher_score_query = build_higher_score_query(
-            criteria, last_row.score, last_row.common_bits
-        )
-        if higher_score_query != NO_JOB:
-            is_contender |= match_vector(
-                Job.search_vector, join_all(higher_score_query, text_query)
+    rival_query = _build_higher_score_query(criteria, rows[-1]) if is_window_full else ANY_JOB
+    if rival_query != NO_JOB:
+        with force_bitmap_scans():
+            rows = fetch_rows(
+                statements.RANK_BY_INDEX,
+                text_query=join_all(rival_query, text_query),
+                window_ids=[row.id for row in window_rows],
             )
-    with force_bitmap_scans():
-        page = _rank_rows(
-            JOB_COLUMNS, is_allowed & is_contender, criteria, cursor, DEFAULT_PAGE_SIZE
-        )
 
-    match_count = max((row.match_count for row in (*window_rows, *page.items)), default=0)
-    if match_count <= MAX_TOTAL_COUNT and (is_window_full or cursor):
-        if is_window_full and not _reads_description(text_query):
-            # The GIN index cannot stop early, so a table scan reaches the maximum count sooner.
-            match_count = _count_jobs(is_allowed & match_title(text_query))
-        else:
-            with force_bitmap_scans():
-                match_count = _count_jobs(is_allowed & is_match)
-    return SearchResult(Page([row.id for row in page.items], page.next_cursor), match_count)
+    match_count = max((row.match_count for row in (*window_rows, *rows)), default=0)
+    if match_count <= MAX_TOTAL_COUNT and is_window_full and not reads_description:
+        # The GIN index cannot stop early, so a table scan reaches the maximum count sooner.
+        match_count = fetch_rows(statements.COUNT_BY_TABLE_SCAN)[0].match_count
+    elif match_count <= MAX_TOTAL_COUNT and (is_window_full or cursor):
+        with force_bitmap_scans():
+            match_count = fetch_rows(statements.COUNT_BY_INDEX)[0].match_count
+    return SearchResult(_build_page(rows), match_count)
 
 
-@cache
-def _select_window(size: int) -> Subquery:
-    return (
-        select(Job.id, Job.posted_at, Job.title_vector, Job.search_vector)
-        .where(IS_LISTED)
-        .order_by(Job.posted_at.desc(), Job.id.desc())
-        .limit(size)
-        .subquery()
-    )
+def _build_order_parameters(criteria: Sequence[str], cursor: str | None) -> dict[str, object]:
+    padding = [NO_JOB] * (len(statements.CRITERION_NAMES) - len(criteria))
+    start = [2 ** len(criteria), get_current_time(), uuid.UUID(int=0)]
+    position = decode_cursor(cursor, [int, datetime, uuid.UUID]) if cursor else start
+    return {
+        **dict(zip(statements.CRITERION_NAMES, [*reversed(criteria), *padding], strict=True)),
+        **dict(zip(statements.CURSOR_NAMES, position, strict=True)),
+    }
 
 
-def _reads_description(text_query: str) -> bool:
-    return remove_description_words(text_query) != text_query
+def _build_higher_score_query(criteria: Sequence[str], row: Row[Any]) -> str:
+    """Match at least the jobs that outscore `row`; `NO_JOB` if it has the maximum score.
+
+    The criteria in `row.common_bits` are not tested, because nearly every match meets them.
+    """
+    query = NO_JOB
+    for index, criterion in enumerate(reversed(criteria)):
+        if not row.score & 2**index:
+            query = join_any(criterion, query)
+        elif query != NO_JOB and not row.common_bits & 2**index:
+            query = join_all(criterion, query)
+    return query
 
 
-def _match_without_index(columns: Columns, text_query: str) -> ColumnElement[bool]:
-    """Read `search_vector`, which is in TOAST storage, only if `title_vector` cannot decide."""
-    condition = match_vector(columns.title_vector, remove_description_words(text_query))
-    if _reads_description(text_query):
-        condition &= match_vector(columns.search_vector, text_query)
-    return condition
-
-
-def _rank_rows(
-    columns: Columns,
-    condition: ColumnElement[bool],
-    criteria: Sequence[str],
-    cursor: str | None,
-    page_size: int,
-) -> Page[Any]:
-    """A row's `common_bits` and `match_count` describe all the rows after `cursor`."""
-    score = build_score(criteria).label("score")
-    # The offset keeps PostgreSQL from inlining the subquery, which would score each row twice.
-    scored = select(columns.id, columns.posted_at, score).where(condition).offset(0).subquery().c
-    row: Bundle[Any] = Bundle(
-        "row",
-        scored.id,
-        scored.score,
-        func.bit_and(scored.score).over().label("common_bits"),
-        func.count().over().label("match_count"),
-    )
-    return fetch_page(select(row), (scored.score, scored.posted_at, scored.id), cursor, page_size)
-
-
-def _count_jobs(condition: ColumnElement[bool]) -> int:
-    rows = select(Job.id).where(condition).limit(MAX_TOTAL_COUNT + 1).subquery()
-    return db.session.execute(select(func.count()).select_from(rows)).scalar_one()
+def _build_page(rows: Sequence[Row[Any]]) -> Page[uuid.UUID]:
+    job_ids = [row.id for row in rows[:DEFAULT_PAGE_SIZE]]
+    if len(rows) <= DEFAULT_PAGE_SIZE:
+        return Page(job_ids, next_cursor=None)
+    last_row = rows[DEFAULT_PAGE_SIZE - 1]
+    return Page(job_ids, encode_cursor([last_row.score, last_row.posted_at, last_row.id]))

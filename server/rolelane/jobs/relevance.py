@@ -5,13 +5,6 @@ A criterion is a `tsquery` on `title_vector`. The jobs that match it sort before
 
 from collections.abc import Sequence
 
-from sqlalchemy import (
-    ColumnElement,
-    Integer,
-    text,
-    type_coerce,
-)
-
 from rolelane.ai.keywords import Keywords
 from rolelane.ai.levels import Level, get_role_level
 from rolelane.ai.places.keys import build_remote_keys
@@ -23,7 +16,6 @@ from rolelane.ai.vocabulary.sectors import STARTER_SECTOR, load_sectors
 from rolelane.jobs import text_queries
 from rolelane.jobs.lexemes import (
     MIXED_TITLE,
-    NO_JOB,
     PLAIN_TITLE,
     join_all,
     join_any,
@@ -73,31 +65,6 @@ def list_likely_levels(keywords: Keywords, facts: ApplicantFacts) -> Sequence[Le
         return [Level.JUNIOR, Level.MID]
     is_own_work = any(role in facts.role_weights for role in roles)
     return facts.acceptable_levels if is_own_work else DEFAULT_LEVELS
-
-
-def build_score(criteria: Sequence[str]) -> ColumnElement[int]:
-    """Each criterion is one bit of the score, so it outweighs all the later ones together."""
-    parameters = {f"criterion_{index}": query for index, query in enumerate(reversed(criteria))}
-    # As a tree of SQLAlchemy objects, this expression would take milliseconds to build.
-    points = [
-        f"CAST(title_vector @@ CAST(:{name} AS tsquery) AS integer) * {2**index}"
-        for index, name in enumerate(parameters)
-    ]
-    return type_coerce(text(" + ".join(points) or "0").bindparams(**parameters), Integer)
-
-
-def build_higher_score_query(criteria: Sequence[str], score: int, common_bits: int) -> str:
-    """Match at least the jobs that outscore `score`; `NO_JOB` for the maximum.
-
-    The criteria in `common_bits` are not tested, because nearly every match meets them.
-    """
-    query = NO_JOB
-    for index, criterion in enumerate(reversed(criteria)):
-        if not score & 2**index:
-            query = join_any(criterion, query)
-        elif query != NO_JOB and not common_bits & 2**index:
-            query = join_all(criterion, query)
-    return query
 
 
 def _list_level_criteria(searches: dict[SearchQuery, Keywords], facts: ApplicantFacts) -> list[str]:

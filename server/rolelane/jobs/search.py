@@ -2,9 +2,10 @@
 
 from collections.abc import Collection, Sequence
 from enum import Enum, auto
+from typing import NamedTuple
 
 from rolelane.ai.applicant import Applicant
-from rolelane.ai.keywords import parse_keywords
+from rolelane.ai.keywords import Keywords, parse_keywords
 from rolelane.ai.levels import Level, get_role_level
 from rolelane.ai.places import parse_locations_near
 from rolelane.ai.places.keys import build_commute_keys
@@ -24,8 +25,13 @@ from rolelane.jobs.lexemes import (
     join_all,
     join_alternatives,
     join_any,
+    remove_description_words,
 )
-from rolelane.jobs.plausibility import build_eligibility_query, list_plausibility_filters
+from rolelane.jobs.plausibility import (
+    build_eligibility_query,
+    list_plausibility_filters,
+    list_row_filters,
+)
 from rolelane.jobs.ranked_pages import SearchResult, fetch_ranked_page
 from rolelane.jobs.relevance import list_criteria
 
@@ -37,6 +43,13 @@ class Relaxation(Enum):
     QUALIFIERS = auto()
     LOCATION = auto()
     LEVEL = auto()
+
+
+class Filters(NamedTuple):
+    """The arguments of `fetch_ranked_page` that select the jobs."""
+
+    text_query: str
+    row_query: str
 
 
 # In this order, each relaxation is added if the search has fewer matches than its number.
@@ -64,43 +77,53 @@ def search_plausible_jobs(
     searches = {query: interpret_keywords(parse_keywords(query.keywords)) for query in queries}
     criteria = list_criteria(searches, facts)
     own_text = " ".join([join_history_text(applicant), *(query.keywords for query in queries)])
-    row_query = build_eligibility_query(queries, facts, names_language(own_text))
+    eligibility_query = build_eligibility_query(queries, facts, names_language(own_text))
 
-    def build_text_query(relaxations: Collection[Relaxation]) -> str:
-        return join_alternatives([_list_ai_filters(query, facts, relaxations) for query in queries])
+    def fetch_result(filters: Filters) -> SearchResult:
+        row_query = join_all(filters.row_query, eligibility_query)
+        return fetch_ranked_page(filters.text_query, criteria, cursor, row_query)
 
     relaxations: list[Relaxation] = []
-    text_query = build_text_query(relaxations)
-    result = fetch_ranked_page(text_query, criteria, cursor, row_query)
+    filters = _build_filters(queries, facts, relaxations)
+    result = fetch_result(filters)
     for relaxation, min_count in MIN_MATCH_COUNTS.items():
         if result.match_count >= min_count:
             continue
         relaxations.append(relaxation)
-        if (wider_query := build_text_query(relaxations)) == text_query:
+        if (wider_filters := _build_filters(queries, facts, relaxations)) == filters:
             continue
         if result.match_count:
-            criteria = [text_query, *criteria]
-        text_query = wider_query
-        result = fetch_ranked_page(text_query, criteria, cursor, row_query)
+            criteria.insert(0, filters.row_query)
+        filters = wider_filters
+        result = fetch_result(filters)
     return result
 
 
-def _list_ai_filters(
-    query: SearchQuery, facts: ApplicantFacts, relaxations: Collection[Relaxation]
-) -> list[str]:
-    keywords = parse_keywords(query.keywords)
-    if Relaxation.QUALIFIERS in relaxations:
-        keywords = remove_qualifiers(keywords)
-    keywords = interpret_keywords(keywords)
+def _build_filters(
+    queries: Sequence[SearchQuery], facts: ApplicantFacts, relaxations: Collection[Relaxation]
+) -> Filters:
+    widens_level = Relaxation.LEVEL in relaxations
+    text_alternatives, row_alternatives = [], []
+    for query in queries:
+        keywords = parse_keywords(query.keywords)
+        if Relaxation.QUALIFIERS in relaxations:
+            keywords = remove_qualifiers(keywords)
+        keywords = interpret_keywords(keywords)
+        radius_km = _choose_wide_radius(keywords) if Relaxation.LOCATION in relaxations else None
+        filters = [
+            *text_queries.list_term_queries(keywords),
+            *_list_location_filters(query, facts, radius_km),
+            *list_plausibility_filters(query, keywords, facts, widens_level),
+        ]
+        text_alternatives.append(filters)
+        row_alternatives.append([*filters, *list_row_filters(query, keywords, facts, widens_level)])
+    row_query = remove_description_words(join_alternatives(row_alternatives))
+    return Filters(join_alternatives(text_alternatives), row_query)
+
+
+def _choose_wide_radius(keywords: Keywords) -> int:
     is_entry_role = Level.JUNIOR in map(get_role_level, keywords.roles)
-    radius_km = ENTRY_ROLE_WIDE_RADIUS_KM if is_entry_role else WIDE_RADIUS_KM
-    return [
-        *text_queries.list_term_queries(keywords),
-        *_list_location_filters(
-            query, facts, radius_km if Relaxation.LOCATION in relaxations else None
-        ),
-        *list_plausibility_filters(query, keywords, facts, Relaxation.LEVEL in relaxations),
-    ]
+    return ENTRY_ROLE_WIDE_RADIUS_KM if is_entry_role else WIDE_RADIUS_KM
 
 
 def _list_location_filters(
