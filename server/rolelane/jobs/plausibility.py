@@ -64,11 +64,12 @@ def list_plausibility_filters(
 def list_row_filters(
     query: SearchQuery, keywords: Keywords, facts: ApplicantFacts, widens_level: bool
 ) -> list[str]:
-    """Leave out vague titles and distant levels, which are too few to be worth an index scan."""
+    """Return the filters that exclude too few jobs to be worth an index scan."""
     filters = [] if query.level else [_build_likely_levels_filter(keywords, facts, widens_level)]
     if keywords.roles and query.level is not Level.INTERN:
         filters.append(negate_query(VAGUE_TITLE))
-    return filters
+    technologies = [term.skill for term in keywords.terms if term.skill and term.specialties]
+    return [*filters, *map(_build_technology_filter, technologies if keywords.roles else [])]
 
 
 def build_eligibility_query(
@@ -136,11 +137,14 @@ def _build_term_filter(term: Term, keywords: Keywords) -> str | None:
         is_title_word = not term.skill or any(item.is_head_noun for item in keywords.terms)
         return heading_query if is_title_word else None
     if term.skill:
-        # A "Java Developer" is no job for a "Python developer", even if it mentions Python.
-        compatible = load_data_file(GRAMMAR_FILE)["compatible_skills"].get(term.skill, "")
-        specialties = [term.skill, *split_list(compatible)]
-        return text_queries.build_specialties_query(specialties) if term.specialties else None
+        return None
     return heading_query if term.specialties else join_any(heading_query, PLAIN_TITLE)
+
+
+def _build_technology_filter(skill: str) -> str:
+    """A "Java Developer" is no job for a "Python developer", even if it mentions Python."""
+    compatible_skills = load_data_file(GRAMMAR_FILE)["compatible_skills"].get(skill, "")
+    return text_queries.build_specialties_query([skill, *split_list(compatible_skills)])
 
 
 def _build_stated_level_filter(level: Level, keywords: Keywords, widens_level: bool) -> str:

@@ -103,22 +103,26 @@ def _build_filters(
     queries: Sequence[SearchQuery], facts: ApplicantFacts, relaxations: Collection[Relaxation]
 ) -> Filters:
     widens_level = Relaxation.LEVEL in relaxations
-    text_alternatives, row_alternatives = [], []
+    keyword_alternatives, location_alternatives, row_alternatives = [], [], []
     for query in queries:
         keywords = parse_keywords(query.keywords)
         if Relaxation.QUALIFIERS in relaxations:
             keywords = remove_qualifiers(keywords)
         keywords = interpret_keywords(keywords)
         radius_km = _choose_wide_radius(keywords) if Relaxation.LOCATION in relaxations else None
-        filters = [
+        location_filters = _list_location_filters(query, facts, radius_km)
+        keyword_filters = [
             *text_queries.list_term_queries(keywords),
-            *_list_location_filters(query, facts, radius_km),
             *list_plausibility_filters(query, keywords, facts, widens_level),
         ]
-        text_alternatives.append(filters)
-        row_alternatives.append([*filters, *list_row_filters(query, keywords, facts, widens_level)])
+        row_filters = list_row_filters(query, keywords, facts, widens_level)
+        keyword_alternatives.append(keyword_filters)
+        location_alternatives.append(location_filters)
+        row_alternatives.append([*keyword_filters, *location_filters, *row_filters])
+    # The index finds any of the keywords in any of the locations, and the row query pairs them.
+    text_query = join_all(*map(join_alternatives, (keyword_alternatives, location_alternatives)))
     row_query = remove_description_words(join_alternatives(row_alternatives))
-    return Filters(join_alternatives(text_alternatives), row_query)
+    return Filters(text_query, row_query)
 
 
 def _choose_wide_radius(keywords: Keywords) -> int:

@@ -114,6 +114,25 @@ def test_bilingual_job_needs_a_stated_language(client, sentence, skills, expecte
     assert len(search_titles(client, sentence)) == expected_count
 
 
+def test_each_alternative_is_searched_in_its_own_location(client):
+    create_job(title="Welder I", location="Denver, CO")
+    create_job(title="Welder II", location="Boston, MA")
+
+    assert search_titles(client, "welder in Denver or plumber in Boston") == ["Welder I"]
+
+
+def test_cursor_continues_a_widened_list(client):
+    for index in range(33):
+        create_job(title="Editor", location="Remote, US" if index else "Boston, MA")
+    queries = plan_queries(client, "editor in Boston")
+
+    first_page = client.post("/ai/search", json={"queries": queries}).json
+    body = {"queries": queries, "cursor": first_page["nextCursor"]}
+    second_page = client.post("/ai/search", json=body).json
+
+    assert len({job["id"] for job in first_page["items"] + second_page["items"]}) == 33
+
+
 def test_short_list_is_extended_with_nearby_and_remote_jobs(client):
     create_job(title="Editor I", location="San Francisco, CA")
     create_job(title="Editor II", location="San Jose, CA")

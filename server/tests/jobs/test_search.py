@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 
 from rolelane.database import get_current_time
-from rolelane.jobs import ranked_pages
+from rolelane.jobs import listings, ranked_pages
 from tests.support.jobs import create_job
 from tests.support.users import save_profile
 
@@ -195,6 +195,15 @@ def test_order_does_not_depend_on_the_window_of_newest_jobs(client, monkeypatch,
     monkeypatch.setattr(ranked_pages, "WINDOW_SIZE", 35)
 
     assert client.get("/jobs", query_string={"q": keywords}).json == expected_page
+
+
+def test_total_count_stops_at_the_maximum(client, monkeypatch):
+    create_jobs("Cook", "Cook", "Cook")
+    monkeypatch.setattr(listings, "MAX_TOTAL_COUNT", 2)
+
+    page = client.get("/jobs?q=cook").json
+
+    assert (page["totalCount"], page["totalCountCapped"]) == (2, True)
 
 
 def test_plain_title_outranks_a_newer_narrower_one(client):
