@@ -20,12 +20,20 @@ def find_strongest_areas(context: DraftContext) -> dict[str, Achievement]:
     """Return the areas of the applicant's own field, the best shown first."""
     achievements = filter(context.career.is_in_field, context.career.main_achievements)
     line_counts = Counter(area for item in achievements for area in context.work_areas[item])
-    return _pair_areas(context, line_counts)
+    return _pair_areas(context, _remove_title_areas(context, line_counts)) or _pair_areas(
+        context, line_counts
+    )
 
 
 def find_shared_areas(context: DraftContext) -> dict[str, Achievement]:
     """Return the areas of the job that the applicant has worked in, the best match first."""
-    return _pair_areas(context, context.job_area_counts)
+    return _pair_areas(context, _remove_title_areas(context, context.job_area_counts))
+
+
+def _remove_title_areas(context: DraftContext, counts: Counter[str]) -> Counter[str]:
+    """That a recruiter has experience in recruiting goes without saying."""
+    title_areas = context.job_title_areas if context.holds_job_title else []
+    return Counter({area: count for area, count in counts.items() if area not in title_areas})
 
 
 def keep_first_areas(work: Mapping[str, Achievement], count: int) -> dict[str, Achievement]:

@@ -10,13 +10,19 @@ from rolelane.ai.applicant import WorkEntry
 from rolelane.ai.drafting.achievements import Achievement
 from rolelane.ai.drafting.career import Career
 from rolelane.ai.drafting.classification import Intent
-from rolelane.ai.drafting.names import format_organization, shorten_vacancy_title
+from rolelane.ai.drafting.names import (
+    format_organization,
+    is_undisclosed_name,
+    shorten_vacancy_title,
+)
 from rolelane.ai.drafting.postings.posting import Posting
 from rolelane.ai.drafting.subjects import Subject, parse_subject
 from rolelane.ai.drafting.themes import Theme
 from rolelane.ai.drafting.word_lists import get_words
 from rolelane.ai.drafting.work_areas import find_families, find_work_areas, is_general_area
+from rolelane.ai.vocabulary import find_roles
 
+WORD_ROOT_LENGTH = 6
 IGNORED_LISTS_BY_THEME: dict[Theme, tuple[str, ...]] = {
     # "Yes" affirms every word of the question.
     Theme.HAS_EXPERIENCE: (),
@@ -41,8 +47,8 @@ class DraftContext:
 
     @cached_property
     def company(self) -> str:
-        """The employer's name, or "" if the question calls the employer something else."""
-        if self.intent.names_other_company:
+        """The employer's name, or "" if it is withheld or the question uses another."""
+        if self.intent.names_other_company or is_undisclosed_name(self.posting.job.company):
             return ""
         return format_organization(self.posting.job.company)
 
@@ -64,6 +70,11 @@ class DraftContext:
         return list(filter(self.posting.is_same_occupation, self.career.roles))
 
     @cached_property
+    def holds_job_title(self) -> bool:
+        job_roles = set(find_roles(self.posting.job.title))
+        return any(job_roles.intersection(find_roles(role.title)) for role in self.career.roles[:1])
+
+    @cached_property
     def shared_skills(self) -> list[str]:
         """The applicant's skills that the posting mentions."""
         return list(filter(self.posting.mentions_skill, self.career.established_skill_names))
@@ -74,7 +85,15 @@ class DraftContext:
 
     @cached_property
     def job_title_areas(self) -> list[str]:
-        return find_work_areas(self.posting.job.title, self.job_families)
+        """The areas that the title names, as "Recruiter" names recruiting."""
+        title = self.posting.job.title
+        prefixes = {word[:WORD_ROOT_LENGTH] for word in title.lower().split()}
+        named_areas = [
+            area
+            for area in self.job_area_counts
+            if prefixes.issuperset(word[:WORD_ROOT_LENGTH] for word in area.lower().split())
+        ]
+        return [*find_work_areas(title, self.job_families), *named_areas]
 
     @cached_property
     def job_area_counts(self) -> Counter[str]:

@@ -106,7 +106,8 @@ def _match_duty(
             + UNSHARED_WORD_SCORE * len(duty.specific_stems - achievement.content_stems)
             + DUTY_LENGTH_SCORE * len(duty.text.split())
         )
-        if similarity >= MIN_SIMILARITY:
+        # A line must match a list of several things closely.
+        if similarity >= (MIN_CLOSE_SIMILARITY if duty.is_compound else MIN_SIMILARITY):
             matches.append(DutyMatch(duty, achievement, area, similarity))
     return matches
 

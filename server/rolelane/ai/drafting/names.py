@@ -19,7 +19,7 @@ LEGAL_SUFFIX_PATTERN = re.compile(
     r"| (?-i:A[BG]|B\.?V\.?|s\.r\.o\.)$|(?<=Corp)\.$",
     re.I,
 )
-SLOGAN_PATTERN = re.compile(r"(?<=\w)(: |, an? ).*")
+SLOGAN_PATTERN = re.compile(r"(?<=\w)(: |, an? | [-–—|•] ).*")
 TITLE_SEPARATOR_PATTERN = re.compile(r" [-–—] ?|[-–—] | / |[|,:;!]|\.$")
 ADVERTISING_PATTERN = re.compile(
     r"^((remote|hybrid|full.time|part.time|20\d\d\S*|urgent|now|hiring( for)?) )+"
@@ -36,6 +36,11 @@ INSTITUTION_PATTERN = re.compile(
 TITLE_ENDING_PATTERN = re.compile(r"(of|de|internship|I{1,3}|IV|\d)\b", re.IGNORECASE)
 GRADE_PATTERN = re.compile(r" (I{1,3}|IV|\d)$")
 SENIORITY_PATTERN = re.compile(r"^(Senior|Sr\.?|Junior|Jr\.?) ")
+NON_ACRONYM_PATTERN = re.compile(r"\b((?=\w*[AEIOUY])[A-Z'’]{4,}|THE|AND|NEW|OF)\b")
+UNDISCLOSED_NAME_PATTERN = re.compile(
+    r"(company )?(anonymous|confidential|undisclosed)\b|stealth( \w+)?$|private company$",
+    re.IGNORECASE,
+)
 MAX_TITLE_WORDS = 6
 
 
@@ -46,7 +51,14 @@ def format_organization(name: str) -> str:
 
 def shorten_organization(name: str) -> str:
     words = SLOGAN_PATTERN.sub("", REMARK_PATTERN.sub("", name)).split()
-    return LEGAL_SUFFIX_PATTERN.sub("", " ".join(words))
+    short_name = LEGAL_SUFFIX_PATTERN.sub("", " ".join(words))
+    if short_name.isupper() and " " in short_name:
+        return NON_ACRONYM_PATTERN.sub(lambda match: match[0].capitalize(), short_name)
+    return short_name
+
+
+def is_undisclosed_name(name: str) -> bool:
+    return bool(UNDISCLOSED_NAME_PATTERN.match(name))
 
 
 def shorten_title(title: str) -> str:

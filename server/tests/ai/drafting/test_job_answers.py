@@ -168,6 +168,45 @@ def test_bare_rank_with_a_seniority_does_not_name_the_role():
     assert "for this role at Halden Freight" in request_draft("Cover letter", job=job).text
 
 
+@pytest.mark.parametrize(
+    ("company", "expected_name"),
+    [("HALDEN FREIGHT LLC", "Halden Freight"), ("HDFC BANK", "HDFC Bank"), ("NASA", "NASA")],
+)
+def test_name_in_upper_case_keeps_only_its_acronyms(company, expected_name):
+    draft = request_draft("Cover letter", job=replace(JOB, company=company))
+
+    assert f"role at {expected_name}." in draft.text
+
+
+def test_tagline_is_left_out_of_the_employers_name():
+    draft = request_draft("Cover letter", job=replace(JOB, company="Halden - Rail and Road"))
+
+    assert "role at Halden." in draft.text
+
+
+def test_area_that_repeats_the_applicants_own_title_is_no_reason():
+    applicant = build_applicant_with_lines("Cut time to fill by 9 days", title="Recruiter")
+    job = replace(build_job("Experience with interviews is required."), title="Recruiter")
+
+    assert "in recruiting" not in request_draft("Why you?", applicant, job).text
+
+
+def test_undisclosed_employer_is_not_named():
+    draft = request_draft("Why us?", job=replace(JOB, company="Confidential"))
+
+    assert "Confidential" not in draft.text
+
+
+def test_question_about_tools_includes_office_software():
+    applicant = replace(
+        build_applicant_with_lines("Booked travel for 4 executives"), skills=("Outlook", "Concur")
+    )
+
+    draft = request_draft("What tools do you use most often?", applicant)
+
+    assert draft.text.startswith("I work with Concur and Outlook. In my current role")
+
+
 def test_adjective_is_no_cue_of_a_work_area():
     assert find_work_areas("Serve family-style meals", {"education"}) == []
 

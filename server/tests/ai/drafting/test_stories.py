@@ -35,6 +35,7 @@ from tests.support.drafting import build_applicant_with_lines, request_draft
             "Built a bot that handles 900 returns a day",
             "I built a bot. It handles 900 returns a day.",
         ),
+        ("Built a kit, now used by 5 teams", "I built a kit. It is now used by 5 teams."),
         ("Built a kit adopted by 5 teams", "I built a kit. It was adopted by 5 teams."),
     ],
 )
@@ -120,3 +121,11 @@ def test_work_of_another_occupation_is_no_technical_challenge():
     assert (
         request_draft("Describe a hard technical problem", applicant) is NoDraftReason.NO_EVIDENCE
     )
+
+
+def test_something_built_is_one_thing():
+    lines = ("Delivered 11 websites, raising sales by 20%", "Built a rota tool for the depot")
+
+    draft = request_draft("Tell us about something you built", build_applicant_with_lines(*lines))
+
+    assert "where I built a rota tool" in draft.text

@@ -135,12 +135,12 @@ def _choose_object_article(verb_base: str, phrase: list[str], next_word: str) ->
     if not _is_countable(phrase):
         # In "built sales tax and payroll tools", the phrase has not ended.
         return None if next_word in {"and", "or"} else _guess_object_article(verb_base, phrase)
-    is_measured = verb_base in get_words("result_verbs") and next_word in {"by", "from"}
-    if is_measured or SUPERLATIVE_PATTERN.search(" ".join(phrase)):
+    if SUPERLATIVE_PATTERN.search(" ".join(phrase)):
         return "the"
     is_new = verb_base in get_words("indefinite_object_verbs") or next_word == "that"
     is_described_group = len(phrase) > 1 and phrase[-1] in get_words("collective_nouns")
-    return "a" if is_new or is_described_group else "the"
+    is_changed = verb_base in get_words("result_verbs", "change_verbs")
+    return "a" if is_new or (is_described_group and not is_changed) else "the"
 
 
 def _guess_object_article(verb_base: str, phrase: list[str]) -> str | None:

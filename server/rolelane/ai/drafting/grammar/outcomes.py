@@ -30,6 +30,7 @@ FUNCTION_PATTERN = re.compile(r"(?P<action>(?:\w+ and )?\w+ an? .+?) that (?P<fu
 ADOPTION_PATTERN = re.compile(
     r"(?P<action>\w+ an? [^,]+?),?(?<! now| was) (?P<adoption>adopted by .+)"
 )
+USAGE_PATTERN = re.compile(r"(?P<action>\w+ an? [^,(]+) \((?P<usage>(?:now )?used by [^()]+)\)")
 PURPOSE_PATTERN = re.compile(r",? (?:in order )?to (?=\w)")
 SECOND_CLAUSE_PATTERN = re.compile(r";|, and I ")
 COORDINATED_WORD_PATTERN = re.compile(r"(?:, and|,| and) ([a-z]+)")
@@ -96,6 +97,9 @@ def split_second_clause(clause: Clause) -> Outcome | None:
     match = FUNCTION_PATTERN.fullmatch(clause.predicate)
     if match and has_form(match["function"].split()[0], VerbForm.THIRD_PERSON):
         return _build_outcome(clause, match["action"], f"It {match['function']}")
+    if match := USAGE_PATTERN.fullmatch(clause.predicate):
+        auxiliary = "is" if match["usage"].startswith("now") else "has been"
+        return _build_outcome(clause, match["action"], f"It {auxiliary} {match['usage']}")
     if match := ADOPTION_PATTERN.fullmatch(clause.predicate):
         return _build_outcome(clause, match["action"], f"It was {match['adoption']}")
     return None

@@ -31,6 +31,7 @@ SECOND_ITEM_PATTERN = re.compile(r"\w+(?:,| and| or) (\S+)")
 AUXILIARY_PATTERN = re.compile(r"\b(is|has|being)\b")
 THIRD_PERSON_PATTERN = re.compile(r"(,| and| or) (\w+ly )?\w+s (?!(and|or|for|of|in|to)\b)\w")
 MAX_DUTY_WORD_COUNT = 18
+MAX_SIMPLE_DUTY_WORD_COUNT = 11
 MIN_DUTY_WORD_COUNT = 3
 MAX_NAME_COUNT = 2
 MAX_COMMA_COUNT = 3
@@ -74,6 +75,10 @@ class Duty:
     @property
     def evidence(self) -> tuple[str, ...]:
         return (cite_posting(self.sentence.text),)
+
+    @property
+    def is_compound(self) -> bool:
+        return "," in self.text or len(self.text.split()) > MAX_SIMPLE_DUTY_WORD_COUNT
 
     @property
     def verb(self) -> str:

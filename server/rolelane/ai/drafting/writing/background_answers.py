@@ -17,6 +17,7 @@ from rolelane.ai.drafting.selection import (
     rank_skills,
 )
 from rolelane.ai.drafting.word_lists import get_words
+from rolelane.ai.drafting.writing.job_statements import list_core_work
 from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement
 from rolelane.ai.drafting.writing.statements import (
     describe_education,
@@ -86,7 +87,7 @@ def outline_strengths(context: DraftContext) -> list[Part]:
     work = keep_first_areas(find_strongest_areas(context), 1 if is_singular else STRENGTH_COUNT)
     names = [] if is_singular else _choose_skills(context, career.established_skill_names)
     if not work:
-        return _outline_core_skills(context, names)
+        return _outline_core_skills(context, "My core skills are", names)
     areas, lines = name_work_areas(work), list(work.values())
     if len(work) == 1:
         ranked = rank_achievements(context, career.main_achievements)
@@ -107,10 +108,12 @@ def outline_tools(context: DraftContext) -> list[Part]:
     career = context.career
     if context.subject.requirements:
         return []
-    tools = list(filter(career.is_tool, career.established_skill_names))
+    # Office software is no strength, but it answers this question.
+    names = [*career.established_skill_names, *filter(career.has_used_skill, career.skill_names)]
+    tools = list(filter(career.is_tool, dict.fromkeys(names)))
     if _asks_only_for_languages(context.intent.sentence):
         tools = [name for name in tools if name.lower() in get_words("programming_languages")]
-    return _outline_skills(context, "I work with", _choose_skills(context, tools))
+    return _outline_core_skills(context, "I work with", _choose_skills(context, tools))
 
 
 def _describe_earlier_role(role: WorkEntry, achievements: list[Achievement]) -> Part:
@@ -123,13 +126,12 @@ def _describe_earlier_role(role: WorkEntry, achievements: list[Achievement]) -> 
     return Statement(finish_sentence(f"{opening} {format_position(role)}"), (cite_role(role),))
 
 
-def _outline_core_skills(context: DraftContext, names: list[str]) -> list[Part]:
+def _outline_core_skills(context: DraftContext, opening: str, names: list[str]) -> list[Part]:
     """Add the applicant's best work if no line names one of the skills."""
-    parts = _outline_skills(context, "My core skills are", names)
+    parts = _outline_skills(context, opening, names)
     if len(parts) != 1:
         return parts
-    achievements = rank_achievements(context, context.career.main_achievements)
-    return [*parts, *list_examples(achievements, Priority.HIGH, Priority.NORMAL)]
+    return [*parts, *list_core_work(context, [], Priority.HIGH, Priority.NORMAL)]
 
 
 def _outline_skills(context: DraftContext, opening: str, names: list[str]) -> list[Part]:

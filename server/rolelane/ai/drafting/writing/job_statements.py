@@ -91,7 +91,8 @@ def answer_needs(context: DraftContext) -> list[Example]:
     }
     if work := keep_first_areas(uncited_work, CITED_NEED_COUNT - len(matches)):
         first, *others = work.values()
-        preface = None if matches else _describe_areas(context, work)
+        repeats_title = context.similar_roles and set(work) <= set(context.job_title_areas)
+        preface = None if matches or repeats_title else _describe_areas(context, work)
         examples += [Example(first, preface=preface), *map(Example, others)]
     priorities = (Priority.HIGH, Priority.NORMAL)
     return [

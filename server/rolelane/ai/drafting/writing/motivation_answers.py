@@ -93,9 +93,9 @@ def outline_next_role(context: DraftContext) -> list[Part]:
         role = f"a role as {add_indefinite_article(occupation)}"
     opening = f"I'm looking for {role} where I can keep building on {experience.text}."
     closing = Statement("That's the kind of work I'd like to do more of.", (), Priority.NORMAL)
-    if duty := _find_appealing_duty(context):
-        text = f"This opening fits because I'd get to {duty.text}."
-        closing = Statement(text, duty.evidence, Priority.NORMAL)
+    for match in _match_appealing_duties(context)[:1]:
+        text = f"This opening fits because I'd get to {match.duty.text}."
+        closing = Statement(text, match.duty.evidence, Priority.NORMAL)
     return [Statement(opening, experience.evidence), *overlap.examples, closing]
 
 

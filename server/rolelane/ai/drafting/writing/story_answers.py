@@ -26,6 +26,7 @@ CHANGE_PATTERN = re.compile(r"project|shipped")
 PROJECT_PATTERN = re.compile(r"\b(project|built|shipped|created)\b")
 SINGLE_PATTERN = re.compile(r"\b(single|1|biggest|greatest|highest|most significant)\b")
 RECENT_PATTERN = re.compile(r"\b(recent|recently|latest|last)\b")
+PLURAL_OBJECT_PATTERN = re.compile(r"\w+( and \w+)? (\d+\+?|multiple|several|numerous) ")
 MIN_STORY_WORD_COUNT = 5
 FULL_STORY_WORD_COUNT = 15
 
@@ -68,6 +69,8 @@ def outline_something_built(context: DraftContext) -> list[Part]:
             for item in projects
             if find_aim(item.clause) or split_result(item.clause) or split_purpose(item.clause)
         ]
+    # "Delivered 11 websites" is no single project.
+    projects.sort(key=lambda item: bool(PLURAL_OBJECT_PATTERN.match(item.text)))
     creations = [item for item in projects if item.has_verb_in("creation_verbs")]
     if not CHANGE_PATTERN.search(sentence) or (creations and not RECENT_PATTERN.search(sentence)):
         projects = creations
