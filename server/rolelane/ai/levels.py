@@ -98,6 +98,7 @@ def find_source_level(text: str) -> Level | None:
     return _load_levels("source_levels").get(" ".join(tokenize_text(text)))
 
 
+@lru_cache(maxsize=TITLE_CACHE_SIZE)
 def get_role_level(role: str) -> Level | None:
     """Return `LEAD` for a role that manages people and `JUNIOR` for an entry role."""
     levels = _load_levels("role_levels")

@@ -6,6 +6,7 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, Select, case, func, literal, select
 from sqlalchemy.dialects.postgresql import distinct_on
+from sqlalchemy.orm import defer
 
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.keywords import Keywords, parse_keywords
@@ -116,6 +117,9 @@ def _build_query(
 
 def _load_items(reviews: list[Review]) -> list[BatchCandidate]:
     query = select(Job).where(Job.id.in_([review.job_id for review in reviews]))
+    # Decoding the arrays would take most of this query's time, and no caller reads them.
+    array_columns = (Job.roles, Job.skills, Job.countries, Job.place_keys, Job.required_credentials)
+    query = query.options(*map(defer, array_columns))
     jobs = {job.id: job for job in db.session.scalars(query)}
     return [BatchCandidate(jobs[item.job_id], item.note is None, item.note) for item in reviews]
 

@@ -5,7 +5,6 @@ from collections.abc import Iterable, Sequence
 from dataclasses import fields
 
 from sqlalchemy import ColumnElement, Integer, Select, and_, any_, cast, literal, select, tuple_
-from sqlalchemy.orm import aliased
 
 from rolelane.ai.ranking import Candidate
 from rolelane.applications.models import Application
@@ -22,8 +21,7 @@ def build_candidate(job: Job) -> Candidate:
 
 def exclude_copies(job_ids: Sequence[uuid.UUID] | Select[uuid.UUID]) -> ColumnElement[bool]:
     """Exclude `job_ids`, and every job with the same company and title as one of them."""
-    original = aliased(Job)
-    copy_keys = select(original.company_key, original.title_key).where(original.id.in_(job_ids))
+    copy_keys = select(Job.company_key, Job.title_key).where(Job.id.in_(job_ids)).correlate(None)
     return tuple_(Job.company_key, Job.title_key).not_in(copy_keys)
 
 

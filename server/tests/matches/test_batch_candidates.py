@@ -3,6 +3,7 @@ from dataclasses import replace
 import pytest
 
 from rolelane.ai.applicant import Applicant, WorkEntry
+from rolelane.ai.ranking.applicant_facts import derive_applicant_facts
 from rolelane.database import get_current_time
 from rolelane.matches.batch_candidates import find_batch_candidates
 from rolelane.matches.batch_criteria import BatchCriteria
@@ -143,14 +144,67 @@ def test_hours_pay_and_workplace_in_a_title_do_not_untick(user, title):
     assert find_selected_titles(user, applicant=NURSE, roles=["Registered nurse"]) == [title]
 
 
-def test_territory_of_a_remote_sales_job_must_be_the_applicants(user):
-    for company, city in (("West", "Oakland"), ("Peak", "Denver")):
-        title = f"Account Executive - {city}"
-        create_mid_level_job(title=title, company=company, location="Remote, US")
+@pytest.mark.parametrize(
+    ("role", "title", "location", "is_ticked"),
+    [
+        ("Account executive", "Account Executive - Oakland", "US", True),
+        ("Account executive", "Account Executive (West)", "US", True),
+        ("Account executive", "Account Executive", "Boston, MA", True),
+        ("Account executive", "Account Executive - Denver", "US", False),
+        ("Account executive", "Account Executive, New York/Boston", "US", False),
+        ("Account executive", "Account Executive (Southeast)", "US", False),
+        ("Territory manager", "Territory Manager", "Boston, MA", False),
+        ("Executive assistant", "Executive Assistant (Remote, Midwest)", "US", False),
+    ],
+)
+def test_territory_of_a_remote_job_must_be_the_applicants(user, role, title, location, is_ticked):
+    create_mid_level_job(title=title, location=location, remote=True)
 
-    titles = find_selected_titles(user, roles=["Account executive"])
+    (candidate,) = find_candidates(user, roles=[role]).items
 
-    assert titles == ["Account Executive - Oakland"]
+    assert candidate.selected is is_ticked
+
+
+def test_broad_role_does_not_tick_a_sibling_of_the_applicants_role(user):
+    for title in ("Software Engineer", "Front-End Engineer", "Full-Stack Engineer"):
+        create_mid_level_job(title=title, description="We use Python and AWS.")
+    work_item = WorkEntry("Backend Engineer", summary="Python and AWS services for the front end")
+    applicant = replace(DESIGNER, work_items=(work_item,))
+    roles = derive_applicant_facts(applicant, get_current_time().date()).default_roles
+
+    assert find_selected_titles(user, applicant=applicant, roles=roles) == ["Software Engineer"]
+
+
+def test_role_shows_the_skill_that_it_is_named_after(user):
+    title = "Technical Project Manager"
+    create_mid_level_job(title=title, description="Project management, budgeting, SAP and payroll")
+    applicant = replace(DESIGNER, work_items=(WorkEntry(title, summary="Agile, Jira and Scrum"),))
+
+    assert find_selected_titles(user, applicant=applicant, roles=[title]) == [title]
+
+
+@pytest.mark.parametrize(
+    ("description", "expected"),
+    [("Salesforce", "May be outside your industry"), ("Salesforce, upselling, negotiation", None)],
+)
+def test_sales_job_of_an_unknown_market_needs_shared_skills(user, description, expected):
+    create_mid_level_job(title="Account Manager", company="Alder", description=description)
+    summary = "Freight and logistics accounts: Salesforce, upselling and negotiation"
+    work_item = WorkEntry("Account Manager", start="2020", end="2024", summary=summary)
+    applicant = replace(DESIGNER, work_items=(work_item,))
+
+    (candidate,) = find_candidates(user, applicant=applicant, roles=["Account manager"]).items
+
+    assert candidate.note == expected
+
+
+def test_care_assistant_is_ticked_for_support_work(user):
+    create_mid_level_job(title="Support Worker")
+    applicant = replace(DESIGNER, work_items=(WorkEntry("Care Assistant"),))
+
+    titles = find_selected_titles(user, applicant=applicant, roles=["Caregiver"])
+
+    assert titles == ["Support Worker"]
 
 
 @pytest.mark.parametrize(

@@ -7,7 +7,7 @@ from functools import cached_property
 
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.experience import MONTHS_PER_YEAR, count_experience_months
-from rolelane.ai.levels import Level, is_flat_role
+from rolelane.ai.levels import Level
 from rolelane.ai.places import Place, find_country_code, get_country_name, parse_locations
 from rolelane.ai.places.keys import build_commute_keys, build_remote_keys
 from rolelane.ai.ranking.applicant_levels import (
@@ -21,12 +21,13 @@ from rolelane.ai.ranking.applicant_roles import list_career_items, list_default_
 from rolelane.ai.ranking.role_evidence import RoleEvidence, list_role_evidence, sort_work_items
 from rolelane.ai.resume_parser.headings import match_heading
 from rolelane.ai.vocabulary import find_skills, normalize_company
+from rolelane.ai.vocabulary.role_traits import is_local_role
 from rolelane.ai.vocabulary.roles import load_roles
 from rolelane.ai.vocabulary.specialties import find_specialties
 
 LONG_COMMUTE_RADIUS_KM = 80
-# Work in a flat role is found in most towns, so people travel less far for it.
-FLAT_ROLE_COMMUTE_RADIUS_KM = 50
+# Work in a local role is found in most towns, so people travel less far for it.
+LOCAL_ROLE_COMMUTE_RADIUS_KM = 50
 NO_EVIDENCE = RoleEvidence("")
 
 
@@ -87,8 +88,9 @@ def derive_applicant_facts(applicant: Applicant, today: date) -> ApplicantFacts:
     level = derive_applicant_level(applicant, main, year_count, today) if evidence else Level.JUNIOR
     home = find_home(applicant)
     home_cities = [home] if home and home.city else []
-    is_flat = is_flat_role(main.role)
-    max_commute_km = FLAT_ROLE_COMMUTE_RADIUS_KM if is_flat else LONG_COMMUTE_RADIUS_KM
+    max_commute_km = (
+        LOCAL_ROLE_COMMUTE_RADIUS_KM if is_local_role(main.role) else LONG_COMMUTE_RADIUS_KM
+    )
     current_companies = [item.company for item in applicant.work_items if item.current]
     skill_companies = _find_skill_companies(applicant)
     return ApplicantFacts(

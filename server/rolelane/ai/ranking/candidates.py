@@ -1,12 +1,16 @@
 """The input and output of ranking."""
 
+import re
 import uuid
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import cached_property
 
-from rolelane.ai.levels import Level
+from rolelane.ai.levels import Level, is_entry_role
 from rolelane.ai.places import Place, parse_locations
 from rolelane.ai.vocabulary.lineage import list_role_lineage
+
+ALTERNATIVES_PATTERN = re.compile(r"/| or ", re.IGNORECASE)
 
 
 @dataclass(frozen=True)
@@ -34,6 +38,14 @@ class Candidate:
         return parse_locations(self.location)
 
     @property
+    def has_alternative_titles(self) -> bool:
+        return ALTERNATIVES_PATTERN.search(self.title) is not None
+
+    @cached_property
+    def is_entry_job(self) -> bool:
+        return bool(self.roles) and all(map(is_entry_role, self.roles))
+
+    @cached_property
     def role_lineage(self) -> list[str]:
         """`roles` and their broader roles."""
         return [name for role in self.roles for name in list_role_lineage(role)]

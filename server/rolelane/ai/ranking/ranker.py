@@ -2,7 +2,9 @@
 
 from collections import deque
 from collections.abc import Sequence
+from dataclasses import dataclass, field
 from datetime import date
+from enum import IntEnum
 
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts, derive_applicant_facts
@@ -13,7 +15,6 @@ from rolelane.ai.ranking.location_fit import measure_distance_km, requires_movin
 from rolelane.ai.ranking.reasons import describe_move, list_reasons
 from rolelane.ai.ranking.scoring import (
     count_doubts,
-    is_own_role,
     is_suitable,
     is_worth_moving_for,
     score_candidate,
@@ -22,8 +23,25 @@ from rolelane.ai.ranking.scoring import (
 MATCHES_PER_RUN = 10
 # A reason is not repeated within this many rows while the job has another one.
 REASON_REPEAT_DISTANCE = 2
-# The order of a run: whether a job requires moving, and the most doubts that it may have.
-TIERS = ((False, 1), (True, 0), (False, 2), (True, 1))
+# A run without a good match returns this many of the closest jobs.
+FALLBACK_MATCH_COUNT = 3
+MAX_NEARBY_DOUBT_COUNT = 1
+MAX_FALLBACK_DOUBT_COUNT = 2
+
+
+class Tier(IntEnum):
+    NEARBY = 0
+    DISTANT = 1
+    FALLBACK = 2
+
+
+@dataclass(frozen=True, order=True)
+class Rating:
+    """A better match sorts first."""
+
+    tier: Tier
+    sort_key: tuple[float, ...]
+    candidate: Candidate = field(compare=False)
 
 
 def rank_matches(
@@ -32,41 +50,44 @@ def rank_matches(
     """Return the best `MATCHES_PER_RUN` of `candidates`, one for each company and title."""
     facts = derive_applicant_facts(applicant, today)
     background = derive_background(applicant, facts, today)
-    sort_keys = {
-        candidate.job_id: sort_key
-        for candidate in candidates
-        if (sort_key := _build_sort_key(facts, background, candidate))
-    }
-    suitable = [candidate for candidate in candidates if candidate.job_id in sort_keys]
-    matches: dict[tuple[str, str], RankedMatch] = {}
+    ratings = sorted(
+        filter(None, (_rate_candidate(facts, background, item) for item in candidates))
+    )
+    matches = []
     recent_reasons: deque[str] = deque(maxlen=REASON_REPEAT_DISTANCE)
-    for candidate in sorted(suitable, key=lambda item: sort_keys[item.job_id]):
-        key = (candidate.company_key, candidate.title_key)
-        if key not in matches and len(matches) < MATCHES_PER_RUN:
-            reason = min(list_reasons(facts, background, candidate), key=recent_reasons.count)
-            recent_reasons.append(reason)
-            prefix = describe_move(facts, candidate) if requires_moving(facts, candidate) else ""
-            matches[key] = RankedMatch(candidate.job_id, prefix + reason)
-    return list(matches.values())
+    for candidate in _select_candidates(ratings):
+        reason = min(list_reasons(facts, background, candidate), key=recent_reasons.count)
+        recent_reasons.append(reason)
+        prefix = describe_move(facts, candidate) if requires_moving(facts, candidate) else ""
+        matches.append(RankedMatch(candidate.job_id, prefix + reason))
+    return matches
 
 
-def _build_sort_key(
+def _select_candidates(ratings: list[Rating]) -> list[Candidate]:
+    good_ratings = [rating for rating in ratings if rating.tier is not Tier.FALLBACK]
+    candidates: dict[tuple[str, str], Candidate] = {}
+    for candidate in (rating.candidate for rating in good_ratings or ratings):
+        candidates.setdefault((candidate.company_key, candidate.title_key), candidate)
+    return list(candidates.values())[: MATCHES_PER_RUN if good_ratings else FALLBACK_MATCH_COUNT]
+
+
+def _rate_candidate(
     facts: ApplicantFacts, background: Background, candidate: Candidate
-) -> tuple[int, float] | None:
-    """Return None if `candidate` is no match. Only the first tier takes a related role."""
+) -> Rating | None:
+    """Return None if `candidate` is no match."""
     if not is_suitable(facts, candidate):
         return None
     gaps = list_gaps(facts, background, candidate)
     if sum(gap.severity for gap in gaps) >= Severity.DISQUALIFYING:
         return None
     doubt_count = count_doubts(facts, candidate, gaps)
-    is_far = requires_moving(facts, candidate)
-    if is_far and not is_worth_moving_for(facts, candidate, gaps):
+    if doubt_count > MAX_FALLBACK_DOUBT_COUNT:
         return None
-    tiers = TIERS if is_own_role(facts, candidate) else TIERS[:1]
-    for tier_index, (is_far_tier, max_doubt_count) in enumerate(tiers):
-        if is_far is is_far_tier and doubt_count <= max_doubt_count:
-            if is_far:
-                return tier_index, measure_distance_km(facts, candidate)
-            return tier_index, -score_candidate(facts, candidate, gaps)
-    return None
+    is_far = requires_moving(facts, candidate)
+    distance_km = measure_distance_km(facts, candidate) if is_far else 0.0
+    sort_key = (distance_km, -score_candidate(facts, candidate, gaps))
+    if not is_far and doubt_count <= MAX_NEARBY_DOUBT_COUNT:
+        return Rating(Tier.NEARBY, sort_key, candidate)
+    if doubt_count == 0 and is_worth_moving_for(facts, candidate):
+        return Rating(Tier.DISTANT, sort_key, candidate)
+    return Rating(Tier.FALLBACK, (doubt_count, *sort_key), candidate)

@@ -34,8 +34,9 @@ def list_reasons(
         yield f"Asks for {_join_names(skills[:MAX_NAMED_SKILL_COUNT])}, which you have"
     for company, used_skills in skills_by_company.items():
         yield f"Asks for {used_skills[0]}, part of your role at {company}"
-    # The names of licenses are American: a British nurse has no "RN license".
-    if facts.home and facts.home.country == "US":
+    # The names of licenses are American: a British nurse has no "RN license". They are also
+    # issued by state, so a job elsewhere may ask for another one.
+    if facts.home and facts.home.country == "US" and is_in_home_region(facts, candidate):
         yield from _describe_credentials(background, candidate)
     if len(skills) == 1:
         yield f"Asks for {skills[0]}, one of your skills"

@@ -4,13 +4,13 @@ from collections.abc import Sequence
 from functools import lru_cache
 
 from rolelane.ai.keywords import STOP_WORDS
-from rolelane.ai.levels import LEVEL_RANKS, Level, is_entry_role, is_flat_role, is_manager_role
+from rolelane.ai.levels import Level, is_entry_role, is_flat_role, is_manager_role
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.applicant_roles import SAME_KIND_WEIGHT
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps import Gap
 from rolelane.ai.ranking.location_fit import is_long_commute, score_location
-from rolelane.ai.vocabulary.role_traits import has_role_trait
+from rolelane.ai.vocabulary.role_traits import is_local_role
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_named_roles, tokenize_title
 
 ROLE_WEIGHT = 5.0
@@ -45,17 +45,13 @@ def score_candidate(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[
 def count_doubts(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap]) -> int:
     """Count `gaps` by severity, plus the doubts about the role, the level and the distance."""
     is_other_role = _score_role(facts, candidate) < SAME_KIND_WEIGHT
-    is_flat = is_flat_role(facts.main_evidence.role)
-    is_comparable = bool(candidate.skills and facts.skill_companies) and not is_entry_role(
-        facts.main_evidence.role
-    )
     gap_count = sum(gap.severity for gap in gaps)
     doubts = [
         is_other_role,
-        is_other_role and is_comparable and _score_skills(facts, candidate) == 0,
+        is_other_role and _is_weakly_related(facts, candidate),
         _is_other_level(facts, candidate),
         _is_beyond_first_job(facts, candidate) and not gap_count,
-        is_other_role and is_flat and is_long_commute(facts, candidate),
+        is_local_role(facts.main_evidence.role) and is_long_commute(facts, candidate),
     ]
     return gap_count + sum(doubts)
 
@@ -69,19 +65,12 @@ def is_suitable(facts: ApplicantFacts, candidate: Candidate) -> bool:
     )
 
 
-def is_own_role(facts: ApplicantFacts, candidate: Candidate) -> bool:
-    """True even if the role is only inferred from the title."""
-    return not candidate.roles or _get_role_weight(facts, candidate) >= SAME_KIND_WEIGHT
-
-
-def is_worth_moving_for(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap]) -> bool:
-    """People move for their own role and no lower level, and specialists for their specialty."""
-    if candidate.roles and set(facts.default_roles).isdisjoint(candidate.role_lineage):
-        return False
-    if has_role_trait(candidate.roles, "is_specialist") and any(gap.severity for gap in gaps):
-        return False
-    is_higher_level = LEVEL_RANKS[candidate.level or Level.MID] > LEVEL_RANKS[facts.level]
-    return is_higher_level or not _is_other_level(facts, candidate)
+def is_worth_moving_for(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    """People move only for their own role, and not for work that most towns have."""
+    is_own_role = not candidate.roles or not set(facts.default_roles).isdisjoint(
+        candidate.role_lineage
+    )
+    return is_own_role and not is_local_role(facts.main_evidence.role)
 
 
 def has_title_words(title: str, own_title: str) -> bool:
@@ -92,6 +81,22 @@ def has_title_words(title: str, own_title: str) -> bool:
 @lru_cache(maxsize=TITLE_CACHE_SIZE)
 def _collect_title_words(title: str) -> frozenset[str]:
     return frozenset(tokenize_title(title)) - STOP_WORDS
+
+
+def _is_weakly_related(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    """A related job needs a like rank, a shared skill and its role's usual title.
+
+    "Renewal Manager" is an unusual title, and so a special kind, of "Account manager".
+    """
+    own_role = facts.main_evidence.role
+    if candidate.is_entry_job:
+        return not is_entry_role(own_role) and not facts.is_entry_level
+    if facts.is_entry_level and candidate.level is None:
+        return True
+    subjects = [role.rsplit(maxsplit=1)[0] for role in candidate.roles]
+    has_usual_title = any(has_title_words(candidate.title, subject) for subject in subjects)
+    is_comparable = bool(candidate.skills and facts.skill_companies) and not is_flat_role(own_role)
+    return not has_usual_title or (is_comparable and _score_skills(facts, candidate) == 0)
 
 
 def _is_other_level(facts: ApplicantFacts, candidate: Candidate) -> bool:

@@ -31,7 +31,7 @@ def list_credential_gaps(background: Background, candidate: Candidate) -> Iterat
             yield Gap(severity, f"May require a license for {state}")
         elif candidate.remote and held[0].kind is CredentialKind.DRIVING:
             if state := _find_other_state(background, candidate):
-                yield Gap(Severity.DOUBTFUL, f"Remote, but may involve driving in {state}")
+                yield Gap(Severity.DISQUALIFYING, f"Remote, but may involve driving in {state}")
         elif _is_for_other_field(held, background, candidate):
             yield Gap(Severity.DISQUALIFYING, "May be outside the field of your registration")
 

@@ -1,4 +1,4 @@
-"""The years, industry and skills of a job that an applicant does not show."""
+"""The years and rank of a job that an applicant does not show."""
 
 from collections.abc import Iterator
 
@@ -18,19 +18,11 @@ from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps.gap import Gap, Severity, create_gap
 from rolelane.ai.ranking.role_relations import are_related
 from rolelane.ai.vocabulary.credentials import list_role_credentials
-from rolelane.ai.vocabulary.role_traits import has_role_trait, is_role_of_any_market
-from rolelane.ai.vocabulary.specialties import find_specialties
 
 TOLERATED_MISSING_YEARS = 1
 # A job is out of reach if it asks for this many more years, and this many times the applicant's.
 DISQUALIFYING_MISSING_YEARS = 3
-DISQUALIFYING_YEARS_RATIO = 1.75
-# A posting with fewer skills than this says too little about the work to be compared.
-MIN_COMPARABLE_SKILL_COUNT = 4
-MIN_LIKELY_TECHNOLOGY_SHARE = 0.25
-MIN_CERTAIN_TECHNOLOGY_SHARE = 0.5
-# A long list of technologies has alternatives, so this many shared ones are enough.
-AMPLE_TECHNOLOGY_COUNT = 3
+DISQUALIFYING_YEARS_RATIO = 1.5
 
 
 def list_experience_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap]:
@@ -62,50 +54,6 @@ def list_rank_gaps(
         yield Gap(Severity.DISQUALIFYING, "Meant for beginners")
     if get_executive_rank(candidate.title) > get_executive_rank(facts.main_evidence.title) + 1:
         yield Gap(Severity.DOUBTFUL, "Far from your current level")
-
-
-def list_industry_gaps(
-    facts: ApplicantFacts, background: Background, candidate: Candidate
-) -> Iterator[Gap]:
-    if candidate.industry in background.markets:
-        return
-    # Such a job shares only title words with the applicant's, such as "Design Engineer".
-    is_unrelated = background.roles.union(facts.role_weights).isdisjoint(candidate.role_lineage)
-    is_bound = is_unrelated or has_role_trait(candidate.roles, "is_bound_to_market")
-    is_preferred = has_role_trait(candidate.roles, "prefers_market")
-    note = f"Your profile shows no work in {candidate.industry}"
-    if candidate.industry is None:
-        if background.markets and all(map(is_role_of_any_market, candidate.roles)):
-            yield Gap(Severity.DOUBTFUL, "May be outside your industry")
-    elif is_bound:
-        yield create_gap(note, is_disqualifying=bool(background.markets))
-    elif is_preferred and background.markets and not facts.is_entry_level:
-        yield Gap(Severity.DOUBTFUL, note)
-
-
-def list_skill_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap]:
-    skill_count = min(len(candidate.skills), len(facts.skill_companies))
-    if "Software engineer" in candidate.role_lineage and facts.specialties:
-        yield from _list_technology_gaps(facts, candidate)
-    elif skill_count >= MIN_COMPARABLE_SKILL_COUNT and not facts.list_shared_skills(
-        candidate.skills
-    ):
-        yield Gap(Severity.DOUBTFUL, "Asks for skills that aren't in your profile")
-
-
-def _list_technology_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap]:
-    technologies = find_specialties("", candidate.skills)
-    shared_count = len(technologies & facts.specialties)
-    if not technologies:
-        yield Gap(Severity.DOUBTFUL, "May use technologies that aren't in your profile")
-    elif shared_count < min(
-        MIN_CERTAIN_TECHNOLOGY_SHARE * len(technologies), AMPLE_TECHNOLOGY_COUNT
-    ):
-        is_other_stack = shared_count <= 1 and shared_count < MIN_LIKELY_TECHNOLOGY_SHARE * len(
-            technologies
-        )
-        note = "Uses technologies that aren't in your profile"
-        yield create_gap(note, is_disqualifying=is_other_stack and not facts.is_entry_level)
 
 
 def _is_own_line_of_work(facts: ApplicantFacts, candidate: Candidate) -> bool:

@@ -4,7 +4,6 @@ import re
 from collections.abc import Iterator
 from functools import lru_cache
 
-from rolelane.ai.levels import is_entry_role
 from rolelane.ai.places import Place, parse_locations
 from rolelane.ai.places.keys import build_region_key
 from rolelane.ai.ranking.background import Background
@@ -22,23 +21,20 @@ from rolelane.ai.vocabulary.role_traits import has_role_trait
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_roles, split_title
 
 UNKNOWN_SPECIALTY_NOTE = "May need a specialty that isn't in your profile"
-ALTERNATIVES_PATTERN = re.compile(r"/| or ", re.IGNORECASE)
 
 
 def list_qualifier_notes(background: Background, candidate: Candidate) -> Iterator[str]:
-    for qualifier in find_qualifiers(candidate.title, _list_plain_roles(background, candidate)):
-        words = _list_unexplained_words(qualifier, background, candidate)
-        if not words:
-            continue
-        is_entry = all(map(is_entry_role, candidate.roles)) and bool(candidate.roles)
-        specialty = find_known_specialty(qualifier, words, counts_fields=not is_entry)
+    for qualifier, words in _list_unexplained_qualifiers(background, candidate):
+        specialty = find_known_specialty(qualifier, words, counts_fields=not candidate.is_entry_job)
         if specialty:
             yield format_missing_term(_find_spelling(specialty, candidate.title))
-        elif _names_place(words, candidate):
-            if candidate.remote and has_role_trait(candidate.roles, "has_territories"):
-                yield "May be for another part of the country"
-        elif _may_be_specialty(qualifier, candidate):
+        elif _may_be_specialty(qualifier, candidate) and not _names_place(words, candidate):
             yield UNKNOWN_SPECIALTY_NOTE
+
+
+def has_unexplained_qualifier(background: Background, candidate: Candidate) -> bool:
+    qualifiers = _list_unexplained_qualifiers(background, candidate)
+    return any(not _names_place(words, candidate) for _, words in qualifiers)
 
 
 def format_missing_term(term: str) -> str:
@@ -48,7 +44,7 @@ def format_missing_term(term: str) -> str:
 def _list_plain_roles(background: Background, candidate: Candidate) -> frozenset[str]:
     """Leave out a narrower kind of the applicant's role: the "Tax" of "Tax Accountant" counts."""
     is_own_role = not background.roles.isdisjoint(find_roles(candidate.title))
-    if ALTERNATIVES_PATTERN.search(candidate.title):
+    if candidate.has_alternative_titles:
         roles = candidate.roles
     else:
         roles = [] if is_own_role else candidate.roles[:1]
@@ -56,24 +52,24 @@ def _list_plain_roles(background: Background, candidate: Candidate) -> frozenset
     return background.roles.union(*filter(background.roles.isdisjoint, lineages))
 
 
-def _list_unexplained_words(
-    qualifier: Qualifier, background: Background, candidate: Candidate
-) -> tuple[str, ...]:
-    """Leave out the words of the applicant's background, the company and the workplace."""
+def _list_unexplained_qualifiers(
+    background: Background, candidate: Candidate
+) -> Iterator[tuple[Qualifier, tuple[str, ...]]]:
+    """Yield each with its words that are not in the background, the company or the workplace."""
     workplace = [] if candidate.remote else [candidate.location, *candidate.place_keys]
-    job_words = tokenize_text(" ".join([candidate.company_key, *workplace]))
-    return tuple(
-        word
-        for word in qualifier
-        if not (word in job_words or is_harmless_word(word) or background.has_word(word))
-    )
+    for qualifier in find_qualifiers(candidate.title, _list_plain_roles(background, candidate)):
+        job_words = tokenize_text(" ".join([candidate.company_key, *workplace]))
+        if words := tuple(
+            word
+            for word in qualifier
+            if not (word in job_words or is_harmless_word(word) or background.has_word(word))
+        ):
+            yield qualifier, words
 
 
 def _may_be_specialty(qualifier: Qualifier, candidate: Candidate) -> bool:
     """After the role, an unknown word more often names a team or a site than a specialty."""
-    if candidate.roles and all(map(is_entry_role, candidate.roles)):
-        return False
-    if has_role_trait(candidate.roles, "is_generalist"):
+    if candidate.is_entry_job or has_role_trait(candidate.roles, "is_generalist"):
         return False
     is_beside_role = qualifier[0] in tokenize_text(split_title(candidate.title)[0])
     return is_beside_role or has_role_trait(candidate.roles, "is_specialist")

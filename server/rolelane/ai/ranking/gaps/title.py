@@ -3,13 +3,19 @@
 from collections.abc import Iterator
 from functools import lru_cache
 
-from rolelane.ai.levels import is_entry_role
+from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.background import Background
 from rolelane.ai.ranking.candidates import Candidate
-from rolelane.ai.ranking.gaps.gap import Gap, Severity
-from rolelane.ai.ranking.gaps.qualifiers import format_missing_term, list_qualifier_notes
+from rolelane.ai.ranking.gaps.gap import Gap, Severity, create_gap
+from rolelane.ai.ranking.gaps.qualifiers import (
+    format_missing_term,
+    has_unexplained_qualifier,
+    list_qualifier_notes,
+)
+from rolelane.ai.ranking.role_relations import are_related
 from rolelane.ai.vocabulary.branches import find_branches
-from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_roles
+from rolelane.ai.vocabulary.lineage import list_role_lineage
+from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_named_roles, find_roles
 from rolelane.ai.vocabulary.specialties import find_title_specialties
 
 SIMILAR_ROLE_NOTE = "Similar to your roles, but not the same"
@@ -17,20 +23,49 @@ SIMILAR_ROLE_NOTE = "Similar to your roles, but not the same"
 
 def list_title_gaps(background: Background, candidate: Candidate) -> Iterator[Gap]:
     specialties = find_title_specialties(candidate.title)
-    is_entry = all(map(is_entry_role, candidate.roles))
     if specialties and specialties.isdisjoint(background.specialties):
         yield Gap(Severity.DISQUALIFYING, "Needs a specialty that isn't in your profile")
     elif note := next(_list_title_notes(background, candidate), None):
-        yield Gap(Severity.DOUBTFUL, note)
         # A narrower role that the applicant lacks, such as "Tax accountant", is a second doubt.
-        if background.roles.isdisjoint(candidate.roles) and not is_entry:
-            yield Gap(Severity.DOUBTFUL, SIMILAR_ROLE_NOTE)
+        is_other_role = bool(candidate.roles) and background.roles.isdisjoint(candidate.roles)
+        yield create_gap(note, is_disqualifying=is_other_role and not candidate.is_entry_job)
     elif candidate.branch and candidate.branch not in background.branches:
         # Employers train the holders of an entry role for their branch.
-        severity = Severity.SLIGHT if is_entry else Severity.DOUBTFUL
+        severity = Severity.SLIGHT if candidate.is_entry_job else Severity.DOUBTFUL
         yield Gap(severity, format_missing_term(candidate.branch))
-    if candidate.roles and background.roles.isdisjoint(candidate.role_lineage):
+
+
+def list_role_gaps(
+    facts: ApplicantFacts, background: Background, candidate: Candidate
+) -> Iterator[Gap]:
+    if _is_mainly_other_occupation(facts, background, candidate):
+        yield Gap(Severity.DISQUALIFYING, "May be a different kind of job")
+    elif candidate.roles and not any(
+        _is_targeted(facts, background, role) for role in candidate.roles
+    ):
         yield Gap(Severity.SLIGHT, SIMILAR_ROLE_NOTE)
+
+
+def _is_mainly_other_occupation(
+    facts: ApplicantFacts, background: Background, candidate: Candidate
+) -> bool:
+    """True for a marketer and "Cashier & Marketing Assistant" or "Marketing Mailroom Lead"."""
+    roles = find_named_roles(candidate.title)
+    if not roles and not candidate.is_entry_job:
+        is_inferred = any(role in facts.role_weights for role in candidate.roles)
+        return is_inferred and has_unexplained_qualifier(background, candidate)
+    if len(roles) <= 1 or candidate.has_alternative_titles or roles[0] in facts.role_weights:
+        return False
+    return not any(are_related(roles[0], role) for role in background.roles)
+
+
+def _is_targeted(facts: ApplicantFacts, background: Background, role: str) -> bool:
+    """For a backend engineer, "Software engineer" does not cover its other narrower roles."""
+    nearest_role = next(
+        (name for name in list_role_lineage(role) if name in background.roles), None
+    )
+    broader_roles = list_role_lineage(facts.main_evidence.role)[1:]
+    return nearest_role == role or nearest_role not in (None, *broader_roles)
 
 
 def _list_title_notes(background: Background, candidate: Candidate) -> Iterator[str]:
