@@ -15,7 +15,7 @@ from rolelane.ai.vocabulary.roles import load_head_nouns
 
 REMARK_PATTERN = re.compile(r" ?(\([^()]*\)|\[[^\[\]]*\]|[®™])")
 LEGAL_SUFFIX_PATTERN = re.compile(
-    r",? (Inc|LLC|LLP|Ltd|Limited|GmbH|PLC|Pty|Pvt)\b.*"
+    r",? (Inc|P?LLC|LLP|Ltd|Limited|GmbH|PLC|Pty|Pvt)\b.*"
     r"| (?-i:A[BG]|B\.?V\.?|s\.r\.o\.)$|(?<=Corp)\.$",
     re.I,
 )
@@ -32,6 +32,7 @@ SELF_EMPLOYED_PATTERN = re.compile(
 SOLE_HOLDER_PATTERN = re.compile(r"C[A-Z]O\b|Chief |President|Head of|[SE]?VP\b|Vice |Director of")
 INSTITUTION_PATTERN = re.compile(
     r"(University|College|Institute|School|Department|Ministry|City|Town|County|State|Office) of "
+    r"|(Federal|National) \w+ of "
 )
 TITLE_ENDING_PATTERN = re.compile(r"(of|de|internship|I{1,3}|IV|\d)\b", re.IGNORECASE)
 GRADE_PATTERN = re.compile(r" (I{1,3}|IV|\d)$")

@@ -19,8 +19,8 @@ from rolelane.ai.drafting.writing.job_statements import (
 )
 from rolelane.ai.drafting.writing.outline import Example, Part, Priority, Statement, render_parts
 from rolelane.ai.drafting.writing.overlap import (
+    find_main_work,
     find_overlap,
-    find_own_strengths,
     find_shared_occupation,
 )
 from rolelane.ai.drafting.writing.statements import (
@@ -79,9 +79,7 @@ def outline_why_role(context: DraftContext) -> list[Part]:
 
 def outline_next_role(context: DraftContext) -> list[Part]:
     """The application itself shows the goal, but only for a job in the applicant's occupation."""
-    overlap = (
-        find_overlap(context) or find_own_strengths(context) or find_shared_occupation(context)
-    )
+    overlap = find_main_work(context) or find_shared_occupation(context) or find_overlap(context)
     is_same_field = context.career.families & context.posting.families
     is_same_occupation = any(map(context.posting.is_same_occupation, context.career.roles[:1]))
     if overlap is None or not (is_same_field or is_same_occupation):

@@ -60,8 +60,12 @@ def find_overlap(context: DraftContext) -> Overlap | None:
     return _find_shared_tools(context) or _describe_areas(context, work)
 
 
-def find_own_strengths(context: DraftContext) -> Overlap | None:
-    return _describe_areas(context, _keep_main_areas(find_strongest_areas(context)))
+def find_main_work(context: DraftContext) -> Overlap | None:
+    """Return two areas, of the job if possible. One alone is too narrow to be a career goal."""
+    for areas in (find_shared_areas(context), find_strongest_areas(context)):
+        if len(work := _keep_main_areas(areas)) == len(EXAMPLE_PRIORITIES):
+            return _describe_areas(context, work)
+    return None
 
 
 def _keep_main_areas(work: Mapping[str, Achievement]) -> dict[str, Achievement]:

@@ -69,6 +69,8 @@ def outline_something_built(context: DraftContext) -> list[Part]:
             for item in projects
             if find_aim(item.clause) or split_result(item.clause) or split_purpose(item.clause)
         ]
+    if asks_for(context.intent, "result"):
+        projects.sort(key=lambda item: not item.has_measured_result)
     # "Delivered 11 websites" is no single project.
     projects.sort(key=lambda item: bool(PLURAL_OBJECT_PATTERN.match(item.text)))
     creations = [item for item in projects if item.has_verb_in("creation_verbs")]
