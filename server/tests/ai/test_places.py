@@ -93,3 +93,13 @@ def test_european_union_stands_for_its_members():
 )
 def test_completion_starts_with_the_most_likely_place(prefix, expected):
     assert complete_place_name(prefix, limit=5)[0] == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "is_located"),
+    [("Oak Brook, IL", True), ("Oak Brook, TX", False), ("Oak Brook", False)],
+)
+def test_small_town_is_located_only_within_its_region(text, is_located):
+    (place,) = parse_locations(text)
+
+    assert bool(place.coordinates) is is_located

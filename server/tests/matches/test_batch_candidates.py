@@ -333,6 +333,16 @@ def test_other_rank_of_the_same_role_starts_unticked(user, own_title, title, not
     assert candidate.note == note
 
 
+def test_next_pay_grade_starts_unticked(user):
+    create_job(title="Staff Nurse Band 6")
+    work_item = WorkEntry("Staff Nurse (Band 5)", start="2020", end="2024")
+    applicant = replace(NURSE, work_items=(work_item,))
+
+    (candidate,) = find_candidates(user, applicant=applicant, roles=["Nurse"]).items
+
+    assert candidate.note == "Above your current grade"
+
+
 def test_level_that_the_user_adds_starts_ticked(user):
     create_job(title="Junior Product Designer")
     applicant = replace(DESIGNER, work_items=(WorkEntry("Senior Product Designer"),))

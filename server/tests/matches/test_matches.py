@@ -109,6 +109,30 @@ def test_other_work_under_a_similar_title_is_left_out(client, title, description
     assert find_matches(client) == []
 
 
+def test_other_specialty_is_offered_only_if_it_is_open_to_newcomers(client):
+    save_work(client, "Registered Nurse")
+    create_job(title="Oncology Nurse", description="We train you.")
+    create_job(title="Dialysis Nurse", description="3+ years of experience")
+
+    assert find_values(client, "title") == ["Oncology Nurse"]
+
+
+@pytest.mark.parametrize(
+    ("description", "location"),
+    [("Freight, trucking, logistics. 4+ years of experience", "Oakland"), ("Sell.", "Boston, MA")],
+)
+def test_seller_is_not_offered_an_expert_or_distant_job_outside_their_market(
+    client, description, location
+):
+    save_work(client, "Account Executive", "Sold SaaS software")
+    create_job(title="Account Executive", company="Code", description="SaaS, software and cloud")
+    create_job(
+        title="Account Executive", company="Alder", description=description, location=location
+    )
+
+    assert find_values(client, "company") == ["Code"]
+
+
 def test_related_role_needs_its_usual_title(client):
     save_work(client, "Account Executive")
     for title in ("Account Manager", "Renewal Manager"):

@@ -1,10 +1,11 @@
 """Place keys: a job is in a searched location if their two sets of keys overlap."""
 
+import itertools
 import math
 from collections.abc import Iterable
 from functools import cache, lru_cache
 
-from rolelane.ai.places.gazetteer import Place, build_name_key, load_cities
+from rolelane.ai.places.gazetteer import Place, build_name_key, load_cities, load_towns
 
 WORLDWIDE_KEY = "worldwide"
 UNKNOWN_PLACE_KEY = "unknown"
@@ -86,6 +87,6 @@ def _list_nearby_cells(coordinates: tuple[float, float], radius_km: int) -> list
 
 @cache
 def _load_inhabited_cells() -> frozenset[tuple[int, int]]:
-    """A job's coordinates are those of a city, so no other cell has a job."""
-    cities = (city for namesakes in load_cities().values() for city in namesakes)
+    """A job's coordinates are those of a city or town, so no other cell has a job."""
+    cities = itertools.chain(*load_cities().values(), *load_towns().values())
     return frozenset(_get_cell(city.coordinates) for city in cities if city.coordinates)

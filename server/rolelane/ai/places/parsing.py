@@ -16,6 +16,7 @@ from rolelane.ai.places.gazetteer import (
     load_areas,
     load_cities,
     load_regions,
+    locate_town,
 )
 
 LOCATION_SEPARATOR_PATTERN = re.compile(r"[;/|•\n]| or ")
@@ -187,7 +188,8 @@ def _parse_parts(parts: tuple[str, ...]) -> tuple[Place, ...]:
     while best:
         place, remaining_parts = best.place, best.remaining_parts
         if remaining_parts and _is_town_in(remaining_parts[-1], place):
-            place, remaining_parts = replace(place, city=remaining_parts[-1]), remaining_parts[:-1]
+            place = locate_town(replace(place, city=remaining_parts[-1]))
+            remaining_parts = remaining_parts[:-1]
         # A street or district often has the name of a small city elsewhere.
         is_prominent = not best.place.city or place.population >= MAJOR_CITY_POPULATION
         if not places or best.recognized_count > 1 or is_prominent:

@@ -6,10 +6,11 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from functools import cached_property
 
-from rolelane.ai.levels import Level, is_entry_role
+from rolelane.ai.levels import Level, find_title_level, is_entry_role
 from rolelane.ai.places import Place, parse_locations
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 
+MIN_EXPERT_YEARS = 3
 ALTERNATIVES_PATTERN = re.compile(r"/| or ", re.IGNORECASE)
 
 
@@ -40,6 +41,12 @@ class Candidate:
     @property
     def has_alternative_titles(self) -> bool:
         return ALTERNATIVES_PATTERN.search(self.title) is not None
+
+    @property
+    def is_for_experts(self) -> bool:
+        """If True, the employer will not train a newcomer to the job's specialty or market."""
+        has_high_grade = find_title_level(self.title) not in (None, Level.INTERN, Level.JUNIOR)
+        return has_high_grade or (self.required_years or 0) >= MIN_EXPERT_YEARS
 
     @cached_property
     def is_entry_job(self) -> bool:

@@ -88,6 +88,6 @@ def _rate_candidate(
     sort_key = (distance_km, -score_candidate(facts, candidate, gaps))
     if not is_far and doubt_count <= MAX_NEARBY_DOUBT_COUNT:
         return Rating(Tier.NEARBY, sort_key, candidate)
-    if doubt_count == 0 and is_worth_moving_for(facts, candidate):
+    if doubt_count == 0 and is_worth_moving_for(facts, background, candidate):
         return Rating(Tier.DISTANT, sort_key, candidate)
     return Rating(Tier.FALLBACK, (doubt_count, *sort_key), candidate)

@@ -7,10 +7,11 @@ from rolelane.ai.keywords import STOP_WORDS
 from rolelane.ai.levels import Level, is_entry_role, is_flat_role, is_manager_role
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.applicant_roles import SAME_KIND_WEIGHT
+from rolelane.ai.ranking.background import Background
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps import Gap
 from rolelane.ai.ranking.location_fit import is_long_commute, score_location
-from rolelane.ai.vocabulary.role_traits import is_local_role
+from rolelane.ai.vocabulary.role_traits import has_role_trait, is_local_role
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_named_roles, tokenize_title
 
 ROLE_WEIGHT = 5.0
@@ -65,12 +66,18 @@ def is_suitable(facts: ApplicantFacts, candidate: Candidate) -> bool:
     )
 
 
-def is_worth_moving_for(facts: ApplicantFacts, candidate: Candidate) -> bool:
-    """People move only for their own role, and not for work that most towns have."""
-    is_own_role = not candidate.roles or not set(facts.default_roles).isdisjoint(
-        candidate.role_lineage
-    )
-    return is_own_role and not is_local_role(facts.main_evidence.role)
+def is_worth_moving_for(
+    facts: ApplicantFacts, background: Background, candidate: Candidate
+) -> bool:
+    """People move for their own role, sellers within their market, and nobody for local work."""
+    if is_local_role(facts.main_evidence.role):
+        return False
+    if (
+        has_role_trait(candidate.roles, "has_territories")
+        and candidate.industry not in background.markets
+    ):
+        return False
+    return not candidate.roles or not set(facts.default_roles).isdisjoint(candidate.role_lineage)
 
 
 def has_title_words(title: str, own_title: str) -> bool:

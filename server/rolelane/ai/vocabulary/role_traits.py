@@ -47,7 +47,8 @@ def list_synonym_roles(role: str) -> list[str]:
         if name in split_list(synonyms["broad_roles"]) or is_entry_role(name)
     ]
     groups = [group for group in map(split_list, synonyms["groups"]) if role in group]
-    return [*broader_roles, *(name for group in groups for name in group if name != role)]
+    equal_roles = [name for group in groups for name in group if name != role]
+    return [*broader_roles, *equal_roles, *split_list(synonyms["included_roles"].get(role, ""))]
 
 
 @cache

@@ -13,6 +13,7 @@ ROLE_LISTS = {
     **LEVELS["role_levels"],
     **{name: text for name, text in LEVELS["titles"].items() if name.endswith("_roles")},
     **TRAITS["traits"],
+    **TRAITS["synonyms"]["included_roles"],
     "synonyms": ", ".join([TRAITS["synonyms"]["broad_roles"], *TRAITS["synonyms"]["groups"]]),
     **{name: ", ".join(roles.values()) for name, roles in GENERAL_TITLES.items()},
 }

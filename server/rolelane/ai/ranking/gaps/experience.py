@@ -52,6 +52,8 @@ def list_rank_gaps(
         yield create_gap(note, is_disqualifying=is_support_title(candidate.title))
     if not facts.is_entry_level and is_beginner_title(candidate.title):
         yield Gap(Severity.DISQUALIFYING, "Meant for beginners")
+    if _is_next_grade(facts, candidate):
+        yield Gap(Severity.SLIGHT, "Above your current grade")
     if get_executive_rank(candidate.title) > get_executive_rank(facts.main_evidence.title) + 1:
         yield Gap(Severity.DOUBTFUL, "Far from your current level")
 
@@ -64,6 +66,13 @@ def _is_own_line_of_work(facts: ApplicantFacts, candidate: Candidate) -> bool:
         for role in candidate.roles
         for own_role in own_roles
     )
+
+
+def _is_next_grade(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    """In a flat role, years alone do not take a Band 5 nurse to Band 6."""
+    own = facts.main_evidence
+    is_first_grade = is_flat_role(own.role) and find_title_level(own.title) is Level.JUNIOR
+    return is_first_grade and find_title_level(candidate.title) is Level.MID
 
 
 def _is_lower_rank(facts: ApplicantFacts, candidate: Candidate) -> bool:

@@ -28,7 +28,8 @@ def list_market_gaps(
         if is_unrelated or has_role_trait(candidate.roles, "is_bound_to_market"):
             yield create_gap(note, is_disqualifying=has_own_market)
         elif is_specialized and has_role_trait(candidate.roles, "prefers_market"):
-            yield Gap(Severity.DOUBTFUL, note)
+            is_sales_job = has_role_trait(candidate.roles, "has_territories")
+            yield create_gap(note, is_disqualifying=is_sales_job and candidate.is_for_experts)
 
 
 def _list_unknown_market_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap]:

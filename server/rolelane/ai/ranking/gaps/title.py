@@ -15,6 +15,7 @@ from rolelane.ai.ranking.gaps.qualifiers import (
 from rolelane.ai.ranking.role_relations import are_related
 from rolelane.ai.vocabulary.branches import find_branches
 from rolelane.ai.vocabulary.lineage import list_role_lineage
+from rolelane.ai.vocabulary.role_traits import has_role_trait
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_named_roles, find_roles
 from rolelane.ai.vocabulary.specialties import find_title_specialties
 
@@ -28,7 +29,8 @@ def list_title_gaps(background: Background, candidate: Candidate) -> Iterator[Ga
     elif note := next(_list_title_notes(background, candidate), None):
         # A narrower role that the applicant lacks, such as "Tax accountant", is a second doubt.
         is_other_role = bool(candidate.roles) and background.roles.isdisjoint(candidate.roles)
-        yield create_gap(note, is_disqualifying=is_other_role and not candidate.is_entry_job)
+        is_other_work = is_other_role and not candidate.is_entry_job
+        yield create_gap(note, is_disqualifying=is_other_work or _is_for_specialists(candidate))
     elif candidate.branch and candidate.branch not in background.branches:
         # Employers train the holders of an entry role for their branch.
         severity = Severity.SLIGHT if candidate.is_entry_job else Severity.DOUBTFUL
@@ -44,6 +46,10 @@ def list_role_gaps(
         _is_targeted(facts, background, role) for role in candidate.roles
     ):
         yield Gap(Severity.SLIGHT, SIMILAR_ROLE_NOTE)
+
+
+def _is_for_specialists(candidate: Candidate) -> bool:
+    return candidate.is_for_experts and has_role_trait(candidate.roles, "is_specialist")
 
 
 def _is_mainly_other_occupation(
