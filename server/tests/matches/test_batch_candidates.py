@@ -198,6 +198,17 @@ def test_sales_job_of_an_unknown_market_needs_shared_skills(user, description, e
     assert candidate.note == expected
 
 
+def test_market_of_the_work_history_shows_a_qualifier(user):
+    create_mid_level_job(title="IT Business Analyst")
+    work_item = WorkEntry("Business Analyst", summary="UAT, SQL and Jira")
+
+    titles = find_selected_titles(
+        user, applicant=replace(DESIGNER, work_items=(work_item,)), roles=["Business analyst"]
+    )
+
+    assert titles == ["IT Business Analyst"]
+
+
 def test_care_assistant_is_ticked_for_support_work(user):
     create_mid_level_job(title="Support Worker")
     applicant = replace(DESIGNER, work_items=(WorkEntry("Care Assistant"),))

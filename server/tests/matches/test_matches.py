@@ -61,7 +61,11 @@ def test_distant_jobs_follow_the_nearby_ones_nearest_first(client):
 
 @pytest.mark.parametrize(
     ("location", "expected"),
-    [("Boston, MA", "Outside your area. "), ("Pescadero, CA", "Elsewhere in California. ")],
+    [
+        ("Boston, MA", "Outside your area. "),
+        ("United States", "City not stated. "),
+        ("Pescadero, CA", "Elsewhere in California. "),
+    ],
 )
 def test_reason_says_that_a_job_is_not_known_to_be_near(client, location, expected):
     create_job(location=location)
@@ -131,6 +135,23 @@ def test_seller_is_not_offered_an_expert_or_distant_job_outside_their_market(
     )
 
     assert find_values(client, "company") == ["Code"]
+
+
+def test_remote_job_of_unknown_scope_does_not_pad_a_run_outside_the_us(client):
+    save_profile(client, city="Leeds", region="", country="GB", workAuth=[])
+    create_job(company="Known", location="Remote, UK")
+    create_job(company="Unknown", location="Remote")
+
+    assert find_values(client, "company") == ["Known"]
+
+
+def test_lower_level_job_is_left_out_for_an_applicant_with_over_twice_its_years(client):
+    work_item = {**FOUR_YEAR_WORK_ITEM, "title": "Senior Product Designer", "start": "2017-01"}
+    save_profile(client, workItems=[work_item])
+    create_job(company="Four", description="4+ years of experience")
+    create_job(company="Two", description="2+ years of experience")
+
+    assert find_values(client, "company") == ["Four"]
 
 
 def test_related_role_needs_its_usual_title(client):

@@ -22,6 +22,7 @@ from rolelane.ai.vocabulary.roles import list_narrower_roles, load_roles
 
 EARLIER_ROLE_WEIGHT = 0.8
 SAME_KIND_WEIGHT = 0.9
+BROADER_ROLE_WEIGHT = 0.85
 RELATED_ROLE_WEIGHT = 0.75
 RELATED_ROLE_WEIGHT_STEP = 0.05
 
@@ -72,7 +73,8 @@ def weigh_roles(evidence: list[RoleEvidence]) -> dict[str, float]:
             name: RELATED_ROLE_WEIGHT - index * RELATED_ROLE_WEIGHT_STEP
             for index, name in enumerate(related_roles if role == own_roles[0] else ())
         }
-        same_kind = [*list_narrower_roles(role), *lineage, *list_synonym_roles(role)]
+        factors |= dict.fromkeys(lineage, BROADER_ROLE_WEIGHT)
+        same_kind = [*list_narrower_roles(role), *list_synonym_roles(role)]
         factors |= dict.fromkeys(same_kind, SAME_KIND_WEIGHT)
         factors[role] = 1.0
         own_weight = 1.0 if role in list_current_roles(evidence) else EARLIER_ROLE_WEIGHT

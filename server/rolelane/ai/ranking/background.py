@@ -59,7 +59,12 @@ def derive_background(
     branches = find_branches(text, [*roles, *facts.role_weights])
     spellings = load_skill_spellings().items()
     synonyms = [spelling for spelling, skill in spellings if skill in facts.skill_companies]
-    synonyms += [*list_branch_phrases(branches), *list_implied_words(text)]
+    markets = list_history_markets(text)
+    synonyms += [
+        *markets,
+        *list_branch_phrases(branches),
+        *list_implied_words(" ".join([text, *markets])),
+    ]
     address = [facts.home.city, facts.home.region] if facts.home else []
     words = tokenize_text(" ".join([text, *synonyms, *address]))
     role_credentials = [name for role in own_roles for name in list_role_credentials(role)]
@@ -76,7 +81,7 @@ def derive_background(
         sole_fields=[item for item in held if country in item.sole_field_countries],
         specialties=facts.specialties.union(*map(find_title_specialties, chosen_roles)),
         branches=frozenset(branches),
-        markets=list_history_markets(text),
+        markets=markets,
         stems=frozenset(map(_stem_title_word, set(words))),
     )
 

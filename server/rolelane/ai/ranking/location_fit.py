@@ -55,6 +55,12 @@ def is_long_commute(facts: ApplicantFacts, candidate: Candidate) -> bool:
     return score_location(facts, candidate) == LONG_COMMUTE_SCORE
 
 
+def is_probably_abroad(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    """Most remote jobs that name no country hire only in the US."""
+    has_unknown_scope = score_location(facts, candidate) == UNKNOWN_REMOTE_SCOPE_SCORE
+    return has_unknown_scope and Place(country="US") not in facts.countries
+
+
 def measure_distance_km(facts: ApplicantFacts, candidate: Candidate) -> float:
     """Return the distance from home to the job's nearest city, or else an estimate."""
     estimate = SAME_REGION_DISTANCE_KM if is_in_home_region(facts, candidate) else math.inf

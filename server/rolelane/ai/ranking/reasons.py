@@ -7,13 +7,11 @@ from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.background import Background
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.location_fit import is_in_home_region
-from rolelane.ai.ranking.scoring import has_title_words
+from rolelane.ai.ranking.scoring import MAX_YEARS_RATIO, has_title_words
 from rolelane.ai.text import tokenize_text
 from rolelane.ai.vocabulary.credentials import CredentialKind, find_credentials
 
 MAX_NAMED_SKILL_COUNT = 3
-# Many times the required years is no sign of a good fit.
-MAX_YEARS_RATIO = 2
 # Too many jobs ask for these for them to explain a match.
 COMMON_SKILLS = ("Microsoft Office", "Word", "Outlook", "PowerPoint", "Google Workspace")
 
@@ -51,7 +49,8 @@ def describe_move(facts: ApplicantFacts, candidate: Candidate) -> str:
     is_measured = any(place.coordinates for place in candidate.places)
     if facts.home and is_in_home_region(facts, candidate) and not is_measured:
         return f"Elsewhere in {facts.home.region}. "
-    return "Outside your area. "
+    is_unplaced = not candidate.remote and candidate.places == facts.countries[:1]
+    return "City not stated. " if is_unplaced else "Outside your area. "
 
 
 def _is_nameable(skill: str) -> bool:

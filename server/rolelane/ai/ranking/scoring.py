@@ -4,13 +4,13 @@ from collections.abc import Sequence
 from functools import lru_cache
 
 from rolelane.ai.keywords import STOP_WORDS
-from rolelane.ai.levels import Level, is_entry_role, is_flat_role, is_manager_role
+from rolelane.ai.levels import LEVEL_RANKS, Level, is_entry_role, is_flat_role, is_manager_role
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.applicant_roles import SAME_KIND_WEIGHT
 from rolelane.ai.ranking.background import Background
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps import Gap
-from rolelane.ai.ranking.location_fit import is_long_commute, score_location
+from rolelane.ai.ranking.location_fit import is_long_commute, is_probably_abroad, score_location
 from rolelane.ai.vocabulary.role_traits import has_role_trait, is_local_role
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_named_roles, tokenize_title
 
@@ -22,6 +22,9 @@ TITLE_WEIGHT = 1.0
 DOUBT_PENALTY = 1.5
 GAP_PENALTY = 0.7
 
+ABROAD_DOUBT_COUNT = 2
+# An applicant with more than this many times the required years is overqualified.
+MAX_YEARS_RATIO = 2
 INFERRED_ROLE_FACTOR = 0.6
 # Admits an inferred role only if it is the applicant's own, and not merely a related one.
 MIN_ROLE_SCORE = 0.55
@@ -46,13 +49,16 @@ def score_candidate(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[
 def count_doubts(facts: ApplicantFacts, candidate: Candidate, gaps: Sequence[Gap]) -> int:
     """Count `gaps` by severity, plus the doubts about the role, the level and the distance."""
     is_other_role = _score_role(facts, candidate) < SAME_KIND_WEIGHT
+    is_other_level = _is_other_level(facts, candidate)
     gap_count = sum(gap.severity for gap in gaps)
     doubts = [
         is_other_role,
         is_other_role and _is_weakly_related(facts, candidate),
-        _is_other_level(facts, candidate),
+        is_other_level,
+        is_other_level and _is_overqualified(facts, candidate),
         _is_beyond_first_job(facts, candidate) and not gap_count,
         is_local_role(facts.main_evidence.role) and is_long_commute(facts, candidate),
+        ABROAD_DOUBT_COUNT * is_probably_abroad(facts, candidate),
     ]
     return gap_count + sum(doubts)
 
@@ -112,6 +118,13 @@ def _is_other_level(facts: ApplicantFacts, candidate: Candidate) -> bool:
         return False
     likely_levels = [candidate.level] if candidate.level else [Level.MID, Level.SENIOR]
     return not any(level in facts.target_levels for level in likely_levels)
+
+
+def _is_overqualified(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    if candidate.level is None or candidate.required_years is None:
+        return False
+    is_lower_level = LEVEL_RANKS[candidate.level] < LEVEL_RANKS[facts.level]
+    return is_lower_level and facts.year_count > MAX_YEARS_RATIO * candidate.required_years
 
 
 def _is_beyond_first_job(facts: ApplicantFacts, candidate: Candidate) -> bool:

@@ -41,6 +41,7 @@ def test_degree_is_separated_from_its_field(text, degree, field):
         ("BSc Physics, Lakeside University, Leeds", "Lakeside University"),
         ("BSc Physics at Lakeside University", "Lakeside University"),
         ("BSc Physics, University of California, Merced", "University of California, Merced"),
+        ("BS Physics | NC State University | 2021", "NC State University"),
         ("KAIST\nBSc Physics", "KAIST"),
     ],
 )
