@@ -35,15 +35,15 @@ class SearchResult:
 
 
 def fetch_ranked_page(
-    text_query: str, criteria: Sequence[str], cursor: str | None, row_query: str = ANY_JOB
+    text_query: str, criteria: Sequence[str], cursor: str | None, row_query: str | None = None
 ) -> SearchResult:
-    """Jobs must also match `row_query`, which excludes too few to be worth an index scan."""
+    """`row_query` is `text_query` for `title_vector`, plus filters not worth an index scan."""
     title_query = remove_description_words(text_query)
     reads_description = title_query != text_query
     parameters = {
         **_build_order_parameters(criteria, cursor),
         "text_query": text_query,
-        "title_query": join_all(title_query, row_query),
+        "title_query": row_query or title_query,
         "reads_description": reads_description,
         "window_size": WINDOW_SIZE,
         "window_ids": [],
