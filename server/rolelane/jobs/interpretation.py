@@ -10,6 +10,7 @@ from rolelane.ai.vocabulary.title_forms import is_plain_title
 from rolelane.ai.vocabulary.work_terms import get_work_term_group
 
 GENERAL_SOFTWARE_ROLE = "Software engineer"
+RANK_WORDS = ("chief", "executive", "head")
 
 
 def interpret_keywords(keywords: Keywords) -> Keywords:
@@ -26,14 +27,14 @@ def interpret_keywords(keywords: Keywords) -> Keywords:
 
 
 def remove_qualifiers(keywords: Keywords) -> Keywords:
-    """Keep the role, the subject of a "math teacher", and work terms other than shifts."""
+    """Keep the role and its rank, the subject of a "math teacher", and work terms but shifts."""
     if not keywords.roles:
         return keywords
     terms = [
         term
         for term in keywords.terms
         if (term.work_term and get_work_term_group(term.work_term) != "shift")
-        or term.words[0] in keywords.role_words
+        or term.words[0] in (*keywords.role_words, *RANK_WORDS)
     ]
     roles = tuple(dict.fromkeys(map(_get_general_role, keywords.roles)))
     return replace(keywords, roles=roles, terms=tuple(terms), branches=frozenset())

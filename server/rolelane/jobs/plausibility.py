@@ -41,6 +41,9 @@ ADJACENT_LEVELS = {
     Level.LEAD: [Level.SENIOR],
 }
 HAS_MANAGER_TITLE = join_any(*format_lexemes(LexemeKind.TITLE_WORD, MANAGER_NOUNS))
+HAS_SUPERVISOR_TITLE = join_any(
+    *format_lexemes(LexemeKind.TITLE_WORD, ("supervisor", "foreman", "lead", "leader"))
+)
 
 
 def list_plausibility_filters(
@@ -112,6 +115,8 @@ def _build_rank_filter(head_noun: str, role: str, level: Level | None) -> str:
     """A "payroll manager" and a "payroll clerk" have one role, but want different jobs."""
     if head_noun == "director" and not level:
         return text_queries.build_title_words_query([head_noun])
+    if head_noun == "supervisor":
+        return HAS_SUPERVISOR_TITLE
     if head_noun in MANAGER_NOUNS and not is_manager_role(role):
         return HAS_MANAGER_TITLE
     if head_noun == "manager":

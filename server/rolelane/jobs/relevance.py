@@ -15,7 +15,9 @@ from rolelane.ai.vocabulary.roles import ASSISTANT_NOUNS, list_narrower_roles
 from rolelane.ai.vocabulary.sectors import STARTER_SECTOR, load_sectors
 from rolelane.jobs import text_queries
 from rolelane.jobs.lexemes import (
+    ANY_JOB,
     MIXED_TITLE,
+    NOT_REMOTE,
     PLAIN_TITLE,
     join_all,
     join_any,
@@ -46,13 +48,22 @@ def list_criteria(searches: dict[SearchQuery, Keywords], facts: ApplicantFacts) 
         criteria.append(join_any(*map(_build_heading_terms_query, with_terms)))
     if with_roles:
         criteria.append(negate_query(MIXED_TITLE))
+    titles = (keywords.role_words for keywords in with_roles)
+    title_criteria = (
+        [
+            join_any(*map(text_queries.build_title_words_query, titles)),
+            _build_typical_title_query(main_roles),
+        ]
+        if with_roles
+        else []
+    )
     if uses_home:
-        criteria.append(text_queries.build_reachable_query(facts.home, facts.commute_keys))
-    if with_roles:
-        titles = (keywords.role_words for keywords in with_roles)
-        criteria.append(join_any(*map(text_queries.build_title_words_query, titles)))
-        criteria.append(_build_typical_title_query(main_roles))
-    return criteria
+        reachable_query = text_queries.build_reachable_query(facts.home, facts.commute_keys)
+        # Being remote does not put a job with an unusual title ahead of the requested title.
+        criteria.append(
+            join_all(reachable_query, join_any(NOT_REMOTE, *title_criteria or [ANY_JOB]))
+        )
+    return [*criteria, *title_criteria]
 
 
 def list_likely_levels(keywords: Keywords, facts: ApplicantFacts) -> Sequence[Level]:

@@ -31,6 +31,31 @@ def test_job_that_several_queries_find_appears_once(client):
     assert titles == ["Junior UX Designer/Product Designer"]
 
 
+@pytest.mark.parametrize(
+    ("sentence", "other_title"),
+    [
+        ("production supervisor", "Plant Manager"),
+        ("executive chef", "Commis Chef"),
+        ("director of marketing or VP", "Marketing Manager"),
+    ],
+)
+def test_other_rank_of_the_role_is_left_out(client, sentence, other_title):
+    create_job(title=other_title)
+
+    assert search_titles(client, sentence) == []
+
+
+def test_requested_title_outranks_a_remote_job_with_an_unusual_title(client):
+    save_profile(client)
+    create_job(title="Civil Engineer", location="Boston, MA", remote=False)
+    create_job(title="Forensic Structural Engineer", location="United States", remote=True)
+
+    assert search_titles(client, "civil engineer") == [
+        "Civil Engineer",
+        "Forensic Structural Engineer",
+    ]
+
+
 def test_stated_role_outranks_a_newer_related_role(client):
     create_job(title="Janitor")
     create_job(title="Housekeeper")

@@ -15,6 +15,7 @@ from rolelane.ai.query_planning.spans import NOUN_KINDS, has_kind, join_text
 from rolelane.ai.vocabulary.branches import find_branches
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 from rolelane.ai.vocabulary.roles import (
+    MANAGER_NOUNS,
     find_named_roles,
     get_title_role,
     load_head_nouns,
@@ -73,6 +74,8 @@ def complete_title(
 def _share_modifier(noun: str, earlier_title: str) -> str | None:
     """Complete "developer" in "Salesforce admin or developer"."""
     *modifiers, _ = earlier_title.split() or [""]
+    if noun in MANAGER_NOUNS and (department := earlier_title.partition(" of ")[2]):
+        return f"{department} {noun}"
     title = " ".join([*modifiers, noun])
     if get_title_role(title) not in (None, get_title_role(noun)):
         return title
