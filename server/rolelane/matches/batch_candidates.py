@@ -4,7 +4,7 @@ import uuid
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, case, func, literal, select
+from sqlalchemy import ColumnElement, Select, case, func, literal, null, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.orm import defer
 
@@ -19,7 +19,7 @@ from rolelane.ai.ranking.gaps.title import SIMILAR_ROLE_NOTE
 from rolelane.ai.ranking.scoring import score_candidate
 from rolelane.database import db, get_current_time
 from rolelane.jobs import text_queries
-from rolelane.jobs.lexemes import NO_JOB, NO_NAMED_ROLE, join_all, join_any
+from rolelane.jobs.lexemes import NO_JOB, NO_NAMED_ROLE, join_all, join_any, negate_query
 from rolelane.jobs.models import Job
 from rolelane.jobs.text_search import force_bitmap_scans, match_title
 from rolelane.matches.batch_criteria import BatchCriteria, list_preferred_places, match_criteria
@@ -143,20 +143,21 @@ def _build_preference_note(
 ) -> ColumnElement[str | None]:
     """Say why a job may be outside the preferences although it contradicts none."""
     places = [*list_preferred_places(criteria, facts.home), *filter(None, [facts.home])]
-    is_for_other_region = ~match_title(text_queries.build_open_regions_query(places))
+    regions_query = text_queries.build_open_regions_query(places)
+    roles_query = join_any(
+        *(_build_certain_role_query(parse_keywords(role), facts) for role in criteria.roles)
+    )
+    certain_query = join_all(regions_query, negate_query(text_queries.UNKNOWN_PLACE), roles_query)
     has_unknown_place = match_title(text_queries.UNKNOWN_PLACE)
-    role_queries = [
-        _build_certain_role_query(parse_keywords(role), facts) for role in criteria.roles
-    ]
+    has_suitable_level = Job.level.in_(criteria.levels or facts.acceptable_levels)
     return case(
         (literal(not places and not facts.countries), "You haven't said where you want to work"),
-        (is_for_other_region, "Remote, but may require living in another region"),
+        # Most jobs have no note, and one test of `title_vector` is faster than several.
+        (has_suitable_level & match_title(certain_query), null()),
+        (~match_title(regions_query), "Remote, but may require living in another region"),
         (has_unknown_place & Job.remote, "Doesn't say which countries it hires in"),
         (has_unknown_place, "Location not stated"),
         (Job.level.is_(None), "Level not stated"),
-        (
-            Job.level.not_in(criteria.levels or facts.acceptable_levels),
-            "Far from your current level",
-        ),
-        (~match_title(join_any(*role_queries)), SIMILAR_ROLE_NOTE),
+        (~has_suitable_level, "Far from your current level"),
+        else_=SIMILAR_ROLE_NOTE,
     )

@@ -154,6 +154,7 @@ def test_hours_pay_and_workplace_in_a_title_do_not_untick(user, title):
         ("Account executive", "Account Executive, New York/Boston", "US", False),
         ("Account executive", "Account Executive (Southeast)", "US", False),
         ("Territory manager", "Territory Manager", "Boston, MA", False),
+        ("Receptionist", "Receptionist - Greater Boston Only", "US", False),
         ("Executive assistant", "Executive Assistant (Remote, Midwest)", "US", False),
     ],
 )

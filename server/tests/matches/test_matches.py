@@ -154,6 +154,16 @@ def test_lower_level_job_is_left_out_for_an_applicant_with_over_twice_its_years(
     assert find_values(client, "company") == ["Four"]
 
 
+def test_own_title_does_not_match_another_occupation_by_its_words(client):
+    degree = {"school": "Alder College", "degree": "BS", "field": "Mechanical Engineering"}
+    work_item = {**FOUR_YEAR_WORK_ITEM, "title": "Design Engineer", "summary": "Electrical boxes"}
+    save_profile(client, workItems=[work_item], education=[degree])
+    for title in ("Design Engineer", "Electrical Design Engineer"):
+        create_job(title=title)
+
+    assert find_values(client, "title") == ["Design Engineer"]
+
+
 def test_related_role_needs_its_usual_title(client):
     save_work(client, "Account Executive")
     for title in ("Account Manager", "Renewal Manager"):

@@ -41,6 +41,7 @@ class Rating:
 
     tier: Tier
     sort_key: tuple[float, ...]
+    doubt_count: int
     candidate: Candidate = field(compare=False)
 
 
@@ -64,9 +65,11 @@ def rank_matches(
 
 
 def _select_candidates(ratings: list[Rating]) -> list[Candidate]:
+    """`ratings` is sorted. A fallback takes only the jobs with the fewest doubts."""
     good_ratings = [rating for rating in ratings if rating.tier is not Tier.FALLBACK]
+    fallback_ratings = [item for item in ratings if item.doubt_count == ratings[0].doubt_count]
     candidates: dict[tuple[str, str], Candidate] = {}
-    for candidate in (rating.candidate for rating in good_ratings or ratings):
+    for candidate in (rating.candidate for rating in good_ratings or fallback_ratings):
         candidates.setdefault((candidate.company_key, candidate.title_key), candidate)
     return list(candidates.values())[: MATCHES_PER_RUN if good_ratings else FALLBACK_MATCH_COUNT]
 
@@ -87,7 +90,7 @@ def _rate_candidate(
     distance_km = measure_distance_km(facts, candidate) if is_far else 0.0
     sort_key = (distance_km, -score_candidate(facts, candidate, gaps))
     if not is_far and doubt_count <= MAX_NEARBY_DOUBT_COUNT:
-        return Rating(Tier.NEARBY, sort_key, candidate)
+        return Rating(Tier.NEARBY, sort_key, doubt_count, candidate)
     if doubt_count == 0 and is_worth_moving_for(facts, background, candidate):
-        return Rating(Tier.DISTANT, sort_key, candidate)
-    return Rating(Tier.FALLBACK, (doubt_count, *sort_key), candidate)
+        return Rating(Tier.DISTANT, sort_key, doubt_count, candidate)
+    return Rating(Tier.FALLBACK, (doubt_count, *sort_key), doubt_count, candidate)

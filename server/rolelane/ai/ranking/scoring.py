@@ -142,10 +142,16 @@ def _get_role_weight(facts: ApplicantFacts, candidate: Candidate) -> float:
 
 
 def _score_role(facts: ApplicantFacts, candidate: Candidate) -> float:
-    if any(has_title_words(candidate.title, title) for title in facts.unlisted_titles):
-        return 1.0
+    """A mechanical "Design Engineer" does not match "Electrical Design Engineer" by its words."""
     weight = _get_role_weight(facts, candidate)
-    return weight if find_named_roles(candidate.title) else weight * INFERRED_ROLE_FACTOR
+    is_named = bool(find_named_roles(candidate.title))
+    is_other_occupation = (
+        is_named and weight == 0 and facts.main_evidence.role in facts.role_weights
+    )
+    has_own_title = any(has_title_words(candidate.title, title) for title in facts.unlisted_titles)
+    if has_own_title and not is_other_occupation:
+        return 1.0
+    return weight if is_named else weight * INFERRED_ROLE_FACTOR
 
 
 def _score_title(facts: ApplicantFacts, candidate: Candidate) -> float:

@@ -11,7 +11,7 @@ from rolelane.ai.places.keys import build_job_keys
 from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps.gap import Gap, Severity
-from rolelane.ai.text import PhraseMatcher, normalize_text
+from rolelane.ai.text import PhraseMatcher, normalize_text, tokenize_text
 from rolelane.ai.vocabulary.qualifiers import DATA_FILE, find_qualifiers, is_harmless_word
 from rolelane.ai.vocabulary.role_traits import has_role_trait
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_roles
@@ -27,9 +27,11 @@ def list_territory_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator
 
 def _is_other_territory(facts: ApplicantFacts, home: Place, candidate: Candidate) -> bool:
     has_territories = has_role_trait(candidate.roles, "has_territories")
-    if not has_territories and "remote" not in candidate.title.lower():
+    words = set(tokenize_text(candidate.title))
+    is_limited = has_territories or "only" in words
+    if not is_limited and "remote" not in words:
         return False
-    places = _find_title_places(candidate.title, home.country) if has_territories else ()
+    places = _find_title_places(candidate.title, home.country) if is_limited else ()
     areas = _load_area_matcher().find_values(candidate.title)
     if areas and not places:
         return not any(home.region in states for states in areas)
