@@ -34,8 +34,8 @@ from rolelane.jobs.lexemes import (
 )
 from rolelane.jobs.relevance import DEFAULT_LEVELS, list_likely_levels
 
+# A beginner who asks for a junior job does not qualify for the next level.
 ADJACENT_LEVELS = {
-    Level.JUNIOR: [Level.MID],
     Level.MID: [Level.JUNIOR, Level.SENIOR],
     Level.SENIOR: [Level.MID, Level.LEAD],
     Level.LEAD: [Level.SENIOR],

@@ -67,6 +67,10 @@ def test_filler_words_are_dropped():
         ("plumber or electrician", ["Plumber", "Electrician"]),
         ("data or business analyst", ["Data analyst", "Business analyst"]),
         ("Salesforce admin or developer", ["Salesforce admin", "Salesforce developer"]),
+        (
+            "director of marketing or VP",
+            ["Marketing director · Executive", "Marketing VP · Executive"],
+        ),
         ("HR assistant or coordinator", ["HR assistant", "HR coordinator"]),
         ("ICU or ER nurse", ["ICU nurse", "Emergency room nurse"]),
         ("nurse in oncology or dialysis", ["Oncology nurse", "Dialysis nurse"]),

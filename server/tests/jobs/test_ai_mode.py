@@ -56,6 +56,12 @@ def test_requested_title_outranks_a_remote_job_with_an_unusual_title(client):
     ]
 
 
+def test_junior_search_is_not_widened_to_the_next_level(client):
+    create_job(title="UX Designer", level="mid", description="You have 4 years of experience.")
+
+    assert search_titles(client, "junior UX designer") == []
+
+
 def test_stated_role_outranks_a_newer_related_role(client):
     create_job(title="Janitor")
     create_job(title="Housekeeper")

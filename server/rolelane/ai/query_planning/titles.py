@@ -50,7 +50,13 @@ def read_titles(phrases: Sequence[Phrase], span: range, country: str) -> tuple[l
     if narrows_sector or (modifiers and _is_noun(noun) and not is_broad):
         return [text], end
     roles = _list_implied_roles(noun, country)
-    return [" ".join([*prefix, role.lower() if prefix else role]) for role in roles] or [text], end
+    return [_add_prefix(prefix, role) for role in roles] or [text], end
+
+
+def _add_prefix(prefix: Sequence[str], role: str) -> str:
+    """Leave out the words of `prefix` that `role` has too."""
+    new_words = [word for word in prefix if word not in role.lower().split()]
+    return " ".join([*new_words, role.lower()]) if new_words else role
 
 
 def complete_title(
