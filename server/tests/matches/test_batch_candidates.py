@@ -210,6 +210,25 @@ def test_market_of_the_work_history_shows_a_qualifier(user):
     assert titles == ["IT Business Analyst"]
 
 
+def test_one_word_of_a_short_resume_shows_the_market_to_tick(user):
+    for company, description in (("Code", "SaaS, cloud software"), ("Ship", "LTL freight fleet")):
+        create_mid_level_job(title="Account Executive", company=company, description=description)
+    work_item = WorkEntry("Account Executive", start="2020", end="2024", summary="Sold SaaS")
+    applicant = replace(DESIGNER, work_items=(work_item,))
+
+    items = find_candidates(user, applicant=applicant, roles=["Account executive"]).items
+
+    assert [item.job.company for item in items if item.selected] == ["Code"]
+
+
+def test_applicants_own_title_starts_ticked_without_a_shared_skill(user):
+    create_mid_level_job(title="Accountant", description="QuickBooks, payroll, SAP and budgeting")
+    work_item = WorkEntry("Accountant", summary="NetSuite, GAAP, Excel and Tableau")
+    applicant = replace(DESIGNER, work_items=(work_item,))
+
+    assert find_selected_titles(user, applicant=applicant, roles=["Accountant"]) == ["Accountant"]
+
+
 def test_care_assistant_is_ticked_for_support_work(user):
     create_mid_level_job(title="Support Worker")
     applicant = replace(DESIGNER, work_items=(WorkEntry("Care Assistant"),))
@@ -229,6 +248,8 @@ def test_care_assistant_is_ticked_for_support_work(user):
         ("Product designer", "Product Designer, Discovery", True),
         ("Account executive", "Enterprise Account Executive", True),
         ("Security guard", "Hotel Security Guard", True),
+        ("Security guard", "Female Security Guard", False),
+        ("Security guard", "Security Guard (Male/Female)", True),
     ],
 )
 def test_unknown_qualifier_unticks_only_where_it_may_be_a_specialty(user, role, title, is_ticked):

@@ -164,6 +164,14 @@ def test_own_title_does_not_match_another_occupation_by_its_words(client):
     assert find_values(client, "title") == ["Design Engineer"]
 
 
+def test_ios_developer_is_not_offered_a_general_job_of_unknown_technologies(client):
+    save_work(client, "iOS Developer", "Built apps in Swift")
+    create_job(title="Mobile Engineer", description="We use Swift.")
+    create_job(title="Software Engineer", description="Write code.")
+
+    assert find_values(client, "title") == ["Mobile Engineer"]
+
+
 def test_related_role_needs_its_usual_title(client):
     save_work(client, "Account Executive")
     for title in ("Account Manager", "Renewal Manager"):

@@ -10,7 +10,7 @@ from rolelane.ai.levels import Level, find_title_level, is_entry_role
 from rolelane.ai.places import Place, parse_locations
 from rolelane.ai.vocabulary.lineage import list_role_lineage
 
-MIN_EXPERT_YEARS = 3
+MIN_EXPERT_YEARS = 2
 ALTERNATIVES_PATTERN = re.compile(r"/| or ", re.IGNORECASE)
 
 

@@ -46,7 +46,11 @@ def find_main_market(text: str) -> str | None:
 
 def list_history_markets(text: str) -> list[str]:
     """Return the markets of a work history, the main one first."""
-    counts = _count_mentions(_count_phrases(text))
+    phrases = _count_phrases(text)
+    counts = _count_mentions(phrases)
+    if max(counts.values(), default=0) < MIN_HISTORY_MENTION_COUNT:
+        # In a short resume, one mention is enough if it names the industry, as "SaaS" does.
+        counts += _count_mentions(phrases, ("words",)) & counts
     min_count = max(MIN_HISTORY_MENTION_COUNT, MIN_HISTORY_SHARE * max(counts.values(), default=0))
     return [name for name, count in counts.most_common() if count >= min_count]
 

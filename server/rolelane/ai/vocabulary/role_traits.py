@@ -43,7 +43,7 @@ def list_synonym_roles(role: str) -> list[str]:
     synonyms = load_data_file(DATA_FILE)["synonyms"]
     broader_roles = [
         name
-        for name in list_role_lineage(role)[1:]
+        for name in list_role_lineage(role)[1:2]
         if name in split_list(synonyms["broad_roles"]) or is_entry_role(name)
     ]
     groups = [group for group in map(split_list, synonyms["groups"]) if role in group]

@@ -7,6 +7,8 @@ from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps.gap import Gap, Severity, create_gap
 from rolelane.ai.text import stem_text
+from rolelane.ai.vocabulary.role_traits import has_role_trait
+from rolelane.ai.vocabulary.roles import tokenize_title
 from rolelane.ai.vocabulary.specialties import find_specialties
 
 # A posting with fewer skills than this says too little about the work to be compared.
@@ -20,8 +22,17 @@ AMPLE_TECHNOLOGY_COUNT = 3
 def list_skill_gaps(facts: ApplicantFacts, candidate: Candidate) -> Iterator[Gap]:
     if "Software engineer" in candidate.role_lineage and facts.specialties:
         yield from _list_technology_gaps(facts, candidate)
-    elif not is_flat_role(facts.main_evidence.role) and _lacks_every_skill(facts, candidate):
+    elif _lacks_every_skill(facts, candidate) and not _is_same_work(facts, candidate):
         yield Gap(Severity.DOUBTFUL, "Asks for skills that aren't in your profile")
+
+
+def _is_same_work(facts: ApplicantFacts, candidate: Candidate) -> bool:
+    """An equal title means the same work for an accountant, but not for an engineer."""
+    own = facts.main_evidence
+    has_own_title = candidate.title_key.split() == tokenize_title(own.title)
+    return is_flat_role(own.role) or (
+        has_own_title and not has_role_trait([own.role], "is_specialist")
+    )
 
 
 def _lacks_every_skill(facts: ApplicantFacts, candidate: Candidate) -> bool:

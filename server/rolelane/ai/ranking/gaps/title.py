@@ -19,10 +19,14 @@ from rolelane.ai.vocabulary.role_traits import has_role_trait
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_named_roles, find_roles
 from rolelane.ai.vocabulary.specialties import find_title_specialties
 
+SEX_WORDS = frozenset({"female", "male"})
 SIMILAR_ROLE_NOTE = "Similar to your roles, but not the same"
 
 
 def list_title_gaps(background: Background, candidate: Candidate) -> Iterator[Gap]:
+    # Some care and security jobs are lawfully open to one sex, which matching does not know.
+    if len(sexes := SEX_WORDS.intersection(candidate.title_key.split())) == 1:
+        yield Gap(Severity.DOUBTFUL, f"May be open only to {min(sexes)} applicants")
     specialties = find_title_specialties(candidate.title)
     if specialties and specialties.isdisjoint(background.specialties):
         yield Gap(Severity.DISQUALIFYING, "Needs a specialty that isn't in your profile")
