@@ -25,9 +25,9 @@ from rolelane.jobs.text_search import force_bitmap_scans, match_title
 from rolelane.matches.batch_criteria import BatchCriteria, list_preferred_places, match_criteria
 from rolelane.matches.preselection import (
     CANDIDATE_COLUMNS,
-    count_shared_skills,
     exclude_applied_jobs,
     exclude_copies,
+    score_shared_skills,
 )
 
 # At most this many jobs are compared with the applicant's background in one preview.
@@ -87,15 +87,17 @@ def _build_query(
     note = _build_preference_note(criteria, facts).label("note")
     places = list_preferred_places(criteria, facts.home)
     is_in_named_place = Job.place_keys.overlap([build_exact_key(place) for place in places])
+    # Any order groups the copies, and a byte order sorts fastest.
+    copy_keys = (Job.company_key.collate("C"), Job.title_key.collate("C"))
     distinct_jobs = (
-        select(Job.id, Job.posted_at, note, count_shared_skills(facts.skill_companies).label("fit"))
+        select(Job.id, Job.posted_at, note, score_shared_skills(facts.skill_companies).label("fit"))
         .where(
             match_criteria(applicant, criteria),
             exclude_applied_jobs(user_id),
             exclude_copies(criteria.excluded_job_ids),
         )
-        .ext(distinct_on(Job.company_key, Job.title_key))
-        .order_by(Job.company_key, Job.title_key, note.is_not(None), ~is_in_named_place)
+        .ext(distinct_on(*copy_keys))
+        .order_by(*copy_keys, note.is_not(None), ~is_in_named_place)
         .order_by(Job.posted_at.desc(), Job.id)
         .subquery()
     )

@@ -4,10 +4,12 @@ import uuid
 from collections.abc import Iterable, Sequence
 from dataclasses import fields
 
-from sqlalchemy import ColumnElement, Integer, Select, and_, any_, cast, literal, select, tuple_
+from sqlalchemy import ColumnElement, Float, Select, and_, cast, func, select, tuple_
+from sqlalchemy.dialects.postgresql import TSQUERY
 
 from rolelane.ai.ranking import Candidate
 from rolelane.applications.models import Application
+from rolelane.jobs.lexemes import LexemeKind, format_lexemes, join_any
 from rolelane.jobs.models import Job
 
 MAX_COUNTED_SKILLS = 12
@@ -34,7 +36,7 @@ def exclude_applied_jobs(user_id: uuid.UUID) -> ColumnElement[bool]:
     )
 
 
-def count_shared_skills(skills: Iterable[str]) -> ColumnElement[int]:
-    counted_skills = list(skills)[:MAX_COUNTED_SKILLS]
-    flags = (cast(literal(skill) == any_(Job.skills), Integer) for skill in counted_skills)
-    return sum(flags, start=cast(0, Integer))
+def score_shared_skills(skills: Iterable[str]) -> ColumnElement[float]:
+    """Return a score that is proportional to the number of `skills` that a job names."""
+    skills_query = join_any(*format_lexemes(LexemeKind.SKILL, list(skills)[:MAX_COUNTED_SKILLS]))
+    return func.ts_rank(Job.title_vector, cast(skills_query, TSQUERY), type_=Float)

@@ -19,9 +19,9 @@ from rolelane.matches.models import AiSearchPage, MatchRun
 from rolelane.matches.preselection import (
     CANDIDATE_COLUMNS,
     build_candidate,
-    count_shared_skills,
     exclude_applied_jobs,
     exclude_copies,
+    score_shared_skills,
 )
 from rolelane.profiles.models import Profile
 from rolelane.profiles.service import load_applicant
@@ -100,7 +100,7 @@ def _load_candidates(
         .order_by(
             match_title(reachable_query).desc(),
             match_title(text_queries.build_named_roles_query(own_roles)).desc(),
-            count_shared_skills(facts.skill_companies).desc(),
+            score_shared_skills(facts.skill_companies).desc(),
             Job.posted_at.desc(),
         )
         .limit(CANDIDATE_COUNT)
