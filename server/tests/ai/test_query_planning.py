@@ -71,6 +71,8 @@ def test_filler_words_are_dropped():
             "director of marketing or VP",
             ["Marketing director · Executive", "Marketing VP · Executive"],
         ),
+        ("digital marketer seo", ["SEO specialist", "Digital marketer"]),
+        ("I'm a hotel manager and want a GM job", ["General manager · Hotel"]),
         ("HR assistant or coordinator", ["HR assistant", "HR coordinator"]),
         ("ICU or ER nurse", ["ICU nurse", "Emergency room nurse"]),
         ("nurse in oncology or dialysis", ["Oncology nurse", "Dialysis nurse"]),

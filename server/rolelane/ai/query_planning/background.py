@@ -14,6 +14,7 @@ from rolelane.ai.query_planning.phrases import Phrase, PhraseKind
 from rolelane.ai.query_planning.spans import NOUN_KINDS, find_spans, get_kind, has_kind, join_text
 from rolelane.ai.vocabulary.industries import find_named_industry
 from rolelane.ai.vocabulary.lineage import list_role_lineage
+from rolelane.ai.vocabulary.role_traits import is_role_of_any_market
 from rolelane.ai.vocabulary.roles import (
     MANAGER_NOUNS,
     find_roles,
@@ -56,11 +57,23 @@ def resolve_background(phrases: Sequence[Phrase]) -> list[Phrase]:
     goal_roles = [
         role for span in goal_spans for role in parse_keywords(join_text(resolved, span)).roles
     ]
+    if any(map(is_role_of_any_market, goal_roles)) and not _is_leaving(phrases):
+        resolved += _list_own_industries(phrases, own_spans, resolved)
     is_newcomer = bool(goal_spans) and _is_newcomer(
         phrases[: goal_spans[-1].stop], own_roles, goal_roles
     )
     has_level = any(phrase.kind is PhraseKind.LEVEL for phrase in resolved)
     return [*resolved, NOT_SENIOR] if is_newcomer and not has_level else resolved
+
+
+def _list_own_industries(
+    phrases: Sequence[Phrase], own_spans: Sequence[range], resolved: Sequence[Phrase]
+) -> list[Phrase]:
+    """To a restaurant manager, "GM" is a restaurant's, unless `resolved` names an industry."""
+    if any(find_named_industry(phrase.text) for phrase in resolved):
+        return []
+    words = [word for span in own_spans for word in join_text(phrases, span).split()]
+    return [Phrase(PhraseKind.INDUSTRY, word) for word in filter(find_named_industry, words)]
 
 
 def _remove_own_circumstances(phrases: Sequence[Phrase]) -> list[Phrase]:

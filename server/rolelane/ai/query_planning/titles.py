@@ -31,6 +31,8 @@ def read_titles(phrases: Sequence[Phrase], span: range, country: str) -> tuple[l
     if title := _invert_title(join_text(phrases, span)):
         return [title], span.stop
     end = _find_title_end(phrases, span)
+    if _ends_with_specialty(phrases[span.start : end]):
+        return [phrases[end - 1].text, join_text(phrases, range(span.start, end - 1))], end
     *modifiers, noun = _remove_repeated_roles(phrases[span.start : end])
     prefix = [phrase.text for phrase in modifiers]
     text = " ".join([*prefix, noun.text])
@@ -117,6 +119,14 @@ def _share_head_noun(phrases: Sequence[Phrase], span: range, later_title: str) -
     is_work = has_kind(phrases, span, PhraseKind.SECTOR, PhraseKind.BROAD_TITLE, PhraseKind.FIELD)
     is_modifier = not (is_work or find_field_roles(text))
     return title if is_modifier or find_branches(text, find_named_roles(title)) else None
+
+
+def _ends_with_specialty(phrases: Sequence[Phrase]) -> bool:
+    """True for "digital marketing specialist SEO", which asks for both roles."""
+    if [phrase.kind for phrase in phrases[-2:]] != [PhraseKind.ROLE, PhraseKind.ROLE]:
+        return False
+    title, specialty = phrases[-2:]
+    return " " in title.text and title.value in list_role_lineage(specialty.value)[1:]
 
 
 def _remove_repeated_roles(phrases: Sequence[Phrase]) -> list[Phrase]:
