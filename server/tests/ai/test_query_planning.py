@@ -72,7 +72,7 @@ def test_filler_words_are_dropped():
             ["Marketing director · Executive", "Marketing VP · Executive"],
         ),
         ("digital marketer seo", ["SEO specialist", "Digital marketer"]),
-        ("I'm a hotel manager and want a GM job", ["General manager · Hotel"]),
+        ("I'm a hotel manager and want a GM job", ["Hotel general manager"]),
         ("HR assistant or coordinator", ["HR assistant", "HR coordinator"]),
         ("ICU or ER nurse", ["ICU nurse", "Emergency room nurse"]),
         ("nurse in oncology or dialysis", ["Oncology nurse", "Dialysis nurse"]),
