@@ -40,6 +40,8 @@ GENERIC_WORK_PATTERN = re.compile(
     r"(have )?\w+((,|,? and) \w+)* ((clean|efficient|high.quality|robust|\w+able),? (and )?)+"
     r"(code|software|solutions)\b"
 )
+ACTION_END_PATTERN = re.compile(r", \w+ing (?!and |or )| (?:about|that|which) ")
+DELIVERY_PATTERN = re.compile(r"\b(ahead of schedule|under budget)\b")
 PAST_TIME_PATTERN = re.compile(r"\b((19|20)\d\d|last|during|until|when)\b")
 
 
@@ -55,6 +57,11 @@ class Achievement:
     def text(self) -> str:
         """What a draft says of `line`, which can lack its label or a fragment at its end."""
         return self.clause.predicate
+
+    @property
+    def action_text(self) -> str:
+        """`text` without its result or topic."""
+        return ACTION_END_PATTERN.split(self.text)[0]
 
     @cached_property
     def keys(self) -> frozenset[str]:
@@ -104,6 +111,7 @@ class Achievement:
     @property
     def is_project(self) -> bool:
         is_change = self.clause.is_past and self.has_verb_in("creation_verbs", "change_verbs")
+        is_change = is_change or bool(self.clause.is_past and DELIVERY_PATTERN.search(self.text))
         return is_change and not SERVICE_PATTERN.match(self.text.removeprefix("have "))
 
     @property

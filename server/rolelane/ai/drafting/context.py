@@ -102,22 +102,30 @@ class DraftContext:
     @cached_property
     def work_areas(self) -> dict[Achievement, list[str]]:
         achievements = [*self.career.achievements, *self.career.projects]
-        return {item: self._find_work_areas(item) for item in achievements}
+        return {item: self._find_work_areas(item, item.text) for item in achievements}
 
     def find_main_area(self, achievement: Achievement) -> str:
         """Return the one area that a draft may call the subject of `achievement`, or ""."""
-        return next(iter(self.work_areas[achievement]), "")
+        return self._main_areas[achievement]
+
+    @cached_property
+    def _main_areas(self) -> dict[Achievement, str]:
+        """ "Wrote a guide that shortened staff training" is no experience in training."""
+        return {
+            item: next(iter(self._find_work_areas(item, item.action_text)), "")
+            for item in self.work_areas
+        }
 
     def hash_text(self, text: str) -> int:
         """Return a byte that is stable for `text`, and differs between applicants and questions."""
         key = f"{self.career.applicant.last_name}{self.intent.text}{text}"
         return hashlib.sha256(key.encode()).digest()[0]
 
-    def _find_work_areas(self, achievement: Achievement) -> list[str]:
+    def _find_work_areas(self, achievement: Achievement, text: str) -> list[str]:
         """A project of an iOS Engineer is mobile development, unless its line names an area."""
         title = achievement.role.title if achievement.role else ""
         families = find_families(title) or self.career.families or self.posting.families
-        areas = find_work_areas(achievement.text, families)
+        areas = find_work_areas(text, families)
         if achievement.is_project and not areas:
             return list(filterfalse(is_general_area, find_work_areas(title, families)))
         return areas

@@ -106,7 +106,7 @@ def _match_duty(
             + UNSHARED_WORD_SCORE * len(duty.specific_stems - achievement.content_stems)
             + DUTY_LENGTH_SCORE * len(duty.text.split())
         )
-        # A line must match a list of several things closely.
+        # A long duty names several things, and a line must match it closely.
         if similarity >= (MIN_CLOSE_SIMILARITY if duty.is_compound else MIN_SIMILARITY):
             matches.append(DutyMatch(duty, achievement, area, similarity))
     return matches

@@ -36,6 +36,9 @@ def find_work_areas(text: str, families: AbstractSet[str]) -> list[str]:
         for match in group.matcher.find_matches(lemmas)
     ]
     matches.sort(key=lambda match: match.start)
+    # In "payment unit tests", the first phrase only modifies the second.
+    starts = {match.start for match in matches}
+    matches.sort(key=lambda match: match.start > 0 and match.end in starts and "," not in text)
     return list(dict.fromkeys(match.value for match in matches if match.value))
 
 

@@ -132,6 +132,7 @@ def test_main_areas_of_the_duties_are_a_reason_but_no_claim():
         "Design our firewall rules.",
         "Redesign our DNS zones.",
         "Build firmware for our scanners.",
+        "Port our bootloader to new boards.",
     )
 
     first_sentence = split_sentences(request_draft("Why this role?", job=job).text)[0]
@@ -189,6 +190,26 @@ def test_area_that_repeats_the_applicants_own_title_is_no_reason():
     job = replace(build_job("Experience with interviews is required."), title="Recruiter")
 
     assert "in recruiting" not in request_draft("Why you?", applicant, job).text
+
+
+def test_result_of_a_line_is_no_area_of_experience():
+    applicant = build_applicant_with_lines("Wrote a guide that shortened staff training by a week")
+
+    draft = request_draft("What are your strengths?", replace(applicant, skills=("Python", "SQL")))
+
+    assert "in staff training" not in draft.text
+
+
+def test_area_of_any_job_is_not_the_reason_for_a_fit():
+    applicant = build_applicant_with_lines("Built 9 stock reports", "Mentored 3 junior developers")
+
+    draft = request_draft("Why you?", applicant, build_job("Experience as a mentor is required."))
+
+    assert "in mentoring" not in draft.text
+
+
+def test_area_of_a_head_noun_precedes_that_of_its_modifier():
+    assert find_work_areas("Wrote payment unit tests", {"software"})[0] == "automated testing"
 
 
 def test_undisclosed_employer_is_not_named():

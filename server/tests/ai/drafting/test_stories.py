@@ -129,3 +129,22 @@ def test_something_built_is_one_thing():
     draft = request_draft("Tell us about something you built", build_applicant_with_lines(*lines))
 
     assert "where I built a rota tool" in draft.text
+
+
+def test_shorter_activity_is_sped_up_and_not_reduced():
+    applicant = build_applicant_with_lines(
+        "Built a test rig, cutting release testing from 3 days to 1"
+    )
+
+    assert (
+        "to speed up release testing"
+        in request_draft("What is the hardest thing you have worked on?", applicant).text
+    )
+
+
+def test_work_that_finished_early_is_a_project():
+    lines = ("Negotiated orders that saved $9,000", "Completed a 40-unit block ahead of schedule")
+
+    draft = request_draft("What project are you proud of?", build_applicant_with_lines(*lines))
+
+    assert "where I completed a 40-unit block" in draft.text

@@ -31,6 +31,7 @@ ADOPTION_PATTERN = re.compile(
     r"(?P<action>\w+ an? [^,]+?),?(?<! now| was) (?P<adoption>adopted by .+)"
 )
 USAGE_PATTERN = re.compile(r"(?P<action>\w+ an? [^,(]+) \((?P<usage>(?:now )?used by [^()]+)\)")
+DURATION_PATTERN = re.compile(r"\b(minute|hour|day|week|month)s?\b")
 PURPOSE_PATTERN = re.compile(r",? (?:in order )?to (?=\w)")
 SECOND_CLAUSE_PATTERN = re.compile(r";|, and I ")
 COORDINATED_WORD_PATTERN = re.compile(r"(?:, and|,| and) ([a-z]+)")
@@ -153,7 +154,9 @@ def find_aim(clause: Clause) -> Aim | None:
         if not verb or not get_words("prepositions", "pronouns").isdisjoint(measure.split()):
             continue
         if verb.base in get_words("reduction_verbs"):
-            return Aim("reduce", measure)
+            # To cut testing from three days to one is not to reduce testing.
+            is_activity = measure.endswith("ing") and DURATION_PATTERN.search(clause.predicate)
+            return Aim("speed up" if is_activity else "reduce", measure)
         if verb.base in get_words("growth_verbs"):
             return Aim("improve" if verb.base == "improve" else "increase", measure)
     return None

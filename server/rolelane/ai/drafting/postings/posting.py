@@ -73,7 +73,7 @@ class Posting:
                 sentences_by_area[area].append(sentence)
         ranked_areas = sorted(sentences_by_area, key=lambda area: -len(sentences_by_area[area]))
         areas = list(filterfalse(is_general_area, ranked_areas))[:FOCUS_AREA_COUNT]
-        if len(areas) < FOCUS_AREA_COUNT or len(sentences_by_area[areas[0]]) < MIN_FOCUS_DUTY_COUNT:
+        if len(areas) < FOCUS_AREA_COUNT or len(sentences_by_area[areas[1]]) < MIN_FOCUS_DUTY_COUNT:
             return None
         return Duty(
             f"focus on {join_areas(areas)}", sentences_by_area[areas[0]][0], is_explicit=True

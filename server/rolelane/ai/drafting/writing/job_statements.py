@@ -17,6 +17,7 @@ from rolelane.ai.drafting.selection import (
     rank_achievements,
     rank_skills,
 )
+from rolelane.ai.drafting.work_areas import is_general_area
 from rolelane.ai.drafting.writing.outline import Example, Priority, Statement
 from rolelane.ai.drafting.writing.statements import (
     choose_phrase,
@@ -87,7 +88,8 @@ def answer_needs(context: DraftContext) -> list[Example]:
     uncited_work = {
         area: item
         for area, item in find_shared_areas(context).items()
-        if all(area != match.area and item != match.achievement for match in matches)
+        if not (context.similar_roles and is_general_area(area))
+        and all(area != match.area and item != match.achievement for match in matches)
     }
     if work := keep_first_areas(uncited_work, CITED_NEED_COUNT - len(matches)):
         first, *others = work.values()

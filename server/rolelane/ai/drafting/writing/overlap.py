@@ -96,7 +96,9 @@ def _find_shared_tools(context: DraftContext) -> Overlap | None:
     if len(tools) < MIN_NAMED_SKILL_COUNT or not lines:
         return None
     skills = name_skills(career, tools[:MAX_NAMED_SKILL_COUNT])
-    examples = _list_two_examples(context, rank_achievements(context, lines))
+    lines = rank_achievements(context, lines)
+    lines.sort(key=lambda item: -sum(map(item.shows_skill, tools)))
+    examples = _list_two_examples(context, lines)
     return Overlap(Phrase(f"my experience with {skills.text}", skills.evidence), examples)
 
 
