@@ -108,8 +108,14 @@ export class PhraseSet {
   private buildIndex(): Map<string, string[]> {
     const index = new Map<string, string[]>();
     for (const phrase of this.lines.flatMap(line => line.split(', '))) {
-      const [prefix] = phrase.slice(0, INDEX_KEY_LENGTH).split(' ');
-      index.set(prefix, (index.get(prefix) ?? []).concat(phrase));
+      const start = phrase.slice(0, INDEX_KEY_LENGTH);
+      const prefix = start.includes(' ') ? start.split(' ')[0] : start;
+      const phrases = index.get(prefix);
+      if (phrases) {
+        phrases.push(phrase);
+      } else {
+        index.set(prefix, [phrase]);
+      }
     }
     return index;
   }

@@ -46,5 +46,5 @@ def lock_application(user_id: uuid.UUID, application_id: uuid.UUID) -> Applicati
 
 
 def lock_posting_application(user_id: uuid.UUID, posting_key: str) -> Application | None:
-    lock_user(user_id)
+    """The caller holds the lock on the row of `user_id`."""
     return next(iter(lock_applications(user_id, Application.posting_key == posting_key)), None)

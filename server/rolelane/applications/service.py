@@ -6,7 +6,7 @@ from sqlalchemy import select
 
 from rolelane.applications.conflicts import Conflict, ConflictError, require_unsent
 from rolelane.applications.creation import add_application
-from rolelane.applications.locks import lock_application, lock_posting_application
+from rolelane.applications.locks import lock_application, lock_posting_application, lock_user
 from rolelane.applications.models import Application, ApplicationState, SubmitMode
 from rolelane.applications.refresh import lock_current_application, refresh_applications
 from rolelane.applications.state_machine import (
@@ -28,6 +28,7 @@ from rolelane.jobs.service import load_job
 
 
 def queue_job(user_id: uuid.UUID, job_id: uuid.UUID, request_id: str | None) -> Application:
+    lock_user(user_id)
     job = load_job(user_id, job_id)
     application = lock_posting_application(user_id, job.posting_key)
     if application and request_id and application.request_id == request_id:

@@ -37,13 +37,19 @@ DISABLED_FEATURES = [
     "PaintHolding",
     "PreconnectToSearch",
 ]
+V8_FLAGS = [
+    "--max-old-space-size=512",
+    # A visit ends before optimized code repays its compilation, or the heap and caches adapt.
+    "--disable-optimizing-compilers",
+    "--min-semi-space-size=8",
+    "--no-lazy-feedback-allocation",
+]
 CHROMIUM_ARGUMENTS = [
     f"--disable-features={','.join(DISABLED_FEATURES)}",
     # The proxy carries TCP only, and UDP would bypass it.
     "--disable-quic",
     "--webrtc-ip-handling-policy=disable_non_proxied_udp",
-    # A visit ends before optimized code repays its compilation.
-    "--js-flags=--max-old-space-size=512 --disable-optimizing-compilers",
+    f"--js-flags={' '.join(V8_FLAGS)}",
     # Headless Chromium still draws each context's window, with its animations.
     "--animation-duration-scale=0",
     "--force-prefers-reduced-motion",
@@ -74,13 +80,14 @@ class Chromium:
         return self._next_page
 
     async def acquire_page(self) -> Page:
+        """The page can have crashed since it was prepared."""
         self._has_backlog = time.monotonic() - self._release_time < MAX_BACKLOG_IDLE_SECONDS
         async with self._lock:
-            try:
-                page = await self._take_next_page()
-            except (PlaywrightError, TimeoutError):
-                # Chromium or the renderer has crashed since the page was prepared.
-                page = await self._take_next_page()
+            task = self.prepare_next_page()
+            # Unlike `await task`, this leaves a launch running when the caller's deadline passes.
+            await asyncio.wait([task])
+            self._next_page = None
+        page = task.result()
         if self._has_backlog:
             self.prepare_next_page()
         return page
@@ -88,26 +95,12 @@ class Chromium:
     async def release_page(self, page: Page) -> None:
         self._release_time = time.monotonic()
         self.prepare_next_page()
-        with suppress(PlaywrightError):
-            await page.context.close()
+        await _close_context(page)
 
     async def close(self) -> None:
         if self._next_page:
             await asyncio.gather(self._next_page, return_exceptions=True)
         await self._stop_browser()
-
-    async def _take_next_page(self) -> Page:
-        task = self.prepare_next_page()
-        # Unlike `await task`, this leaves a launch running when the caller's deadline passes.
-        await asyncio.wait([task])
-        self._next_page = None
-        page = task.result()
-        try:
-            await page.evaluate("true")
-        except (PlaywrightError, asyncio.CancelledError):
-            await self.release_page(page)
-            raise
-        return page
 
     async def _create_page(self) -> Page:
         if self._browser:
@@ -126,6 +119,8 @@ class Chromium:
             context.set_default_timeout(0)
             await context.add_init_script(self._init_script)
             page = await context.new_page()
+            # Calls on a closed context fail in a way that `FormPage` recognizes as a crash.
+            page.on("crash", _close_context)
             # A warm-up would delay a visit that is running, or that holds the lock and waits.
             if not (self._has_backlog or self._lock.locked()):
                 await page.evaluate(WARM_UP_FUNCTION)
@@ -150,3 +145,8 @@ class Chromium:
     async def _stop_browser(self) -> None:
         self._browser = None
         await self._resources.aclose()
+
+
+async def _close_context(page: Page) -> None:
+    with suppress(PlaywrightError):
+        await page.context.close()

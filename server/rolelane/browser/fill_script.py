@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from enum import StrEnum, auto
 from pathlib import Path
-from typing import Any
+from typing import Any, NamedTuple
 
 from marshmallow import fields, post_load, validate
 
@@ -34,6 +34,7 @@ CALL_METHODS_FUNCTION = f"""async callsJson => {{
 # Makes an idle renderer compile the script and load its fonts and form controls.
 WARM_UP_FUNCTION = """async () => {
   document.body.innerHTML = `<form style="font-family: system-ui, sans-serif"><h1>Apply</h1>
+    <p style="font-family: Helvetica, Arial">Fields with <b>*</b> are required.</p>
     <label>First name * <input required></label>
     <label>Phone <input type="tel"></label>
     <label>Country <select><option></option><option>USA</option></select></label>
@@ -97,6 +98,13 @@ class PageSnapshot:
         return {field.field_id for field in self.fields}
 
 
+class WriteResult(NamedTuple):
+    statuses: dict[str, FillStatus]
+    # What the form held directly after the write.
+    values: dict[str, FieldValue]
+    stable_snapshot: PageSnapshot
+
+
 class CurrentValueSchema(RequestSchema):
     value = FieldValueField(required=True)
 
@@ -143,5 +151,6 @@ FILL_RESULTS = fields.Tuple(
     [
         fields.Dict(values=fields.Enum(FillStatus, by_value=True)),
         fields.Dict(values=fields.Nested(CurrentValueSchema)),
+        fields.Nested(PageSnapshotSchema),
     ]
 )

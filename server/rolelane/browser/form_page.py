@@ -17,7 +17,7 @@ from playwright.async_api import FloatRect, Page, Request
 from rolelane.autofill.fields import FieldValue
 from rolelane.browser import fill_script
 from rolelane.browser.chromium import VIEWPORT, Chromium
-from rolelane.browser.fill_script import FillStatus, PageSnapshot
+from rolelane.browser.fill_script import PageSnapshot, WriteResult
 from rolelane.browser.forms import Attachment, FormOutcome, FormStoppedError
 from rolelane.browser.page_monitor import PageMonitor
 from rolelane.browser.proxy import FilteringProxy
@@ -54,9 +54,18 @@ class FormPage:
         return self._monitor.http_status
 
     async def open(self, url: str) -> PageSnapshot:
+        """Try a second page if the first has crashed, as one that waited for a visit can."""
+        try:
+            return await self._load_in_new_page(url)
+        except FormStoppedError as error:
+            if error.outcome is not FormOutcome.BROWSER_CRASH:
+                raise
+        return await self._load_in_new_page(url)
+
+    async def _load_in_new_page(self, url: str) -> PageSnapshot:
         try:
             page = await self._chromium.acquire_page()
-        except PlaywrightError as error:
+        except (PlaywrightError, TimeoutError) as error:
             logger.exception("chromium_launch_failed")
             raise FormStoppedError(FormOutcome.BROWSER_CRASH) from error
         self._resources.push_async_callback(self._chromium.release_page, page)
@@ -87,9 +96,10 @@ class FormPage:
                 await self._check_document_loaded()
                 return snapshot
 
-    async def wait_for_requests(self, timeout_seconds: float) -> PageSnapshot:
-        """Wait for the requests that the latest write or attachment caused, and their effects."""
-        snapshot = await self.wait_for_stable_page()
+    async def wait_for_requests(
+        self, snapshot: PageSnapshot, timeout_seconds: float
+    ) -> PageSnapshot:
+        """Return `snapshot`, or a later one if the latest write or attachment caused requests."""
         with suppress(TimeoutError):
             async with asyncio.timeout(timeout_seconds):
                 while self._monitor.pending_requests:
@@ -127,20 +137,18 @@ class FormPage:
         with suppress(PageNavigatedError):
             await self._call_script([("loadOptions", field_id) for field_id in field_ids])
 
-    async def write_values(
-        self, values: Mapping[str, FieldValue]
-    ) -> tuple[dict[str, FillStatus], dict[str, FieldValue]]:
-        """Return each field's status, and the values that the form held directly afterwards."""
+    async def write_values(self, values: Mapping[str, FieldValue]) -> WriteResult:
         fill_values = {field_id: {"value": value} for field_id, value in values.items()}
+        calls: list[tuple[object, ...]] = [
+            ("fillForm", fill_values, {"overwrite": True}),
+            ("readValues",),
+            ("waitForStablePage", {"timeoutMs": STABLE_PAGE_TIMEOUT_MS}),
+        ]
         self._monitor.pending_requests.clear()
         try:
-            statuses, page_values = await self._call_script(
-                [("fillForm", fill_values, {"overwrite": True}), ("readValues",)],
-                fill_script.FILL_RESULTS,
-            )
+            return WriteResult(*await self._call_script(calls, fill_script.FILL_RESULTS))
         except PageNavigatedError:
-            return {}, {}
-        return statuses, page_values
+            return WriteResult({}, {}, await self.wait_for_stable_page())
 
     async def attach_file(self, field_id: str, attachment: Attachment) -> None:
         """Also wait for the requests that follow: an upload, and often a resume parser."""
@@ -158,7 +166,7 @@ class FormPage:
                     ("attachFile", field_id, description, {"overwrite": True}),
                 ]
             )
-        await self.wait_for_requests(UPLOAD_TIMEOUT_SECONDS)
+        await self.wait_for_requests(await self.wait_for_stable_page(), UPLOAD_TIMEOUT_SECONDS)
 
     async def advance_step(self) -> PageSnapshot:
         return await self._press_and_wait("advanceStep")

@@ -69,9 +69,10 @@ class FormStep:
         # Files go first because an employer's resume parser overwrites other fields.
         self._attach_files()
         values = self._build_writable_values()
-        self._statuses, written_values = self._run(self._page.write_values(values))
-        self._load_missing_options()
-        self.snapshot = self._run(self._page.wait_for_requests(LOOKUP_TIMEOUT_SECONDS))
+        self._statuses, written_values, snapshot = self._run(self._page.write_values(values))
+        if self._load_missing_options():
+            snapshot = self._run(self._page.wait_for_stable_page())
+        self.snapshot = self._run(self._page.wait_for_requests(snapshot, LOOKUP_TIMEOUT_SECONDS))
 
         changed_ids = [
             field_id
@@ -143,7 +144,8 @@ class FormStep:
             else:
                 del self._values[field.field_id]
 
-    def _load_missing_options(self) -> None:
+    def _load_missing_options(self) -> bool:
+        """Return whether a combobox was opened."""
         field_ids = [
             field.field_id
             for field in self.snapshot.fields
@@ -155,6 +157,7 @@ class FormStep:
         if field_ids:
             self._opened_combobox_ids.update(field_ids)
             self._run(self._page.load_options(field_ids))
+        return bool(field_ids)
 
     def _is_written(self, field: FormField) -> bool:
         status = self._statuses.get(field.field_id)

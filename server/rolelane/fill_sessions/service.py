@@ -26,6 +26,7 @@ class OpenedSession:
 
 
 def open_session(user_id: uuid.UUID, job_id: uuid.UUID) -> OpenedSession:
+    lock_user(user_id)
     job = load_job(user_id, job_id)
     application = lock_posting_application(user_id, job.posting_key) or add_application(
         user_id, job, TimelineEventType.OPENED, provisional=True, removed_at=get_current_time()

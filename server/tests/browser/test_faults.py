@@ -35,6 +35,10 @@ class KillableBrowser(FormBrowser):
         self.unrelated_children = set(psutil.Process().children())
         super().__init__(address_policy, os.environ.get("CHROMIUM_PATH"))
 
+    def wait_for_next_page(self):
+        self.start()
+        wait_until(lambda: self._chromium._next_page and self._chromium._next_page.done())
+
     def kill_processes(self, argument):
         """Kill those of this browser's processes whose command line contains `argument`."""
         (driver,) = set(psutil.Process().children()) - self.unrelated_children
@@ -114,13 +118,14 @@ def test_crash_while_filling_is_reported_and_the_next_form_works(
     assert (result.outcome, next_result.outcome) == ("browser_crash", "complete")
 
 
-def test_crash_while_idle_does_not_fail_the_next_form(employer_site, killable_browser):
-    url = employer_site.build_posting_url("basic")
-    fill_posting(killable_browser, url)
+@pytest.mark.parametrize("argument", [MAIN_PROCESS_ARGUMENT, RENDERER_ARGUMENT, DRIVER_ARGUMENT])
+def test_crash_while_idle_does_not_fail_the_next_form(employer_site, killable_browser, argument):
+    killable_browser.wait_for_next_page()
 
-    killable_browser.kill_processes(MAIN_PROCESS_ARGUMENT)
+    killable_browser.kill_processes(argument)
 
-    assert fill_posting(killable_browser, url).outcome == "complete"
+    result = fill_posting(killable_browser, employer_site.build_posting_url("basic"))
+    assert result.outcome == "complete"
 
 
 def test_crash_after_the_press_is_unconfirmed(employer_site, killable_browser):
