@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from rolelane.ai.keywords import Keywords, Term
-from rolelane.ai.levels import Level, get_role_level
+from rolelane.ai.levels import is_entry_role
 from rolelane.ai.vocabulary.industries import is_implied_industry
 from rolelane.ai.vocabulary.roles import find_roles, get_title_role, load_roles
 from rolelane.ai.vocabulary.title_forms import is_plain_title
@@ -43,7 +43,7 @@ def remove_qualifiers(keywords: Keywords) -> Keywords:
 def _get_general_role(name: str) -> str:
     """A forklift operator would take other warehouse work, but a GP no other medical post."""
     role = load_roles()[name]
-    if role.parent and (role.parent in role.related or get_role_level(role.parent) is Level.JUNIOR):
+    if role.parent and (role.parent in role.related or is_entry_role(role.parent)):
         return role.parent
     return name
 

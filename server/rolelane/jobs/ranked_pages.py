@@ -55,12 +55,14 @@ def fetch_ranked_page(
 
     rows = window_rows = fetch_rows(statements.RANK_WINDOW)
     is_window_full = len(window_rows) > DEFAULT_PAGE_SIZE
-    rival_query = _build_higher_score_query(criteria, rows[-1]) if is_window_full else ANY_JOB
-    if rival_query != NO_JOB:
+    higher_score_query = (
+        _build_higher_score_query(criteria, rows[-1]) if is_window_full else ANY_JOB
+    )
+    if higher_score_query != NO_JOB:
         with force_bitmap_scans():
             rows = fetch_rows(
                 statements.RANK_BY_INDEX,
-                text_query=join_all(rival_query, text_query),
+                text_query=join_all(higher_score_query, text_query),
                 window_ids=[row.id for row in window_rows],
             )
 

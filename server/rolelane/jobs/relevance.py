@@ -6,7 +6,7 @@ A criterion is a `tsquery` on `title_vector`. The jobs that match it sort before
 from collections.abc import Sequence
 
 from rolelane.ai.keywords import Keywords
-from rolelane.ai.levels import Level, get_role_level
+from rolelane.ai.levels import Level, get_role_level, is_entry_role
 from rolelane.ai.places.keys import build_remote_keys
 from rolelane.ai.query_planning import SearchQuery
 from rolelane.ai.query_planning.implied_roles import list_peer_roles
@@ -131,7 +131,7 @@ def _list_main_roles(searches: dict[SearchQuery, Keywords]) -> list[str]:
     for query, keywords in searches.items():
         peers = {name for role in main_roles for name in list_peer_roles(role)}
         roles = [role for role in keywords.roles if role not in peers]
-        entry_roles = [role for role in roles if get_role_level(role) is Level.JUNIOR]
+        entry_roles = list(filter(is_entry_role, roles))
         is_junior = query.level is Level.JUNIOR or "-senior" in query.keywords
         main_roles += entry_roles if entry_roles and is_junior else roles
     return main_roles

@@ -6,11 +6,13 @@ from typing import NamedTuple
 
 from rolelane.ai.applicant import Applicant
 from rolelane.ai.keywords import Keywords, parse_keywords
-from rolelane.ai.levels import Level, get_role_level
+from rolelane.ai.levels import is_entry_role
 from rolelane.ai.places import parse_locations_near
 from rolelane.ai.places.keys import build_commute_keys
 from rolelane.ai.query_planning import SearchQuery
 from rolelane.ai.ranking.applicant_facts import (
+    LOCAL_ROLE_COMMUTE_RADIUS_KM,
+    LONG_COMMUTE_RADIUS_KM,
     ApplicantFacts,
     derive_applicant_facts,
     join_history_text,
@@ -34,9 +36,6 @@ from rolelane.jobs.plausibility import (
 )
 from rolelane.jobs.ranked_pages import SearchResult, fetch_ranked_page
 from rolelane.jobs.relevance import list_criteria
-
-WIDE_RADIUS_KM = 80
-ENTRY_ROLE_WIDE_RADIUS_KM = 50
 
 
 class Relaxation(Enum):
@@ -126,8 +125,8 @@ def _build_filters(
 
 
 def _choose_wide_radius(keywords: Keywords) -> int:
-    is_entry_role = Level.JUNIOR in map(get_role_level, keywords.roles)
-    return ENTRY_ROLE_WIDE_RADIUS_KM if is_entry_role else WIDE_RADIUS_KM
+    has_entry_role = any(map(is_entry_role, keywords.roles))
+    return LOCAL_ROLE_COMMUTE_RADIUS_KM if has_entry_role else LONG_COMMUTE_RADIUS_KM
 
 
 def _list_location_filters(

@@ -24,7 +24,7 @@ MAX_HEADING_WORD_COUNT = 6
 # The length of a clause such as "Spanish is required".
 MAX_LABEL_WORD_COUNT = 3
 # What follows is optional even if the start of the clause is required.
-AFTERTHOUGHT_PATTERN = re.compile(
+OPTIONAL_SUFFIX_PATTERN = re.compile(
     r"\b(?:preferably|ideally)\b.*|(?<=required)[, ].{0,100}preferred", re.I
 )
 
@@ -106,7 +106,7 @@ def _read_description(description: str) -> Iterator[list[str]]:
         words = tokenize_text(clause)
         if find_credentials(words):
             if not is_in_optional_section or "required" in words or "must" in words:
-                yield from _read_clause(AFTERTHOUGHT_PATTERN.sub("", clause))
+                yield from _read_clause(OPTIONAL_SUFFIX_PATTERN.sub("", clause))
         elif len(words) <= MAX_HEADING_WORD_COUNT and not clause.startswith("- "):
             # "Experience preferred" is an item, but "Preferred experience" is a heading.
             if has_cue(

@@ -13,7 +13,7 @@ from rolelane.ai.ranking.role_evidence import (
 from rolelane.ai.ranking.role_relations import (
     are_interchangeable,
     are_related,
-    is_still_wanted,
+    is_compatible_role,
 )
 from rolelane.ai.vocabulary.credentials import list_role_credentials
 from rolelane.ai.vocabulary.lineage import list_role_lineage
@@ -65,6 +65,7 @@ def weigh_roles(evidence: list[RoleEvidence]) -> dict[str, float]:
     """Return a weight from 0 to 1 for each role of the vocabulary that fits `evidence`."""
     weights: dict[str, float] = {}
     own_roles = [item.role for item in evidence if item.role in load_roles()]
+    current_roles = list_current_roles(evidence)
     for role in own_roles:
         lineage = list_role_lineage(role)
         # A narrow role without related roles of its own has those of its broader role.
@@ -77,7 +78,7 @@ def weigh_roles(evidence: list[RoleEvidence]) -> dict[str, float]:
         same_kind = [*list_narrower_roles(role), *list_synonym_roles(role)]
         factors |= dict.fromkeys(same_kind, SAME_KIND_WEIGHT)
         factors[role] = 1.0
-        own_weight = 1.0 if role in list_current_roles(evidence) else EARLIER_ROLE_WEIGHT
+        own_weight = 1.0 if role in current_roles else EARLIER_ROLE_WEIGHT
         for name, factor in factors.items():
             weights[name] = max(weights.get(name, 0.0), own_weight * factor)
     return weights
@@ -87,7 +88,7 @@ def _counts_toward(role: str, main: RoleEvidence) -> bool:
     is_newcomer = main.work_item is None or is_internship(main.title)
     manages_people = is_team_manager(main.title, main.role)
     if list_role_credentials(main.role) or (is_newcomer and not manages_people):
-        return is_still_wanted(role, main.role)
+        return is_compatible_role(role, main.role)
     # Managers come from many occupations, and an unlisted title is probably a related one.
     is_plausible = role not in load_roles() or manages_people
     return are_related(main.role, role) or (is_plausible and not is_entry_role(role))

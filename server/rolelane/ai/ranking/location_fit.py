@@ -39,7 +39,7 @@ def score_location(facts: ApplicantFacts, candidate: Candidate) -> float:
     return SAME_REGION_SCORE if shares_region else RELOCATION_SCORE
 
 
-def requires_moving(facts: ApplicantFacts, candidate: Candidate) -> bool:
+def requires_relocation(facts: ApplicantFacts, candidate: Candidate) -> bool:
     """False if the applicant's city and region are unknown."""
     has_address = bool(facts.home and (facts.home.city or facts.home.region))
     has_coordinates = bool(facts.home and facts.home.coordinates)

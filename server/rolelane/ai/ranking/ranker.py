@@ -11,12 +11,12 @@ from rolelane.ai.ranking.applicant_facts import ApplicantFacts, derive_applicant
 from rolelane.ai.ranking.background import Background, derive_background
 from rolelane.ai.ranking.candidates import Candidate, RankedMatch
 from rolelane.ai.ranking.gaps import Severity, list_gaps
-from rolelane.ai.ranking.location_fit import measure_distance_km, requires_moving
-from rolelane.ai.ranking.reasons import describe_move, list_reasons
+from rolelane.ai.ranking.location_fit import measure_distance_km, requires_relocation
+from rolelane.ai.ranking.reasons import describe_relocation, list_reasons
 from rolelane.ai.ranking.scoring import (
     count_doubts,
     is_suitable,
-    is_worth_moving_for,
+    justifies_relocation,
     score_candidate,
 )
 
@@ -59,7 +59,9 @@ def rank_matches(
     for candidate in _select_candidates(ratings):
         reason = min(list_reasons(facts, background, candidate), key=recent_reasons.count)
         recent_reasons.append(reason)
-        prefix = describe_move(facts, candidate) if requires_moving(facts, candidate) else ""
+        prefix = (
+            describe_relocation(facts, candidate) if requires_relocation(facts, candidate) else ""
+        )
         matches.append(RankedMatch(candidate.job_id, prefix + reason))
     return matches
 
@@ -86,11 +88,11 @@ def _rate_candidate(
     doubt_count = count_doubts(facts, candidate, gaps)
     if doubt_count > MAX_FALLBACK_DOUBT_COUNT:
         return None
-    is_far = requires_moving(facts, candidate)
+    is_far = requires_relocation(facts, candidate)
     distance_km = measure_distance_km(facts, candidate) if is_far else 0.0
     sort_key = (distance_km, -score_candidate(facts, candidate, gaps))
     if not is_far and doubt_count <= MAX_NEARBY_DOUBT_COUNT:
         return Rating(Tier.NEARBY, sort_key, doubt_count, candidate)
-    if doubt_count == 0 and is_worth_moving_for(facts, background, candidate):
+    if doubt_count == 0 and justifies_relocation(facts, background, candidate):
         return Rating(Tier.DISTANT, sort_key, doubt_count, candidate)
     return Rating(Tier.FALLBACK, (doubt_count, *sort_key), doubt_count, candidate)

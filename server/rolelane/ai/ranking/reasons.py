@@ -44,7 +44,7 @@ def list_reasons(
     yield _describe_role(facts, candidate) + _describe_location(facts, candidate)
 
 
-def describe_move(facts: ApplicantFacts, candidate: Candidate) -> str:
+def describe_relocation(facts: ApplicantFacts, candidate: Candidate) -> str:
     """Return the start of the reason for a job that is neither remote nor known to be near."""
     is_measured = any(place.coordinates for place in candidate.places)
     if facts.home and is_in_home_region(facts, candidate) and not is_measured:

@@ -8,7 +8,7 @@ from rolelane.ai.applicant import Applicant, EducationEntry, WorkEntry
 from rolelane.ai.eligibility.held_credentials import find_stated_credentials
 from rolelane.ai.levels import Level, find_title_level, is_entry_role, is_level_word
 from rolelane.ai.ranking.introduction import list_career_change_roles, list_stated_roles
-from rolelane.ai.ranking.role_relations import are_related, is_still_wanted
+from rolelane.ai.ranking.role_relations import are_related, is_compatible_role
 from rolelane.ai.vocabulary import find_roles
 from rolelane.ai.vocabulary.credentials import list_role_credentials
 from rolelane.ai.vocabulary.markets import find_main_market, list_market_roles
@@ -62,7 +62,7 @@ def list_role_evidence(applicant: Applicant, today: date) -> list[RoleEvidence]:
     by_role: dict[str, RoleEvidence] = {}
     for item in evidence:
         is_current = item in leading_roles or item.work_item is evidence[0].work_item
-        if is_current or any(is_still_wanted(item.role, role) for role in main_roles):
+        if is_current or any(is_compatible_role(item.role, role) for role in main_roles):
             by_role.setdefault(item.role, item)
     return list(by_role.values())[:MAX_ROLE_COUNT]
 
@@ -104,11 +104,11 @@ def _list_leading_roles(
     """Return the roles that come before the latest job's; none if that job says enough."""
     latest_role = held_roles[0].role if held_roles else ""
     for role in list_career_change_roles(applicant.resume_text):
-        if not is_still_wanted(latest_role, role):
+        if not is_compatible_role(latest_role, role):
             return [_find_held_role(role, held_roles) or RoleEvidence(role)]
     study_roles = _list_recent_study_roles(applicant, today)
     for role in list_stated_roles(applicant.resume_text):
-        if not is_still_wanted(latest_role, role):
+        if not is_compatible_role(latest_role, role):
             if any(are_related(role, item.role) for item in study_roles):
                 return [RoleEvidence(role, None, study_roles[0].field_of_study)]
             if is_entry_role(latest_role):
@@ -122,7 +122,7 @@ def _list_leading_roles(
 
 
 def _find_held_role(role: str, held_roles: list[RoleEvidence]) -> RoleEvidence | None:
-    items = (item.work_item for item in held_roles if is_still_wanted(item.role, role))
+    items = (item.work_item for item in held_roles if is_compatible_role(item.role, role))
     return next((RoleEvidence(role, work_item) for work_item in items), None)
 
 

@@ -30,7 +30,7 @@ def list_similar_roles(role: str) -> list[str]:
     return [*list_role_lineage(role)[1:], *equal_roles]
 
 
-def is_still_wanted(earlier_role: str, main_role: str) -> bool:
+def is_compatible_role(earlier_role: str, main_role: str) -> bool:
     """Nobody goes back to an entry job, or to the job before their license or first team."""
     licenses = list_role_credentials(main_role)
     is_step_down = (

@@ -72,7 +72,7 @@ def is_suitable(facts: ApplicantFacts, candidate: Candidate) -> bool:
     )
 
 
-def is_worth_moving_for(
+def justifies_relocation(
     facts: ApplicantFacts, background: Background, candidate: Candidate
 ) -> bool:
     """People move for their own role, sellers within their market, and nobody for local work."""

@@ -60,11 +60,11 @@ def load_industry_words() -> dict[str, str]:
 
 def find_named_industry(text: str) -> str | None:
     """Return the industry that the whole of `text` names."""
-    return _load_word_matcher().get_value(tokenize_title(text))
+    return load_industry_matcher().get_value(tokenize_title(text))
 
 
 @cache
-def _load_word_matcher() -> PhraseMatcher[str]:
+def load_industry_matcher() -> PhraseMatcher[str]:
     return PhraseMatcher(load_industry_words(), tokenize_title)
 
 

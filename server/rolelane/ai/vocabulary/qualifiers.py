@@ -10,7 +10,7 @@ from rapidfuzz.distance import DamerauLevenshtein
 from rolelane.ai.data_files import load_data_file, split_list
 from rolelane.ai.levels import load_title_level_matcher
 from rolelane.ai.text import PhraseMatcher, tokenize_text
-from rolelane.ai.vocabulary.industries import load_industry_words
+from rolelane.ai.vocabulary.industries import load_industry_matcher
 from rolelane.ai.vocabulary.roles import (
     TITLE_CACHE_SIZE,
     WORD_CACHE_SIZE,
@@ -52,14 +52,14 @@ def find_known_specialty(
     matches += load_title_matcher().find_matches(title_words)
     if counts_fields:
         matches += load_field_matcher().find_matches(title_words)
-        matches += _load_industry_matcher().find_matches(title_words)
+        matches += load_industry_matcher().find_matches(title_words)
     phrases = [words[match.start : match.end] for match in matches]
     phrases += [(word,) for word in words if normalize_title_word(word) in load_head_nouns()]
     return next((phrase for phrase in phrases if any(word in missing_words for word in phrase)), ())
 
 
 @lru_cache(maxsize=WORD_CACHE_SIZE)
-def is_harmless_word(word: str) -> bool:
+def is_neutral_word(word: str) -> bool:
     title_word = normalize_title_word(word)
     is_neutral = _load_neutral_matcher().get_value([title_word]) is not None
     return is_neutral or title_word in load_workplace_words("organization")
@@ -130,8 +130,3 @@ def _load_evidence() -> dict[str, list[PhraseMatcher[None]]]:
         ]
         for implied, lists in load_data_file(DATA_FILE)["evidence"].items()
     }
-
-
-@cache
-def _load_industry_matcher() -> PhraseMatcher[str]:
-    return PhraseMatcher(load_industry_words(), tokenize_title)

@@ -107,11 +107,11 @@ def parse_duties(sentence: PostingSentence) -> list[Duty]:
     is_explicit = bool(prefix_count) or sentence.section is Section.DUTIES
     return [
         Duty(restore_articles(join_clauses(text.split(), VerbForm.BASE)), sentence, is_explicit)
-        for text in filter(_is_worth_citing, duties)
+        for text in filter(_is_citable_duty, duties)
     ]
 
 
-def _is_worth_citing(duty: str) -> bool:
+def _is_citable_duty(duty: str) -> bool:
     """Capitalized words can be internal jargon, or the next item of a list with no line breaks."""
     words = duty.split()
     if words[0].rstrip(",") not in get_words(*DUTY_VERB_LISTS) or duty.count(",") > MAX_COMMA_COUNT:

@@ -14,7 +14,7 @@ from rolelane.ai.vocabulary.qualifiers import (
     Qualifier,
     find_known_specialty,
     find_qualifiers,
-    is_harmless_word,
+    is_neutral_word,
     load_workplace_words,
 )
 from rolelane.ai.vocabulary.role_traits import has_role_trait
@@ -62,7 +62,7 @@ def _list_unexplained_qualifiers(
         if words := tuple(
             word
             for word in qualifier
-            if not (word in job_words or is_harmless_word(word) or background.has_word(word))
+            if not (word in job_words or is_neutral_word(word) or background.has_word(word))
         ):
             yield qualifier, words
 

@@ -12,7 +12,7 @@ from rolelane.ai.ranking.applicant_facts import ApplicantFacts
 from rolelane.ai.ranking.candidates import Candidate
 from rolelane.ai.ranking.gaps.gap import Gap, Severity
 from rolelane.ai.text import PhraseMatcher, normalize_text, tokenize_text
-from rolelane.ai.vocabulary.qualifiers import DATA_FILE, find_qualifiers, is_harmless_word
+from rolelane.ai.vocabulary.qualifiers import DATA_FILE, find_qualifiers, is_neutral_word
 from rolelane.ai.vocabulary.role_traits import has_role_trait
 from rolelane.ai.vocabulary.roles import TITLE_CACHE_SIZE, find_roles
 
@@ -50,7 +50,7 @@ def _covers_home(facts: ApplicantFacts, home: Place, place: Place) -> bool:
 def _find_title_places(title: str, country: str) -> tuple[Place, ...]:
     """Return the cities and regions of `country` that the qualifiers of `title` name."""
     qualifiers = find_qualifiers(title, frozenset(find_roles(title)))
-    qualifier_words = {word for words in qualifiers for word in words if not is_harmless_word(word)}
+    qualifier_words = {word for words in qualifiers for word in words if not is_neutral_word(word)}
     words = WORD_PATTERN.findall(title)
     names = (
         " ".join(words[start:end])
