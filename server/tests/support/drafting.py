@@ -38,6 +38,22 @@ JOB = JobContext(
     company="Halden Freight, Inc.",
     description="You will write Python and Rust services that run on Kubernetes.",
 )
+COMMON_QUESTIONS = [
+    "Cover letter",
+    "Why us?",
+    "Why this role?",
+    "Why are you a strong candidate?",
+    "What would you bring to the team?",
+    "What do you want from your next job?",
+    "Give us a short bio",
+    "Share a career highlight",
+    "Describe a system you designed",
+    "Describe a hard problem you solved",
+    "What are your top three skills?",
+    "What is your tech stack?",
+    "Describe your current responsibilities",
+    "Feel free to add anything else here",
+]
 
 
 def build_applicant(**overrides):
@@ -52,3 +68,7 @@ def build_applicant_with_lines(*lines, **role_overrides):
 def request_draft(question_text, applicant=ENGINEER, job=JOB, saved_answers=(), **properties):
     sources = DraftSources(applicant, TODAY, job, tuple(saved_answers))
     return draft_answer(DraftRequest(question_text, **properties), sources)
+
+
+def build_job(*sentences):
+    return replace(JOB, description="\n".join(sentences))

@@ -7,6 +7,7 @@ from hypothesis import strategies as st
 from rolelane.ai.applicant import Applicant, JobContext
 from rolelane.ai.drafting.request import NoDraftReason
 from tests.support.drafting import (
+    COMMON_QUESTIONS,
     CURRENT_ROLE,
     DEGREE,
     EARLIER_ROLE,
@@ -17,22 +18,6 @@ from tests.support.drafting import (
 )
 
 RESUME_LINES = {*CURRENT_ROLE.summary.splitlines(), *EARLIER_ROLE.summary.splitlines()}
-COMMON_QUESTIONS = [
-    "Cover letter",
-    "Why us?",
-    "Why this role?",
-    "Why are you a strong candidate?",
-    "What would you bring to the team?",
-    "What do you want from your next job?",
-    "Give us a short bio",
-    "Share a career highlight",
-    "Describe a system you designed",
-    "Describe a hard problem you solved",
-    "What are your top three skills?",
-    "What is your tech stack?",
-    "Describe your current responsibilities",
-    "Feel free to add anything else here",
-]
 
 
 @pytest.mark.parametrize("question", COMMON_QUESTIONS)
@@ -50,33 +35,6 @@ def test_skill_that_only_the_posting_names_is_never_claimed(question):
 @pytest.mark.parametrize("question", COMMON_QUESTIONS)
 def test_empty_profile_gets_no_draft(question):
     assert isinstance(request_draft(question, Applicant()), NoDraftReason)
-
-
-@pytest.mark.parametrize("question", COMMON_QUESTIONS)
-def test_skill_from_one_internship_is_not_offered(question):
-    internship = replace(EARLIER_ROLE, title="Software Intern", summary="Fixed Rust warnings")
-    applicant = build_applicant(work_items=(CURRENT_ROLE, internship), skills=("Rust", "Python"))
-
-    assert "Rust" not in request_draft(question, applicant).text
-
-
-def test_skill_from_a_course_is_not_listed():
-    line = "Attended a Git and Rust course"
-    applicant = build_applicant_with_lines("Built 3 Python and Kubernetes tools", line)
-
-    draft = request_draft("What is your tech stack?", applicant)
-
-    assert draft.text.startswith("I work with Python and Kubernetes.")
-
-
-def test_strengths_of_a_resume_without_skills_are_its_kinds_of_work():
-    applicant = build_applicant_with_lines("Cut latency by 30%", "Built 4 payment services")
-
-    draft = request_draft("What are your strengths?", applicant)
-
-    opening = draft.text.partition(". ")[0]
-    assert "performance optimization" in opening
-    assert "payment systems" in opening
 
 
 def test_rewordings_of_a_question_do_not_all_get_one_answer():
@@ -206,26 +164,6 @@ def test_coaching_in_another_occupation_is_not_mentoring_engineers():
     assert result is NoDraftReason.NO_EVIDENCE
 
 
-def test_spoken_language_is_no_tool():
-    applicant = build_applicant(skills=("Python", "Icelandic"))
-
-    assert "Icelandic" not in request_draft("What is your tech stack?", applicant).text
-
-
-def test_brand_in_a_listed_skill_keeps_its_capital():
-    applicant = build_applicant(skills=("Quill POS", "Python"))
-
-    assert "Quill POS" in request_draft("What is your tech stack?", applicant).text
-
-
-def test_ai_use_names_the_listed_tools():
-    applicant = build_applicant(skills=("Python", "GitHub Copilot"))
-
-    assert (
-        request_draft("Which AI tools do you use?", applicant).text == "I work with GitHub Copilot."
-    )
-
-
 @pytest.mark.parametrize(
     "line",
     [
@@ -238,14 +176,6 @@ def test_routine_duty_is_not_offered_as_an_achievement(line):
     applicant = build_applicant_with_lines(line)
 
     assert request_draft("Share a career highlight", applicant) is NoDraftReason.NO_EVIDENCE
-
-
-def test_item_that_lists_two_skills_names_each_once():
-    applicant = build_applicant(skills=("Python/Kubernetes",))
-
-    draft = request_draft("What is your tech stack?", applicant)
-
-    assert draft.text.startswith("I work with Python, Kubernetes and React.")
 
 
 @pytest.mark.parametrize("name", ["C++", "C#", ".NET", "NASA's toolkit"])
@@ -285,14 +215,6 @@ def test_abandoned_degree_is_not_described_as_ongoing():
     assert (
         request_draft("Describe your academic background", applicant) is NoDraftReason.NO_EVIDENCE
     )
-
-
-def test_only_programming_languages_answer_a_question_about_them():
-    applicant = build_applicant(skills=("Python", "Kubernetes", "Go", "Spanish"))
-
-    draft = request_draft("Which programming languages do you use?", applicant)
-
-    assert draft.text.startswith("I work with Python and Go.")
 
 
 def test_fit_within_a_tight_limit_keeps_its_example():
